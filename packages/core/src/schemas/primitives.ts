@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { DEFAULT_PAGE_SIZE, MAX_ADDRESS_LINE_LENGTH, MAX_PAGE_SIZE } from '../limits.ts';
+
+/** UUIDs compare case-insensitively; iOS generates them in upper case. */
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const instantSchema = z.iso.datetime();
+export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
+
+/** Trimmed, single-line user text. */
+export function createLineSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Must not contain control characters');
+}
+
+export const addressSchema = z.object({
+  line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
+  line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH).optional(),
+  postalCode: createLineSchema(20),
+  city: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'Expected an ISO 3166 alpha-2 code'),
+});
+export type Address = z.infer<typeof addressSchema>;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(500).optional(),
+  pageSize: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
