@@ -49,6 +49,16 @@ export const ERROR_STATUSES = {
   file_corrupt: 422,
   file_password_protected: 422,
   image_too_large: 422,
+
+  // Accounting
+  accounting_not_configured: 409,
+  datev_requires_eur: 422,
+  account_invalid: 422,
+  vat_sum_mismatch: 422,
+  nothing_to_export: 409,
+  xero_not_connected: 409,
+  xero_authorization_invalid: 422,
+  xero_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
