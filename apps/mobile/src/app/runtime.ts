@@ -1,0 +1,31 @@
+import { createApiClient } from '@corporate-card/core/client/api-client';
+import { createConnectivityStore } from '../connectivity/connectivity-store';
+import { createI18n, selectDeviceLocale } from '../i18n/i18n';
+import { createPreferencesStore } from '../preferences/preferences-store';
+import type { Services } from '../services/services';
+import { createSessionStore } from '../session/session-store';
+import { createRequiredContext } from './required-context';
+
+/** Creates the state that lives from the start of the app process to its end. */
+export function createRuntime(services: Services) {
+  const appStorage = services.storage.openStore('app');
+  const preferencesStore = createPreferencesStore(appStorage);
+  const locale = preferencesStore.getState().locale ?? selectDeviceLocale(services.device.getLanguageCodes());
+
+  return {
+    services,
+    preferencesStore,
+    sessionStore: createSessionStore(appStorage, services.secureStorage),
+    connectivityStore: createConnectivityStore(appStorage),
+    i18n: createI18n(locale),
+    /** For the routes that need no access token. */
+    publicApi: createApiClient({
+      baseUrl: services.configuration.apiUrl,
+      transport: services.network.httpTransport,
+    }),
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;
+
+export const [RuntimeContext, useRuntime] = createRequiredContext<Runtime>('RuntimeContext');

@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 60_000;
+const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * `hasRefetchedAll` tells whether the refetch that follows the first connection attempt has started.
+ * Until then, screens show restored data without a request of their own, which would be repeated.
+ */
+export function createQueryClient(hasRefetchedAll: () => boolean): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        // The API client has already retried.
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: GARBAGE_COLLECTION_TIME_MS,
+        refetchOnMount: hasRefetchedAll,
+        refetchOnWindowFocus: false,
+      },
+      // A mutation fails at once without a connection. Its variables can hold a password or a PIN.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,49 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { KeyValueStorage } from '../services/storage';
+
+const MAX_QUERY_COUNT = 40;
+const MAX_PAGE_COUNT = 2;
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
+}
+
+/** A query whose last refetch failed is stored with its data and without the error. */
+function createStoredQuery(query: DehydratedQuery): DehydratedQuery {
+  const data = truncatePages(query.state.data);
+  return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null } };
+}
+
+function serializeClient(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT)
+    .map(createStoredQuery);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function shouldPersistQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.meta?.persist !== false;
+}
+
+/** A new `appVersion` discards the stored queries, because their shape may have changed. */
+export function createPersistOptions(
+  storage: KeyValueStorage,
+  appVersion: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeClient }),
+    buster: appVersion,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}

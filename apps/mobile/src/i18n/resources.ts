@@ -1,0 +1,17 @@
+import { errorTexts } from './error-texts';
+import { generalTexts } from './general-texts';
+
+/** The texts of each namespace, in both languages. */
+export const NAMESPACE_TEXTS = {
+  errors: errorTexts,
+  general: generalTexts,
+};
+
+type NamespaceTexts = typeof NAMESPACE_TEXTS;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'general';
+    resources: { [Namespace in keyof NamespaceTexts]: NamespaceTexts[Namespace]['en'] };
+  }
+}

@@ -1,0 +1,30 @@
+import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
+import type { Services } from '../services/services';
+import { appLifecycle } from './app-lifecycle';
+import { readConfiguration } from './configuration';
+import { device } from './device';
+import { haptics } from './haptics';
+import { network } from './network';
+import { secureStorage, storage } from './storage';
+
+export function createNativeServices(): Services {
+  return {
+    appLifecycle,
+    clipboard: {
+      async copyText(text) {
+        await Clipboard.setStringAsync(text);
+      },
+    },
+    configuration: readConfiguration(),
+    device,
+    haptics,
+    links: {
+      openUrl: (url) => void Linking.openURL(url),
+      openSystemSettings: () => void Linking.openSettings(),
+    },
+    network,
+    secureStorage,
+    storage,
+  };
+}

@@ -1,0 +1,5 @@
+export type HapticFeedback = 'success' | 'error' | 'selection' | 'impact';
+
+export interface HapticsService {
+  play: (feedback: HapticFeedback) => void;
+}

@@ -1,0 +1,27 @@
+import type { AppLifecycleService } from './app-lifecycle';
+import type { ClipboardService } from './clipboard';
+import type { DeviceService } from './device';
+import type { HapticsService } from './haptics';
+import type { LinkService } from './links';
+import type { NetworkService } from './network';
+import type { SecureStorageService, StorageService } from './storage';
+
+export interface Configuration {
+  /** Origin of the API, without a trailing slash. */
+  apiUrl: string;
+  /** Origin of the web app, without a trailing slash. */
+  webUrl: string;
+}
+
+/** Everything outside the app's own code. Each entry point passes its implementations to `<App>`. */
+export interface Services {
+  appLifecycle: AppLifecycleService;
+  clipboard: ClipboardService;
+  configuration: Configuration;
+  device: DeviceService;
+  haptics: HapticsService;
+  links: LinkService;
+  network: NetworkService;
+  secureStorage: SecureStorageService;
+  storage: StorageService;
+}
