@@ -1,0 +1,149 @@
+import { buffer } from 'node:stream/consumers';
+import type { Locale } from '@corporate-card/core/locales';
+import PDFDocument from 'pdfkit';
+import { drawTable, type PdfTable } from './pdf-table.ts';
+import {
+  applyTextStyle,
+  COLORS,
+  CONTENT_WIDTH,
+  PAGE,
+  REGULAR_FONT,
+  type TextStyle,
+  toPrintableText,
+} from './pdf-theme.ts';
+
+export type PdfBlock =
+  | { type: 'highlight'; label: string; value: string; note?: string }
+  | { type: 'heading'; text: string }
+  | { type: 'paragraph'; text: string }
+  | { type: 'note'; text: string }
+  | { type: 'fields'; fields: [label: string, value: string][] }
+  | { type: 'signatures'; labels: string[] }
+  | ({ type: 'table' } & PdfTable);
+
+export interface PdfContent {
+  title: string;
+  subtitle?: string;
+  /** Printed at the top right of the first page, such as the company's name and address. */
+  letterhead?: string[];
+  locale: Locale;
+  createdAt: Date;
+  blocks: PdfBlock[];
+}
+
+const PRODUCT_NAME = 'Corporate Card';
+const BLOCK_GAP = 20;
+/** A block that starts lower on the page would leave its heading or first line alone there. */
+const MIN_BLOCK_HEIGHT = 100;
+const PAGE_LABELS: Record<Locale, (pageNumber: number, pageCount: number) => string> = {
+  en: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
+  de: (pageNumber, pageCount) => `Seite ${pageNumber} von ${pageCount}`,
+};
+
+function drawText(document: PDFKit.PDFDocument, style: TextStyle, text: string): void {
+  const options = { width: CONTENT_WIDTH, lineGap: 3 };
+  applyTextStyle(document, style).text(toPrintableText(text), PAGE.margin, document.y, options);
+}
+
+function drawHeader(document: PDFKit.PDFDocument, { title, subtitle, letterhead = [] }: PdfContent): void {
+  const { margin } = PAGE;
+  document.roundedRect(margin, margin, 22, 15, 3.5).fill(COLORS.primary);
+  document.roundedRect(margin + 3.5, margin + 9, 8, 2.5, 1.25).fill(COLORS.accent);
+  applyTextStyle(document, 'brand').text(PRODUCT_NAME, margin + 29, margin + 1);
+
+  document.y = margin + 1;
+  for (const [index, line] of letterhead.entries()) {
+    applyTextStyle(document, index === 0 ? 'strong' : 'label');
+    const options = { width: CONTENT_WIDTH / 2, align: 'right', lineGap: 2 } as const;
+    document.text(toPrintableText(line), PAGE.width / 2, document.y, options);
+  }
+
+  document.y = Math.max(document.y + 12, margin + 56);
+  drawText(document, 'title', title);
+  if (subtitle) drawText(document, 'subtitle', subtitle);
+}
+
+function drawHighlight(document: PDFKit.PDFDocument, label: string, value: string, note = ''): void {
+  const [top, height, padding] = [document.y, 88, 20];
+  const left = PAGE.margin + padding;
+  const line = { width: CONTENT_WIDTH - 2 * padding, height: 40, ellipsis: true };
+  document.roundedRect(PAGE.margin, top, CONTENT_WIDTH, height, 14).fill(COLORS.primary);
+  applyTextStyle(document, 'highlightLabel').text(toPrintableText(label), left, top + padding, line);
+  document.text(toPrintableText(note), left, top + padding, { ...line, align: 'right' });
+  applyTextStyle(document, 'highlightValue').text(toPrintableText(value), left, top + padding + 17, line);
+  document.y = top + height;
+}
+
+function drawSignatures(document: PDFKit.PDFDocument, labels: string[]): void {
+  const gap = 28;
+  const width = (CONTENT_WIDTH - gap * (labels.length - 1)) / labels.length;
+  const lineY = document.y + 36;
+  for (const [index, label] of labels.entries()) {
+    const x = PAGE.margin + index * (width + gap);
+    document.rect(x, lineY, width, 0.6).fill(COLORS.secondary);
+    applyTextStyle(document, 'caption').text(toPrintableText(label), x, lineY + 6, { width });
+  }
+}
+
+async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise<void> {
+  switch (block.type) {
+    case 'highlight':
+      return drawHighlight(document, block.label, block.value, block.note);
+    case 'heading':
+      return drawText(document, 'heading', block.text);
+    case 'paragraph':
+      return drawText(document, 'body', block.text);
+    case 'note':
+      return drawText(document, 'caption', block.text);
+    case 'signatures':
+      return drawSignatures(document, block.labels);
+    case 'table':
+      return drawTable(document, block);
+    case 'fields':
+      return drawTable(document, {
+        columns: [
+          { title: '', weight: 1, style: 'label' },
+          { title: '', weight: 2.4 },
+        ],
+        rows: block.fields,
+      });
+  }
+}
+
+function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): void {
+  const pageCount = document.bufferedPageRange().count;
+  const y = PAGE.height - PAGE.margin;
+  // An explicit height keeps PDFKit from starting a new page for text inside the bottom margin.
+  const line = { width: CONTENT_WIDTH, height: 10, ellipsis: true };
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    document.switchToPage(pageIndex);
+    applyTextStyle(document, 'caption')
+      .text(toPrintableText(title), PAGE.margin, y, { ...line, width: CONTENT_WIDTH * 0.75 })
+      .text(PAGE_LABELS[locale](pageIndex + 1, pageCount), PAGE.margin, y, { ...line, align: 'right' });
+  }
+}
+
+/** Renders an A4 document in the product's look. Text wraps, and blocks continue across pages. */
+export async function renderPdf(content: PdfContent): Promise<Buffer> {
+  const document = new PDFDocument({
+    size: [PAGE.width, PAGE.height],
+    margins: { top: PAGE.margin, left: PAGE.margin, right: PAGE.margin, bottom: PAGE.bottomMargin },
+    font: REGULAR_FONT,
+    lang: content.locale,
+    bufferPages: true,
+    info: { Title: content.title, Creator: PRODUCT_NAME, CreationDate: content.createdAt },
+  });
+
+  drawHeader(document, content);
+  for (const [index, block] of content.blocks.entries()) {
+    const followsHeading = content.blocks[index - 1]?.type === 'heading';
+    const minHeight = block.type === 'note' || followsHeading ? 0 : MIN_BLOCK_HEIGHT;
+    document.y += followsHeading ? 4 : BLOCK_GAP;
+    if (document.y + minHeight > document.page.maxY()) document.addPage();
+    await drawBlock(document, block);
+  }
+  drawFooters(document, content);
+
+  document.end();
+  return buffer(document);
+}
