@@ -1,0 +1,31 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { handleError, handleUnknownRoute } from './error-handler.ts';
+
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+export type Api = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Creates a Fastify instance with zod validation and the `{ code, message }` error format. */
+export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = []): Api {
+  const api = Fastify({
+    loggerInstance: logger,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(handleError);
+  api.setNotFoundHandler(handleUnknownRoute);
+  return api;
+}

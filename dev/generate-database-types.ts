@@ -1,0 +1,39 @@
+import path from 'node:path';
+import { createDatabase } from '@corporate-card/server/database/connection';
+import { migrateDatabase } from '@corporate-card/server/database/migrate';
+import { generate, PostgresDialect } from 'kysely-codegen';
+import pg from 'pg';
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from './database.ts';
+
+const databaseUrl = createTemporaryDatabaseUrl('types');
+await prepareDevDatabase(databaseUrl);
+const database = createDatabase(new pg.Pool({ connectionString: databaseUrl }));
+try {
+  await migrateDatabase(database);
+  await generate({
+    db: database.withoutPlugins(),
+    dialect: new PostgresDialect({ dateParser: 'string' }),
+    outFile: path.join(import.meta.dirname, '../apps/server/src/database/types.ts'),
+    includePattern: 'public.*',
+    camelCase: true,
+    // Matches the type parsers in connection.ts.
+    typeMapping: { int8: 'number', numeric: 'number' },
+    customImports: {
+      Address: '@corporate-card/core/schemas/primitives',
+      Category: '@corporate-card/core/categories',
+      Shipment: '@corporate-card/core/schemas/cards',
+    },
+    overrides: {
+      columns: {
+        'cards.allowed_categories': 'Category[] | null',
+        'cards.shipment': 'Shipment | null',
+        'cards.shipping_address': 'Address | null',
+        'companies.address': 'Address',
+        'transactions.merchant_category': 'Category',
+      },
+    },
+  });
+} finally {
+  await database.destroy();
+  await dropDatabase(databaseUrl);
+}
