@@ -1,3 +1,4 @@
+import { uiTexts } from '../ui/texts';
 import { errorTexts } from './error-texts';
 import { generalTexts } from './general-texts';
 
@@ -5,6 +6,7 @@ import { generalTexts } from './general-texts';
 export const NAMESPACE_TEXTS = {
   errors: errorTexts,
   general: generalTexts,
+  ui: uiTexts,
 };
 
 type NamespaceTexts = typeof NAMESPACE_TEXTS;

@@ -1,0 +1,42 @@
+import { formatMoney, type MoneyFormatOptions } from '@corporate-card/core/money';
+import { addDays, getCalendarDate } from '@corporate-card/core/periods';
+import { useTranslation } from 'react-i18next';
+import { formatDate, type DateStyle } from './format-date';
+import { useDeviceCalendar } from './use-device-calendar';
+import { useLocale } from './use-locale';
+
+/** Formatting functions for the app's language and the device's time zone. */
+export function useFormatters() {
+  const { t } = useTranslation('ui');
+  const locale = useLocale();
+  const { timeZone, today } = useDeviceCalendar();
+
+  const format = (value: string, style: DateStyle) => formatDate(value, style, locale, timeZone);
+
+  function formatRelativeDate(calendarDate: string, thisYearStyle: DateStyle, otherYearStyle: DateStyle) {
+    if (calendarDate === today) return t('today');
+    if (calendarDate === addDays(today, -1)) return t('yesterday');
+    const isThisYear = calendarDate.slice(0, 4) === today.slice(0, 4);
+    return format(calendarDate, isThisYear ? thisYearStyle : otherYearStyle);
+  }
+
+  return {
+    formatAmount: (amountMinor: number, currency: string, options?: MoneyFormatOptions) =>
+      formatMoney(amountMinor, currency, locale, options),
+    /** Omits a zero fraction: €3,000. */
+    formatLimit: (amountMinor: number, currency: string) =>
+      formatMoney(amountMinor, currency, locale, { omitZeroFraction: true }),
+    formatDate: format,
+    /** "Today", "Yesterday" or "Mon, 11 January". */
+    formatDay: (calendarDate: string) => formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate'),
+    /** "Today, 08:12" or "11 Jan, 20:47". */
+    formatInstant(instant: string) {
+      const day = formatRelativeDate(
+        getCalendarDate(new Date(instant), timeZone),
+        'dayMonthShort',
+        'dateShort',
+      );
+      return `${day}, ${format(instant, 'time')}`;
+    },
+  };
+}

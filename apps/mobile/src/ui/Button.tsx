@@ -1,0 +1,93 @@
+import { RADII, type Colors } from '@corporate-card/core/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'plainDanger';
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: keyof Colors; background?: keyof Colors }> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: { foreground: 'text', background: 'muted' },
+  danger: { foreground: 'onDanger', background: 'danger' },
+  plain: { foreground: 'text' },
+  plainDanger: { foreground: 'danger' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Disables the button and shows the text below it. */
+  disabledReason?: string | null;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  accessibilityLabel,
+  isLoading = false,
+  isDisabled = false,
+  disabledReason,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const isUnavailable = isDisabled || Boolean(disabledReason);
+  const variantColors = VARIANT_COLORS[variant];
+  const foreground = isUnavailable ? 'secondary' : variantColors.foreground;
+  const background = variantColors.background && colors[isUnavailable ? 'border' : variantColors.background];
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label={accessibilityLabel ?? label}
+        aria-busy={isLoading}
+        accessibilityHint={disabledReason ?? undefined}
+        disabled={isUnavailable || isLoading}
+        onPress={() => onPress()}
+        style={[styles.button, styles[size], { backgroundColor: background }]}
+      >
+        {isLoading && <ActivityIndicator size="small" color={colors[foreground]} />}
+        {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} />}
+        <Text
+          variant={size === 'small' ? 'secondary' : 'body'}
+          weight={600}
+          color={foreground}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Touchable>
+      {disabledReason ? (
+        <Text variant="secondary" color="secondary" isCentered>
+          {disabledReason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 8,
+    borderRadius: RADII.sheet,
+  },
+  regular: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 24 },
+  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16 },
+  label: { flexShrink: 1 },
+});

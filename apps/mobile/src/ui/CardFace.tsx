@@ -1,0 +1,111 @@
+import { CARD_FACES, RADII, type CardFaceName } from '@corporate-card/core/design-tokens';
+import type { Card } from '@corporate-card/core/schemas/cards';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CardSurface } from './CardSurface';
+import { Text } from './Text';
+
+// The face has a fixed aspect ratio, so its text cannot grow far. Screen readers get the whole label.
+const MAX_FACE_FONT_SCALE = 1.2;
+const MASK = '••••';
+
+/** A stored card, or a draft without `last4`. */
+type FaceCard = Pick<Card, 'type' | 'status' | 'nameOnCard' | 'label'> &
+  Partial<Pick<Card, 'last4' | 'isAdminLock' | 'shipment'>>;
+
+type DisplayStatus = Card['status'] | 'new' | 'shipped' | 'adminLocked';
+
+const STATUS_ICONS: Partial<Record<DisplayStatus, LucideIcon>> = {
+  requested: Clock,
+  shipped: Truck,
+  locked: Lock,
+  adminLocked: Lock,
+  terminated: Ban,
+};
+
+export function getDisplayStatus({ status, last4, isAdminLock, shipment }: FaceCard): DisplayStatus {
+  if (last4 === undefined) return 'new';
+  if (status === 'locked' && isAdminLock) return 'adminLocked';
+  const isShipped = shipment?.status === 'shipped' || shipment?.status === 'delivered';
+  return status === 'requested' && isShipped ? 'shipped' : status;
+}
+
+export function getFaceName(card: Pick<Card, 'type' | 'status'>): CardFaceName {
+  return card.status === 'active' ? card.type : card.status;
+}
+
+export function CardFace({ card, companyName }: { card: FaceCard; companyName: string }) {
+  const { t } = useTranslation('ui');
+  const isLocked = card.status === 'locked';
+  const face = CARD_FACES[getFaceName(card)];
+  const displayStatus = getDisplayStatus(card);
+  const StatusIcon = STATUS_ICONS[displayStatus];
+  const statusText = t(`cardStatuses.${displayStatus}`);
+  // Activation proves possession with the last four digits, so they stay hidden until then.
+  const last4 = card.status === 'requested' ? undefined : card.last4;
+  const caption = [t(`cardTypes.${card.type}`), card.label].filter(Boolean).join(' · ');
+  const spokenParts = [
+    t(`cardTitles.${card.type}`),
+    card.label,
+    last4 && t('endingIn', { last4 }),
+    statusText,
+  ];
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FACE_FONT_SCALE };
+
+  return (
+    <View accessible role="img" aria-label={spokenParts.filter(Boolean).join(', ')}>
+      <CardSurface face={isLocked ? card.type : getFaceName(card)} isLocked={isLocked}>
+        <View style={styles.row}>
+          <Text {...textProps} weight={600} style={[styles.name, { color: face.text }]}>
+            {companyName}
+          </Text>
+          <View style={[styles.badge, { backgroundColor: face.overlay }]}>
+            {StatusIcon && <StatusIcon size={12} color={face.text} />}
+            <Text {...textProps} variant="label" weight={600} style={{ color: face.text }}>
+              {statusText}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.bottom}>
+          <Text {...textProps} variant="label" weight={400} style={{ color: face.secondary }}>
+            {caption}
+          </Text>
+          <View style={styles.row}>
+            <Text {...textProps} weight={500} style={[styles.name, { color: face.text }]}>
+              {card.nameOnCard}
+            </Text>
+            <Text
+              {...textProps}
+              variant="heading"
+              weight={500}
+              isTabular
+              style={[styles.number, { color: face.text }]}
+            >
+              {`${MASK} ${last4 ?? MASK}`}
+            </Text>
+          </View>
+        </View>
+      </CardSurface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingVertical: 4,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+  },
+  bottom: { gap: 2 },
+  number: { letterSpacing: 1 },
+});

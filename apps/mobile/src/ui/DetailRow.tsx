@@ -1,0 +1,39 @@
+import type { Colors } from '@corporate-card/core/design-tokens';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { RowFrame } from './RowFrame';
+import { Text } from './Text';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: keyof Colors;
+  onPress?: () => void;
+}
+
+/** A label with its value. The value moves to a second line when both do not fit. */
+export function DetailRow({ label, value, valueColor, onPress }: DetailRowProps) {
+  return (
+    <RowFrame aria-label={`${label}, ${value}`} onPress={onPress}>
+      <View style={styles.columns}>
+        <Text color="secondary">{label}</Text>
+        <Text weight={500} color={valueColor} style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      {onPress && <Icon icon={ChevronRight} size={18} color="secondary" />}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 16,
+  },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
+}
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="subtitle" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="secondary" isCentered>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button size="small" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingTop: 24,
+    paddingBottom: 56,
+  },
+  texts: { gap: 8, maxWidth: 320 },
+});

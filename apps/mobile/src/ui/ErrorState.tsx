@@ -1,0 +1,28 @@
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
+import { useTranslation } from 'react-i18next';
+import { useConnectionStatus } from '../connectivity/use-connectivity';
+import { useErrorText } from '../i18n/use-error-text';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  query: { error: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
+}
+
+/** Shown when `query` failed and has no cached data. */
+export function ErrorState({ query }: ErrorStateProps) {
+  const { t } = useTranslation(['ui', 'general']);
+  const getErrorText = useErrorText();
+  const cause = useConnectionStatus() === 'offline' ? 'offline' : 'error';
+
+  if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
+    return <EmptyState illustration="search" title={getErrorText(query.error)} />;
+  }
+  return (
+    <EmptyState
+      illustration={cause}
+      title={t(`${cause}.title`)}
+      message={t(`${cause}.message`)}
+      action={{ label: t('general:retry'), onPress: () => void query.refetch(), isLoading: query.isFetching }}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, SCREEN_MARGIN, SECTION_GAP } from './theme';
+import { useContentPadding } from './use-content-padding';
+
+// Leaves room for a field's error text between the caret and the footer.
+const CARET_MARGIN = 56;
+
+interface FormScreenProps {
+  children: ReactNode;
+  /** The primary action. It stays at the bottom and moves up with the keyboard. */
+  footer?: ReactNode;
+  /** Set on a screen without a navigation header. */
+  hasTopInset?: boolean;
+}
+
+export function FormScreen({ children, footer, hasTopInset = false }: FormScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const contentPadding = useContentPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight - insets.bottom : 0) + CARET_MARGIN}
+        contentContainerStyle={[styles.content, contentPadding]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SECTION_GAP },
+  footer: { gap: 4, paddingTop: 12, paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.background },
+}));

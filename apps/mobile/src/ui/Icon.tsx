@@ -1,0 +1,15 @@
+import type { Colors } from '@corporate-card/core/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import { useTheme } from './theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: keyof Colors;
+}
+
+/** A decorative icon. The surrounding control carries the accessible label. */
+export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <Glyph aria-hidden size={size} color={colors[color]} style={{ flexShrink: 0 }} />;
+}

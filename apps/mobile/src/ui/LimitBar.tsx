@@ -1,0 +1,80 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useFormatters } from '../i18n/use-formatters';
+import { getLimitUsage } from './limit-usage';
+import { Text } from './Text';
+import { createStylesHook, useTheme } from './theme';
+
+const FILL_DURATION_MS = 400;
+const LEVEL_COLORS = { normal: 'primary', near: 'warning', reached: 'danger', exceeded: 'danger' } as const;
+
+function Fill({ ratio, color, opacity }: { ratio: number; color: string; opacity: number }) {
+  const styles = useStyles();
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${ratio * 100}%` as const, { duration: FILL_DURATION_MS }),
+  }));
+  return <Animated.View style={[styles.fill, { backgroundColor: color, opacity }, widthStyle]} />;
+}
+
+/** The month's available amount, and a bar of settled spend (solid) and holds (light) against the limit. */
+export function LimitBar({ card }: { card: Card }) {
+  const { t } = useTranslation('ui');
+  const { formatAmount, formatLimit, formatDate } = useFormatters();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
+  const color = LEVEL_COLORS[level];
+
+  const remaining = formatAmount(Math.abs(remainingMinor), card.currency);
+  const remainingCaption = t(`limit.levels.${level}`);
+  const spent = formatAmount(card.spentThisPeriodMinor, card.currency, {
+    omitZeroFraction: card.spentThisPeriodMinor === 0,
+  });
+  const limit = formatLimit(card.effectiveLimitMinor, card.currency);
+  const renewal = t('limit.renews', { date: formatDate(card.renewsOn, 'dayMonthShort') });
+
+  return (
+    <View
+      accessible
+      aria-label={`${remaining} ${remainingCaption}. ${t('limit.spoken', { spent, limit })}. ${renewal}`}
+      style={styles.container}
+    >
+      <View style={styles.header}>
+        <Text variant="subtitle" color={level === 'normal' ? 'text' : color} style={styles.remaining}>
+          {remaining}
+          <Text
+            variant="secondary"
+            color={level === 'normal' ? 'secondary' : color}
+          >{` ${remainingCaption}`}</Text>
+        </Text>
+        <Text variant="secondary" color="secondary">
+          {renewal}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <Fill ratio={spentRatio} color={colors[color]} opacity={0.4} />
+        <Fill ratio={settledRatio} color={colors[color]} opacity={1} />
+      </View>
+      <Text variant="secondary" color="secondary">
+        {t('limit.usage', { spent, limit })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { gap: 6 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  remaining: { flexShrink: 1 },
+  track: { height: 8, overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: colors.border },
+  fill: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: RADII.pill },
+}));

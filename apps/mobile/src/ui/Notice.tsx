@@ -1,0 +1,77 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { useTheme } from './theme';
+import { TONE_COLORS } from './tones';
+import { useAnnouncement } from './use-announcement';
+
+const DEFAULT_ICONS = { neutral: Info, positive: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: keyof typeof DEFAULT_ICONS;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline message. A notice with the danger tone is an alert and is announced. */
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: NoticeProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  const messageColor = tone === 'neutral' ? 'secondary' : foreground;
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? (title ?? message) : null);
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={17} color={messageColor} />
+      </View>
+      <View style={styles.body}>
+        <View accessible role={isAlert ? 'alert' : undefined} style={styles.texts}>
+          {title ? (
+            <Text variant="secondary" weight={600} color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" color={messageColor}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <View style={styles.action}>
+            <TextButton label={action.label} color={foreground} onPress={action.onPress} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: 11,
+    paddingHorizontal: 14,
+    borderRadius: RADII.field,
+  },
+  icon: { paddingTop: 1 },
+  body: { flex: 1 },
+  texts: { gap: 2 },
+  action: { alignItems: 'flex-start', marginTop: -4, marginBottom: -11 },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createStylesHook, SECTION_GAP } from './theme';
+import { useContentPadding } from './use-content-padding';
+import { useRefreshControl } from './use-refresh-control';
+
+interface ScrollContentProps {
+  children: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The scrolling body of a screen without text fields. */
+export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
+  const styles = useStyles();
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      style={styles.scrollView}
+      contentContainerStyle={[styles.content, contentPadding]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SECTION_GAP },
+}));

@@ -1,0 +1,74 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import { MAX_SEARCH_LENGTH } from '@corporate-card/core/limits';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { MAX_FONT_SCALE } from './Text';
+import { createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, useTheme } from './theme';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible label. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  return (
+    <View style={styles.field}>
+      <Icon icon={Search} size={18} color="secondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={CircleX}
+          label={t('clearSearch')}
+          color="secondary"
+          hasBackground={false}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 14,
+    borderRadius: RADII.field,
+    backgroundColor: colors.muted,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 8,
+    paddingHorizontal: 0,
+    fontSize: 16,
+    fontFamily: FONT_FAMILIES[400],
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { createStylesHook, SCREEN_MARGIN } from './theme';
+
+const MIN_TOP_GAP = 48;
+
+interface SheetContentProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+/** The body of a native form sheet that fits its content. It scrolls when the content exceeds the window. */
+export function SheetContent({ title, message, children }: SheetContentProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.sheet}>
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: height - insets.top - MIN_TOP_GAP }}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="subtitle" weight={700}>
+            {title}
+          </Text>
+          {message ? <Text color="secondary">{message}</Text> : null}
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  sheet: { backgroundColor: colors.surface },
+  content: { gap: 16, paddingTop: 28, paddingHorizontal: SCREEN_MARGIN },
+  header: { gap: 8 },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { createStylesHook, MIN_TOUCH_SIZE, SCREEN_MARGIN } from './theme';
+
+interface TabScreenProps {
+  title: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  /** A ScrollContent or a list. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, actions, children }: TabScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top + 8 }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: 6,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,79 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../services/ServicesContext';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { createStylesHook, FADE_DURATION_MS, GROUP_PADDING, SCREEN_MARGIN } from './theme';
+import { dismissToast, useToastStore } from './toast-store';
+
+const TIMEOUT_MS = 4_000;
+const ACTION_TIMEOUT_MS = 10_000;
+// Clears the tab bar and a form's footer button.
+const BOTTOM_OFFSET = 80;
+const TONE_ICONS = { success: CircleCheck, error: CircleAlert };
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    if (toast.tone) haptics.play(toast.tone);
+    const timer = setTimeout(dismissToast, toast.action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast, haptics]);
+  useEffect(() => dismissToast, []);
+
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  return (
+    <Animated.View
+      key={message}
+      entering={FadeInDown.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />
+      <View accessible role="alert" style={styles.message}>
+        <Text variant="secondary" weight={500} color="background">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="background"
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: GROUP_PADDING,
+    borderRadius: RADII.control,
+    backgroundColor: colors.text,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: 15 },
+}));
