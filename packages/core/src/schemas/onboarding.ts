@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { COMPANY_CURRENCIES } from '../currencies.ts';
+import { MAX_INVITEE_COUNT, MAX_PERSON_NAME_LENGTH } from '../email-list.ts';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.ts';
+import { LOCALES } from '../locales.ts';
+import { emailSchema, roleSchema } from './accounts.ts';
+import { addressSchema, createLineSchema } from './primitives.ts';
+
+const MAX_COMPANY_NAME_LENGTH = 100;
+
+function isTimeZone(name: string): boolean {
+  try {
+    // Intl also accepts offsets such as +01:00, whose sign PostgreSQL reads the other way round.
+    return /^[A-Za-z]/.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+const personNameSchema = createLineSchema(MAX_PERSON_NAME_LENGTH);
+const optionalPersonNameSchema = personNameSchema.or(z.literal('')).default('');
+
+/** What a card issuer needs to know about a cardholder. */
+const personSchema = z.object({
+  firstName: personNameSchema,
+  lastName: personNameSchema,
+  phoneNumber: createLineSchema(40).describe("International, or national in the company's country"),
+});
+
+/** The secret of an emailed link. It travels in a body, never in a URL that a server could log. */
+export const linkTokenSchema = z.object({ token: z.string().min(1).max(200) });
+
+export const newPasswordSchema = z.object({
+  password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+});
+
+export const passwordLinkSchema = linkTokenSchema.extend(newPasswordSchema.shape);
+export type PasswordLinkInput = z.infer<typeof passwordLinkSchema>;
+
+export const registrationSchema = z.object({
+  company: z.object({
+    name: createLineSchema(MAX_COMPANY_NAME_LENGTH),
+    address: addressSchema,
+    currency: z.enum(COMPANY_CURRENCIES),
+    timeZone: z.string().max(100).refine(isTimeZone, 'Expected an IANA time zone'),
+  }),
+  admin: personSchema.extend({ email: emailSchema }),
+  locale: z.enum(LOCALES),
+});
+export type RegistrationInput = z.infer<typeof registrationSchema>;
+
+/** Whom a link is for, shown before the recipient uses it. */
+export const linkPreviewSchema = z.object({
+  email: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  companyName: z.string(),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
+export const createInvitationsSchema = z.object({
+  invitees: z
+    .array(
+      z.object({
+        email: emailSchema,
+        firstName: optionalPersonNameSchema,
+        lastName: optionalPersonNameSchema,
+      }),
+    )
+    .min(1)
+    .max(MAX_INVITEE_COUNT),
+  role: roleSchema.default('cardholder'),
+});
+export type CreateInvitationsInput = z.input<typeof createInvitationsSchema>;
+
+const invitationResultSchema = z.object({
+  email: z.string(),
+  outcome: z
+    .enum(['invited', 'already_invited', 'already_member', 'email_taken'])
+    .describe('Only `invited` sends an email. email_taken: the address belongs to another company.'),
+});
+export type InvitationResult = z.infer<typeof invitationResultSchema>;
+
+export const invitationResultsSchema = z.object({ results: z.array(invitationResultSchema) });
+
+export const acceptInvitationSchema = passwordLinkSchema.extend({
+  ...personSchema.shape,
+  locale: z.enum(LOCALES),
+});
+export type AcceptInvitationInput = z.infer<typeof acceptInvitationSchema>;
+
+export const passwordResetRequestSchema = z.object({ email: emailSchema });
