@@ -28,6 +28,8 @@ export const ERROR_STATUSES = {
   company_not_approved: 409,
   email_taken: 409,
   last_admin: 409,
+  link_invalid: 410,
+  phone_number_invalid: 422,
 
   // Cards
   admin_lock: 403,

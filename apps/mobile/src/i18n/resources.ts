@@ -1,5 +1,5 @@
+import { errorTexts } from '@corporate-card/core/texts/error-texts';
 import { uiTexts } from '../ui/texts';
-import { errorTexts } from './error-texts';
 import { generalTexts } from './general-texts';
 
 /** The texts of each namespace, in both languages. */

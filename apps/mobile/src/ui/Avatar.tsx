@@ -1,4 +1,4 @@
-import { TINT_NAMES } from '@corporate-card/core/design-tokens';
+import { getInitials, getTintName } from '@corporate-card/core/avatar';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -8,19 +8,6 @@ interface AvatarProps {
   size?: number;
   /** The signed-in user's avatar has the accent colour. Others get a tint derived from the name. */
   isCurrentUser?: boolean;
-}
-
-function getInitials(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(([letter]) => letter);
-  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
-}
-
-function getTintName(name: string) {
-  const checksum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TINT_NAMES[checksum % TINT_NAMES.length] ?? 'slate';
 }
 
 export function Avatar({ name, size = 40, isCurrentUser = false }: AvatarProps) {

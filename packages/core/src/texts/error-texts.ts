@@ -1,4 +1,5 @@
-import { defineTexts } from './define-texts';
+import { ApiError } from '../client/api-error.ts';
+import { defineTexts } from './define-texts.ts';
 
 /** The user's text for each API error code. A code that is missing here shows `internal_error`. */
 export const errorTexts = defineTexts({
@@ -24,6 +25,9 @@ export const errorTexts = defineTexts({
 
     company_not_approved: 'Your company is still under review.',
     email_taken: 'This email already has an account.',
+    link_invalid: 'This link has expired or has already been used.',
+    phone_number_invalid:
+      'Check the number. If it’s from another country, start with the country code, such as +44.',
     last_admin: 'Your company needs at least one active admin.',
 
     admin_lock: 'Only an admin can unlock this card.',
@@ -44,6 +48,15 @@ export const errorTexts = defineTexts({
     file_corrupt: 'This file is damaged and can’t be opened.',
     file_password_protected: 'This PDF is password-protected. Add a copy without a password.',
     image_too_large: 'This image has too many pixels. Add a smaller one.',
+
+    accounting_not_configured: 'Set up accounting before you export.',
+    datev_requires_eur: 'DATEV is available for companies that pay in euros.',
+    account_invalid: 'This account number doesn’t fit your chart of accounts.',
+    vat_sum_mismatch: 'The VAT lines must add up to the amount of the transaction.',
+    nothing_to_export: 'There’s nothing left to export.',
+    xero_not_connected: 'Connect Xero and choose a bank account in the accounting setup first.',
+    xero_authorization_invalid: 'Xero didn’t confirm the connection. Connect again.',
+    xero_unavailable: 'Xero isn’t responding. Try again shortly.',
   },
   de: {
     network_error: 'Verbindung erforderlich',
@@ -67,6 +80,9 @@ export const errorTexts = defineTexts({
 
     company_not_approved: 'Dein Unternehmen wird noch geprüft.',
     email_taken: 'Für diese E-Mail-Adresse gibt es schon ein Konto.',
+    link_invalid: 'Dieser Link ist abgelaufen oder wurde schon verwendet.',
+    phone_number_invalid:
+      'Prüfe die Nummer. Stammt sie aus dem Ausland, beginne mit der Landesvorwahl, etwa +43.',
     last_admin: 'Dein Unternehmen braucht mindestens einen aktiven Admin.',
 
     admin_lock: 'Nur ein Admin kann diese Karte entsperren.',
@@ -80,12 +96,33 @@ export const errorTexts = defineTexts({
     issuer_rejected: 'Der Kartenherausgeber hat die Anfrage abgelehnt.',
     issuer_unavailable: 'Der Kartenherausgeber antwortet nicht. Versuche es gleich noch einmal.',
 
-    transaction_exported: 'Dieser Umsatz wurde an die Buchhaltung übergeben und lässt sich nicht mehr ändern.',
+    transaction_exported:
+      'Dieser Umsatz wurde an die Buchhaltung übergeben und lässt sich nicht mehr ändern.',
     receipt_limit_reached: 'Dieser Umsatz hat schon fünf Belege.',
     file_too_large: 'Diese Datei ist größer als 10 MB.',
     file_type_unsupported: 'Dieser Dateityp wird nicht unterstützt. Nimm ein Foto oder ein PDF.',
     file_corrupt: 'Diese Datei ist beschädigt und lässt sich nicht öffnen.',
     file_password_protected: 'Dieses PDF ist passwortgeschützt. Füge eine Kopie ohne Passwort hinzu.',
     image_too_large: 'Dieses Bild hat zu viele Pixel. Füge ein kleineres hinzu.',
+
+    accounting_not_configured: 'Richte die Buchhaltung ein, bevor du exportierst.',
+    datev_requires_eur: 'DATEV steht Unternehmen zur Verfügung, die in Euro abrechnen.',
+    account_invalid: 'Diese Kontonummer passt nicht zu deinem Kontenrahmen.',
+    vat_sum_mismatch: 'Die Steuerzeilen müssen zusammen den Betrag des Umsatzes ergeben.',
+    nothing_to_export: 'Es gibt nichts mehr zu exportieren.',
+    xero_not_connected: 'Verbinde zuerst Xero und wähle in der Einrichtung ein Bankkonto.',
+    xero_authorization_invalid: 'Xero hat die Verbindung nicht bestätigt. Verbinde erneut.',
+    xero_unavailable: 'Xero antwortet nicht. Versuche es gleich noch einmal.',
   },
 });
+
+type ErrorTextKey = keyof typeof errorTexts.en;
+
+function isErrorTextKey(code: string): code is ErrorTextKey {
+  return Object.hasOwn(errorTexts.en, code);
+}
+
+/** Returns the key in `errorTexts` for any thrown value. */
+export function getErrorTextKey(error: unknown): ErrorTextKey {
+  return error instanceof ApiError && isErrorTextKey(error.code) ? error.code : 'internal_error';
+}
