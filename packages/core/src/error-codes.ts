@@ -28,6 +28,15 @@ export const ERROR_STATUSES = {
   company_not_approved: 409,
   email_taken: 409,
   last_admin: 409,
+  invitation_pending: 409,
+  no_missing_receipts: 409,
+  already_reminded: 429,
+
+  // Requests
+  request_already_open: 409,
+  request_closed: 409,
+  limit_not_higher: 422,
+  request_quota_reached: 429,
   link_invalid: 410,
   phone_number_invalid: 422,
 

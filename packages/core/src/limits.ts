@@ -8,6 +8,7 @@ export const MAX_CARD_LABEL_LENGTH = 40;
 export const MAX_ADDRESS_LINE_LENGTH = 100;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_COMMENT_LENGTH = 500;
+export const MAX_REQUEST_NOTE_LENGTH = 200;
 
 export const MAX_RECEIPT_COUNT = 5;
 export const MAX_RECEIPT_SIZE_BYTES = 10 * 1024 * 1024;

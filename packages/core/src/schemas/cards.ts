@@ -69,7 +69,7 @@ export const limitMinorSchema = z
   .max(MAX_MONTHLY_LIMIT_MINOR)
   .multipleOf(MINOR_UNITS_PER_WHOLE_UNIT);
 
-const nameOnCardSchema = z
+export const nameOnCardSchema = z
   .string()
   .overwrite(transliterateName)
   .max(MAX_NAME_ON_CARD_LENGTH)
