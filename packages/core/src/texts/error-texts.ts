@@ -29,6 +29,14 @@ export const errorTexts = defineTexts({
     phone_number_invalid:
       'Check the number. If it’s from another country, start with the country code, such as +44.',
     last_admin: 'Your company needs at least one active admin.',
+    invitation_pending: 'This person hasn’t accepted the invitation yet.',
+    no_missing_receipts: 'No receipts are missing any more.',
+    already_reminded: 'A reminder has already gone out in the last 24 hours.',
+
+    request_already_open: 'There’s already an open request for this card.',
+    request_closed: 'This request has already been decided or withdrawn.',
+    limit_not_higher: 'Enter more than the card’s current limit.',
+    request_quota_reached: 'You’ve sent a lot of requests today. Try again tomorrow.',
 
     admin_lock: 'Only an admin can unlock this card.',
     last4_mismatch: 'These digits don’t match your card.',
@@ -84,6 +92,14 @@ export const errorTexts = defineTexts({
     phone_number_invalid:
       'Prüfe die Nummer. Stammt sie aus dem Ausland, beginne mit der Landesvorwahl, etwa +43.',
     last_admin: 'Dein Unternehmen braucht mindestens einen aktiven Admin.',
+    invitation_pending: 'Diese Person hat die Einladung noch nicht angenommen.',
+    no_missing_receipts: 'Es fehlen keine Belege mehr.',
+    already_reminded: 'In den letzten 24 Stunden wurde schon erinnert.',
+
+    request_already_open: 'Für diese Karte gibt es schon eine offene Anfrage.',
+    request_closed: 'Diese Anfrage wurde schon entschieden oder zurückgezogen.',
+    limit_not_higher: 'Gib mehr als das aktuelle Limit der Karte ein.',
+    request_quota_reached: 'Du hast heute schon viele Anfragen gestellt. Versuche es morgen wieder.',
 
     admin_lock: 'Nur ein Admin kann diese Karte entsperren.',
     last4_mismatch: 'Diese Ziffern passen nicht zu deiner Karte.',
