@@ -5,6 +5,7 @@ import { createDatabase, createPool, type Database } from './database/connection
 import { createLedgerPool } from './features/ledger/ledger-pool.ts';
 import { createLiveEventPublisher, type LiveEventPublisher } from './features/live-events/publisher.ts';
 import type { CardIssuer } from './integrations/card-issuer.ts';
+import type { FileStorage } from './integrations/file-storage/file-storage.ts';
 import type { Mailer } from './integrations/mailer.ts';
 
 export interface ServerSettings {
@@ -24,6 +25,7 @@ export interface ServerDependencies {
   clock: Clock;
   cardIssuer: CardIssuer;
   mailer: Mailer;
+  fileStorage: FileStorage;
 }
 
 export interface ServerContext extends ServerDependencies {

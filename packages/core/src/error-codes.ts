@@ -60,6 +60,7 @@ export const ERROR_STATUSES = {
   file_corrupt: 422,
   file_password_protected: 422,
   image_too_large: 422,
+  too_many_pages: 422,
 
   // Accounting
   accounting_not_configured: 409,

@@ -13,6 +13,7 @@ export const MAX_REQUEST_NOTE_LENGTH = 200;
 export const MAX_RECEIPT_COUNT = 5;
 export const MAX_RECEIPT_SIZE_BYTES = 10 * 1024 * 1024;
 export const MAX_RECEIPT_PIXEL_COUNT = 64_000_000;
+export const MAX_RECEIPT_PAGE_COUNT = 100;
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;

@@ -56,6 +56,7 @@ export const errorTexts = defineTexts({
     file_corrupt: 'This file is damaged and can’t be opened.',
     file_password_protected: 'This PDF is password-protected. Add a copy without a password.',
     image_too_large: 'This image has too many pixels. Add a smaller one.',
+    too_many_pages: 'This PDF has more than 100 pages. Add only the pages of the receipt.',
 
     accounting_not_configured: 'Set up accounting before you export.',
     datev_requires_eur: 'DATEV is available for companies that pay in euros.',
@@ -120,6 +121,7 @@ export const errorTexts = defineTexts({
     file_corrupt: 'Diese Datei ist beschädigt und lässt sich nicht öffnen.',
     file_password_protected: 'Dieses PDF ist passwortgeschützt. Füge eine Kopie ohne Passwort hinzu.',
     image_too_large: 'Dieses Bild hat zu viele Pixel. Füge ein kleineres hinzu.',
+    too_many_pages: 'Dieses PDF hat mehr als 100 Seiten. Füge nur die Seiten des Belegs hinzu.',
 
     accounting_not_configured: 'Richte die Buchhaltung ein, bevor du exportierst.',
     datev_requires_eur: 'DATEV steht Unternehmen zur Verfügung, die in Euro abrechnen.',

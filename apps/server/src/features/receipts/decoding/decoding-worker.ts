@@ -1,0 +1,62 @@
+import type { ErrorCode } from '@corporate-card/core/error-codes';
+import type { Locale } from '@corporate-card/core/locales';
+import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
+import sharp, { type Sharp } from 'sharp';
+import { DomainError } from '../../../errors.ts';
+import { detectMimeType } from './detect-mime-type.ts';
+import { openImage } from './open-image.ts';
+import { renderPdfPage } from './render-pdf-page.ts';
+
+// Till receipts are long and narrow, so the height limit is far above the width limit.
+const MAX_SIZES = { thumbnail: { width: 360, height: 1080 }, page: { width: 2000, height: 6000 } };
+const JPEG_QUALITY = 80;
+
+export interface DecodingTask {
+  content: Uint8Array;
+  pageNumber: number;
+  size: keyof typeof MAX_SIZES;
+  /** Language of the labels of a rendered XML e-invoice. */
+  locale: Locale;
+}
+
+export interface DecodedPage {
+  mimeType: ReceiptMimeType;
+  pageCount: number;
+  /** Upright and without metadata. */
+  jpeg: Uint8Array;
+}
+
+/** An error loses its class between threads, so it is returned as data. */
+export type DecodingResult = DecodedPage | { errorCode: ErrorCode; message: string };
+
+async function openPage(
+  task: DecodingTask,
+  mimeType: ReceiptMimeType,
+): Promise<{ image: Sharp; pageCount: number }> {
+  if (mimeType.startsWith('image/')) return { image: await openImage(task.content, mimeType), pageCount: 1 };
+
+  if (mimeType === 'application/xml')
+    throw new DomainError('file_type_unsupported', 'file is an XML document');
+  const { image, pageCount } = await renderPdfPage(task.content, task.pageNumber, MAX_SIZES[task.size]);
+  return { image: sharp(image), pageCount };
+}
+
+async function decodePage(task: DecodingTask): Promise<DecodedPage> {
+  const mimeType = await detectMimeType(task.content);
+  const { image, pageCount } = await openPage(task, mimeType);
+  const jpeg = await image
+    .resize({ ...MAX_SIZES[task.size], fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+  return { mimeType, pageCount, jpeg };
+}
+
+export default async function runDecodingTask(task: DecodingTask): Promise<DecodingResult> {
+  try {
+    return await decodePage(task);
+  } catch (error) {
+    if (error instanceof DomainError) return { errorCode: error.code, message: error.message };
+    return { errorCode: 'file_corrupt', message: `file cannot be decoded: ${String(error)}` };
+  }
+}

@@ -1,0 +1,43 @@
+import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
+import type { ServerContext } from '../../context.ts';
+import { createNotFoundError } from '../../errors.ts';
+import { decodePage } from './decoding/decode-page.ts';
+import type { ReceiptRow } from './receipt-queries.ts';
+
+export const FILE_EXTENSIONS: Record<ReceiptMimeType, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+  'application/pdf': 'pdf',
+  'application/xml': 'xml',
+};
+
+type StoragePathParts = Pick<ReceiptRow, 'id' | 'companyId' | 'transactionId' | 'sha256' | 'mimeType'>;
+
+/** The hash is part of the path, so a second upload with the same id cannot replace the stored bytes. */
+export function createStoragePath({
+  id,
+  companyId,
+  transactionId,
+  sha256,
+  mimeType,
+}: StoragePathParts): string {
+  return `${companyId}/${transactionId ?? 'inbox'}/${id}-${sha256.slice(0, 16)}.${FILE_EXTENSIONS[mimeType]}`;
+}
+
+export function getThumbnailPath(storagePath: string): string {
+  return `${storagePath}.thumbnail.jpg`;
+}
+
+/** Returns an upright JPEG without metadata, for every receipt type. pageNumber starts at 1. */
+export async function renderReceiptPage(
+  { fileStorage }: ServerContext,
+  receipt: Pick<ReceiptRow, 'id' | 'storagePath' | 'pageCount' | 'locale'>,
+  pageNumber: number,
+): Promise<Uint8Array> {
+  if (pageNumber > receipt.pageCount)
+    throw createNotFoundError('Page', `${pageNumber} of receipt ${receipt.id}`);
+  const content = await fileStorage.readFile(receipt.storagePath);
+  const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale: receipt.locale });
+  return jpeg;
+}

@@ -1,0 +1,96 @@
+import { MAX_RECEIPT_COUNT } from '@corporate-card/core/limits';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import { createNotFoundError, DomainError } from '../../errors.ts';
+
+export interface TransactionReference {
+  id: string;
+  companyId: string;
+  holderId: string;
+}
+
+type EditableTransaction = TransactionReference & { comment: string | null; exportedAt: Date | null };
+
+/** Every edit and the export take this row lock, so an edit is either in the export or rejected. */
+export async function lockTransaction(database: Database, id: string): Promise<EditableTransaction> {
+  return database
+    .selectFrom('transactions')
+    .select(['id', 'companyId', 'holderId', 'comment', 'exportedAt'])
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Transaction', id));
+}
+
+export function assertNotExported({
+  id,
+  exportedAt,
+}: {
+  id: string;
+  exportedAt: Date | string | null;
+}): void {
+  if (exportedAt)
+    throw new DomainError('transaction_exported', `Transaction ${id} is exported to accounting`);
+}
+
+function selectAttachedReceipts(database: Database, transactionId: string) {
+  return database
+    .selectFrom('receipts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('transactionId', '=', transactionId)
+    .where('deletedAt', 'is', null);
+}
+
+export async function assertBelowReceiptLimit(database: Database, transactionId: string): Promise<void> {
+  const { count } = await selectAttachedReceipts(database, transactionId).executeTakeFirstOrThrow();
+  if (count >= MAX_RECEIPT_COUNT) {
+    throw new DomainError(
+      'receipt_limit_reached',
+      `Transaction ${transactionId} already has ${count} receipts`,
+    );
+  }
+}
+
+/** Call it under lockTransaction's lock, after a receipt was attached, detached or deleted. */
+export async function recordReceiptChange(
+  database: Database,
+  transactionId: string,
+  now: Date,
+): Promise<void> {
+  // A business meal record accompanies a receipt and does not replace it.
+  const receiptCount = selectAttachedReceipts(database, transactionId).where(
+    'kind',
+    '!=',
+    'business_meal_record',
+  );
+  await database
+    .updateTable('transactions')
+    .set({ receiptCount, lastEditedAt: now })
+    .where('id', '=', transactionId)
+    .execute();
+}
+
+/**
+ * Locks the comment and the receipts. Read them for the export only after this call.
+ * Returns null if the transaction was exported before. Call publishTransactionChange after the commit.
+ */
+export async function markTransactionExported(
+  database: Database,
+  transactionId: string,
+  exportedAt: Date,
+): Promise<TransactionReference | null> {
+  const transaction = await database
+    .updateTable('transactions')
+    .set({ exportedAt })
+    .where('id', '=', transactionId)
+    .where('exportedAt', 'is', null)
+    .returning(['id', 'companyId', 'holderId'])
+    .executeTakeFirst();
+  return transaction ?? null;
+}
+
+export function publishTransactionChange(
+  { liveEvents }: ServerContext,
+  { id, companyId, holderId }: TransactionReference,
+): void {
+  liveEvents.publishChange({ type: 'transaction', id, companyId, holderId });
+}
