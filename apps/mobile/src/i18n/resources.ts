@@ -1,10 +1,12 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
+import { formTexts } from '../forms/texts';
 import { uiTexts } from '../ui/texts';
 import { generalTexts } from './general-texts';
 
 /** The texts of each namespace, in both languages. */
 export const NAMESPACE_TEXTS = {
   errors: errorTexts,
+  forms: formTexts,
   general: generalTexts,
   ui: uiTexts,
 };

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { DEFAULT_PAGE_SIZE, MAX_ADDRESS_LINE_LENGTH, MAX_PAGE_SIZE } from '../limits.ts';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_ADDRESS_LINE_LENGTH,
+  MAX_PAGE_SIZE,
+  MAX_POSTAL_CODE_LENGTH,
+} from '../limits.ts';
 
 /** UUIDs compare case-insensitively; iOS generates them in upper case. */
 export const idSchema = z.uuid().toLowerCase();
@@ -20,7 +25,7 @@ export function createLineSchema(maxLength: number) {
 export const addressSchema = z.object({
   line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
   line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH).optional(),
-  postalCode: createLineSchema(20),
+  postalCode: createLineSchema(MAX_POSTAL_CODE_LENGTH),
   city: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
   country: z
     .string()

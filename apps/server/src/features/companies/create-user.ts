@@ -1,6 +1,7 @@
 import { emailSchema, type User } from '@corporate-card/core/schemas/accounts';
 import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
+import { getUserSearchText } from './user-search-text.ts';
 
 export interface NewUser extends Omit<User, 'id' | 'fullName' | 'biometricEnabled'> {
   /** null for an invited user. */
@@ -13,7 +14,7 @@ export async function createUser(database: Database, user: NewUser): Promise<str
   const email = emailSchema.parse(user.email);
   const row = await database
     .insertInto('users')
-    .values({ ...user, email })
+    .values({ ...user, email, searchText: getUserSearchText(user) })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -1,0 +1,88 @@
+import { getCountryName, listCountries } from '@corporate-card/core/countries';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../i18n/use-locale';
+import { DetailRow } from '../ui/DetailRow';
+import { Group } from '../ui/Group';
+import { SECTION_GAP } from '../ui/theme';
+import { useChoice } from '../ui/use-prompt';
+import type { AddressValues } from './address-input';
+import { FormTextField } from './FormTextField';
+
+/** Edits the `address` field of the enclosing FormProvider. */
+export function AddressFields() {
+  const { t } = useTranslation('forms');
+  const locale = useLocale();
+  const choose = useChoice();
+  const { control, setFocus } = useFormContext<{ address: AddressValues }>();
+  const { field: countryField } = useController({ control, name: 'address.country' });
+  const lineProps = { control, returnKeyType: 'next', submitBehavior: 'submit', autoCorrect: false } as const;
+
+  async function chooseCountry() {
+    const country = await choose({
+      title: t('address.country'),
+      options: listCountries(locale).map(({ code, name }) => ({ value: code, label: name })),
+      value: countryField.value,
+    });
+    if (country) countryField.onChange(country);
+  }
+
+  return (
+    <View style={styles.fields}>
+      <FormTextField
+        {...lineProps}
+        name="address.line1"
+        label={t('address.line1')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+        onSubmitEditing={() => setFocus('address.line2')}
+      />
+      <FormTextField
+        {...lineProps}
+        name="address.line2"
+        label={t('address.line2')}
+        autoComplete="address-line2"
+        autoCapitalize="words"
+        onSubmitEditing={() => setFocus('address.postalCode')}
+      />
+      <View style={styles.columns}>
+        <View style={styles.postalCode}>
+          <FormTextField
+            {...lineProps}
+            name="address.postalCode"
+            label={t('address.postalCode')}
+            autoComplete="postal-code"
+            autoCapitalize="characters"
+            onSubmitEditing={() => setFocus('address.city')}
+          />
+        </View>
+        <View style={styles.city}>
+          <FormTextField
+            control={control}
+            name="address.city"
+            label={t('address.city')}
+            autoComplete="postal-address-locality"
+            textContentType="addressCity"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </View>
+      </View>
+      <Group>
+        <DetailRow
+          label={t('address.country')}
+          value={getCountryName(countryField.value, locale)}
+          onPress={() => void chooseCountry()}
+        />
+      </Group>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SECTION_GAP },
+  columns: { flexDirection: 'row', gap: SECTION_GAP },
+  postalCode: { flex: 2 },
+  city: { flex: 3 },
+});
