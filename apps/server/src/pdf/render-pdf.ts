@@ -88,19 +88,25 @@ function drawSignatures(document: PDFKit.PDFDocument, labels: string[]): void {
 async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise<void> {
   switch (block.type) {
     case 'highlight':
-      return drawHighlight(document, block.label, block.value, block.note);
+      drawHighlight(document, block.label, block.value, block.note);
+      break;
     case 'heading':
-      return drawText(document, 'heading', block.text);
+      drawText(document, 'heading', block.text);
+      break;
     case 'paragraph':
-      return drawText(document, 'body', block.text);
+      drawText(document, 'body', block.text);
+      break;
     case 'note':
-      return drawText(document, 'caption', block.text);
+      drawText(document, 'caption', block.text);
+      break;
     case 'signatures':
-      return drawSignatures(document, block.labels);
+      drawSignatures(document, block.labels);
+      break;
     case 'table':
-      return drawTable(document, block);
+      await drawTable(document, block);
+      break;
     case 'fields':
-      return drawTable(document, {
+      await drawTable(document, {
         columns: [
           { title: '', weight: 1, style: 'label' },
           { title: '', weight: 2.4 },

@@ -11,7 +11,7 @@ import {
 import { createLineSchema, idSchema, instantSchema, monthSchema, pageQuerySchema } from './primitives.ts';
 import { transactionSchema } from './transactions.ts';
 
-const MAX_VAT_LINE_COUNT = 5;
+export const MAX_VAT_LINE_COUNT = 5;
 const MAX_SELECTED_ITEM_COUNT = 500;
 
 const accountSchema = createLineSchema(10);

@@ -1,0 +1,84 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { createTextPdf } from '@corporate-card/test/support/accounting/export-fixtures';
+import sharp from 'sharp';
+import { extractText } from 'unpdf';
+import { expect, test } from 'vitest';
+import { createReceiptPdfs } from './receipt-pdfs.ts';
+
+const MAX_SIZE_BYTES = 19_000_000;
+
+function createLandscapeImage() {
+  return sharp({ create: { width: 200, height: 100, channels: 3, background: 'white' } });
+}
+
+async function mergeReceipts(...receipts) {
+  const [pdf] = await createReceiptPdfs(receipts, MAX_SIZE_BYTES);
+  return pdf;
+}
+
+async function createPdfReceipt(text, modifyPdf = async () => {}) {
+  const pdf = await PDFDocument.load(await createTextPdf(text));
+  await modifyPdf(pdf);
+  return { format: 'pdf', bytes: Buffer.from(await pdf.save()) };
+}
+
+async function listPageTexts(pdf) {
+  return (await extractText(new Uint8Array(pdf))).text;
+}
+
+test('merges PDFs and images in their order', async () => {
+  const image = { format: 'image', bytes: await createLandscapeImage().png().toBuffer() };
+
+  const pdf = await mergeReceipts(await createPdfReceipt('First'), image, await createPdfReceipt('Last'));
+
+  expect(await listPageTexts(pdf)).toEqual(['First', '', 'Last']);
+});
+
+test('turns a photo upright by its EXIF orientation', async () => {
+  const bytes = await createLandscapeImage().jpeg().withMetadata({ orientation: 6 }).toBuffer();
+
+  const pdf = await PDFDocument.load(await mergeReceipts({ format: 'image', bytes }));
+
+  const { width, height } = pdf.getPage(0).getSize();
+  expect(height / width).toBeCloseTo(2);
+});
+
+test('leaves a single PDF unchanged', async () => {
+  const receipt = await createPdfReceipt('Signed invoice');
+
+  expect(await mergeReceipts(receipt)).toEqual(receipt.bytes);
+});
+
+test('keeps the XML that a ZUGFeRD invoice carries', async () => {
+  const invoice = await createPdfReceipt('Invoice', (pdf) =>
+    pdf.attach(Buffer.from('<Invoice/>'), 'factur-x.xml'),
+  );
+
+  const pdf = await PDFDocument.load(await mergeReceipts(invoice, await createPdfReceipt('Tip')));
+
+  expect(pdf.getAttachments().map(({ name }) => name)).toEqual(['factur-x.xml']);
+});
+
+test('attaches the original of an XML invoice to its rendition', async () => {
+  const receipt = { ...(await createPdfReceipt('Rendition')), invoiceXml: Buffer.from('<Invoice/>') };
+
+  const pdf = await PDFDocument.load(await mergeReceipts(receipt));
+
+  expect(pdf.getAttachments().map(({ data }) => Buffer.from(data).toString())).toEqual(['<Invoice/>']);
+});
+
+test('reads a PDF that is encrypted only to restrict editing', async () => {
+  const restricted = await createPdfReceipt('Restricted', (pdf) => pdf.encrypt({ ownerPassword: 'owner' }));
+
+  const pdf = await mergeReceipts(restricted, await createPdfReceipt('Tip'));
+
+  expect(await listPageTexts(pdf)).toEqual(['Restricted', 'Tip']);
+});
+
+test('creates a second PDF when the receipts exceed the size limit', async () => {
+  const receipts = [await createPdfReceipt('First'), await createPdfReceipt('Second')];
+
+  const pdfs = await createReceiptPdfs(receipts, receipts[0].bytes.length + 1);
+
+  expect(await Promise.all(pdfs.map(listPageTexts))).toEqual([['First'], ['Second']]);
+});
