@@ -6,6 +6,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ServerContext } from './context.ts';
 import { FEATURES } from './feature-list.ts';
 import { registerAccessControl } from './features/access/access-control.ts';
+import { registerRateLimits } from './features/rate-limits/rate-limit-plugin.ts';
 import { createApi, type Api } from './http/api.ts';
 
 export async function createServer(context: ServerContext): Promise<Api> {
@@ -28,6 +29,7 @@ export async function createServer(context: ServerContext): Promise<Api> {
     transform: jsonSchemaTransform,
   });
   registerAccessControl(api, context);
+  await registerRateLimits(api, context);
 
   for (const feature of FEATURES) {
     // Each feature has its own scope, so its hooks and body parsers do not affect other routes.

@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   code_expired: 401,
   invalid_refresh_token: 401,
   account_disabled: 403,
+  account_not_activated: 403,
   wrong_password: 403,
   invalid_device_secret: 403,
   invalid_enrollment_token: 403,

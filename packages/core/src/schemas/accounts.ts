@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COMPANY_CURRENCIES } from '../currencies.ts';
 import { LOCALES } from '../locales.ts';
+import { notificationSettingsSchema } from './notifications.ts';
 import { addressSchema } from './primitives.ts';
 
 export const roleSchema = z.enum(['cardholder', 'admin']);
@@ -38,5 +39,9 @@ export const companySchema = z.object({
 export type Company = z.infer<typeof companySchema>;
 
 /** Response of GET /me. */
-export const profileSchema = z.object({ user: userSchema, company: companySchema });
+export const profileSchema = z.object({
+  user: userSchema,
+  company: companySchema,
+  notificationSettings: notificationSettingsSchema,
+});
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,12 @@
+/** Every value is plain text; the layout escapes it. */
+export type EmailBlock =
+  | { type: 'paragraph' | 'note' | 'code'; text: string }
+  | { type: 'button'; label: string; url: string }
+  | { type: 'fields'; fields: [label: string, value: string][] };
+
+export interface EmailContent {
+  subject: string;
+  /** Default: the subject. */
+  heading?: string;
+  blocks: EmailBlock[];
+}

@@ -1,0 +1,81 @@
+import { COLORS, RADII } from '@corporate-card/core/design-tokens';
+import type { Locale } from '@corporate-card/core/locales';
+import type { EmailBlock } from './email-content.ts';
+
+// Mail clients need tables and inline styles. The classes only apply the dark colours where that is supported.
+
+const { light, dark } = COLORS;
+const FONT_FAMILY = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
+const TABLE_ATTRIBUTES = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
+const NOTE_STYLE = `font-size:14px;line-height:20px;color:${light.secondary}`;
+
+const STYLE_SHEET = `
+  @media (max-width: 480px) { .surface { padding: 28px 20px !important; } }
+  @media (prefers-color-scheme: dark) {
+    .background { background: ${dark.background} !important; }
+    .surface { background: ${dark.surface} !important; }
+    .muted { background: ${dark.muted} !important; }
+    .text { color: ${dark.text} !important; }
+    .secondary { color: ${dark.secondary} !important; }
+    .field { border-color: ${dark.border} !important; }
+    .button { background: ${dark.primary} !important; color: ${dark.onPrimary} !important; }
+  }`;
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function renderField([label, value]: [string, string]): string {
+  const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
+  return `<tr>
+    <td class="field secondary" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field" align="right" style="${cellStyle};font-weight:600">${escapeHtml(value)}</td>
+  </tr>`;
+}
+
+function renderBlock(block: EmailBlock): string {
+  switch (block.type) {
+    case 'paragraph':
+      return `<p style="margin:16px 0 0">${escapeHtml(block.text)}</p>`;
+    case 'note':
+      return `<p class="secondary" style="margin:24px 0 0;${NOTE_STYLE}">${escapeHtml(block.text)}</p>`;
+    case 'code':
+      return `<p class="muted" style="margin:24px 0 0;padding:20px 0 20px 8px;border-radius:${RADII.control}px;background:${light.background};text-align:center;font-size:36px;line-height:44px;font-weight:600;letter-spacing:8px">${escapeHtml(block.text)}</p>`;
+    case 'button':
+      return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.control}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
+    case 'fields':
+      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;table-layout:fixed;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map(renderField).join('')}</table>`;
+  }
+}
+
+interface EmailDocument {
+  locale: Locale;
+  heading: string;
+  blocks: EmailBlock[];
+  footer: string;
+}
+
+export function renderEmailHtml({ locale, heading, blocks, footer }: EmailDocument): string {
+  return `<!doctype html>
+<html lang="${locale}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
+<title>${escapeHtml(heading)}</title>
+<style>${STYLE_SHEET}</style>
+</head>
+<body class="background" style="margin:0;background:${light.background}">
+<table ${TABLE_ATTRIBUTES}><tr><td align="center" style="padding:32px 16px">
+<table ${TABLE_ATTRIBUTES} style="max-width:520px;table-layout:fixed;font-family:${FONT_FAMILY};overflow-wrap:break-word">
+  <tr><td style="padding:24px;border-radius:${RADII.group}px ${RADII.group}px 0 0;background:${light.primary};text-align:center;font-size:18px;line-height:24px;font-weight:600;letter-spacing:-0.2px;color:${light.onPrimary}">Corporate <span style="color:${light.accent}">Card</span></td></tr>
+  <tr><td class="surface text" style="padding:36px 32px;border-radius:0 0 ${RADII.group}px ${RADII.group}px;background:${light.surface};font-size:16px;line-height:24px;color:${light.text}">
+    <h1 style="margin:0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.5px">${escapeHtml(heading)}</h1>
+    ${blocks.map(renderBlock).join('\n')}
+  </td></tr>
+  <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;color:${light.secondary}">${escapeHtml(footer)}</td></tr>
+</table>
+</td></tr></table>
+</body>
+</html>`;
+}

@@ -1,0 +1,31 @@
+import type { Locale } from '@corporate-card/core/locales';
+import type { Email } from '../integrations/mailer.ts';
+import type { EmailBlock, EmailContent } from './email-content.ts';
+import { renderEmailHtml } from './email-html.ts';
+
+export interface EmailRecipient {
+  email: string;
+  locale: Locale;
+}
+
+const FOOTERS: Record<Locale, string> = {
+  en: 'Corporate Card sent this email automatically. Replies are not read.',
+  de: 'Corporate Card hat diese E-Mail automatisch gesendet. Antworten werden nicht gelesen.',
+};
+
+function renderBlockText(block: EmailBlock): string {
+  if (block.type === 'button') return `${block.label}:\n${block.url}`;
+  if (block.type === 'fields') return block.fields.map(([label, value]) => `${label}: ${value}`).join('\n');
+  return block.text;
+}
+
+export function renderEmail({ email, locale }: EmailRecipient, content: EmailContent): Email {
+  const { subject, heading = subject, blocks } = content;
+  const footer = FOOTERS[locale];
+  return {
+    to: email,
+    subject,
+    text: [heading, ...blocks.map(renderBlockText), footer].join('\n\n'),
+    html: renderEmailHtml({ locale, heading, blocks, footer }),
+  };
+}

@@ -1,0 +1,54 @@
+import { NOTIFICATION_KINDS } from '@corporate-card/core/notifications';
+import type { Profile } from '@corporate-card/core/schemas/accounts';
+import type { NotificationSettings } from '@corporate-card/core/schemas/notifications';
+import type { UpdateProfileInput } from '@corporate-card/core/schemas/profile';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import type { Actor } from '../access/actor.ts';
+import { normalizePhoneNumber } from './phone-number.ts';
+import { publishProfileChange } from './publish-profile-change.ts';
+
+function toNotificationSettings(mutedKinds: string[]): NotificationSettings {
+  const entries = NOTIFICATION_KINDS.map((kind) => [kind, !mutedKinds.includes(kind)]);
+  return Object.fromEntries(entries) as NotificationSettings;
+}
+
+export async function getProfile(database: Database, actor: Actor): Promise<Profile> {
+  const { mutedNotificationKinds, ...user } = await database
+    .selectFrom('users')
+    .select(['id', 'companyId', 'email', 'fullName', 'firstName', 'lastName', 'phoneNumber'])
+    .select(['role', 'status', 'locale', 'biometricEnabled', 'mutedNotificationKinds'])
+    .where('id', '=', actor.userId)
+    .executeTakeFirstOrThrow();
+  const company = await database
+    .selectFrom('companies')
+    .select(['id', 'name', 'status', 'currency', 'timeZone', 'cashbackBasisPoints', 'address'])
+    .where('id', '=', actor.companyId)
+    .executeTakeFirstOrThrow();
+  return { user, company, notificationSettings: toNotificationSettings(mutedNotificationKinds) };
+}
+
+export async function updateProfile(
+  context: ServerContext,
+  actor: Actor,
+  { phoneNumber, notificationSettings, ...changes }: UpdateProfileInput,
+): Promise<Profile> {
+  const updatedProfile = await context.database.transaction().execute(async (transaction) => {
+    // The lock keeps concurrent changes of different toggles from overwriting each other.
+    await transaction.selectFrom('users').where('id', '=', actor.userId).forNoKeyUpdate().execute();
+    const profile = await getProfile(transaction, actor);
+    const settings = { ...profile.notificationSettings, ...notificationSettings };
+    await transaction
+      .updateTable('users')
+      .set({
+        ...changes,
+        phoneNumber: phoneNumber && normalizePhoneNumber(phoneNumber, profile.company.address.country),
+        mutedNotificationKinds: NOTIFICATION_KINDS.filter((kind) => !settings[kind]),
+      })
+      .where('id', '=', actor.userId)
+      .execute();
+    return getProfile(transaction, actor);
+  });
+  publishProfileChange(context, actor);
+  return updatedProfile;
+}
