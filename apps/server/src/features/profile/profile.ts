@@ -5,6 +5,7 @@ import type { UpdateProfileInput } from '@corporate-card/core/schemas/profile';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Actor } from '../access/actor.ts';
+import { getUserSearchText } from '../companies/user-search-text.ts';
 import { normalizePhoneNumber } from './phone-number.ts';
 import { publishProfileChange } from './publish-profile-change.ts';
 
@@ -42,6 +43,7 @@ export async function updateProfile(
       .updateTable('users')
       .set({
         ...changes,
+        searchText: getUserSearchText({ ...profile.user, ...changes }),
         phoneNumber: phoneNumber && normalizePhoneNumber(phoneNumber, profile.company.address.country),
         mutedNotificationKinds: NOTIFICATION_KINDS.filter((kind) => !settings[kind]),
       })
