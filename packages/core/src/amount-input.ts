@@ -55,12 +55,20 @@ function parseAmount(text: string, locale: Locale): LimitInputResult {
   return { amountMinor: sign === '-' ? -magnitudeMinor : magnitudeMinor, error: null };
 }
 
-/** Parses a card limit as a user types or pastes it. A value outside the range is an error, never clamped. */
-export function parseLimitInput(text: string, locale: Locale, currency: CompanyCurrency): LimitInputResult {
+/** Parses an amount as a user types or pastes it. */
+export function parseAmountInput(text: string, locale: Locale, currency: CompanyCurrency): LimitInputResult {
   const numberText = normalizeNumberText(text.replace(CURRENCY_PATTERNS[currency], ' '));
-  if (numberText === '') return createFailure('empty');
+  return numberText === '' ? createFailure('empty') : parseAmount(numberText, locale);
+}
 
-  const result = parseAmount(numberText, locale);
+/** The inverse of parseAmountInput: two decimals, without group separators or a currency sign. */
+export function formatAmountInput(amountMinor: number, locale: Locale): string {
+  return (amountMinor / MINOR_UNITS_PER_WHOLE_UNIT).toFixed(2).replace('.', SEPARATORS[locale].decimal);
+}
+
+/** Parses a card limit. A value outside the range is an error, never clamped. */
+export function parseLimitInput(text: string, locale: Locale, currency: CompanyCurrency): LimitInputResult {
+  const result = parseAmountInput(text, locale, currency);
   if (result.error) return result;
   if (result.amountMinor > MAX_MONTHLY_LIMIT_MINOR) return createFailure('too_high');
   if (result.amountMinor < MIN_MONTHLY_LIMIT_MINOR) return createFailure('too_low');

@@ -1,7 +1,7 @@
 import { formatMoney, type MoneyFormatOptions } from '@corporate-card/core/money';
 import { addDays, getCalendarDate } from '@corporate-card/core/periods';
 import { useTranslation } from 'react-i18next';
-import { formatDate, type DateStyle } from './format-date';
+import { formatDate, type DateStyle } from '@corporate-card/core/format-date';
 import { useDeviceCalendar } from './use-device-calendar';
 import { useLocale } from './use-locale';
 

@@ -1,4 +1,4 @@
-import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
+import { LANGUAGE_TAGS, type Locale } from './locales.ts';
 
 const DATE_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
