@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/app/App';
 import { createNativeServices } from './src/native/native-services';
 
-const services = createNativeServices();
+const app = createElement(App, { services: createNativeServices() });
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, app));

@@ -7,7 +7,7 @@ const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
  * `hasRefetchedAll` tells whether the refetch that follows the first connection attempt has started.
  * Until then, screens show restored data without a request of their own, which would be repeated.
  */
-export function createQueryClient(hasRefetchedAll: () => boolean): QueryClient {
+export function createQueryClient(hasRefetchedAll: () => boolean = () => true): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {

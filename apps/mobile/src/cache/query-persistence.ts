@@ -20,7 +20,10 @@ function truncatePages(data: unknown): unknown {
 /** A query whose last refetch failed is stored with its data and without the error. */
 function createStoredQuery(query: DehydratedQuery): DehydratedQuery {
   const data = truncatePages(query.state.data);
-  return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null } };
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
 }
 
 function serializeClient(client: PersistedClient): string {

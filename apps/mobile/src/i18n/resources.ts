@@ -1,5 +1,6 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
 import { formTexts } from '../forms/texts';
+import { signInTexts } from '../features/sign-in/texts';
 import { uiTexts } from '../ui/texts';
 import { generalTexts } from './general-texts';
 
@@ -8,6 +9,7 @@ export const NAMESPACE_TEXTS = {
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
+  signIn: signInTexts,
   ui: uiTexts,
 };
 

@@ -1,10 +1,14 @@
-import { createAccessTokenProvider, type AccessTokenProvider } from '@corporate-card/core/client/access-tokens';
+import {
+  createAccessTokenProvider,
+  type AccessTokenProvider,
+} from '@corporate-card/core/client/access-tokens';
 import { createApiClient, type ApiClient } from '@corporate-card/core/client/api-client';
 import { ApiError } from '@corporate-card/core/client/api-error';
 import { refreshSession } from '@corporate-card/core/client/sign-in';
 import type { LiveEvent } from '@corporate-card/core/live-events';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Runtime } from '../app/runtime';
+import { openCacheStorage } from '../cache/cache-storage';
 import { createQueryClient } from '../cache/query-client';
 import type { ConnectivityStore } from '../connectivity/connectivity-store';
 import type { Services } from '../services/services';
@@ -31,23 +35,10 @@ export interface Session {
   end: (reason: 'signed_out' | 'expired') => void;
 }
 
-/** Throttled writes and late responses must not refill the cache after sign-out. */
-function openCacheStorage(services: Services, endSignal: AbortSignal): KeyValueStorage {
-  const store = services.storage.openStore('cache');
-  endSignal.addEventListener('abort', () => store.clear());
-  return {
-    getItem: store.getItem,
-    removeItem: store.removeItem,
-    setItem(key, value) {
-      if (!endSignal.aborted) store.setItem(key, value);
-    },
-  };
-}
-
 export function createSession(runtime: Runtime, userId: string): Session {
   const { services, sessionStore, connectivityStore, publicApi } = runtime;
   const endController = new AbortController();
-  const cacheStorage = openCacheStorage(services, endController.signal);
+  const cacheStorage = openCacheStorage(services.storage, endController.signal);
   const instances = new Map<unknown, unknown>();
   let hasRefetchedAll = false;
   const queryClient = createQueryClient(() => hasRefetchedAll);
@@ -66,7 +57,7 @@ export function createSession(runtime: Runtime, userId: string): Session {
   const accessTokens = createAccessTokenProvider({
     initialAccessToken: readTokens(services.secureStorage)?.accessToken,
     requestAccessToken,
-    requestIdStorage: cacheStorage,
+    requestIdStorage: services.secureStorage,
     createRequestId: services.device.createUuid,
     onRefreshRejected: () => session.end('expired'),
   });

@@ -2,6 +2,7 @@ import { createApiClient } from '@corporate-card/core/client/api-client';
 import { getProfile } from '@corporate-card/core/client/profile';
 import type { VerifiedSession } from '@corporate-card/core/schemas/sign-in';
 import type { Runtime } from '../app/runtime';
+import { clearCache } from '../cache/cache-storage';
 import { writeTokens } from './token-storage';
 
 /** Loads the profile and stores the session, which replaces the sign-in screens with the app. */
@@ -16,7 +17,7 @@ export async function startSession(runtime: Runtime, verifiedSession: VerifiedSe
   const profile = await getProfile(api);
 
   // A process that was killed during sign-out can leave another user's cache behind.
-  services.storage.openStore('cache').clear();
+  clearCache(services.storage);
   writeTokens(services.secureStorage, verifiedSession);
   preferencesStore.setState({ lastEmail: profile.user.email });
   sessionStore.setState({ profile, hasExpired: false, enrollmentToken: verifiedSession.enrollmentToken });

@@ -8,7 +8,10 @@ export function readTokens(secureStorage: SecureStorageService): Tokens | null {
   return storedTokens === null ? null : (JSON.parse(storedTokens) as Tokens);
 }
 
-export function writeTokens(secureStorage: SecureStorageService, { accessToken, refreshToken }: Tokens): void {
+export function writeTokens(
+  secureStorage: SecureStorageService,
+  { accessToken, refreshToken }: Tokens,
+): void {
   secureStorage.setItem(TOKENS_KEY, JSON.stringify({ accessToken, refreshToken }));
 }
 

@@ -1,0 +1,48 @@
+import { defineTexts } from '../../i18n/define-texts';
+
+export const signInTexts = defineTexts({
+  en: {
+    title: 'Sign in',
+    subtitle: 'Use the work email that your company registered or invited.',
+    email: 'Work email',
+    emailInvalid: 'Enter your email, such as name@company.com.',
+    password: 'Password',
+    passwordMissing: 'Enter your password.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    forgotPassword: 'Forgot password?',
+    unreachable: "Can't reach sign-in, try again",
+    sessionExpired: 'Your session has ended. Sign in again.',
+    code: {
+      title: 'Check your email',
+      sentTo: 'We sent a six-digit code to',
+      label: 'Six-digit code',
+      checking: 'Checking the code…',
+      resend: 'Send a new code',
+      resendIn: 'Send a new code in {{time}}',
+      resent: 'We sent a new code.',
+    },
+  },
+  de: {
+    title: 'Anmelden',
+    subtitle: 'Nutze die geschäftliche E-Mail-Adresse, mit der du registriert oder eingeladen wurdest.',
+    email: 'Geschäftliche E-Mail',
+    emailInvalid: 'Gib deine E-Mail-Adresse ein, etwa name@firma.de.',
+    password: 'Passwort',
+    passwordMissing: 'Gib dein Passwort ein.',
+    showPassword: 'Passwort anzeigen',
+    hidePassword: 'Passwort verbergen',
+    forgotPassword: 'Passwort vergessen?',
+    unreachable: 'Anmeldung nicht erreichbar, versuche es erneut',
+    sessionExpired: 'Deine Sitzung ist beendet. Melde dich erneut an.',
+    code: {
+      title: 'Sieh in dein Postfach',
+      sentTo: 'Dein sechsstelliger Code ging an',
+      label: 'Sechsstelliger Code',
+      checking: 'Code wird geprüft …',
+      resend: 'Neuen Code senden',
+      resendIn: 'Neuer Code in {{time}}',
+      resent: 'Wir haben dir einen neuen Code gesendet.',
+    },
+  },
+});

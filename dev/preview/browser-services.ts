@@ -1,0 +1,57 @@
+import type { NetworkService } from '@corporate-card/mobile/src/services/network';
+import type { Services } from '@corporate-card/mobile/src/services/services';
+import type { KeyValueStore } from '@corporate-card/mobile/src/services/storage';
+import { createFakeAppLifecycle } from './fakes/fake-app-lifecycle';
+
+const DEFAULT_API_URL = 'http://127.0.0.1:4000';
+
+function openLocalStorageStore(name: string): KeyValueStore {
+  const prefix = `${name}/`;
+  return {
+    getItem: (key) => localStorage.getItem(prefix + key),
+    setItem: (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: (key) => localStorage.removeItem(prefix + key),
+    clear() {
+      for (const key of Object.keys(localStorage)) {
+        if (key.startsWith(prefix)) localStorage.removeItem(key);
+      }
+    },
+  };
+}
+
+const network: NetworkService = {
+  httpTransport: { adapter: 'xhr' },
+  streamingFetch: (url, init) => fetch(url, init),
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener, { signal: subscription.signal });
+    window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+    notifyListener();
+    return () => subscription.abort();
+  },
+};
+
+export function createBrowserServices() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    configuration: { apiUrl, webUrl: process.env.EXPO_PUBLIC_WEB_URL ?? apiUrl },
+    device: {
+      name: 'Browser preview',
+      platform: 'ios',
+      appVersion: '1.0.0',
+      getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+      createUuid: () => crypto.randomUUID(),
+    },
+    haptics: { play: () => undefined },
+    links: {
+      openUrl: (url) => void window.open(url, '_blank', 'noopener'),
+      openSystemSettings: () => window.alert('A phone opens its system settings here.'),
+    },
+    network,
+    secureStorage: openLocalStorageStore('secure'),
+    storage: { openStore: openLocalStorageStore },
+  } satisfies Services;
+}
