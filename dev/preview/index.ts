@@ -1,4 +1,7 @@
 import '@expo/metro-runtime';
+import type { VerifiedSession } from '@corporate-card/core/schemas/sign-in';
+import { createRuntime } from '@corporate-card/mobile/src/app/runtime';
+import { startSession } from '@corporate-card/mobile/src/session/start-session';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createBrowserServices } from './browser-services';
@@ -11,7 +14,8 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
   const services = createBrowserServices();
-  // Screenshot scripts control the fake services through this property.
-  Object.assign(window, { services });
+  const storeSession = (tokens: VerifiedSession) => startSession(createRuntime(services), tokens);
+  // Screenshot scripts control the fake services and skip the sign-in through these properties.
+  Object.assign(window, { services, storeSession });
   registerRootComponent(() => createElement(PhoneScreen, { services }));
 }

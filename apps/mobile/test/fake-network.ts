@@ -1,0 +1,53 @@
+type NetworkMode = 'online' | 'offline' | 'unreachable';
+
+/** Passes requests to the real server, unless the test has broken the connection. */
+export function createFakeNetwork() {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let mode: NetworkMode = 'online';
+  let connections = new AbortController();
+  let lostResponsePattern: RegExp | null = null;
+  /** Every request so far, as "GET /cards?scope=own". */
+  const requests: string[] = [];
+
+  async function fetchThroughNetwork(input, init?) {
+    const request = new Request(input, init);
+    const { pathname, search } = new URL(request.url);
+    const requestLine = `${request.method} ${pathname}${search}`;
+    requests.push(requestLine);
+    if (mode !== 'online') throw new TypeError('Network request failed');
+
+    const signals = [connections.signal, init?.signal ?? input.signal].filter(Boolean);
+    const response = await fetch(request, { signal: AbortSignal.any(signals) });
+    if (!lostResponsePattern?.test(requestLine)) return response;
+    lostResponsePattern = null;
+    await response.arrayBuffer();
+    throw new TypeError('Network request failed');
+  }
+
+  function closeConnections() {
+    connections.abort(new TypeError('Network request failed'));
+    connections = new AbortController();
+  }
+
+  return {
+    httpTransport: { adapter: 'fetch', env: { fetch: fetchThroughNetwork } },
+    streamingFetch: fetchThroughNetwork,
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(mode !== 'offline');
+      return () => listeners.delete(listener);
+    },
+    requests,
+    closeConnections,
+    /** `unreachable`: the device has a connection, but the server does not respond. */
+    setMode(nextMode: NetworkMode) {
+      mode = nextMode;
+      if (mode !== 'online') closeConnections();
+      for (const listener of listeners) listener(mode !== 'offline');
+    },
+    /** The server processes the next request that matches `pattern`, but its response never arrives. */
+    loseNextResponse(pattern: RegExp) {
+      lostResponsePattern = pattern;
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { createFakeAppLifecycle } from '../../../dev/preview/fakes/fake-app-lifecycle';
+import { createFakeNetwork } from './fake-network';
+import { createFakeStorage, createMemoryStore } from './fake-storage';
+import { server } from './test-server';
+
+/** The services of one phone. They keep their state when the app restarts. */
+export function createFakeServices({ languageCode = 'en' } = {}) {
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    clipboard: { copyText: jest.fn(() => Promise.resolve()) },
+    configuration: { apiUrl: server.apiUrl, webUrl: 'https://cards.example' },
+    device: {
+      name: 'Test phone',
+      platform: Platform.OS,
+      appVersion: '1.0.0',
+      getLanguageCodes: () => [languageCode],
+      createUuid: randomUUID,
+    },
+    haptics: { play: jest.fn() },
+    links: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
+    network: createFakeNetwork(),
+    secureStorage: createMemoryStore(),
+    storage: createFakeStorage(),
+  };
+}
