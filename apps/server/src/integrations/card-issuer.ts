@@ -30,7 +30,8 @@ export interface NewIssuerCardholder extends IssuerAccountRef {
 }
 
 export interface NewIssuerCard extends IssuerAccountRef {
-  idempotencyKey: string;
+  /** The id of the Card. Repeating it returns the same issuer card. */
+  cardId: string;
   issuerCardholderId: string;
   type: CardType;
   currency: CompanyCurrency;

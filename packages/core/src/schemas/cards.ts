@@ -44,6 +44,7 @@ export const cardSchema = z.object({
   isStatusConfirmed: z.boolean().describe('False until the issuer has confirmed a lock or termination'),
   isAdminLock: z.boolean().describe('Only an admin can unlock the card'),
   terminatedReason: terminatedReasonSchema.nullable(),
+  isAdminTermination: z.boolean().describe('Only an admin can order the replacement'),
   currency: z.enum(COMPANY_CURRENCIES),
   monthlyLimitMinor: z.int(),
   temporaryLimitMinor: z.int().nullable().describe('Replaces monthlyLimitMinor until renewsOn'),

@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import type { Card, ReplaceCardInput } from '@corporate-card/core/schemas/cards';
+import type { ServerContext } from '../../context.ts';
+import { DomainError } from '../../errors.ts';
+import { assertAdmin, type Actor } from '../access/actor.ts';
+import { getCard, getCardRow } from './card-queries.ts';
+import { createCard } from './create-card.ts';
+import { syncCardStatus } from './sync-card.ts';
+
+/** A name-based UUID (version 8), so that concurrent and repeated requests create the same card. */
+function deriveReplacementId(cardId: string): string {
+  const digest = createHash('sha256').update(`replacement ${cardId}`).digest('hex');
+  return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
+}
+
+/** Returns the replacement. A card has at most one. */
+export async function replaceCard(context: ServerContext, actor: Actor, id: string, input: ReplaceCardInput): Promise<Card> {
+  const card = await getCardRow(context.database, actor, id);
+  if (card.status !== 'terminated') {
+    throw new DomainError('card_not_terminated', `Card ${id} is ${card.status}; only a terminated card is replaced`);
+  }
+  if (card.isAdminTermination) assertAdmin(actor, 'Replacing a card that an admin terminated');
+
+  const { replacementCardId } = await getCard(context, actor, id);
+  if (replacementCardId) return getCard(context, actor, replacementCardId);
+
+  // An issuer replaces only a card that it has terminated.
+  if (!card.isStatusConfirmed) await syncCardStatus(context, id);
+  const replacement = {
+    id: deriveReplacementId(id),
+    replacesCardId: id,
+    rootCardId: card.rootCardId,
+    holderId: card.holderId,
+    type: card.type,
+    nameOnCard: card.nameOnCard,
+    label: card.label,
+    isAdminLock: card.isAdminLock,
+    monthlyLimitMinor: card.monthlyLimitMinor,
+    temporaryLimitMinor: card.temporaryLimitMinor,
+    temporaryLimitMonth: card.temporaryLimitMonth,
+    maxTransactionMinor: card.maxTransactionMinor,
+    allowedCategories: card.allowedCategories,
+    shippingAddress: card.shippingAddress && (input.shippingAddress ?? card.shippingAddress),
+  };
+  await createCard(context, actor, replacement, card);
+  return getCard(context, actor, replacement.id);
+}

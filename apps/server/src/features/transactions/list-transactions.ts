@@ -1,0 +1,60 @@
+import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
+import type { ListTransactionsQuery, Transaction, TransactionSummary } from '@corporate-card/core/schemas/transactions';
+import { normalizeSearchText } from '@corporate-card/core/search-text';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { ServerContext } from '../../context.ts';
+import { createPage, decodeCursor } from '../../http/pagination.ts';
+import type { Actor } from '../access/actor.ts';
+import { resolveHolderFilter } from '../access/holder-filter.ts';
+import { getCardRow } from '../cards/card-queries.ts';
+import { selectTransactions, toTransaction } from './transaction-queries.ts';
+
+const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
+
+export async function listTransactions(
+  context: ServerContext,
+  actor: Actor,
+  filter: ListTransactionsQuery,
+): Promise<Page<Transaction>> {
+  const { cardId, status, missingReceipt, search = '', cursor, pageSize } = filter;
+  const holderId = await resolveHolderFilter(context, actor, filter);
+  let query = selectTransactions(context.database).where('transactions.companyId', '=', actor.companyId);
+
+  if (holderId) query = query.where('transactions.holderId', '=', holderId);
+  if (cardId) {
+    // The holder's index serves a card's feed.
+    const card = await getCardRow(context.database, actor, cardId);
+    query = query.where('transactions.holderId', '=', card.holderId).where('transactions.cardId', '=', cardId);
+  }
+  if (status) query = query.where('transactions.status', '=', status);
+  if (missingReceipt) query = query.where('transactions.isReceiptMissing', '=', true);
+
+  // Normalized text contains no LIKE wildcard.
+  const searchTerms = normalizeSearchText(search).split(' ').filter(Boolean);
+  if (search.trim() && searchTerms.length === 0) {
+    query = query.where(sql`strpos(transactions.merchant_name, ${search.trim()})`, '>', 0);
+  }
+  for (const term of searchTerms) query = query.where('transactions.merchantSearchText', 'like', `%${term}%`);
+
+  if (cursor) {
+    const [occurredAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql`(transactions.occurred_at, transactions.id)`, '<', sql`(${occurredAt}, ${id})`);
+  }
+
+  const rows = await query
+    .orderBy('transactions.occurredAt', 'desc')
+    .orderBy('transactions.id', 'desc')
+    .limit(pageSize + 1)
+    .execute();
+  return createPage(rows.map(toTransaction), pageSize, ({ occurredAt, id }) => [occurredAt, id]);
+}
+
+export async function getTransactionSummary({ database }: ServerContext, actor: Actor): Promise<TransactionSummary> {
+  const row = await database
+    .selectFrom('missingReceiptCounts')
+    .select('missingCount')
+    .where('holderId', '=', actor.userId)
+    .executeTakeFirst();
+  return { missingReceiptCount: row?.missingCount ?? 0 };
+}
