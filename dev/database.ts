@@ -81,7 +81,7 @@ export async function prepareDevDatabase(databaseUrl: string, templateUrl?: stri
     }
     await client.query(`
       create schema if not exists ${MARKER_SCHEMA};
-      create table ${MARKER_SCHEMA}.corporate_card_state (key text primary key, value jsonb not null)`);
+      create table ${MARKER_SCHEMA}.corporate_card_state (key text primary key, value json not null)`);
   });
 }
 

@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+import { StartupError } from './errors.ts';
+
+/** Validates process.env. An empty variable counts as unset. The error names variables, never their values. */
+export function parseEnvironment<Configuration>(schema: z.ZodType<Configuration>): Configuration {
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'Required' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(`Invalid configuration. ${problems.join('; ')}.`);
+}

@@ -1,0 +1,93 @@
+import { randomBytes } from 'node:crypto';
+import { closeContext, createContext, type ServerContext } from '@corporate-card/server/context';
+import { createServer } from '@corporate-card/server/create-server';
+import { createPool } from '@corporate-card/server/database/connection';
+import { migrateDatabase } from '@corporate-card/server/database/migrate';
+import type { Api } from '@corporate-card/server/http/api';
+import { listenOrFail } from '@corporate-card/server/http/listen';
+import { createLocalFileStorage } from '@corporate-card/server/integrations/file-storage/local-file-storage';
+import type { IssuerEventHandlers } from '@corporate-card/server/integrations/issuer-events';
+import { createSmtpMailer } from '@corporate-card/server/integrations/smtp/smtp-mailer';
+import { createIssuerEventHandlers } from '@corporate-card/server/issuer-event-handlers';
+import { createJobRunner, type JobRunner } from '@corporate-card/server/jobs/job-runner';
+import { pino, type LevelWithSilent } from 'pino';
+import { createAdjustableClock, type AdjustableClock } from './adjustable-clock.ts';
+import { prepareDevDatabase } from './database.ts';
+import { FakeCardIssuer } from './issuer/fake-card-issuer.ts';
+import { IssuerSimulator } from './issuer/issuer-simulator.ts';
+import { startSmtpSink, type SmtpSink } from './smtp-sink.ts';
+import { createStateStore, type StateStore } from './state-store.ts';
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  storageDirectory: string;
+  /** Default: any free port. */
+  port?: number;
+  host?: string;
+  webUrl?: string;
+  corsOrigins?: string[];
+  logLevel?: LevelWithSilent;
+}
+
+/** The real server with fake external services. Its job workers are not started yet. */
+export interface DevServer {
+  apiUrl: string;
+  api: Api;
+  context: ServerContext;
+  jobs: JobRunner;
+  clock: AdjustableClock;
+  stateStore: StateStore;
+  smtpSink: SmtpSink;
+  cardIssuer: FakeCardIssuer;
+  issuerEventHandlers: IssuerEventHandlers;
+  issuer: IssuerSimulator;
+  close: () => Promise<void>;
+}
+
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, port = 0, host = '127.0.0.1', webUrl = 'http://localhost:4003', corsOrigins = [] } = options;
+  await prepareDevDatabase(databaseUrl);
+
+  const logger = pino({ level: options.logLevel ?? 'warn' });
+  const clock = createAdjustableClock();
+  const statePool = createPool({ connectionString: databaseUrl, max: 5 }, logger);
+  const stateStore = createStateStore(statePool);
+  const jwtSecret = await stateStore.initializeValue('jwtSecret', randomBytes(32).toString('hex'));
+  const smtpSink = await startSmtpSink();
+  const cardIssuer = new FakeCardIssuer(stateStore, clock);
+
+  const context = createContext({
+    settings: { databaseUrl, jwtSecret, webUrl, corsOrigins, trustedProxies: [] },
+    logger,
+    clock,
+    cardIssuer,
+    mailer: createSmtpMailer(smtpSink.url, 'Corporate Card <no-reply@corporate-card.example>'),
+    fileStorage: createLocalFileStorage(options.storageDirectory),
+  });
+  await migrateDatabase(context.database);
+
+  const issuerEventHandlers = createIssuerEventHandlers(context);
+  const jobs = await createJobRunner(context);
+  const api = await createServer(context);
+  const apiUrl = `http://127.0.0.1:${await listenOrFail(api, host, port)}`;
+
+  return {
+    apiUrl,
+    api,
+    context,
+    jobs,
+    clock,
+    stateStore,
+    smtpSink,
+    cardIssuer,
+    issuerEventHandlers,
+    issuer: new IssuerSimulator(cardIssuer, issuerEventHandlers, stateStore, clock),
+    async close() {
+      await api.close();
+      await jobs.close();
+      await closeContext(context);
+      await smtpSink.close();
+      await statePool.end();
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { createHash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { CardDetails, WalletProvisioning } from '@corporate-card/core/schemas/cards';
+import type { Clock } from '@corporate-card/server/clock';
+import { createNotFoundError } from '@corporate-card/server/errors';
+import {
+  IssuerRejectedError,
+  type CardIssuer,
+  type IssuerCardRef,
+  type NewIssuerCard,
+  type NewIssuerCardholder,
+} from '@corporate-card/server/integrations/card-issuer';
+import type { StateStore } from '../state-store.ts';
+
+const SLOW_RESPONSE_MS = 6_000;
+const VALIDITY_YEARS = 3;
+const TEST_CARD_PREFIX = '400000';
+
+export type AvailabilityMode = 'available' | 'slow' | 'unreachable';
+
+interface FakeCard {
+  status: 'active' | 'inactive' | 'terminated';
+  expiresAt: string;
+  replacesIssuerCardId: string | null;
+}
+
+export function getIssuerCardId(cardId: string): string {
+  return `ic_${cardId}`;
+}
+
+function calculateLuhnDigit(digits: string): number {
+  const sum = Array.from(digits, Number)
+    .reverse()
+    .map((digit, index) => (index % 2 === 0 ? digit * 2 : digit))
+    .reduce((total, value) => total + (value > 9 ? value - 9 : value), 0);
+  return (10 - (sum % 10)) % 10;
+}
+
+/** Derived from the id, so that no card number or CVC is stored, not even a fake one. */
+function deriveCardSecrets(issuerCardId: string): { number: string; cvc: string } {
+  const digits = BigInt(`0x${createHash('sha256').update(issuerCardId).digest('hex')}`).toString();
+  const numberWithoutCheckDigit = TEST_CARD_PREFIX + digits.slice(-9);
+  return { number: `${numberWithoutCheckDigit}${calculateLuhnDigit(numberWithoutCheckDigit)}`, cvc: digits.slice(-12, -9) };
+}
+
+/** The issuer's API. IssuerSimulator plays the merchants and the card network. */
+export class FakeCardIssuer implements CardIssuer {
+  availability: AvailabilityMode = 'available';
+  readonly #store: StateStore;
+  readonly #clock: Clock;
+
+  constructor(store: StateStore, clock: Clock) {
+    this.#store = store;
+    this.#clock = clock;
+  }
+
+  async checkAvailability(): Promise<void> {
+    if (this.availability === 'unreachable') throw new Error('The fake issuer is set to unreachable');
+    if (this.availability === 'slow') await sleep(SLOW_RESPONSE_MS, undefined, { ref: false });
+  }
+
+  async createCardholder({ idempotencyKey }: NewIssuerCardholder) {
+    await this.checkAvailability();
+    return { issuerCardholderId: `ich_${idempotencyKey}` };
+  }
+
+  async createCard({ cardId, type, replacesIssuerCardId }: NewIssuerCard) {
+    await this.checkAvailability();
+    const issuerCardId = getIssuerCardId(cardId);
+    const expiresAt = this.#clock.now();
+    expiresAt.setUTCFullYear(expiresAt.getUTCFullYear() + VALIDITY_YEARS);
+    await this.#store.initializeValue<FakeCard>(issuerCardId, {
+      status: type === 'virtual' ? 'active' : 'inactive',
+      expiresAt: expiresAt.toISOString(),
+      replacesIssuerCardId,
+    });
+    return { issuerCardId, last4: deriveCardSecrets(issuerCardId).number.slice(-4) };
+  }
+
+  async activateCard(card: IssuerCardRef): Promise<void> {
+    await this.setStatus(card, 'active');
+  }
+
+  async setStatus({ issuerCardId }: IssuerCardRef, status: 'active' | 'locked'): Promise<void> {
+    const card = await this.#getOpenCard(issuerCardId);
+    await this.#store.setValue(issuerCardId, { ...card, status: status === 'active' ? 'active' : 'inactive' });
+  }
+
+  /** The fake enforces no limit of its own. */
+  async setMonthlyLimit({ issuerCardId }: IssuerCardRef): Promise<void> {
+    await this.#getOpenCard(issuerCardId);
+  }
+
+  async terminateCard({ issuerCardId }: IssuerCardRef): Promise<void> {
+    await this.checkAvailability();
+    await this.#store.setValue(issuerCardId, { ...(await this.getCard(issuerCardId)), status: 'terminated' });
+  }
+
+  async revealDetails({ issuerCardId }: IssuerCardRef): Promise<CardDetails> {
+    const expiresAt = new Date((await this.#getOpenCard(issuerCardId)).expiresAt);
+    return {
+      ...deriveCardSecrets(issuerCardId),
+      expiryMonth: expiresAt.getUTCMonth() + 1,
+      expiryYear: expiresAt.getUTCFullYear(),
+    };
+  }
+
+  /** No simulated payment asks for a PIN, so the fake does not keep it. */
+  async setPin({ issuerCardId }: IssuerCardRef): Promise<void> {
+    await this.#getOpenCard(issuerCardId);
+  }
+
+  async createWalletProvisioning(): Promise<WalletProvisioning> {
+    await this.checkAvailability();
+    return { status: 'unavailable', reason: 'issuer_unsupported' };
+  }
+
+  async getCard(issuerCardId: string): Promise<FakeCard> {
+    const card = await this.#store.getValue<FakeCard>(issuerCardId);
+    if (!card) throw createNotFoundError('cardId: Issuer card', issuerCardId);
+    return card;
+  }
+
+  async #getOpenCard(issuerCardId: string): Promise<FakeCard> {
+    await this.checkAvailability();
+    const card = await this.getCard(issuerCardId);
+    if (card.status === 'terminated') throw new IssuerRejectedError(`Card ${issuerCardId} is terminated`);
+    return card;
+  }
+}

@@ -1,0 +1,4 @@
+export const cases = {
+  'GET /health': { isPublic: 'Returns no data' },
+  'GET /openapi.json': { isPublic: 'Describes the API' },
+};

@@ -1,0 +1,49 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from '@corporate-card/dev/database';
+import { startDevServer, type DevServer, type DevServerOptions } from '@corporate-card/dev/dev-server';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
+import { createHttpClient } from './http-client.ts';
+
+export interface TestServer extends DevServer {
+  options: DevServerOptions;
+  /** A client without an access token. */
+  anonymous: ReturnType<typeof createHttpClient>;
+  runJobs: () => Promise<void>;
+}
+
+/** Starts a server on its own database for the tests of one file. Its jobs run only in `runJobs`. */
+export function useTestServer(overrides: Partial<DevServerOptions> = {}): TestServer {
+  const server = {} as TestServer;
+
+  beforeAll(async () => {
+    const options: DevServerOptions = {
+      databaseUrl: createTemporaryDatabaseUrl('test'),
+      storageDirectory: await mkdtemp(path.join(tmpdir(), 'corporate-card-')),
+      logLevel: process.env.LOG_LEVEL ?? 'error',
+      ...overrides,
+    };
+    await prepareDevDatabase(options.databaseUrl, inject('templateDatabaseUrl'));
+    const devServer = await startDevServer(options);
+    Object.assign(server, devServer, {
+      options,
+      anonymous: createHttpClient(devServer.apiUrl),
+      runJobs: devServer.jobs.runPendingJobs,
+    });
+  });
+
+  afterEach(() => {
+    server.clock.reset();
+    server.cardIssuer.availability = 'available';
+    server.smtpSink.setAvailable(true);
+  });
+
+  afterAll(async () => {
+    await server.close();
+    await dropDatabase(server.options.databaseUrl);
+    await rm(server.options.storageDirectory, { recursive: true });
+  });
+
+  return server;
+}
