@@ -45,7 +45,13 @@ export interface DevServer {
 }
 
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, port = 0, host = '127.0.0.1', webUrl = 'http://localhost:4003', corsOrigins = [] } = options;
+  const {
+    databaseUrl,
+    port = 0,
+    host = '127.0.0.1',
+    webUrl = 'http://localhost:4003',
+    corsOrigins = [],
+  } = options;
   await prepareDevDatabase(databaseUrl);
 
   const logger = pino({ level: options.logLevel ?? 'warn' });

@@ -12,8 +12,31 @@ import type { DevServer } from './dev-server.ts';
 
 export const FIXTURE_PASSWORD = 'corporate-card-demo';
 const DISTANT_FUTURE = new Date('2999-01-01');
-const FIRST_NAMES = ['Lena', 'Jonas', 'Aylin', 'Tom', 'Sofia', 'Felix', 'Nora', 'David', 'Clara', 'Emil', 'Priya'];
-const LAST_NAMES = ['Brandt', 'Keller', 'Demir', 'Neumann', 'Rossi', 'Wagner', 'Lindqvist', 'Okafor', 'Vogel', 'Hahn'];
+const FIRST_NAMES = [
+  'Lena',
+  'Jonas',
+  'Aylin',
+  'Tom',
+  'Sofia',
+  'Felix',
+  'Nora',
+  'David',
+  'Clara',
+  'Emil',
+  'Priya',
+];
+const LAST_NAMES = [
+  'Brandt',
+  'Keller',
+  'Demir',
+  'Neumann',
+  'Rossi',
+  'Wagner',
+  'Lindqvist',
+  'Okafor',
+  'Vogel',
+  'Hahn',
+];
 
 export interface FixtureCompanyOptions {
   cashbackBasisPoints?: number;
@@ -30,7 +53,10 @@ export interface FixtureUser {
 }
 
 /** Creates an approved company without cards. Its admin is Mara Albers and its first cardholder Lena Brandt. */
-export async function createFixtureCompany({ database, clock }: ServerContext, options: FixtureCompanyOptions = {}) {
+export async function createFixtureCompany(
+  { database, clock }: ServerContext,
+  options: FixtureCompanyOptions = {},
+) {
   const { cardholderCount = 1, ...companyOptions } = options;
   const passwordHash = await hashPassword(FIXTURE_PASSWORD);
   const createdAt = clock.now();
@@ -50,8 +76,21 @@ export async function createFixtureCompany({ database, clock }: ServerContext, o
 
     async function addUser(role: Role, firstName: string, lastName: string): Promise<FixtureUser> {
       const email = `${firstName}.${randomUUID().slice(-12)}@company.example`.toLowerCase();
-      const profile = { firstName, lastName, email, role, phoneNumber: '+4915123456789', locale: 'en' } as const;
-      const id = await createUser(transaction, { ...profile, companyId, passwordHash, status: 'active', createdAt });
+      const profile = {
+        firstName,
+        lastName,
+        email,
+        role,
+        phoneNumber: '+4915123456789',
+        locale: 'en',
+      } as const;
+      const id = await createUser(transaction, {
+        ...profile,
+        companyId,
+        passwordHash,
+        status: 'active',
+        createdAt,
+      });
       return { id, email, password: FIXTURE_PASSWORD };
     }
 
@@ -71,7 +110,11 @@ export async function createFixtureSession(
   userId: string,
 ): Promise<{ actor: Actor; accessToken: string }> {
   const { database, clock } = context;
-  const user = await database.selectFrom('users').select('status').where('id', '=', userId).executeTakeFirst();
+  const user = await database
+    .selectFrom('users')
+    .select('status')
+    .where('id', '=', userId)
+    .executeTakeFirst();
   if (user?.status !== 'active') throw createNotFoundError('userId: Active user', userId);
 
   const session = await database

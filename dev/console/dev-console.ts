@@ -10,7 +10,8 @@ const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 /** The console signs in as anyone, so no other site may reach it, by DNS rebinding or a cross-origin request. */
 function assertLocalRequest({ hostname, host, headers }: FastifyRequest): void {
-  if (!LOOPBACK_HOSTNAMES.includes(hostname)) throw new DomainError('forbidden', `Host: ${host} is not loopback`);
+  if (!LOOPBACK_HOSTNAMES.includes(hostname))
+    throw new DomainError('forbidden', `Host: ${host} is not loopback`);
   if (headers.origin !== undefined && headers.origin !== `http://${host}`) {
     throw new DomainError('forbidden', `Origin: ${headers.origin} is not the dev console`);
   }

@@ -31,7 +31,9 @@ const originalAmountCheck = z.refine<{ originalAmountMinor?: number; originalCur
   (payment) => (payment.originalAmountMinor === undefined) === (payment.originalCurrency === undefined),
   'originalAmountMinor and originalCurrency must be given together',
 );
-const authorizationSchema = createPaymentSchema({ amountMinor: z.int().min(0).max(MAX_AMOUNT_MINOR) }).check(originalAmountCheck);
+const authorizationSchema = createPaymentSchema({ amountMinor: z.int().min(0).max(MAX_AMOUNT_MINOR) }).check(
+  originalAmountCheck,
+);
 const captureSchema = createPaymentSchema({ amountMinor: amountSchema }).check(originalAmountCheck);
 const refundSchema = captureSchema.safeExtend({ authorizationRef: issuerRefSchema.optional() });
 
@@ -63,7 +65,9 @@ export function registerIssuerRoutes(api: Api, { issuer, cardIssuer }: DevServer
 
   api.post('/issuer/authorizations/:issuerRef/expire', holdRouteOptions, async ({ params, body }) => {
     // A partial expiry releases a part of the hold, as a partial reversal does.
-    await (body?.amountMinor ? issuer.simulateReversal(params.issuerRef, body) : issuer.simulateExpiry(params.issuerRef));
+    await (body?.amountMinor
+      ? issuer.simulateReversal(params.issuerRef, body)
+      : issuer.simulateExpiry(params.issuerRef));
     return params;
   });
 
@@ -77,7 +81,12 @@ export function registerIssuerRoutes(api: Api, { issuer, cardIssuer }: DevServer
 
   api.post(
     '/issuer/cards/:id/shipment',
-    { schema: { params: idParamsSchema, body: z.object({ status: z.enum(['shipped', 'delivered', 'failed']) }) } },
+    {
+      schema: {
+        params: idParamsSchema,
+        body: z.object({ status: z.enum(['shipped', 'delivered', 'failed']) }),
+      },
+    },
     async ({ params, body }) => {
       await issuer.simulateShipment(params, body.status);
       return body;

@@ -40,7 +40,10 @@ function calculateLuhnDigit(digits: string): number {
 function deriveCardSecrets(issuerCardId: string): { number: string; cvc: string } {
   const digits = BigInt(`0x${createHash('sha256').update(issuerCardId).digest('hex')}`).toString();
   const numberWithoutCheckDigit = TEST_CARD_PREFIX + digits.slice(-9);
-  return { number: `${numberWithoutCheckDigit}${calculateLuhnDigit(numberWithoutCheckDigit)}`, cvc: digits.slice(-12, -9) };
+  return {
+    number: `${numberWithoutCheckDigit}${calculateLuhnDigit(numberWithoutCheckDigit)}`,
+    cvc: digits.slice(-12, -9),
+  };
 }
 
 /** The issuer's API. IssuerSimulator plays the merchants and the card network. */
@@ -83,7 +86,10 @@ export class FakeCardIssuer implements CardIssuer {
 
   async setStatus({ issuerCardId }: IssuerCardRef, status: 'active' | 'locked'): Promise<void> {
     const card = await this.#getOpenCard(issuerCardId);
-    await this.#store.setValue(issuerCardId, { ...card, status: status === 'active' ? 'active' : 'inactive' });
+    await this.#store.setValue(issuerCardId, {
+      ...card,
+      status: status === 'active' ? 'active' : 'inactive',
+    });
   }
 
   /** The fake enforces no limit of its own. */

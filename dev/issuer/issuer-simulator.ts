@@ -37,7 +37,12 @@ interface FakeAuthorization extends Omit<AuthorizationEvent, 'type' | 'occurredA
 }
 
 function toActivity(card: { id: string }, payment: SimulatedPayment) {
-  const { merchantName = 'Test Merchant', mcc = DEFAULT_MCC, originalAmountMinor, originalCurrency } = payment;
+  const {
+    merchantName = 'Test Merchant',
+    mcc = DEFAULT_MCC,
+    originalAmountMinor,
+    originalCurrency,
+  } = payment;
   const hasOriginal = originalAmountMinor !== undefined && originalCurrency !== undefined;
   return {
     issuerCardId: getIssuerCardId(card.id),
@@ -52,9 +57,15 @@ function getUncapturedMinor({ requests, reversedMinor, capturedMinor }: FakeAuth
 }
 
 /** Converts at the exchange rate of the first request. */
-function convertToOriginal({ requests: [request] }: FakeAuthorization, amountMinor: number): OriginalAmount | null {
+function convertToOriginal(
+  { requests: [request] }: FakeAuthorization,
+  amountMinor: number,
+): OriginalAmount | null {
   if (!request?.original || request.amountMinor === 0) return null;
-  return { ...request.original, amountMinor: scaleAmount(request.original.amountMinor, amountMinor, request.amountMinor) };
+  return {
+    ...request.original,
+    amountMinor: scaleAmount(request.original.amountMinor, amountMinor, request.amountMinor),
+  };
 }
 
 /** Plays merchants and the card network. Each method returns after the server has processed the event. */
@@ -84,7 +95,11 @@ export class IssuerSimulator {
       }
       const occurredAt = this.#clock.now().toISOString();
       const totals = { requests: [], reversedMinor: 0, capturedMinor: 0, isClosed: false };
-      return this.#addRequest({ ...activity, ...totals, authorizationRef, occurredAt }, payment.amountMinor, original);
+      return this.#addRequest(
+        { ...activity, ...totals, authorizationRef, occurredAt },
+        payment.amountMinor,
+        original,
+      );
     });
   }
 
@@ -95,14 +110,19 @@ export class IssuerSimulator {
         throw new DomainError('conflict', `Authorization ${issuerRef} is closed or declined`);
       }
       const incrementMinor = amountMinor ?? uncapturedMinor;
-      return this.#addRequest(authorization, incrementMinor, convertToOriginal(authorization, incrementMinor));
+      return this.#addRequest(
+        authorization,
+        incrementMinor,
+        convertToOriginal(authorization, incrementMinor),
+      );
     });
   }
 
   async simulateCapture(issuerRef: string, options: { amountMinor?: number; isFinal?: boolean } = {}) {
     await this.#updateAuthorization(issuerRef, async (authorization) => {
       const { amountMinor = getUncapturedMinor(authorization), isFinal = true } = options;
-      if (amountMinor === 0) throw new DomainError('conflict', `amountMinor: Required, since ${issuerRef} holds nothing`);
+      if (amountMinor === 0)
+        throw new DomainError('conflict', `amountMinor: Required, since ${issuerRef} holds nothing`);
       await this.#handlers.onPaymentEvent({
         type: 'capture',
         issuerRef: `ipi_${randomUUID()}`,
@@ -115,7 +135,11 @@ export class IssuerSimulator {
         isFinal,
       });
       const capturedMinor = authorization.capturedMinor + amountMinor;
-      await this.#saveAuthorization({ ...authorization, capturedMinor, isClosed: authorization.isClosed || isFinal });
+      await this.#saveAuthorization({
+        ...authorization,
+        capturedMinor,
+        isClosed: authorization.isClosed || isFinal,
+      });
     });
   }
 
@@ -132,19 +156,36 @@ export class IssuerSimulator {
   }
 
   async simulateExpiry(issuerRef: string) {
-    await this.#updateAuthorization(issuerRef, (authorization) => this.#saveAndReport({ ...authorization, isClosed: true }));
+    await this.#updateAuthorization(issuerRef, (authorization) =>
+      this.#saveAndReport({ ...authorization, isClosed: true }),
+    );
   }
 
   async simulateForcedCapture(card: { id: string }, payment: SimulatedPayment) {
     const settlement = this.#createSettlement(card, payment);
-    await this.#handlers.onPaymentEvent({ ...settlement, type: 'capture', authorizationRef: null, isFinal: true });
+    await this.#handlers.onPaymentEvent({
+      ...settlement,
+      type: 'capture',
+      authorizationRef: null,
+      isFinal: true,
+    });
     return { issuerRef: settlement.issuerRef };
   }
 
-  async simulateRefund(card: { id: string }, { authorizationRef, ...payment }: SimulatedPayment & { authorizationRef?: string }) {
+  async simulateRefund(
+    card: { id: string },
+    { authorizationRef, ...payment }: SimulatedPayment & { authorizationRef?: string },
+  ) {
     const authorization = authorizationRef ? await this.#findAuthorization(authorizationRef) : undefined;
-    const settlement = this.#createSettlement(card, { ...payment, mcc: payment.mcc ?? authorization?.merchant.mcc });
-    await this.#handlers.onPaymentEvent({ ...settlement, type: 'refund', authorizationRef: authorizationRef ?? null });
+    const settlement = this.#createSettlement(card, {
+      ...payment,
+      mcc: payment.mcc ?? authorization?.merchant.mcc,
+    });
+    await this.#handlers.onPaymentEvent({
+      ...settlement,
+      type: 'refund',
+      authorizationRef: authorizationRef ?? null,
+    });
     return { issuerRef: settlement.issuerRef };
   }
 
@@ -192,7 +233,10 @@ export class IssuerSimulator {
     return this.#handlers.onAuthorization({ ...request, occurredAt: new Date(occurredAt) });
   }
 
-  #updateAuthorization<Result>(issuerRef: string, applyUpdate: (authorization: FakeAuthorization) => Promise<Result>) {
+  #updateAuthorization<Result>(
+    issuerRef: string,
+    applyUpdate: (authorization: FakeAuthorization) => Promise<Result>,
+  ) {
     return this.#runExclusively(issuerRef, async () => {
       const authorization = await this.#findAuthorization(issuerRef);
       if (!authorization) throw createNotFoundError('Authorization', issuerRef);

@@ -4,7 +4,10 @@ import { expect, onTestFinished, vi } from 'vitest';
 const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
 
 /** Connects to GET /events for the current test and waits for `ready`. */
-export async function openEventStream({ apiUrl }: { apiUrl: string }, { accessToken }: { accessToken: string }) {
+export async function openEventStream(
+  { apiUrl }: { apiUrl: string },
+  { accessToken }: { accessToken: string },
+) {
   const controller = new AbortController();
   onTestFinished(() => controller.abort());
   const response = await fetch(`${apiUrl}/events`, {

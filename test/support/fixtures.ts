@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createFixtureCompany, createFixtureSession, type FixtureCompanyOptions } from '@corporate-card/dev/fixtures';
+import {
+  createFixtureCompany,
+  createFixtureSession,
+  type FixtureCompanyOptions,
+} from '@corporate-card/dev/fixtures';
 import { expect } from 'vitest';
 import { createHttpClient } from './http-client.ts';
 import type { TestServer } from './server.ts';

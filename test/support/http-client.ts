@@ -1,6 +1,11 @@
 /** A client that resolves with `{ status, headers, body }` for any status. A non-JSON body is a Buffer. */
 export function createHttpClient(baseUrl: string, accessToken?: string) {
-  async function sendRequest(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
+  async function sendRequest(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: Record<string, string> = {},
+  ) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
       method,

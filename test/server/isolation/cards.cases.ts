@@ -11,7 +11,13 @@ export const cases = {
   'POST /cards': {
     createRequest: ({ holder }) => ({
       path: '/cards',
-      body: { id: randomUUID(), holderId: holder.id, type: 'virtual', nameOnCard: 'Lena', monthlyLimitMinor: 500_00 },
+      body: {
+        id: randomUUID(),
+        holderId: holder.id,
+        type: 'virtual',
+        nameOnCard: 'Lena',
+        monthlyLimitMinor: 500_00,
+      },
     }),
   },
   'GET /cards/:id': createCardCase(''),
@@ -43,7 +49,10 @@ export const cases = {
     async createRequest(victim) {
       const card = await createTestCard(victim, { type: 'physical' });
       await victim.holder.post(`/cards/${card.id}/activate`, { last4: card.last4 });
-      return { path: `/cards/${card.id}/pin`, body: { deviceSecret: await enrollTestDevice(victim.holder), pin: '4927' } };
+      return {
+        path: `/cards/${card.id}/pin`,
+        body: { deviceSecret: await enrollTestDevice(victim.holder), pin: '4927' },
+      };
     },
   },
 };

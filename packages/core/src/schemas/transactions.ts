@@ -56,7 +56,11 @@ export const listTransactionsQuerySchema = pageQuerySchema.extend({
   holderId: idSchema.optional(),
   status: transactionStatusSchema.optional(),
   missingReceipt: z.stringbool().optional(),
-  search: z.string().max(MAX_SEARCH_LENGTH).overwrite((text) => text.replace(/\p{Cc}/gu, ' ')).optional(),
+  search: z
+    .string()
+    .max(MAX_SEARCH_LENGTH)
+    .overwrite((text) => text.replace(/\p{Cc}/gu, ' '))
+    .optional(),
 });
 export type ListTransactionsQuery = z.infer<typeof listTransactionsQuerySchema>;
 

@@ -22,19 +22,25 @@ function toCardChange(event: CardEvent): Omit<CardChange, 'actorId'> {
     const { shipment } = event;
     return {
       action: 'card.shipment_updated',
-      getValues: (card) => (card.shipment && !isOutdatedShipment(card.shipment, shipment) ? { shipment } : null),
+      getValues: (card) =>
+        card.shipment && !isOutdatedShipment(card.shipment, shipment) ? { shipment } : null,
     };
   }
   if (event.status === 'terminated') {
     const values = { status: 'terminated', terminatedReason: 'admin', isAdminTermination: true } as const;
     return { action: 'card.terminated', getValues: (card) => (card.status === 'terminated' ? null : values) };
   }
-  return { action: 'card.locked', getValues: (card) => (card.status === 'active' ? { status: 'locked' } : null) };
+  return {
+    action: 'card.locked',
+    getValues: (card) => (card.status === 'active' ? { status: 'locked' } : null),
+  };
 }
 
 export async function applyCardEvent(context: ServerContext, event: CardEvent): Promise<void> {
   const { database } = context;
-  const card = await selectCardRows(database).where('issuerCardId', '=', event.issuerCardId).executeTakeFirst();
+  const card = await selectCardRows(database)
+    .where('issuerCardId', '=', event.issuerCardId)
+    .executeTakeFirst();
   if (!card) throw createNotFoundError('Issuer card', event.issuerCardId);
 
   if (event.type === 'status' && event.status === 'active') {

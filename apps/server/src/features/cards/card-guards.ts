@@ -9,11 +9,13 @@ export function assertNotTerminated(card: CardRow): void {
 /** Passes for an active or a locked card. */
 export function assertInService(card: CardRow): void {
   assertNotTerminated(card);
-  if (card.status === 'requested') throw new DomainError('card_not_activated', `Card ${card.id} is not activated`);
+  if (card.status === 'requested')
+    throw new DomainError('card_not_activated', `Card ${card.id} is not activated`);
 }
 
 export function assertPhysical(card: CardRow): void {
-  if (card.type !== 'physical') throw new DomainError('card_not_physical', `Card ${card.id} is not a physical card`);
+  if (card.type !== 'physical')
+    throw new DomainError('card_not_physical', `Card ${card.id} is not a physical card`);
 }
 
 export function assertHolder(actor: Actor, card: CardRow): void {

@@ -27,5 +27,8 @@ export async function listCardHistory(
     .limit(pageSize + 1)
     .execute();
   const { items, nextCursor } = createPage(rows, pageSize, (row) => row.sequenceNumber);
-  return { items: items.map((row) => cardAuditEventSchema.parse({ ...row, at: row.at.toISOString() })), nextCursor };
+  return {
+    items: items.map((row) => cardAuditEventSchema.parse({ ...row, at: row.at.toISOString() })),
+    nextCursor,
+  };
 }

@@ -50,7 +50,16 @@ export function selectCards({ database, clock }: ServerContext) {
 }
 
 export function toCard(row: InferResult<ReturnType<typeof selectCards>>[number]): Card {
-  const { month, spentMinor, heldMinor, rootCardId, statusVersion, issuerAccountId, temporaryLimitMonth, ...fields } = row;
+  const {
+    month,
+    spentMinor,
+    heldMinor,
+    rootCardId,
+    statusVersion,
+    issuerAccountId,
+    temporaryLimitMonth,
+    ...fields
+  } = row;
   return {
     ...fields,
     temporaryLimitMinor: getTemporaryLimit(row, month),
@@ -70,7 +79,11 @@ export async function getCard(context: ServerContext, actor: Actor, id: string):
 }
 
 /** Oldest first. */
-export async function listCards(context: ServerContext, actor: Actor, filter: ListCardsQuery): Promise<Page<Card>> {
+export async function listCards(
+  context: ServerContext,
+  actor: Actor,
+  filter: ListCardsQuery,
+): Promise<Page<Card>> {
   const holderId = await resolveHolderFilter(context, actor, filter);
   let query = selectCards(context).where('cards.companyId', '=', actor.companyId);
   if (holderId) query = query.where('cards.holderId', '=', holderId);

@@ -15,11 +15,27 @@ async function getOwnCard({ database }: ServerContext, actor: Actor, id: string)
   return card;
 }
 
-async function auditAccess({ database, clock }: ServerContext, actor: Actor, cardId: string, action: CardAuditAction) {
-  await recordAuditEvent(database, { companyId: actor.companyId, actorId: actor.userId, cardId, action, at: clock.now() });
+async function auditAccess(
+  { database, clock }: ServerContext,
+  actor: Actor,
+  cardId: string,
+  action: CardAuditAction,
+) {
+  await recordAuditEvent(database, {
+    companyId: actor.companyId,
+    actorId: actor.userId,
+    cardId,
+    action,
+    at: clock.now(),
+  });
 }
 
-export async function revealDetails(context: ServerContext, actor: Actor, id: string, deviceSecret: string): Promise<CardDetails> {
+export async function revealDetails(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  deviceSecret: string,
+): Promise<CardDetails> {
   const card = await getOwnCard(context, actor, id);
   await verifyDeviceSecret(context, actor, deviceSecret);
   if (card.type !== 'virtual') throw new DomainError('card_not_virtual', `Card ${id} is not a virtual card`);

@@ -11,7 +11,12 @@ import { syncCardStatus } from './sync-card.ts';
 import { cardSyncTopic } from './topics.ts';
 
 /** Commits first, so that authorizations decline even while the issuer is unavailable. */
-async function restrictCard(context: ServerContext, actor: Actor, id: string, change: Omit<CardChange, 'actorId'>) {
+async function restrictCard(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  change: Omit<CardChange, 'actorId'>,
+) {
   await getCardRow(context.database, actor, id);
   const card = await changeCard(context, id, { ...change, actorId: actor.userId });
   if (!card.isStatusConfirmed) await syncCardStatus(context, id);
@@ -19,7 +24,12 @@ async function restrictCard(context: ServerContext, actor: Actor, id: string, ch
 }
 
 /** Calls the issuer first. A lock or termination that overlaps the call takes precedence. */
-async function enableCard(context: ServerContext, card: CardRow, issuerCall: Promise<void>, change: CardChange) {
+async function enableCard(
+  context: ServerContext,
+  card: CardRow,
+  issuerCall: Promise<void>,
+  change: CardChange,
+) {
   try {
     await callIssuer(issuerCall);
     await changeCard(context, card.id, {
@@ -27,7 +37,10 @@ async function enableCard(context: ServerContext, card: CardRow, issuerCall: Pro
       getValues(current) {
         if (current.statusVersion === card.statusVersion) return change.getValues(current);
         if (current.status === 'active') return null;
-        throw new DomainError('conflict', `The status of card ${card.id} changed to ${current.status} during the request`);
+        throw new DomainError(
+          'conflict',
+          `The status of card ${card.id} changed to ${current.status} during the request`,
+        );
       },
     });
   } catch (error) {
@@ -37,7 +50,12 @@ async function enableCard(context: ServerContext, card: CardRow, issuerCall: Pro
   }
 }
 
-export async function lockCard(context: ServerContext, actor: Actor, id: string, input: LockCardInput): Promise<Card> {
+export async function lockCard(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  input: LockCardInput,
+): Promise<Card> {
   return restrictCard(context, actor, id, {
     action: 'card.locked',
     getValues(card) {
@@ -82,19 +100,28 @@ export async function unlockCard(context: ServerContext, actor: Actor, id: strin
   return getCard(context, actor, id);
 }
 
-export async function activateCard(context: ServerContext, actor: Actor, id: string, last4: string): Promise<Card> {
+export async function activateCard(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  last4: string,
+): Promise<Card> {
   const card = await getCardRow(context.database, actor, id);
   assertHolder(actor, card);
   assertPhysical(card);
   assertNotTerminated(card);
-  if (last4 !== card.last4) throw new DomainError('last4_mismatch', `last4: ${last4} does not match card ${id}`);
+  if (last4 !== card.last4)
+    throw new DomainError('last4_mismatch', `last4: ${last4} does not match card ${id}`);
 
   if (card.status === 'requested') {
     await enableCard(context, card, context.cardIssuer.activateCard(card), {
       action: 'card.activated',
       actorId: actor.userId,
       // A replacement inherits an admin-only lock.
-      getValues: () => ({ status: card.isAdminLock ? 'locked' : 'active', isStatusConfirmed: !card.isAdminLock }),
+      getValues: () => ({
+        status: card.isAdminLock ? 'locked' : 'active',
+        isStatusConfirmed: !card.isAdminLock,
+      }),
     });
   }
   return getCard(context, actor, id);

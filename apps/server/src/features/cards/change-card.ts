@@ -58,7 +58,15 @@ export async function writeCardChange(
   );
   if (changedFields.length > 0) {
     const [oldValues, newValues] = [pickFields(card, changedFields), pickFields(values, changedFields)];
-    await recordAuditEvent(transaction, { companyId: card.companyId, actorId, cardId, action, oldValues, newValues, at });
+    await recordAuditEvent(transaction, {
+      companyId: card.companyId,
+      actorId,
+      cardId,
+      action,
+      oldValues,
+      newValues,
+      at,
+    });
   }
   if (fields.some((field) => FIELDS_KNOWN_TO_ISSUER.includes(field))) {
     await enqueueMessage(transaction, cardSyncTopic, { cardId });
@@ -66,7 +74,11 @@ export async function writeCardChange(
   return { ...card, ...values, statusVersion };
 }
 
-export async function changeCard(context: ServerContext, cardId: string, change: CardChange): Promise<CardRow> {
+export async function changeCard(
+  context: ServerContext,
+  cardId: string,
+  change: CardChange,
+): Promise<CardRow> {
   const card = await context.database
     .transaction()
     .execute((transaction) => writeCardChange(transaction, cardId, change, context.clock.now()));

@@ -39,13 +39,18 @@ async function getEligibleHolder({ database }: ServerContext, companyId: string,
   if (companyStatus !== 'approved') {
     throw new DomainError('company_not_approved', `Company ${companyId} is not approved yet`);
   }
-  if (status !== 'active') throw new DomainError('holder_not_active', `holderId: Employee ${holderId} is ${status}`);
+  if (status !== 'active')
+    throw new DomainError('holder_not_active', `holderId: Employee ${holderId} is ${status}`);
   return details;
 }
 
 type Holder = Awaited<ReturnType<typeof getEligibleHolder>>;
 
-async function ensureIssuerCardholder({ database, cardIssuer }: ServerContext, card: NewCard, holder: Holder) {
+async function ensureIssuerCardholder(
+  { database, cardIssuer }: ServerContext,
+  card: NewCard,
+  holder: Holder,
+) {
   const key = { userId: card.holderId, nameOnCard: card.nameOnCard };
   const stored = await database
     .selectFrom('issuerCardholders')
@@ -56,8 +61,12 @@ async function ensureIssuerCardholder({ database, cardIssuer }: ServerContext, c
 
   const cardholder = { ...holder, nameOnCard: card.nameOnCard };
   // An issuer rejects a key that is reused with other parameters, such as a corrected phone number.
-  const idempotencyKey = createHash('sha256').update(JSON.stringify([card.holderId, cardholder])).digest('hex');
-  const { issuerCardholderId } = await callIssuer(cardIssuer.createCardholder({ ...cardholder, idempotencyKey }));
+  const idempotencyKey = createHash('sha256')
+    .update(JSON.stringify([card.holderId, cardholder]))
+    .digest('hex');
+  const { issuerCardholderId } = await callIssuer(
+    cardIssuer.createCardholder({ ...cardholder, idempotencyKey }),
+  );
   await database
     .insertInto('issuerCardholders')
     .values({ ...key, issuerCardholderId })
@@ -68,11 +77,18 @@ async function ensureIssuerCardholder({ database, cardIssuer }: ServerContext, c
 
 function getInitialStatus(card: NewCard) {
   if (card.type === 'physical') return { status: 'requested', shipment: PENDING_SHIPMENT } as const;
-  return card.isAdminLock ? ({ status: 'locked', isStatusConfirmed: false } as const) : ({ status: 'active' } as const);
+  return card.isAdminLock
+    ? ({ status: 'locked', isStatusConfirmed: false } as const)
+    : ({ status: 'active' } as const);
 }
 
 /** Creates the card at the issuer, then stores it. Both steps are idempotent for the card's id. */
-export async function createCard(context: ServerContext, actor: Actor, card: NewCard, replacedCard?: CardRow) {
+export async function createCard(
+  context: ServerContext,
+  actor: Actor,
+  card: NewCard,
+  replacedCard?: CardRow,
+) {
   const { companyId, currency, userId: actorId } = actor;
   const { id: cardId, type, monthlyLimitMinor, shippingAddress } = card;
   const holder = await getEligibleHolder(context, companyId, card.holderId);
@@ -85,7 +101,10 @@ export async function createCard(context: ServerContext, actor: Actor, card: New
       type,
       currency,
       monthlyLimitMinor,
-      shipping: shippingAddress && { name: `${holder.firstName} ${holder.lastName}`, address: shippingAddress },
+      shipping: shippingAddress && {
+        name: `${holder.firstName} ${holder.lastName}`,
+        address: shippingAddress,
+      },
       replacesIssuerCardId: replacedCard?.terminatedReason === 'lost' ? replacedCard.issuerCardId : null,
     }),
   );
@@ -101,11 +120,21 @@ export async function createCard(context: ServerContext, actor: Actor, card: New
     if (!inserted) return;
 
     const auditFields = { companyId, actorId, at };
-    await recordAuditEvent(transaction, { ...auditFields, cardId, action: 'card.issued', newValues: inserted });
+    await recordAuditEvent(transaction, {
+      ...auditFields,
+      cardId,
+      action: 'card.issued',
+      newValues: inserted,
+    });
     if (!replacedCard) return;
 
     const newValues = { replacementCardId: cardId };
-    await recordAuditEvent(transaction, { ...auditFields, cardId: replacedCard.id, action: 'card.replaced', newValues });
+    await recordAuditEvent(transaction, {
+      ...auditFields,
+      cardId: replacedCard.id,
+      action: 'card.replaced',
+      newValues,
+    });
     // The issuer does not know the inherited lock and temporary limit yet.
     await enqueueMessage(transaction, cardSyncTopic, { cardId });
   });

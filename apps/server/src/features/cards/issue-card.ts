@@ -7,7 +7,11 @@ import { createCard } from './create-card.ts';
 
 /** Repeating a request with the same id returns the card that it created. */
 export async function issueCard(context: ServerContext, actor: Actor, input: IssueCardInput): Promise<Card> {
-  const existing = await context.database.selectFrom('cards').select('id').where('id', '=', input.id).executeTakeFirst();
+  const existing = await context.database
+    .selectFrom('cards')
+    .select('id')
+    .where('id', '=', input.id)
+    .executeTakeFirst();
   if (!existing) {
     const shippingAddress = input.type === 'physical' ? (input.shippingAddress ?? null) : null;
     await createCard(context, actor, { ...input, rootCardId: input.id, shippingAddress });
@@ -15,7 +19,10 @@ export async function issueCard(context: ServerContext, actor: Actor, input: Iss
 
   const card = await getCard(context, actor, input.id);
   if (card.holderId !== input.holderId || card.type !== input.type || card.nameOnCard !== input.nameOnCard) {
-    throw new DomainError('conflict', `id: Card ${input.id} exists with another holderId, type or nameOnCard`);
+    throw new DomainError(
+      'conflict',
+      `id: Card ${input.id} exists with another holderId, type or nameOnCard`,
+    );
   }
   return card;
 }

@@ -14,10 +14,18 @@ function deriveReplacementId(cardId: string): string {
 }
 
 /** Returns the replacement. A card has at most one. */
-export async function replaceCard(context: ServerContext, actor: Actor, id: string, input: ReplaceCardInput): Promise<Card> {
+export async function replaceCard(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  input: ReplaceCardInput,
+): Promise<Card> {
   const card = await getCardRow(context.database, actor, id);
   if (card.status !== 'terminated') {
-    throw new DomainError('card_not_terminated', `Card ${id} is ${card.status}; only a terminated card is replaced`);
+    throw new DomainError(
+      'card_not_terminated',
+      `Card ${id} is ${card.status}; only a terminated card is replaced`,
+    );
   }
   if (card.isAdminTermination) assertAdmin(actor, 'Replacing a card that an admin terminated');
 

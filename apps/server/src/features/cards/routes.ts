@@ -42,21 +42,31 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
     ({ actor, body }) => issueCard(context, actor, body),
   );
 
-  api.get('/cards/:id', { schema: cardRouteSchema }, ({ actor, params }) => getCard(context, actor, params.id));
+  api.get('/cards/:id', { schema: cardRouteSchema }, ({ actor, params }) =>
+    getCard(context, actor, params.id),
+  );
 
   // Open to every user, so that another employee's card answers 404. updateCard requires the admin role.
-  api.patch('/cards/:id', { schema: { ...cardRouteSchema, body: updateCardSchema } }, ({ actor, params, body }) =>
-    updateCard(context, actor, params.id, body),
+  api.patch(
+    '/cards/:id',
+    { schema: { ...cardRouteSchema, body: updateCardSchema } },
+    ({ actor, params, body }) => updateCard(context, actor, params.id, body),
   );
 
-  api.post('/cards/:id/lock', { schema: { ...cardRouteSchema, body: lockCardSchema.nullish() } }, ({ actor, params, body }) =>
-    lockCard(context, actor, params.id, body ?? {}),
+  api.post(
+    '/cards/:id/lock',
+    { schema: { ...cardRouteSchema, body: lockCardSchema.nullish() } },
+    ({ actor, params, body }) => lockCard(context, actor, params.id, body ?? {}),
   );
 
-  api.post('/cards/:id/unlock', { schema: cardRouteSchema }, ({ actor, params }) => unlockCard(context, actor, params.id));
+  api.post('/cards/:id/unlock', { schema: cardRouteSchema }, ({ actor, params }) =>
+    unlockCard(context, actor, params.id),
+  );
 
-  api.post('/cards/:id/terminate', { schema: { ...cardRouteSchema, body: terminateCardSchema } }, ({ actor, params, body }) =>
-    terminateCard(context, actor, params.id, body.reason),
+  api.post(
+    '/cards/:id/terminate',
+    { schema: { ...cardRouteSchema, body: terminateCardSchema } },
+    ({ actor, params, body }) => terminateCard(context, actor, params.id, body.reason),
   );
 
   api.post(
@@ -65,8 +75,10 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
     ({ actor, params, body }) => replaceCard(context, actor, params.id, body ?? {}),
   );
 
-  api.post('/cards/:id/activate', { schema: { ...cardRouteSchema, body: activateCardSchema } }, ({ actor, params, body }) =>
-    activateCard(context, actor, params.id, body.last4),
+  api.post(
+    '/cards/:id/activate',
+    { schema: { ...cardRouteSchema, body: activateCardSchema } },
+    ({ actor, params, body }) => activateCard(context, actor, params.id, body.last4),
   );
 
   api.post(
@@ -75,14 +87,24 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
     ({ actor, params, body }) => revealDetails(context, actor, params.id, body.deviceSecret),
   );
 
-  api.post('/cards/:id/pin', { schema: { params: idParamsSchema, body: setPinSchema } }, async (request, reply) => {
-    await setPin(context, request.actor, request.params.id, request.body);
-    return reply.status(204).send();
-  });
+  api.post(
+    '/cards/:id/pin',
+    { schema: { params: idParamsSchema, body: setPinSchema } },
+    async (request, reply) => {
+      await setPin(context, request.actor, request.params.id, request.body);
+      return reply.status(204).send();
+    },
+  );
 
   api.post(
     '/cards/:id/wallet',
-    { schema: { params: idParamsSchema, body: walletRequestSchema, response: { 200: walletProvisioningSchema } } },
+    {
+      schema: {
+        params: idParamsSchema,
+        body: walletRequestSchema,
+        response: { 200: walletProvisioningSchema },
+      },
+    },
     ({ actor, params, body }) => createWalletProvisioning(context, actor, params.id, body),
   );
 
@@ -98,5 +120,7 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
     ({ actor, params, query }) => listCardHistory(context, actor, params.id, query),
   );
 
-  api.get('/issuer/status', { schema: { response: { 200: issuerStatusSchema } } }, () => getIssuerStatus(context));
+  api.get('/issuer/status', { schema: { response: { 200: issuerStatusSchema } } }, () =>
+    getIssuerStatus(context),
+  );
 }

@@ -38,7 +38,8 @@ async function syncCardLimit(context: ServerContext, cardId: string): Promise<vo
   const card = await loadCard(context, cardId);
   if (card.status === 'terminated') return;
   await callIssuer(context.cardIssuer.setMonthlyLimit(card, getHighestLimit(card)));
-  if (getHighestLimit(await loadCard(context, cardId)) !== getHighestLimit(card)) await syncCardLimit(context, cardId);
+  if (getHighestLimit(await loadCard(context, cardId)) !== getHighestLimit(card))
+    await syncCardLimit(context, cardId);
 }
 
 export const syncCardJob = defineJob({

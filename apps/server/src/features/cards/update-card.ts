@@ -27,7 +27,12 @@ export function createCardUpdate(actor: Actor, input: UpdateCardInput, now: Date
   };
 }
 
-export async function updateCard(context: ServerContext, actor: Actor, id: string, input: UpdateCardInput): Promise<Card> {
+export async function updateCard(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+  input: UpdateCardInput,
+): Promise<Card> {
   await getCardRow(context.database, actor, id);
   assertAdmin(actor, 'Updating a card');
   await changeCard(context, id, createCardUpdate(actor, input, context.clock.now()));

@@ -3,7 +3,12 @@ import type { CaptureEvent, Merchant, RefundEvent } from '../../integrations/iss
 import type { AuthorizationFacts, RequestFacts, SettlementFacts, TransactionFacts } from './payment.ts';
 
 const MAX_MERCHANT_NAME_LENGTH = 200;
-const EMPTY_AUTHORIZATION: AuthorizationFacts = { authorizedAt: null, requests: [], reversedMinor: 0, isClosed: false };
+const EMPTY_AUTHORIZATION: AuthorizationFacts = {
+  authorizedAt: null,
+  requests: [],
+  reversedMinor: 0,
+  isClosed: false,
+};
 
 type CardIds = Pick<TransactionFacts, 'cardId' | 'rootCardId' | 'holderId'>;
 type Posting = Pick<SettlementFacts, 'postedAt' | 'cashbackBasisPoints'>;
@@ -35,7 +40,8 @@ function upsertTransaction(payment: TransactionFacts[], transaction: Transaction
 function mergeRequest(stored: RequestFacts | undefined, reported: RequestFacts): RequestFacts {
   if (stored?.isConfirmed) return stored;
   // An issuer does not know why the server declined a request.
-  if (stored?.declineReason && reported.declineReason) return { ...stored, isConfirmed: reported.isConfirmed };
+  if (stored?.declineReason && reported.declineReason)
+    return { ...stored, isConfirmed: reported.isConfirmed };
   return reported;
 }
 
@@ -63,7 +69,8 @@ export function addAuthorization(
   if (isCardCheck) return payment;
 
   const transaction =
-    payment.find(({ authorizationFacts }) => authorizationFacts) ?? createTransaction(card, authorizationRef, merchant);
+    payment.find(({ authorizationFacts }) => authorizationFacts) ??
+    createTransaction(card, authorizationRef, merchant);
   const stored = transaction.authorizationFacts ?? EMPTY_AUTHORIZATION;
   return upsertTransaction(payment, {
     ...transaction,
@@ -71,7 +78,12 @@ export function addAuthorization(
   });
 }
 
-function addCapture(payment: TransactionFacts[], card: CardIds, event: CaptureEvent, settlementFacts: SettlementFacts) {
+function addCapture(
+  payment: TransactionFacts[],
+  card: CardIds,
+  event: CaptureEvent,
+  settlementFacts: SettlementFacts,
+) {
   const ownTransaction = { ...createTransaction(card, event.issuerRef, event.merchant), settlementFacts };
   if (event.authorizationRef === null) return [...payment, ownTransaction];
 
@@ -81,7 +93,8 @@ function addCapture(payment: TransactionFacts[], card: CardIds, event: CaptureEv
   const stored = first.authorizationFacts ?? EMPTY_AUTHORIZATION;
   const authorizationFacts = { ...stored, isClosed: stored.isClosed || event.isFinal };
 
-  if (first.settlementFacts) return [...upsertTransaction(payment, { ...first, authorizationFacts }), ownTransaction];
+  if (first.settlementFacts)
+    return [...upsertTransaction(payment, { ...first, authorizationFacts }), ownTransaction];
   // The capture's card and merchant replace the authorization's, as they would if it had arrived first.
   const cardId = card.rootCardId === first.rootCardId ? card.cardId : first.cardId;
   return upsertTransaction(payment, {
@@ -103,7 +116,16 @@ export function addSettlement(
   const isDuplicate = payment.some(({ settlementFacts }) => settlementFacts?.issuerRef === issuerRef);
   if (isDuplicate || amountMinor === 0) return payment;
 
-  const settlementFacts = { issuerRef, amountMinor, original, occurredAt: event.occurredAt.toISOString(), ...posting };
+  const settlementFacts = {
+    issuerRef,
+    amountMinor,
+    original,
+    occurredAt: event.occurredAt.toISOString(),
+    ...posting,
+  };
   if (event.type === 'capture') return addCapture(payment, card, event, settlementFacts);
-  return [...payment, { ...createTransaction(card, issuerRef, event.merchant), kind: 'refund', settlementFacts }];
+  return [
+    ...payment,
+    { ...createTransaction(card, issuerRef, event.merchant), kind: 'refund', settlementFacts },
+  ];
 }

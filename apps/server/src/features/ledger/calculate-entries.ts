@@ -12,7 +12,11 @@ function getSettledMinor(state: TransactionState | undefined): number {
 }
 
 /** A difference is one entry, unless the spend date moved: then the old amount is reversed on its own date. */
-function createSpendEntries(type: LedgerEntryType, previous: Omit<EntryAmount, 'type'>, next: Omit<EntryAmount, 'type'>) {
+function createSpendEntries(
+  type: LedgerEntryType,
+  previous: Omit<EntryAmount, 'type'>,
+  next: Omit<EntryAmount, 'type'>,
+) {
   if (previous.spendDate === next.spendDate) {
     return [{ type, amountMinor: next.amountMinor - previous.amountMinor, spendDate: next.spendDate }];
   }
@@ -23,7 +27,10 @@ function createSpendEntries(type: LedgerEntryType, previous: Omit<EntryAmount, '
 }
 
 /** Returns the ledger entries that turn the totals of `previous` into those of `next`. */
-export function calculateEntries(previous: TransactionState | undefined, next: TransactionState): EntryAmount[] {
+export function calculateEntries(
+  previous: TransactionState | undefined,
+  next: TransactionState,
+): EntryAmount[] {
   const { spendDate } = next;
   const previousSpendDate = previous?.spendDate ?? spendDate;
   const previousSettledMinor = getSettledMinor(previous);

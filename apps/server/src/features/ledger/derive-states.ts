@@ -34,12 +34,17 @@ function calculateOriginal(requests: RequestFacts[], amountMinor: number): Origi
   const originals = requests.flatMap((request) => request.original ?? []);
   if (!originals[0]) return null;
   const billedMinor = sumAmounts(requests.filter((request) => request.original));
-  return { currency: originals[0].currency, amountMinor: scaleAmount(sumAmounts(originals), amountMinor, billedMinor) };
+  return {
+    currency: originals[0].currency,
+    amountMinor: scaleAmount(sumAmounts(originals), amountMinor, billedMinor),
+  };
 }
 
 function calculateHold(payment: TransactionFacts[], authorization: AuthorizationFacts): number {
   if (authorization.isClosed) return 0;
-  const captures = payment.filter(({ kind }) => kind === 'purchase').flatMap((item) => item.settlementFacts ?? []);
+  const captures = payment
+    .filter(({ kind }) => kind === 'purchase')
+    .flatMap((item) => item.settlementFacts ?? []);
   const approvedMinor = sumAmounts(getApprovedRequests(authorization));
   return Math.max(0, approvedMinor - authorization.reversedMinor - sumAmounts(captures));
 }
@@ -49,7 +54,13 @@ function deriveUnsettledPurchase(authorization: AuthorizationFacts | null, heldM
   const firstRequest = authorization?.requests[0];
   if (firstRequest && approvedRequests.length === 0) {
     const { amountMinor, declineReason, shortfallMinor, original } = firstRequest;
-    return { status: 'declined', amountMinor, declineReason, shortfallMinor, ...toOriginalFields(original) } as const;
+    return {
+      status: 'declined',
+      amountMinor,
+      declineReason,
+      shortfallMinor,
+      ...toOriginalFields(original),
+    } as const;
   }
   const amountMinor = heldMinor > 0 ? heldMinor : sumAmounts(approvedRequests);
   return {
@@ -75,7 +86,9 @@ function deriveRefund(settlement: SettlementFacts, linkedPurchaseId: string | nu
     status: 'settled',
     amountMinor: -settlement.amountMinor,
     linkedPurchaseId,
-    cashbackMinor: linkedPurchaseId ? 0 : calculateCashback(-settlement.amountMinor, settlement.cashbackBasisPoints),
+    cashbackMinor: linkedPurchaseId
+      ? 0
+      : calculateCashback(-settlement.amountMinor, settlement.cashbackBasisPoints),
     settledAt: new Date(settlement.postedAt),
     ...toOriginalFields(settlement.original, -1),
   } as const;
@@ -84,7 +97,8 @@ function deriveRefund(settlement: SettlementFacts, linkedPurchaseId: string | nu
 function getOccurredAt(transaction: TransactionFacts, authorization: AuthorizationFacts | null): Date {
   const authorizedAt = transaction.kind === 'purchase' ? authorization?.authorizedAt : null;
   const occurredAt = authorizedAt ?? transaction.settlementFacts?.occurredAt;
-  if (!occurredAt) throw new Error(`Transaction ${transaction.id} has neither an authorization nor a settlement`);
+  if (!occurredAt)
+    throw new Error(`Transaction ${transaction.id} has neither an authorization nor a settlement`);
   return new Date(occurredAt);
 }
 
@@ -92,7 +106,10 @@ export function deriveStates(payment: TransactionFacts[], timeZone: string): Tra
   const authorization = findAuthorization(payment);
   const { purchaseIdsByRefundId, refundedMinorByPurchaseId } = linkRefunds(payment);
 
-  function deriveAmounts({ id, kind, authorizationFacts, settlementFacts }: TransactionFacts, heldMinor: number) {
+  function deriveAmounts(
+    { id, kind, authorizationFacts, settlementFacts }: TransactionFacts,
+    heldMinor: number,
+  ) {
     if (!settlementFacts) return deriveUnsettledPurchase(authorizationFacts, heldMinor);
     if (kind === 'refund') return deriveRefund(settlementFacts, purchaseIdsByRefundId.get(id) ?? null);
     return deriveSettledPurchase(settlementFacts, refundedMinorByPurchaseId.get(id) ?? 0);

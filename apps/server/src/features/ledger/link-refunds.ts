@@ -8,7 +8,10 @@ export interface RefundLinks {
   refundedMinorByPurchaseId: Map<string, number>;
 }
 
-function compareByIssuerOrder({ settlementFacts: left }: SettledTransaction, { settlementFacts: right }: SettledTransaction) {
+function compareByIssuerOrder(
+  { settlementFacts: left }: SettledTransaction,
+  { settlementFacts: right }: SettledTransaction,
+) {
   if (left.occurredAt !== right.occurredAt) return left.occurredAt < right.occurredAt ? -1 : 1;
   return left.issuerRef < right.issuerRef ? -1 : 1;
 }

@@ -3,7 +3,11 @@ import { getCalendarMonth } from '@corporate-card/core/periods';
 import type { DeclineReason } from '@corporate-card/core/schemas/transactions';
 import type { ServerContext } from '../../context.ts';
 import { createNotFoundError } from '../../errors.ts';
-import type { AuthorizationRequest, IssuerEventHandlers, PaymentEvent } from '../../integrations/issuer-events.ts';
+import type {
+  AuthorizationRequest,
+  IssuerEventHandlers,
+  PaymentEvent,
+} from '../../integrations/issuer-events.ts';
 import { createKeyedLimiter } from '../../keyed-limiter.ts';
 import { getEffectiveLimit } from '../cards/card-limit.ts';
 import { addAuthorization, addSettlement } from './add-facts.ts';
@@ -48,7 +52,11 @@ function applyRequest(
   };
 }
 
-function applyEvent({ card }: PaymentKey, event: PaymentEvent, { payment, account, postedAt }: LockedPayment) {
+function applyEvent(
+  { card }: PaymentKey,
+  event: PaymentEvent,
+  { payment, account, postedAt }: LockedPayment,
+) {
   if (event.type !== 'authorization') {
     const { cashbackBasisPoints } = account;
     return addSettlement(payment, card, event, { postedAt: postedAt.toISOString(), cashbackBasisPoints });
@@ -67,7 +75,9 @@ function applyEvent({ card }: PaymentKey, event: PaymentEvent, { payment, accoun
 }
 
 function getPaymentRef(event: PaymentEvent): string {
-  return event.type === 'authorization' ? event.authorizationRef : (event.authorizationRef ?? event.issuerRef);
+  return event.type === 'authorization'
+    ? event.authorizationRef
+    : (event.authorizationRef ?? event.issuerRef);
 }
 
 export function createPaymentHandlers(context: ServerContext): Omit<IssuerEventHandlers, 'onCardEvent'> {
@@ -90,7 +100,11 @@ export function createPaymentHandlers(context: ServerContext): Omit<IssuerEventH
       const card = await findPaymentCard(context, event.issuerCardId);
       if (!card) throw createNotFoundError('Issuer card', event.issuerCardId);
 
-      const key = { card, paymentRef: getPaymentRef(event), month: getCalendarMonth(event.occurredAt, card.timeZone) };
+      const key = {
+        card,
+        paymentRef: getPaymentRef(event),
+        month: getCalendarMonth(event.occurredAt, card.timeZone),
+      };
       await runForCompany(card.companyId, () =>
         updatePayment(context, key, (locked) => ({ payment: applyEvent(key, event, locked), result: null })),
       );

@@ -57,7 +57,10 @@ interface StateChange {
   next: TransactionState;
 }
 
-export async function findPaymentCard(context: ServerContext, issuerCardId: string): Promise<PaymentCard | undefined> {
+export async function findPaymentCard(
+  context: ServerContext,
+  issuerCardId: string,
+): Promise<PaymentCard | undefined> {
   const { rows } = await context.ledgerPool.query<PaymentCard>({ ...FIND_CARD, values: [issuerCardId] });
   return rows[0];
 }
@@ -75,7 +78,11 @@ async function beginAndLoad(client: PoolClient, { card, paymentRef, month }: Pay
   return { account, payment: transactions.rows, spentMinor: spend.rows[0]?.spentMinor ?? 0 };
 }
 
-function createSaveValues({ card, paymentRef }: PaymentKey, changes: StateChange[], postedAt: Date): string[] {
+function createSaveValues(
+  { card, paymentRef }: PaymentKey,
+  changes: StateChange[],
+  postedAt: Date,
+): string[] {
   const { companyId, currency, timeZone } = card;
   const postedDate = getCalendarDate(postedAt, timeZone);
 
@@ -96,7 +103,12 @@ function createSaveValues({ card, paymentRef }: PaymentKey, changes: StateChange
     const change = detectChange(previous, next);
     return change ? [{ transactionId: next.id, holderId: next.holderId, change, isNew: !previous }] : [];
   });
-  return [serializeRows(transactions), serializeRows(entries), transactionChangedTopic.name, JSON.stringify(messages)];
+  return [
+    serializeRows(transactions),
+    serializeRows(entries),
+    transactionChangedTopic.name,
+    JSON.stringify(messages),
+  ];
 }
 
 function publishChanges({ liveEvents }: ServerContext, card: PaymentCard, changes: StateChange[]): void {
@@ -124,7 +136,8 @@ export async function updatePayment<Result>(
       .filter(({ previous, next }) => !isDeepStrictEqual(previous, next));
 
     await Promise.all([
-      changes.length > 0 && client.query({ ...SAVE_PAYMENT, values: createSaveValues(key, changes, postedAt) }),
+      changes.length > 0 &&
+        client.query({ ...SAVE_PAYMENT, values: createSaveValues(key, changes, postedAt) }),
       client.query('commit'),
     ]);
     isCommitted = true;

@@ -27,7 +27,14 @@ const STATE_FIELDS = [
   'spendDate',
   'settledAt',
 ];
-const TRANSACTION_FIELDS = [...STATE_FIELDS, 'companyId', 'paymentRef', 'currency', 'merchantCategory', 'merchantSearchText'];
+const TRANSACTION_FIELDS = [
+  ...STATE_FIELDS,
+  'companyId',
+  'paymentRef',
+  'currency',
+  'merchantCategory',
+  'merchantSearchText',
+];
 const ENTRY_FIELDS = [
   'companyId',
   'type',
@@ -44,7 +51,9 @@ function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, '_$&').toLowerCase();
 }
 
-const COLUMN_NAMES = new Map([...TRANSACTION_FIELDS, ...ENTRY_FIELDS].map((field) => [field, toColumnName(field)]));
+const COLUMN_NAMES = new Map(
+  [...TRANSACTION_FIELDS, ...ENTRY_FIELDS].map((field) => [field, toColumnName(field)]),
+);
 const STATE_SELECTION = STATE_FIELDS.map((field) => `${toColumnName(field)} as "${field}"`).join(', ');
 const TRANSACTION_COLUMNS = TRANSACTION_FIELDS.map(toColumnName).join(', ');
 const EXCLUDED_COLUMNS = TRANSACTION_FIELDS.map((field) => `excluded.${toColumnName(field)}`).join(', ');
@@ -53,7 +62,9 @@ const ENTRY_COLUMNS = ENTRY_FIELDS.map(toColumnName).join(', ');
 /** Serializes rows with snake_case keys, as jsonb_populate_recordset expects. */
 export function serializeRows(rows: object[]): string {
   const snakeCaseRows = rows.map((row) =>
-    Object.fromEntries(Object.entries(row).map(([field, value]) => [COLUMN_NAMES.get(field) ?? field, value])),
+    Object.fromEntries(
+      Object.entries(row).map(([field, value]) => [COLUMN_NAMES.get(field) ?? field, value]),
+    ),
   );
   return JSON.stringify(snakeCaseRows);
 }

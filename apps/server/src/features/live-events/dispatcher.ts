@@ -9,7 +9,11 @@ import type { EventStream, StreamRegistry } from './stream-registry.ts';
 const MAX_BATCH_SIZE = 500;
 
 /** Closes the streams whose session has ended, and updates the role of the others. */
-export async function refreshAccess(context: ServerContext, registry: StreamRegistry, streams: EventStream[]) {
+export async function refreshAccess(
+  context: ServerContext,
+  registry: StreamRegistry,
+  streams: EventStream[],
+) {
   if (streams.length === 0) return;
   const actors = await findActors(context, [...new Set(streams.map((stream) => stream.actor.sessionId))]);
   const actorsBySessionId = new Map(actors.map((actor) => [actor.sessionId, actor]));
@@ -24,7 +28,10 @@ function listIds(changes: LiveChange[], type: 'transaction' | 'card'): string[] 
   return changes.flatMap((change) => (change.type === type ? [change.id] : []));
 }
 
-async function loadEventsById(context: ServerContext, changes: LiveChange[]): Promise<Map<string, LiveEvent>> {
+async function loadEventsById(
+  context: ServerContext,
+  changes: LiveChange[],
+): Promise<Map<string, LiveEvent>> {
   const transactionIds = listIds(changes, 'transaction');
   const cardIds = listIds(changes, 'card');
   const [transactionRows, cardRows] = await Promise.all([
@@ -43,7 +50,10 @@ async function loadEventsById(context: ServerContext, changes: LiveChange[]): Pr
 
 async function deliverChanges(context: ServerContext, registry: StreamRegistry, changes: LiveChange[]) {
   const candidates = changes.flatMap((change) => registry.listRecipients(change));
-  const [events] = await Promise.all([loadEventsById(context, changes), refreshAccess(context, registry, candidates)]);
+  const [events] = await Promise.all([
+    loadEventsById(context, changes),
+    refreshAccess(context, registry, candidates),
+  ]);
 
   for (const change of changes) {
     const event: LiveEvent | undefined =
@@ -56,7 +66,10 @@ async function deliverChanges(context: ServerContext, registry: StreamRegistry, 
 }
 
 /** Delivers one batch at a time, so that a client never receives an older state after a newer one. */
-export function createDispatcher(context: ServerContext, registry: StreamRegistry): (changes: LiveChange[]) => void {
+export function createDispatcher(
+  context: ServerContext,
+  registry: StreamRegistry,
+): (changes: LiveChange[]) => void {
   const pendingChanges: LiveChange[] = [];
   let isDelivering = false;
 

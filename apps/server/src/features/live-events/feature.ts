@@ -25,7 +25,8 @@ function openStream(registry: StreamRegistry, actor: Actor, reply: FastifyReply)
       reply.sse.close();
     },
   };
-  for (const oldStream of registry.listUserStreams(actor.userId).slice(0, 1 - MAX_STREAMS_PER_USER)) oldStream.close();
+  for (const oldStream of registry.listUserStreams(actor.userId).slice(0, 1 - MAX_STREAMS_PER_USER))
+    oldStream.close();
   reply.sse.keepAlive();
   reply.sse.onClose(() => registry.removeStream(stream));
   registry.addStream(stream);
@@ -34,7 +35,7 @@ function openStream(registry: StreamRegistry, actor: Actor, reply: FastifyReply)
 
 export const liveEventsFeature: Feature = {
   async registerRoutes(api, context) {
-    await api.register(sse, { heartbeatInterval: HEARTBEAT_INTERVAL_MS });
+    await api.register(sse.default, { heartbeatInterval: HEARTBEAT_INTERVAL_MS });
 
     const registry = new StreamRegistry();
     const listener = await startChangeListener(context, {
@@ -53,7 +54,8 @@ export const liveEventsFeature: Feature = {
     });
 
     api.get('/events', { sse: 'only' }, (request, reply) => {
-      if (!listener.isListening()) throw new DomainError('service_unavailable', 'Live events are unavailable; retry');
+      if (!listener.isListening())
+        throw new DomainError('service_unavailable', 'Live events are unavailable; retry');
       openStream(registry, request.actor, reply);
     });
   },

@@ -34,7 +34,9 @@ export async function startChangeListener(
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     });
-    client.on('error', (error) => logger.warn({ reason: error.message }, 'Live event listener lost its connection'));
+    client.on('error', (error) =>
+      logger.warn({ reason: error.message }, 'Live event listener lost its connection'),
+    );
     client.on('notification', ({ payload = '[]' }) => onChanges(JSON.parse(payload) as LiveChange[]));
     try {
       await client.connect();

@@ -1,5 +1,9 @@
 import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
-import type { ListTransactionsQuery, Transaction, TransactionSummary } from '@corporate-card/core/schemas/transactions';
+import type {
+  ListTransactionsQuery,
+  Transaction,
+  TransactionSummary,
+} from '@corporate-card/core/schemas/transactions';
 import { normalizeSearchText } from '@corporate-card/core/search-text';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -25,7 +29,9 @@ export async function listTransactions(
   if (cardId) {
     // The holder's index serves a card's feed.
     const card = await getCardRow(context.database, actor, cardId);
-    query = query.where('transactions.holderId', '=', card.holderId).where('transactions.cardId', '=', cardId);
+    query = query
+      .where('transactions.holderId', '=', card.holderId)
+      .where('transactions.cardId', '=', cardId);
   }
   if (status) query = query.where('transactions.status', '=', status);
   if (missingReceipt) query = query.where('transactions.isReceiptMissing', '=', true);
@@ -50,7 +56,10 @@ export async function listTransactions(
   return createPage(rows.map(toTransaction), pageSize, ({ occurredAt, id }) => [occurredAt, id]);
 }
 
-export async function getTransactionSummary({ database }: ServerContext, actor: Actor): Promise<TransactionSummary> {
+export async function getTransactionSummary(
+  { database }: ServerContext,
+  actor: Actor,
+): Promise<TransactionSummary> {
   const row = await database
     .selectFrom('missingReceiptCounts')
     .select('missingCount')
