@@ -1,15 +1,21 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
-import { formTexts } from '../forms/texts';
+import { cardsTexts } from '../features/cards/texts';
+import { homeTexts } from '../features/home/texts';
 import { signInTexts } from '../features/sign-in/texts';
+import { transactionsTexts } from '../features/transactions/texts';
+import { formTexts } from '../forms/texts';
 import { uiTexts } from '../ui/texts';
 import { generalTexts } from './general-texts';
 
 /** The texts of each namespace, in both languages. */
 export const NAMESPACE_TEXTS = {
+  cards: cardsTexts,
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
+  home: homeTexts,
   signIn: signInTexts,
+  transactions: transactionsTexts,
   ui: uiTexts,
 };
 

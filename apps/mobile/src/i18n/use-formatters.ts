@@ -30,7 +30,7 @@ export function useFormatters() {
     /** "Today", "Yesterday" or "Mon, 11 January". */
     formatDay: (calendarDate: string) => formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate'),
     /** "Today, 08:12" or "11 Jan, 20:47". */
-    formatInstant(instant: string) {
+    formatInstant: (instant: string) => {
       const day = formatRelativeDate(
         getCalendarDate(new Date(instant), timeZone),
         'dayMonthShort',

@@ -6,6 +6,8 @@ import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { TransactionsScreen } from '../features/transactions/TransactionsScreen';
 import { useProfile } from '../session/use-profile';
 import { FONT_FAMILIES, useTheme } from '../ui/theme';
 import type { TabParamList } from './routes';
@@ -42,10 +44,10 @@ export function TabNavigator() {
         },
       }}
     >
-      <Tab.Screen name="Home" component={EmptyTab} options={createTabOptions(t('tabs.home'), House)} />
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(t('tabs.home'), House)} />
       <Tab.Screen
         name="Transactions"
-        component={EmptyTab}
+        component={TransactionsScreen}
         options={createTabOptions(t('tabs.transactions'), ArrowLeftRight)}
       />
       <Tab.Screen

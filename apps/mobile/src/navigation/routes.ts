@@ -13,6 +13,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CardDetail: { cardId: string };
   TransactionDetail: { transactionId: string };
+  SpendingRules: { cardId: string };
+  CardTransactions: { cardId: string };
+  ReportCard: { cardId: string };
+  Prompt: undefined;
   Settings: undefined;
 };
 

@@ -1,3 +1,5 @@
+import { useLiveCards } from '../features/cards/use-cards';
+import { useLiveTransactions } from '../features/transactions/use-live-transactions';
 import { useLiveConnection } from '../live-events/use-live-connection';
 import { useProfileSync } from './use-profile-sync';
 
@@ -5,5 +7,7 @@ import { useProfileSync } from './use-profile-sync';
 export function SessionEffects() {
   useLiveConnection();
   useProfileSync();
+  useLiveCards();
+  useLiveTransactions();
   return null;
 }

@@ -39,6 +39,20 @@ export function getFaceName(card: Pick<Card, 'type' | 'status'>): CardFaceName {
   return card.status === 'active' ? card.type : card.status;
 }
 
+/** Activation proves possession with the last four digits, so they stay hidden until then. */
+export function getVisibleLast4(card: Pick<FaceCard, 'status' | 'last4'>): string | undefined {
+  return card.status === 'requested' ? undefined : card.last4;
+}
+
+export function useCardFaceLabel(card: FaceCard): string {
+  const { t } = useTranslation('ui');
+  const last4 = getVisibleLast4(card);
+  const status = t(`cardStatuses.${getDisplayStatus(card)}`);
+  return [t(`cardTitles.${card.type}`), card.label, last4 && t('endingIn', { last4 }), status]
+    .filter(Boolean)
+    .join(', ');
+}
+
 export function CardFace({ card, companyName }: { card: FaceCard; companyName: string }) {
   const { t } = useTranslation('ui');
   const isLocked = card.status === 'locked';
@@ -46,19 +60,13 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
   const displayStatus = getDisplayStatus(card);
   const StatusIcon = STATUS_ICONS[displayStatus];
   const statusText = t(`cardStatuses.${displayStatus}`);
-  // Activation proves possession with the last four digits, so they stay hidden until then.
-  const last4 = card.status === 'requested' ? undefined : card.last4;
+  const last4 = getVisibleLast4(card);
   const caption = [t(`cardTypes.${card.type}`), card.label].filter(Boolean).join(' · ');
-  const spokenParts = [
-    t(`cardTitles.${card.type}`),
-    card.label,
-    last4 && t('endingIn', { last4 }),
-    statusText,
-  ];
+  const label = useCardFaceLabel(card);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FACE_FONT_SCALE };
 
   return (
-    <View accessible role="img" aria-label={spokenParts.filter(Boolean).join(', ')}>
+    <View accessible role="img" aria-label={label}>
       <CardSurface face={isLocked ? card.type : getFaceName(card)} isLocked={isLocked}>
         <View style={styles.row}>
           <Text {...textProps} weight={600} style={[styles.name, { color: face.text }]}>

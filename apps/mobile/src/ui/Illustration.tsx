@@ -44,9 +44,9 @@ function drawCloud(colors: Colors) {
 const DRAWINGS = {
   cards: () => (
     <>
-      <Rect x={26} y={26} width={140} height={88} rx={12} fill={FOREST} transform="rotate(-11 96 70)" />
+      <Rect transform="rotate(-11 96 70) translate(26 26)" width={140} height={88} rx={12} fill={FOREST} />
       <G transform="rotate(6 124 94)">
-        <Rect x={54} y={50} width={140} height={88} rx={12} fill={LIME} />
+        <Rect transform="translate(54 50)" width={140} height={88} rx={12} fill={LIME} />
         <Path
           d="M194 66a72 72 0 0 0-72 72M194 80a58 58 0 0 0-58 58M194 94a44 44 0 0 0-44 44M194 108a30 30 0 0 0-30 30"
           stroke={FOREST}
@@ -99,17 +99,31 @@ const DRAWINGS = {
   ),
   cashback: (colors) => (
     <>
-      <Rect x={56} y={92} width={30} height={40} rx={8} fill={colors.controlBorder} fillOpacity={0.35} />
-      <Rect x={94} y={70} width={30} height={62} rx={8} fill={FOREST} />
-      <Rect x={132} y={78} width={30} height={54} rx={8} fill={colors.controlBorder} fillOpacity={0.35} />
+      <Rect
+        transform="translate(56 92)"
+        width={30}
+        height={40}
+        rx={8}
+        fill={colors.controlBorder}
+        fillOpacity={0.35}
+      />
+      <Rect transform="translate(94 70)" width={30} height={62} rx={8} fill={FOREST} />
+      <Rect
+        transform="translate(132 78)"
+        width={30}
+        height={54}
+        rx={8}
+        fill={colors.controlBorder}
+        fillOpacity={0.35}
+      />
       <Circle cx={146} cy={46} r={23} fill={LIME} />
       <Path d="M138 55l16-18M139 39v0.1M153 53v0.1" stroke={DEEP_FOREST} strokeWidth={4.5} />
     </>
   ),
   gift: () => (
     <>
-      <Rect x={68} y={72} width={84} height={60} rx={10} fill={FOREST} />
-      <Rect x={60} y={54} width={100} height={24} rx={8} fill={LIME} />
+      <Rect transform="translate(68 72)" width={84} height={60} rx={10} fill={FOREST} />
+      <Rect transform="translate(60 54)" width={100} height={24} rx={8} fill={LIME} />
       <Path d="M110 80v50" stroke={PALE_LIME} strokeWidth={12} strokeLinecap="butt" />
       <Path
         d="M110 52c-6-26-32-26-30-10 1 9 18 10 30 10s29-1 30-10c2-16-24-16-30 10z"
@@ -129,7 +143,7 @@ const DRAWINGS = {
   lock: (colors) => (
     <>
       <Path d="M88 72V56a22 22 0 0 1 44 0v16" stroke={colors.primary} strokeWidth={9} />
-      <Rect x={70} y={68} width={80} height={62} rx={16} fill={LIME} />
+      <Rect transform="translate(70 68)" width={80} height={62} rx={16} fill={LIME} />
       <Path d="M110 92v14" stroke={DEEP_FOREST} strokeWidth={8} />
     </>
   ),

@@ -1,0 +1,51 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useProfile } from '../../session/use-profile';
+import { CardFace } from '../../ui/CardFace';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { Panel } from '../../ui/Group';
+import { LimitBar } from '../../ui/LimitBar';
+import { RoundActionRow } from '../../ui/RoundAction';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { CardLoader } from './CardLoader';
+import { CardMenu } from './CardMenu';
+import { CardStatusNotice } from './CardStatusNotice';
+import { LockAction } from './LockAction';
+import { useCardName } from './use-card-name';
+import { CARDS_QUERY_KEY } from './use-cards';
+
+function CardDetail({ card }: { card: Card }) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { company } = useProfile();
+  const title = useCardName()(card);
+  const isActivated = card.status === 'active' || card.status === 'locked';
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })}>
+      <ConnectionNotice />
+      <CardFace card={card} companyName={company.name} />
+      {isActivated && (
+        <RoundActionRow>
+          <LockAction card={card} />
+        </RoundActionRow>
+      )}
+      <CardStatusNotice card={card} />
+      {isActivated && (
+        <Panel>
+          <LimitBar card={card} />
+        </Panel>
+      )}
+      <CardMenu card={card} />
+    </ScrollContent>
+  );
+}
+
+export function CardDetailScreen({ route }: RootScreenProps<'CardDetail'>) {
+  return <CardLoader cardId={route.params.cardId}>{(card) => <CardDetail card={card} />}</CardLoader>;
+}

@@ -1,0 +1,34 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useIsMutating } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/Notice';
+import { useIssuerUnavailableReason } from './use-card-action';
+
+/** Explains the most important state that restricts the card or its actions. */
+export function CardStatusNotice({ card }: { card: Card }) {
+  const { t } = useTranslation(['cards', 'errors']);
+  const issuerReason = useIssuerUnavailableReason();
+  // Each lock is unconfirmed for a moment while its request is in flight.
+  const isRequestInFlight = useIsMutating() > 0;
+
+  if (!card.isStatusConfirmed && !isRequestInFlight) {
+    return <Notice tone="warning" title={t('unconfirmed.title')} message={t('unconfirmed.message')} />;
+  }
+  if (card.status === 'terminated') {
+    return (
+      <Notice
+        icon={Ban}
+        title={t(`terminated.${card.terminatedReason ?? 'admin'}`)}
+        message={t('terminated.message')}
+      />
+    );
+  }
+  if (issuerReason)
+    return <Notice tone="warning" title={issuerReason} message={t('issuerUnavailable.message')} />;
+  if (card.status === 'locked' && card.isAdminLock) {
+    return <Notice icon={Lock} title={t('lock.byAdmin')} message={t('errors:admin_lock')} />;
+  }
+  return null;
+}

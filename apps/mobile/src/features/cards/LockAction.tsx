@@ -1,0 +1,45 @@
+import { lockCard, unlockCard } from '@corporate-card/core/client/cards';
+import type { Card } from '@corporate-card/core/schemas/cards';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import { useApi } from '../../session/SessionContext';
+import { useProfile } from '../../session/use-profile';
+import { RoundAction } from '../../ui/RoundAction';
+import { showToast } from '../../ui/toast-store';
+import { useCardAction, useIssuerUnavailableReason } from './use-card-action';
+
+/** Stays enabled offline, so that a tap is answered with "Needs connection". */
+export function LockAction({ card }: { card: Card }) {
+  const { t } = useTranslation(['cards', 'errors']);
+  const api = useApi();
+  const { user } = useProfile();
+  const getErrorText = useErrorText();
+  const issuerReason = useIssuerUnavailableReason();
+  const mutation = useCardAction((shouldLock: boolean) =>
+    shouldLock ? lockCard(api, card.id) : unlockCard(api, card.id),
+  );
+
+  // A live event can change the status before the response arrives.
+  const isLocked = mutation.isPending ? !mutation.variables : card.status === 'locked';
+  const needsAdmin = isLocked && card.isAdminLock && user.role !== 'admin';
+
+  function toggleLock() {
+    mutation.mutate(!isLocked, {
+      onSuccess: () => showToast({ tone: 'success', message: t(isLocked ? 'lock.unlocked' : 'lock.locked') }),
+      onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
+    });
+  }
+
+  return (
+    <RoundAction
+      icon={isLocked ? LockOpen : Lock}
+      label={t(isLocked ? 'lock.unlock' : 'lock.lock')}
+      isActive={isLocked}
+      isLoading={mutation.isPending}
+      disabledReason={needsAdmin ? t('errors:admin_lock') : issuerReason}
+      onPress={toggleLock}
+    />
+  );
+}

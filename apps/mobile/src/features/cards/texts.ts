@@ -1,0 +1,102 @@
+import { defineTexts } from '../../i18n/define-texts';
+
+export const cardsTexts = defineTexts({
+  en: {
+    ofLimit: 'of {{limit}}',
+    lock: {
+      lock: 'Lock',
+      unlock: 'Unlock',
+      locked: 'Card locked. Payments are declined.',
+      unlocked: 'Card unlocked',
+      byAdmin: 'Locked by an admin',
+    },
+    unconfirmed: {
+      title: 'Not confirmed yet',
+      message:
+        'We already decline new payments. The card issuer hasn’t confirmed the change, and we keep trying.',
+    },
+    issuerUnavailable: {
+      title: 'The card issuer isn’t responding',
+      message: 'This is the last known status. Card actions return as soon as the issuer does.',
+    },
+    terminated: {
+      stolen: 'Reported stolen',
+      lost: 'Reported lost',
+      admin: 'Terminated by an admin',
+      message: 'This card no longer works and can’t be reactivated.',
+    },
+    report: {
+      action: 'Report stolen or lost',
+      title: 'Report card {{number}}',
+      message: 'The card stops working at once and for good. If it may turn up, keep it locked instead.',
+      reason: 'Reason',
+      stolen: { label: 'Stolen', description: 'Someone else has it' },
+      lost: { label: 'Lost', description: 'I can’t find it' },
+      confirm: 'Terminate card',
+      done: 'Card terminated',
+    },
+    rules: {
+      title: 'Spending rules',
+      onlyCategory: '{{category}} only',
+      categoryCount: '{{count}} categories',
+      maximumSummary: 'Max. {{amount}}',
+      monthlyLimit: 'Monthly limit',
+      temporaryLimit: 'Limit until {{date}}',
+      maximum: 'Per payment',
+      noMaximum: 'No maximum',
+      categories: 'Allowed categories',
+      allCategories: 'All categories',
+      explanation: 'A payment outside these rules is declined. Your admin can change them.',
+    },
+  },
+  de: {
+    ofLimit: 'von {{limit}}',
+    lock: {
+      lock: 'Sperren',
+      unlock: 'Entsperren',
+      locked: 'Karte gesperrt. Zahlungen werden abgelehnt.',
+      unlocked: 'Karte entsperrt',
+      byAdmin: 'Von einem Admin gesperrt',
+    },
+    unconfirmed: {
+      title: 'Noch nicht bestätigt',
+      message:
+        'Neue Zahlungen lehnen wir bereits ab. Der Kartenherausgeber hat die Änderung noch nicht bestätigt. Wir versuchen es weiter.',
+    },
+    issuerUnavailable: {
+      title: 'Der Kartenherausgeber antwortet nicht',
+      message:
+        'Du siehst den letzten bekannten Status. Sobald er antwortet, sind alle Aktionen wieder möglich.',
+    },
+    terminated: {
+      stolen: 'Als gestohlen gemeldet',
+      lost: 'Als verloren gemeldet',
+      admin: 'Von einem Admin gekündigt',
+      message: 'Diese Karte funktioniert nicht mehr und lässt sich nicht reaktivieren.',
+    },
+    report: {
+      action: 'Diebstahl oder Verlust melden',
+      title: 'Karte {{number}} melden',
+      message:
+        'Die Karte wird sofort und dauerhaft ungültig. Falls sie wieder auftauchen könnte, sperre sie lieber.',
+      reason: 'Grund',
+      stolen: { label: 'Gestohlen', description: 'Jemand anderes hat sie' },
+      lost: { label: 'Verloren', description: 'Ich finde sie nicht' },
+      confirm: 'Karte kündigen',
+      done: 'Karte gekündigt',
+    },
+    rules: {
+      title: 'Ausgaberegeln',
+      onlyCategory: 'Nur {{category}}',
+      categoryCount: '{{count}} Kategorien',
+      maximumSummary: 'Max. {{amount}}',
+      monthlyLimit: 'Monatslimit',
+      temporaryLimit: 'Limit bis {{date}}',
+      maximum: 'Pro Zahlung',
+      noMaximum: 'Kein Höchstbetrag',
+      categories: 'Erlaubte Kategorien',
+      allCategories: 'Alle Kategorien',
+      explanation: 'Zahlungen außerhalb dieser Regeln werden abgelehnt. Dein Admin kann sie ändern.',
+    },
+  },
+});

@@ -1,0 +1,13 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useTranslation } from 'react-i18next';
+import { getVisibleLast4 } from '../../ui/CardFace';
+
+/** Returns the function that names a card by its label, or by its type when it has none. */
+export function useCardName(): (card: Pick<Card, 'label' | 'type'>) => string {
+  const { t } = useTranslation('ui');
+  return (card) => card.label ?? t(`cardTitles.${card.type}`);
+}
+
+export function formatMaskedNumber(card: Pick<Card, 'last4' | 'status'>): string {
+  return `•••• ${getVisibleLast4(card) ?? '••••'}`;
+}

@@ -1,0 +1,72 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useProfile } from '../../session/use-profile';
+import { CardFace, useCardFaceLabel } from '../../ui/CardFace';
+import { LimitBar } from '../../ui/LimitBar';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+const CARD_GAP = 12;
+// The part of the next card that shows that the list scrolls.
+const PEEK_WIDTH = 24;
+const MAX_CARD_WIDTH = 400;
+
+function CarouselCard({ card, width }: { card: Card; width: number }) {
+  const navigation = useNavigation();
+  const { company } = useProfile();
+  const label = useCardFaceLabel(card);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+      style={{ width }}
+    >
+      <View aria-hidden>
+        <CardFace card={card} companyName={company.name} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** The holder's cards, and the limit of the one in view. */
+export function CardCarousel({ cards }: { cards: Card[] }) {
+  const { t } = useTranslation('home');
+  const windowWidth = useWindowDimensions().width;
+  const [pageIndex, setPageIndex] = useState(0);
+  const peekWidth = cards.length > 1 ? PEEK_WIDTH : 0;
+  const cardWidth = Math.min(windowWidth - 2 * SCREEN_MARGIN - peekWidth, MAX_CARD_WIDTH);
+  const pageWidth = cardWidth + CARD_GAP;
+  const visibleCard = cards[Math.min(pageIndex, cards.length - 1)];
+
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        aria-label={t('cards')}
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={pageWidth}
+        decelerationRate="fast"
+        disableIntervalMomentum
+        scrollEventThrottle={32}
+        onScroll={(event) =>
+          setPageIndex(Math.max(0, Math.round(event.nativeEvent.contentOffset.x / pageWidth)))
+        }
+        style={styles.scrollView}
+        contentContainerStyle={[styles.cards, { paddingRight: windowWidth - SCREEN_MARGIN - cardWidth }]}
+      >
+        {cards.map((card) => (
+          <CarouselCard key={card.id} card={card} width={cardWidth} />
+        ))}
+      </ScrollView>
+      {visibleCard && <LimitBar card={visibleCard} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  cards: { gap: CARD_GAP, paddingLeft: SCREEN_MARGIN, paddingBottom: 14 },
+});

@@ -1,0 +1,49 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../session/use-profile';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { EmptyState } from '../../ui/EmptyState';
+import { ErrorState } from '../../ui/ErrorState';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { TabScreen } from '../../ui/TabScreen';
+import { useHolderCards } from '../cards/use-cards';
+import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
+import { CardCarousel } from './CardCarousel';
+import { HomeSkeleton } from './HomeSkeleton';
+import { LatestTransactions } from './LatestTransactions';
+
+export function HomeScreen() {
+  const { t } = useTranslation(['home', 'general']);
+  const queryClient = useQueryClient();
+  const { user } = useProfile();
+  const { cards, query } = useHolderCards(user.id);
+
+  const refresh = () =>
+    Promise.all([
+      query.refetch(),
+      queryClient.invalidateQueries({ queryKey: LATEST_KEY }),
+      queryClient.invalidateQueries({ queryKey: SUMMARY_KEY }),
+    ]);
+
+  function renderWithoutCards() {
+    if (query.data)
+      return <EmptyState illustration="cards" title={t('empty.title')} message={t('empty.message')} />;
+    return query.isError ? <ErrorState query={query} /> : <HomeSkeleton />;
+  }
+
+  return (
+    <TabScreen title={t('general:tabs.home')}>
+      <ScrollContent onRefresh={refresh}>
+        <ConnectionNotice />
+        {cards.length === 0 ? (
+          renderWithoutCards()
+        ) : (
+          <>
+            <CardCarousel cards={cards} />
+            <LatestTransactions />
+          </>
+        )}
+      </ScrollContent>
+    </TabScreen>
+  );
+}

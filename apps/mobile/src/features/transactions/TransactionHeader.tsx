@@ -1,0 +1,59 @@
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Amount } from '../../ui/Amount';
+import { Badge } from '../../ui/Badge';
+import { CategoryIcon } from '../../ui/CategoryIcon';
+import { Text } from '../../ui/Text';
+import { getStatusKey } from './status-key';
+import { getSpendAmountProps, isUncharged } from './transaction-amounts';
+
+export function TransactionHeader({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation('transactions');
+  const { formatAmount, formatDate } = useFormatters();
+  const { status, amountMinor, cashbackMinor, currency, occurredAt } = transaction;
+
+  return (
+    <View style={styles.header}>
+      <CategoryIcon category={transaction.merchantCategory} size={60} />
+      <View accessible role="heading" style={styles.texts}>
+        <Text variant="heading" isCentered>
+          {transaction.merchantName}
+        </Text>
+        <Amount
+          variant="amount"
+          {...getSpendAmountProps(amountMinor)}
+          currency={currency}
+          isVoid={isUncharged(transaction)}
+        />
+        <Text variant="secondary" color="secondary" isCentered>
+          {`${formatDate(occurredAt, 'weekdayDate')}, ${formatDate(occurredAt, 'time')}`}
+        </Text>
+      </View>
+      <View style={styles.badges}>
+        <Badge
+          label={t(`statuses.${getStatusKey(transaction)}`)}
+          tone={status === 'declined' ? 'danger' : 'neutral'}
+          icon={status === 'pending' ? Clock : undefined}
+        />
+        {cashbackMinor !== 0 && (
+          <Badge
+            label={t('detail.cashback', {
+              amount: formatAmount(cashbackMinor, currency, { showPlusSign: true }),
+            })}
+            tone={cashbackMinor > 0 ? 'positive' : 'neutral'}
+          />
+        )}
+        {transaction.exportedAt && <Badge label={t('detail.exported')} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: 10, paddingBottom: 8 },
+  texts: { alignItems: 'center', gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+});

@@ -1,0 +1,101 @@
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Amount } from '../../ui/Amount';
+import { CategoryIcon } from '../../ui/CategoryIcon';
+import { Icon } from '../../ui/Icon';
+import { RowFrame } from '../../ui/RowFrame';
+import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
+import { LiveArrival } from './LiveArrival';
+import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
+import { useRowStatus } from './use-row-status';
+
+export type RowSubtitle = 'time' | 'category' | 'holder';
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  subtitle: RowSubtitle;
+  /** Replaces opening Transaction detail. */
+  onPress?: (transaction: Transaction) => void;
+}
+
+function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): string {
+  const { t } = useTranslation('ui');
+  const { formatAmount, formatInstant } = useFormatters();
+  if (subtitle === 'time') return formatInstant(transaction.occurredAt);
+  if (subtitle === 'holder') return transaction.holderName;
+  const original = getOriginalAmount(transaction);
+  const detail = original
+    ? formatAmount(original.amountMinor, original.currency)
+    : t(`categories.${transaction.merchantCategory}`);
+  return `${detail} · ${transaction.cardLast4}`;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  subtitle,
+  onPress,
+}: TransactionRowProps) {
+  const navigation = useNavigation();
+  const { formatAmount } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const status = useRowStatus(transaction);
+  const subtitleText = useSubtitleText(transaction, subtitle);
+  const { id, merchantName, amountMinor, currency } = transaction;
+  const label = [merchantName, formatAmount(Math.abs(amountMinor), currency), status.text, subtitleText].join(
+    ', ',
+  );
+  const lineStyle = isLargeText ? undefined : styles.line;
+  const leftTextProps = isLargeText ? {} : { numberOfLines: 1, style: styles.leftText };
+
+  function handlePress() {
+    if (onPress) onPress(transaction);
+    else navigation.navigate('TransactionDetail', { transactionId: id });
+  }
+
+  return (
+    <LiveArrival transaction={transaction} announcement={label}>
+      <RowFrame
+        aria-label={label}
+        leading={<CategoryIcon category={transaction.merchantCategory} />}
+        onPress={handlePress}
+      >
+        <View style={styles.lines}>
+          <View style={lineStyle}>
+            <Text weight={500} {...leftTextProps}>
+              {merchantName}
+            </Text>
+            <Amount
+              {...getSpendAmountProps(amountMinor)}
+              currency={currency}
+              isVoid={isUncharged(transaction)}
+            />
+          </View>
+          <View style={lineStyle}>
+            <Text variant="secondary" color="secondary" {...leftTextProps}>
+              {subtitleText}
+            </Text>
+            <View style={styles.status}>
+              {status.icon && <Icon icon={status.icon} size={13} color={status.color} />}
+              <Text variant="label" color={status.color} style={styles.statusText}>
+                {status.text}
+              </Text>
+            </View>
+          </View>
+        </View>
+      </RowFrame>
+    </LiveArrival>
+  );
+});
+
+const styles = StyleSheet.create({
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  leftText: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  statusText: { flexShrink: 1 },
+});

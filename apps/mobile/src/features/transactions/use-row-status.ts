@@ -1,0 +1,37 @@
+import type { Colors } from '@corporate-card/core/design-tokens';
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../session/SessionContext';
+import { getStatusKey } from './status-key';
+
+interface RowStatus {
+  text: string;
+  color: keyof Colors;
+  icon?: LucideIcon;
+}
+
+/** The one fact that a row shows below its amount. */
+export function useRowStatus(transaction: Transaction): RowStatus {
+  const { t } = useTranslation('transactions');
+  const { userId } = useSession();
+  const statusKey = getStatusKey(transaction);
+  const text = t(`statuses.${statusKey}`);
+
+  if (statusKey === 'declined') {
+    const reason = t(`declines.${transaction.declineReason ?? 'issuer'}.short`);
+    return { text: `${text} · ${reason}`, color: 'danger' };
+  }
+  if (statusKey === 'pending') return { text, color: 'secondary', icon: Clock };
+  if (transaction.isReceiptMissing) {
+    const isOwn = transaction.holderId === userId;
+    return { text: t(isOwn ? 'row.addReceipt' : 'row.noReceipt'), color: 'warning', icon: ReceiptText };
+  }
+  if (statusKey === 'settled' && transaction.receiptCount > 0) {
+    return { text: t('row.hasReceipt'), color: 'secondary', icon: Check };
+  }
+  return { text, color: 'secondary' };
+}
