@@ -1,6 +1,10 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
 import { cardsTexts } from '../features/cards/texts';
+import { cashbackTexts } from '../features/cashback/texts';
+import { holderRequestsTexts } from '../features/holder-requests/texts';
 import { homeTexts } from '../features/home/texts';
+import { perksTexts } from '../features/perks/texts';
+import { physicalCardsTexts } from '../features/physical-cards/texts';
 import { signInTexts } from '../features/sign-in/texts';
 import { transactionsTexts } from '../features/transactions/texts';
 import { formTexts } from '../forms/texts';
@@ -10,10 +14,14 @@ import { generalTexts } from './general-texts';
 /** The texts of each namespace, in both languages. */
 export const NAMESPACE_TEXTS = {
   cards: cardsTexts,
+  cashback: cashbackTexts,
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
+  holderRequests: holderRequestsTexts,
   home: homeTexts,
+  perks: perksTexts,
+  physicalCards: physicalCardsTexts,
   signIn: signInTexts,
   transactions: transactionsTexts,
   ui: uiTexts,

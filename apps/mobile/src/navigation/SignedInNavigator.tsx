@@ -1,8 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { CardDetailScreen } from '../features/cards/CardDetailScreen';
+import { ReplaceCardScreen } from '../features/cards/ReplaceCardScreen';
 import { ReportCardSheet } from '../features/cards/ReportCardSheet';
 import { SpendingRulesScreen } from '../features/cards/SpendingRulesScreen';
+import { RequestCardScreen } from '../features/holder-requests/RequestCardScreen';
+import { RequestLimitScreen } from '../features/holder-requests/RequestLimitScreen';
+import { PerkDetailScreen } from '../features/perks/PerkDetailScreen';
+import { PerksScreen } from '../features/perks/PerksScreen';
+import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
 import { CardTransactionsScreen } from '../features/transactions/CardTransactionsScreen';
 import { TransactionDetailScreen } from '../features/transactions/TransactionDetailScreen';
 import { PromptSheet } from '../ui/PromptSheet';
@@ -14,7 +20,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
-  const { t } = useTranslation(['general', 'cards']);
+  const { t } = useTranslation(['general', 'cards', 'perks', 'physicalCards', 'holderRequests']);
 
   return (
     <Stack.Navigator screenOptions={stackOptions}>
@@ -31,8 +37,31 @@ export function SignedInNavigator() {
         options={{ title: t('general:tabs.transactions') }}
       />
       <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+      <Stack.Screen name="Perks" component={PerksScreen} options={{ title: t('perks:title') }} />
+      <Stack.Screen name="PerkDetail" component={PerkDetailScreen} />
 
-      <Stack.Group screenOptions={modalOptions}>{null}</Stack.Group>
+      <Stack.Group screenOptions={modalOptions}>
+        <Stack.Screen
+          name="RequestCard"
+          component={RequestCardScreen}
+          options={{ title: t('holderRequests:card.title') }}
+        />
+        <Stack.Screen
+          name="RequestLimit"
+          component={RequestLimitScreen}
+          options={{ title: t('holderRequests:limit.title') }}
+        />
+        <Stack.Screen
+          name="ReplaceCard"
+          component={ReplaceCardScreen}
+          options={{ title: t('cards:replacement.title') }}
+        />
+        <Stack.Screen
+          name="ActivateCard"
+          component={ActivateCardScreen}
+          options={{ title: t('physicalCards:activation.title') }}
+        />
+      </Stack.Group>
 
       <Stack.Group screenOptions={sheetOptions}>
         <Stack.Screen name="Prompt" component={PromptSheet} />

@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CashbackScreen } from '../features/cashback/CashbackScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { TransactionsScreen } from '../features/transactions/TransactionsScreen';
 import { useProfile } from '../session/use-profile';
@@ -52,7 +53,7 @@ export function TabNavigator() {
       />
       <Tab.Screen
         name="Cashback"
-        component={EmptyTab}
+        component={CashbackScreen}
         options={createTabOptions(t('tabs.cashback'), Coins)}
       />
       {isAdmin && (

@@ -17,6 +17,15 @@ export type RootStackParamList = {
   CardTransactions: { cardId: string };
   ReportCard: { cardId: string };
   Prompt: undefined;
+  Perks: undefined;
+  PerkDetail: { perkId: string };
+  ActivateCard: { cardId: string };
+  ReplaceCard: { cardId: string };
+  RequestLimit: {
+    cardId: string;
+    declinedPayment?: { id: string; amountMinor: number; merchantName: string };
+  };
+  RequestCard: undefined;
   Settings: undefined;
 };
 

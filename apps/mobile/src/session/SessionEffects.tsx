@@ -1,4 +1,5 @@
 import { useLiveCards } from '../features/cards/use-cards';
+import { useLiveCashback } from '../features/cashback/use-cashback';
 import { useLiveTransactions } from '../features/transactions/use-live-transactions';
 import { useLiveConnection } from '../live-events/use-live-connection';
 import { useProfileSync } from './use-profile-sync';
@@ -9,5 +10,6 @@ export function SessionEffects() {
   useProfileSync();
   useLiveCards();
   useLiveTransactions();
+  useLiveCashback();
   return null;
 }

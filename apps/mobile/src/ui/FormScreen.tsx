@@ -49,5 +49,5 @@ export function FormScreen({ children, footer, hasTopInset = false }: FormScreen
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: SECTION_GAP },
-  footer: { gap: 4, paddingTop: 12, paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.background },
+  footer: { gap: 8, paddingTop: 12, paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.background },
 }));

@@ -6,9 +6,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useFormatters } from '../i18n/use-formatters';
 import { getLimitUsage } from './limit-usage';
 import { Text } from './Text';
-import { createStylesHook, useTheme } from './theme';
+import { createStylesHook, FILL_DURATION_MS, useTheme } from './theme';
 
-const FILL_DURATION_MS = 400;
 const LEVEL_COLORS = { normal: 'primary', near: 'warning', reached: 'danger', exceeded: 'danger' } as const;
 
 function Fill({ ratio, color, opacity }: { ratio: number; color: string; opacity: number }) {

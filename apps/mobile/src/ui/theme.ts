@@ -10,6 +10,7 @@ export const BUTTON_HEIGHT = 54;
 
 export const PRESS_DURATION_MS = 160;
 export const FADE_DURATION_MS = 200;
+export const FILL_DURATION_MS = 400;
 
 export const FONT_FAMILIES = {
   400: 'Inter_400Regular',

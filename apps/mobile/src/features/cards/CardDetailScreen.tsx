@@ -10,10 +10,13 @@ import { Panel } from '../../ui/Group';
 import { LimitBar } from '../../ui/LimitBar';
 import { RoundActionRow } from '../../ui/RoundAction';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { LimitRequestStatus } from '../holder-requests/LimitRequestStatus';
+import { DeliverySection } from '../physical-cards/DeliverySection';
 import { CardLoader } from './CardLoader';
 import { CardMenu } from './CardMenu';
 import { CardStatusNotice } from './CardStatusNotice';
 import { LockAction } from './LockAction';
+import { ReplacementOffer } from './ReplacementOffer';
 import { useCardName } from './use-card-name';
 import { CARDS_QUERY_KEY } from './use-cards';
 
@@ -36,11 +39,14 @@ function CardDetail({ card }: { card: Card }) {
         </RoundActionRow>
       )}
       <CardStatusNotice card={card} />
+      {card.status === 'requested' && <DeliverySection card={card} />}
+      {card.status === 'terminated' && <ReplacementOffer card={card} />}
       {isActivated && (
         <Panel>
           <LimitBar card={card} />
         </Panel>
       )}
+      {isActivated && <LimitRequestStatus cardId={card.id} />}
       <CardMenu card={card} />
     </ScrollContent>
   );

@@ -5,8 +5,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { useProfile } from '../../session/use-profile';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
+import { RequestLimitRow } from '../holder-requests/RequestLimitRow';
 import { useIssuerUnavailableReason } from './use-card-action';
 
 function useRulesSummary({ allowedCategories, maxTransactionMinor, currency }: Card): string | undefined {
@@ -22,13 +24,16 @@ function useRulesSummary({ allowedCategories, maxTransactionMinor, currency }: C
 export function CardMenu({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'general']);
   const navigation = useNavigation();
+  const { user } = useProfile();
   const issuerReason = useIssuerUnavailableReason();
   const rulesSummary = useRulesSummary(card);
   const params = { cardId: card.id };
   const isTerminated = card.status === 'terminated';
+  const isActivated = !isTerminated && card.status !== 'requested';
 
   return (
     <Group>
+      {isActivated && user.role === 'cardholder' && <RequestLimitRow cardId={card.id} />}
       {!isTerminated && (
         <Row
           icon={SlidersHorizontal}

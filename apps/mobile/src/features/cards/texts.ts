@@ -35,6 +35,14 @@ export const cardsTexts = defineTexts({
       confirm: 'Terminate card',
       done: 'Card terminated',
     },
+    replacement: {
+      title: 'Order a replacement',
+      open: 'View the new card',
+      message: 'The new card gets a new number. It keeps the limit, the rules and this month’s spend.',
+      address: 'Shipping address',
+      physical: { submit: 'Send to this address', done: 'Replacement ordered' },
+      virtual: { submit: 'Create new card', done: 'The new card is ready' },
+    },
     rules: {
       title: 'Spending rules',
       onlyCategory: '{{category}} only',
@@ -84,6 +92,15 @@ export const cardsTexts = defineTexts({
       lost: { label: 'Verloren', description: 'Ich finde sie nicht' },
       confirm: 'Karte kündigen',
       done: 'Karte gekündigt',
+    },
+    replacement: {
+      title: 'Ersatzkarte bestellen',
+      open: 'Neue Karte ansehen',
+      message:
+        'Die neue Karte bekommt eine neue Nummer. Limit, Regeln und die Ausgaben dieses Monats bleiben.',
+      address: 'Lieferadresse',
+      physical: { submit: 'An diese Adresse senden', done: 'Ersatzkarte bestellt' },
+      virtual: { submit: 'Neue Karte erstellen', done: 'Die neue Karte ist bereit' },
     },
     rules: {
       title: 'Ausgaberegeln',

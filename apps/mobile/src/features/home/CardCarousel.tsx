@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProfile } from '../../session/use-profile';
 import { CardFace, useCardFaceLabel } from '../../ui/CardFace';
-import { LimitBar } from '../../ui/LimitBar';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { CardSummary } from './CardSummary';
+import { RequestCardTile } from './RequestCardTile';
 
 const CARD_GAP = 12;
 // The part of the next card that shows that the list scrolls.
@@ -31,15 +32,20 @@ function CarouselCard({ card, width }: { card: Card; width: number }) {
   );
 }
 
-/** The holder's cards, and the limit of the one in view. */
+/** The holder's cards, without the replaced ones, and the summary of the one in view. */
 export function CardCarousel({ cards }: { cards: Card[] }) {
   const { t } = useTranslation('home');
+  const canRequestCard = useProfile().user.role === 'cardholder';
   const windowWidth = useWindowDimensions().width;
   const [pageIndex, setPageIndex] = useState(0);
-  const peekWidth = cards.length > 1 ? PEEK_WIDTH : 0;
+
+  const currentCards = cards.filter((card) => card.replacementCardId === null);
+  const peekWidth = currentCards.length > 1 || canRequestCard ? PEEK_WIDTH : 0;
   const cardWidth = Math.min(windowWidth - 2 * SCREEN_MARGIN - peekWidth, MAX_CARD_WIDTH);
   const pageWidth = cardWidth + CARD_GAP;
-  const visibleCard = cards[Math.min(pageIndex, cards.length - 1)];
+  const visibleCard = currentCards[pageIndex] ?? currentCards.at(-1);
+  // Without the tile, the last card needs this much room to reach its snap position.
+  const endPadding = canRequestCard ? SCREEN_MARGIN : windowWidth - SCREEN_MARGIN - cardWidth;
 
   return (
     <View>
@@ -47,7 +53,7 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
         horizontal
         aria-label={t('cards')}
         showsHorizontalScrollIndicator={false}
-        snapToInterval={pageWidth}
+        snapToOffsets={currentCards.map((_, index) => index * pageWidth)}
         decelerationRate="fast"
         disableIntervalMomentum
         scrollEventThrottle={32}
@@ -55,13 +61,14 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
           setPageIndex(Math.max(0, Math.round(event.nativeEvent.contentOffset.x / pageWidth)))
         }
         style={styles.scrollView}
-        contentContainerStyle={[styles.cards, { paddingRight: windowWidth - SCREEN_MARGIN - cardWidth }]}
+        contentContainerStyle={[styles.cards, { paddingRight: endPadding }]}
       >
-        {cards.map((card) => (
+        {currentCards.map((card) => (
           <CarouselCard key={card.id} card={card} width={cardWidth} />
         ))}
+        {canRequestCard && <RequestCardTile />}
       </ScrollView>
-      {visibleCard && <LimitBar card={visibleCard} />}
+      <View style={styles.summary}>{visibleCard && <CardSummary card={visibleCard} />}</View>
     </View>
   );
 }
@@ -69,4 +76,6 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SCREEN_MARGIN },
   cards: { gap: CARD_GAP, paddingLeft: SCREEN_MARGIN, paddingBottom: 14 },
+  // The height of a LimitBar, so that the content below stays in place while the cards scroll.
+  summary: { minHeight: 68, justifyContent: 'center' },
 });

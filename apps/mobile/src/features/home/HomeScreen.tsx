@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../session/use-profile';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
-import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabScreen } from '../../ui/TabScreen';
@@ -11,6 +10,7 @@ import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
 import { CardCarousel } from './CardCarousel';
 import { HomeSkeleton } from './HomeSkeleton';
 import { LatestTransactions } from './LatestTransactions';
+import { NoCards } from './NoCards';
 
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'general']);
@@ -26,8 +26,7 @@ export function HomeScreen() {
     ]);
 
   function renderWithoutCards() {
-    if (query.data)
-      return <EmptyState illustration="cards" title={t('empty.title')} message={t('empty.message')} />;
+    if (query.data) return <NoCards />;
     return query.isError ? <ErrorState query={query} /> : <HomeSkeleton />;
   }
 

@@ -3,6 +3,12 @@ import { defineTexts } from '../../i18n/define-texts';
 export const homeTexts = defineTexts({
   en: {
     cards: 'Your cards',
+    cardStates: { requested: 'Track and activate this card', terminated: 'This card no longer works' },
+    emptyAdmin: {
+      title: 'You have no card yet',
+      message: 'Issue one to yourself or to your team.',
+      action: 'Go to Admin',
+    },
     latest: 'Latest',
     seeAll: 'See all',
     empty: {
@@ -12,6 +18,12 @@ export const homeTexts = defineTexts({
   },
   de: {
     cards: 'Deine Karten',
+    cardStates: { requested: 'Karte verfolgen und aktivieren', terminated: 'Diese Karte gilt nicht mehr' },
+    emptyAdmin: {
+      title: 'Du hast noch keine Karte',
+      message: 'Stelle dir oder deinem Team eine aus.',
+      action: 'Zum Admin-Bereich',
+    },
     latest: 'Zuletzt',
     seeAll: 'Alle anzeigen',
     empty: {

@@ -1,0 +1,30 @@
+import type { CashbackMonth } from '@corporate-card/core/schemas/cashback';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Amount } from '../../ui/Amount';
+import { Row } from '../../ui/Row';
+
+export function CashbackMonthRow({ entry, currency }: { entry: CashbackMonth; currency: string }) {
+  const { t } = useTranslation('cashback');
+  const { formatDate, formatAmount } = useFormatters();
+  const { amountMinor, status } = entry;
+  const title = formatDate(entry.month, 'monthYear');
+  const statusKey = status === 'credited' && amountMinor < 0 ? 'debited' : status;
+  const subtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, 'dayMonth') });
+
+  return (
+    <Row
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={`${title}, ${formatAmount(amountMinor, currency)}, ${subtitle}`}
+      trailing={
+        <Amount
+          amountMinor={amountMinor}
+          currency={currency}
+          showPlusSign
+          color={amountMinor > 0 ? 'positive' : 'text'}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { CARD_FACES, RADII } from '@corporate-card/core/design-tokens';
+import { LANGUAGE_TAGS } from '@corporate-card/core/locales';
+import { getCashbackCreditDate } from '@corporate-card/core/periods';
+import type { Cashback } from '@corporate-card/core/schemas/cashback';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useLocale } from '../../i18n/use-locale';
+import { Amount } from '../../ui/Amount';
+import { Badge } from '../../ui/Badge';
+import { CardBackground } from '../../ui/CardBackground';
+import { Text } from '../../ui/Text';
+import { CashbackChart } from './CashbackChart';
+
+const FACE = CARD_FACES.physical;
+const BASIS_POINTS_PER_PERCENT = 100;
+
+export function CashbackSummary({ cashback }: { cashback: Cashback }) {
+  const { t } = useTranslation('cashback');
+  const locale = useLocale();
+  const { formatDate, formatAmount } = useFormatters();
+  const { currentMonth, monthTotalMinor, currency } = cashback;
+  const percent = (cashback.cashbackBasisPoints / BASIS_POINTS_PER_PERCENT).toLocaleString(
+    LANGUAGE_TAGS[locale],
+  );
+  const rate = t('rate', { percent });
+  const period = t('monthSoFar', { month: formatDate(currentMonth, 'month') });
+  const credit = t(`creditNotice.${cashback.scope}`, {
+    date: formatDate(getCashbackCreditDate(currentMonth), 'dayMonth'),
+  });
+
+  return (
+    <View
+      accessible
+      aria-label={`${period}: ${formatAmount(monthTotalMinor, currency)}. ${rate}. ${credit}`}
+      style={styles.summary}
+    >
+      <CardBackground face="physical" hasPattern={false} />
+      <View style={styles.content}>
+        <View>
+          <View style={styles.header}>
+            <Text variant="secondary" style={{ color: FACE.secondary }}>
+              {period}
+            </Text>
+            <Badge tone="accent" label={rate} />
+          </View>
+          <Amount
+            variant="amount"
+            amountMinor={monthTotalMinor}
+            currency={currency}
+            style={{ color: FACE.text }}
+          />
+          <Text variant="secondary" style={{ color: FACE.secondary }}>
+            {credit}
+          </Text>
+        </View>
+        <CashbackChart cashback={cashback} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { overflow: 'hidden', borderRadius: RADII.group },
+  content: { gap: 20, padding: 20 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

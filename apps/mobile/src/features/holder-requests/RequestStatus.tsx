@@ -1,0 +1,57 @@
+import { withdrawCardRequest } from '@corporate-card/core/client/card-requests';
+import type { CardRequest } from '@corporate-card/core/schemas/card-requests';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useApi } from '../../session/SessionContext';
+import { Notice } from '../../ui/Notice';
+import { showToast } from '../../ui/toast-store';
+import { useRequestMutation } from './use-own-requests';
+
+function useSubject(request: CardRequest): string {
+  const { t } = useTranslation(['holderRequests', 'ui']);
+  const { formatLimit, formatDate } = useFormatters();
+  const limit = formatLimit(request.approvedLimitMinor ?? request.requestedLimitMinor, request.currency);
+  if (request.kind === 'new_card')
+    return t('status.card', { card: t(`ui:cardTitles.${request.cardType}`), limit });
+  if (request.approvedDuration !== 'this_month' || !request.closedAt) return t('status.limit', { limit });
+  return t('status.temporaryLimit', { limit, month: formatDate(request.closedAt, 'month') });
+}
+
+/** What became of the user's request. It changes live. */
+export function RequestStatus({ request }: { request: CardRequest }) {
+  const { t } = useTranslation('holderRequests');
+  const api = useApi();
+  const getErrorText = useErrorText();
+  const subject = useSubject(request);
+  const withdrawal = useRequestMutation(() => withdrawCardRequest(api, request.id));
+
+  function withdrawRequest() {
+    if (withdrawal.isPending) return;
+    withdrawal.mutate(undefined, {
+      onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
+    });
+  }
+
+  if (request.status === 'open') {
+    const label = t(withdrawal.isPending ? 'status.withdrawing' : 'status.withdraw');
+    return (
+      <Notice
+        icon={Clock}
+        title={t('status.open')}
+        message={subject}
+        action={{ label, onPress: withdrawRequest }}
+      />
+    );
+  }
+  const isApproved = request.status === 'approved';
+  const note = request.decisionNote && t('status.note', { note: request.decisionNote });
+  return (
+    <Notice
+      tone={isApproved ? 'positive' : 'warning'}
+      title={t(isApproved ? 'status.approved' : 'status.rejected', { name: request.deciderName ?? '' })}
+      message={[subject, note].filter(Boolean).join('\n')}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { Perk } from '@corporate-card/core/schemas/perks';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../i18n/use-locale';
+import { CategoryIcon } from '../../ui/CategoryIcon';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { EmptyState } from '../../ui/EmptyState';
+import { ErrorState } from '../../ui/ErrorState';
+import { Group } from '../../ui/Group';
+import { Icon } from '../../ui/Icon';
+import { RowFrame } from '../../ui/RowFrame';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { usePerks } from './use-perks';
+
+function PerkRow({ perk }: { perk: Perk }) {
+  const navigation = useNavigation();
+  const { title, benefit } = perk.texts[useLocale()];
+  return (
+    <RowFrame
+      aria-label={`${perk.partnerName}, ${title}, ${benefit}`}
+      leading={<CategoryIcon category={perk.category} size={48} />}
+      onPress={() => navigation.navigate('PerkDetail', { perkId: perk.id })}
+    >
+      <View style={styles.texts}>
+        <Text variant="label" weight={600} color="positive">
+          {benefit}
+        </Text>
+        <Text weight={500}>{title}</Text>
+        <Text variant="secondary" color="secondary">
+          {perk.partnerName}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="secondary" />
+    </RowFrame>
+  );
+}
+
+export function PerksScreen() {
+  const { t } = useTranslation('perks');
+  const query = usePerks();
+
+  function renderContent() {
+    if (query.data?.length === 0)
+      return <EmptyState illustration="gift" title={t('empty.title')} message={t('empty.message')} />;
+    if (query.data) {
+      return (
+        <Group>
+          {query.data.map((perk) => (
+            <PerkRow key={perk.id} perk={perk} />
+          ))}
+        </Group>
+      );
+    }
+    if (query.isError) return <ErrorState query={query} />;
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={5} />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      <ConnectionNotice />
+      {renderContent()}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1, gap: 1, paddingVertical: 2 } });

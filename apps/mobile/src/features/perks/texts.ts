@@ -1,0 +1,26 @@
+import { defineTexts } from '../../i18n/define-texts';
+
+export const perksTexts = defineTexts({
+  en: {
+    title: 'Perks',
+    empty: { title: 'No perks right now', message: 'New partner offers show up here.' },
+    ended: 'This offer has ended',
+    partner: 'Partner',
+    validUntil: 'Valid until',
+    code: 'Promo code',
+    copyCode: 'Copy promo code {{code}}',
+    codeCopied: 'Code copied',
+    redeem: 'Go to offer',
+  },
+  de: {
+    title: 'Vorteile',
+    empty: { title: 'Zurzeit keine Vorteile', message: 'Neue Partnerangebote erscheinen hier.' },
+    ended: 'Dieses Angebot ist beendet',
+    partner: 'Partner',
+    validUntil: 'Gültig bis',
+    code: 'Gutscheincode',
+    copyCode: 'Gutscheincode {{code}} kopieren',
+    codeCopied: 'Code kopiert',
+    redeem: 'Zum Angebot',
+  },
+});

@@ -1,0 +1,74 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useNavigation } from '@react-navigation/native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useSession } from '../../session/SessionContext';
+import { Button } from '../../ui/Button';
+import { getDisplayStatus } from '../../ui/CardFace';
+import { Panel } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
+import { useCardActionBlock } from '../cards/use-card-action';
+import { ShipmentSteps } from './ShipmentSteps';
+
+function useSteps(card: Card) {
+  const { t } = useTranslation('physicalCards');
+  const { formatDate } = useFormatters();
+  const { shipment, shippingAddress: address } = card;
+  const isShipped = getDisplayStatus(card) === 'shipped';
+  const isDelivered = shipment?.status === 'delivered';
+  const tracking = [shipment?.carrier, shipment?.trackingNumber].filter(Boolean).join(' · ');
+  const deliveryTitle = shipment?.estimatedDeliveryAt
+    ? t('delivery.expected', { date: formatDate(shipment.estimatedDeliveryAt, 'dayMonth') })
+    : t('delivery.delivery');
+
+  return [
+    { title: t('delivery.ordered'), detail: formatDate(card.createdAt, 'dayMonth'), isDone: true },
+    isShipped
+      ? { title: t('delivery.shipped'), detail: tracking || t('delivery.byPost'), isDone: true }
+      : { title: t('delivery.printing'), detail: t('delivery.trackingFollows'), isDone: false },
+    {
+      title: isDelivered ? t('delivery.delivered') : deliveryTitle,
+      detail: address ? `${address.line1}, ${address.postalCode} ${address.city}` : '',
+      isDone: isDelivered,
+    },
+  ];
+}
+
+/** Where a requested physical card is, and its activation. */
+export function DeliverySection({ card }: { card: Card }) {
+  const { t } = useTranslation('physicalCards');
+  const navigation = useNavigation();
+  const { userId, services } = useSession();
+  const disabledReason = useCardActionBlock();
+  const steps = useSteps(card);
+  const trackingUrl = card.shipment?.trackingUrl;
+
+  return (
+    <>
+      {card.shipment?.status === 'failed' ? (
+        <Notice tone="warning" title={t('delivery.failedTitle')} message={t('delivery.failedMessage')} />
+      ) : (
+        <Panel style={{ gap: 16 }}>
+          <ShipmentSteps steps={steps} />
+          {trackingUrl ? (
+            <Button
+              label={t('delivery.track')}
+              icon={ExternalLink}
+              variant="secondary"
+              size="small"
+              onPress={() => services.links.openUrl(trackingUrl)}
+            />
+          ) : null}
+        </Panel>
+      )}
+      {card.holderId === userId && (
+        <Button
+          label={t('activation.title')}
+          disabledReason={disabledReason}
+          onPress={() => navigation.navigate('ActivateCard', { cardId: card.id })}
+        />
+      )}
+    </>
+  );
+}

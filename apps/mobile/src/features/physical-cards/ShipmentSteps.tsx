@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme';
+
+const MARKER_SIZE = 22;
+
+interface Step {
+  title: string;
+  detail: string;
+  isDone: boolean;
+}
+
+export function ShipmentSteps({ steps }: { steps: Step[] }) {
+  const styles = useStyles();
+  return (
+    <View>
+      {steps.map(({ title, detail, isDone }, index) => {
+        const nextStep = steps[index + 1];
+        return (
+          <View key={title} accessible style={styles.step}>
+            <View style={styles.rail}>
+              <View style={[styles.marker, isDone && styles.doneMarker]}>
+                {isDone && <Icon icon={Check} size={14} color="onPrimary" />}
+              </View>
+              {nextStep && <View style={[styles.line, nextStep.isDone && styles.doneLine]} />}
+            </View>
+            <View style={[styles.texts, nextStep && styles.spacedTexts]}>
+              <Text weight={500}>{title}</Text>
+              <Text variant="secondary" color="secondary">
+                {detail}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  step: { flexDirection: 'row', gap: 12 },
+  rail: { alignItems: 'center' },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+    borderRadius: MARKER_SIZE / 2,
+  },
+  doneMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
+  line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.border },
+  doneLine: { backgroundColor: colors.primary },
+  texts: { flex: 1 },
+  spacedTexts: { paddingBottom: 16 },
+}));

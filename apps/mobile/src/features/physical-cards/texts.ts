@@ -1,0 +1,68 @@
+import { defineTexts } from '../../i18n/define-texts';
+
+export const physicalCardsTexts = defineTexts({
+  en: {
+    delivery: {
+      ordered: 'Ordered',
+      printing: 'Being printed',
+      trackingFollows: 'Tracking appears here once it ships.',
+      shipped: 'On its way',
+      byPost: 'By post',
+      delivery: 'Delivery',
+      expected: 'Expected {{date}}',
+      delivered: 'Delivered',
+      track: 'Track shipment',
+      failedTitle: 'Delivery failed',
+      failedMessage: 'Report the card as lost, then order a replacement to another address.',
+    },
+    activation: {
+      title: 'Activate card',
+      label: 'Last four digits',
+      message: 'Enter the last four digits of the number printed on your new card.',
+      submit: 'Activate',
+      done: 'Your card is ready to use',
+    },
+    pin: {
+      title: 'Set PIN',
+      choose: 'Choose a PIN',
+      chooseMessage: 'You need these four digits at card terminals. Pick ones that others can’t guess.',
+      repeat: 'Repeat your PIN',
+      repeatMessage: 'Enter the same four digits again.',
+      mismatch: 'The PINs didn’t match. Start again.',
+      submit: 'Save PIN',
+      done: 'PIN saved',
+    },
+  },
+  de: {
+    delivery: {
+      ordered: 'Bestellt',
+      printing: 'Wird gedruckt',
+      trackingFollows: 'Nach dem Versand kannst du sie hier verfolgen.',
+      shipped: 'Unterwegs',
+      byPost: 'Per Post',
+      delivery: 'Zustellung',
+      expected: 'Voraussichtlich am {{date}}',
+      delivered: 'Zugestellt',
+      track: 'Sendung verfolgen',
+      failedTitle: 'Zustellung fehlgeschlagen',
+      failedMessage: 'Melde die Karte als verloren und bestelle Ersatz an eine andere Adresse.',
+    },
+    activation: {
+      title: 'Karte aktivieren',
+      label: 'Letzte vier Ziffern',
+      message: 'Gib die letzten vier Ziffern der Nummer auf deiner neuen Karte ein.',
+      submit: 'Aktivieren',
+      done: 'Deine Karte ist einsatzbereit',
+    },
+    pin: {
+      title: 'PIN festlegen',
+      choose: 'Wähle eine PIN',
+      chooseMessage: 'Diese vier Ziffern brauchst du am Kartenterminal. Wähle welche, die niemand errät.',
+      repeat: 'PIN wiederholen',
+      repeatMessage: 'Gib dieselben vier Ziffern noch einmal ein.',
+      mismatch: 'Die PINs stimmen nicht überein. Beginne von vorn.',
+      submit: 'PIN speichern',
+      done: 'PIN gespeichert',
+    },
+  },
+});
