@@ -17,6 +17,7 @@ import { FakeCardIssuer } from './issuer/fake-card-issuer.ts';
 import { IssuerSimulator } from './issuer/issuer-simulator.ts';
 import { startSmtpSink, type SmtpSink } from './smtp-sink.ts';
 import { createStateStore, type StateStore } from './state-store.ts';
+import { startMockXeroServer, type MockXeroServer } from './xero/mock-xero-server.ts';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -38,6 +39,7 @@ export interface DevServer {
   clock: AdjustableClock;
   stateStore: StateStore;
   smtpSink: SmtpSink;
+  xero: MockXeroServer;
   cardIssuer: FakeCardIssuer;
   issuerEventHandlers: IssuerEventHandlers;
   issuer: IssuerSimulator;
@@ -60,10 +62,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const stateStore = createStateStore(statePool);
   const jwtSecret = await stateStore.initializeValue('jwtSecret', randomBytes(32).toString('hex'));
   const smtpSink = await startSmtpSink();
+  const xero = await startMockXeroServer();
   const cardIssuer = new FakeCardIssuer(stateStore, clock);
 
   const context = createContext({
-    settings: { databaseUrl, jwtSecret, webUrl, corsOrigins, trustedProxies: [] },
+    settings: { databaseUrl, jwtSecret, webUrl, corsOrigins, trustedProxies: [], xero: xero.settings },
     logger,
     clock,
     cardIssuer,
@@ -85,6 +88,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     stateStore,
     smtpSink,
+    xero,
     cardIssuer,
     issuerEventHandlers,
     issuer: new IssuerSimulator(cardIssuer, issuerEventHandlers, stateStore, clock),
@@ -93,6 +97,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       await jobs.close();
       await closeContext(context);
       await smtpSink.close();
+      await xero.close();
       await statePool.end();
     },
   };

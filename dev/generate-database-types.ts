@@ -21,10 +21,22 @@ try {
     customImports: {
       Address: '@corporate-card/core/schemas/primitives',
       Category: '@corporate-card/core/categories',
+      ExportFailure: '@corporate-card/core/schemas/accounting',
+      ExportFile: '@corporate-card/core/schemas/accounting',
+      ExportSettings: '@corporate-card/core/schemas/accounting',
+      VatLine: '@corporate-card/core/schemas/accounting',
+      XeroOrganisation: '../integrations/xero/identity-api.ts',
       Shipment: '@corporate-card/core/schemas/cards',
     },
     overrides: {
       columns: {
+        'accounting_exports.failure': 'ExportFailure | null',
+        'accounting_exports.files': 'ColumnType<ExportFile[], string | undefined, string>',
+        'accounting_exports.settings': 'ExportSettings',
+        'accounting_settings.settings': 'ExportSettings',
+        'export_items.failure': 'ExportFailure | null',
+        'transaction_codings.vat_lines': 'ColumnType<VatLine[], string, string>',
+        'xero_connections.organisations': 'ColumnType<XeroOrganisation[], string, string>',
         'cards.allowed_categories': 'Category[] | null',
         'cards.shipment': 'Shipment | null',
         'cards.shipping_address': 'Address | null',

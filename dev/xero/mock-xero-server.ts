@@ -9,28 +9,24 @@ const MAX_BODY_BYTES = 11 * 1024 * 1024;
 type MockFault = { pattern: RegExp } & (
   | { type: 'error'; status: number; headers?: Record<string, string>; body?: object }
   // The request takes effect, and its response never arrives.
-  | { type: 'timeout'; onProcessed?: () => void }
+  | { type: 'timeout'; onProcessed?: (request: FastifyRequest) => void }
 );
-
-export interface MockXeroOptions {
-  /** Called for each request to the accounting API, with the response that the mock sends. */
-  inspectExchange?: (request: FastifyRequest, responseBody: unknown) => void;
-}
 
 export interface MockXeroServer {
   settings: XeroSettings;
   grants: MockGrant[];
   /** Each fault applies once. */
   faults: MockFault[];
+  /** Called for each request to the accounting API, before the response is sent. */
+  exchangeListeners: ((request: FastifyRequest, responseBody: unknown) => void)[];
   close: () => Promise<void>;
 }
 
 /** Serves the part of Xero's identity and accounting APIs that the exporter uses, on a free loopback port. */
-export async function startMockXeroServer({
-  inspectExchange,
-}: MockXeroOptions = {}): Promise<MockXeroServer> {
+export async function startMockXeroServer(): Promise<MockXeroServer> {
   const grants: MockGrant[] = [];
   const faults: MockFault[] = [];
+  const exchangeListeners: MockXeroServer['exchangeListeners'] = [];
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     forceCloseConnections: true,
@@ -54,7 +50,7 @@ export async function startMockXeroServer({
   });
   server.addHook('onSend', (request, _reply, payload, done) => {
     const fault = takeFault(request, 'timeout');
-    if (fault?.type === 'timeout') fault.onProcessed?.();
+    if (fault?.type === 'timeout') fault.onProcessed?.(request);
     else done(null, payload);
   });
 
@@ -62,7 +58,7 @@ export async function startMockXeroServer({
   await server.register(
     (scope, _options, done) => {
       scope.addHook('preSerialization', (request, _reply, payload, next) => {
-        inspectExchange?.(request, payload);
+        for (const listener of exchangeListeners) listener(request, payload);
         next(null, payload);
       });
       registerAccountingRoutes(scope, grants);
@@ -80,6 +76,7 @@ export async function startMockXeroServer({
     },
     grants,
     faults,
+    exchangeListeners,
     close: () => server.close(),
   };
 }

@@ -7,6 +7,7 @@ import { createLiveEventPublisher, type LiveEventPublisher } from './features/li
 import type { CardIssuer } from './integrations/card-issuer.ts';
 import type { FileStorage } from './integrations/file-storage/file-storage.ts';
 import type { Mailer } from './integrations/mailer.ts';
+import type { XeroSettings } from './integrations/xero/settings.ts';
 
 export interface ServerSettings {
   databaseUrl: string;
@@ -16,6 +17,8 @@ export interface ServerSettings {
   corsOrigins: string[];
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
+  /** Without it, Xero is not offered as an export target. */
+  xero?: XeroSettings;
 }
 
 /** Everything external. An entry point passes real adapters or fakes. */

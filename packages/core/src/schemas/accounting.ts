@@ -77,6 +77,7 @@ export const accountingSettingsSchema = z.object({
   xeroBankAccountId: z.string().nullable(),
 });
 export type AccountingSettings = z.infer<typeof accountingSettingsSchema>;
+export type ExportSettings = Omit<AccountingSettings, 'isConfigured' | 'nextExportOn'>;
 
 const vatLineSchema = z.object({
   rateBasisPoints: z.int().min(0).max(50_00).describe('1900 is 19%'),
@@ -168,6 +169,9 @@ export const createExportSchema = z.object({
 });
 export type CreateExportInput = z.infer<typeof createExportSchema>;
 
+const exportFileSchema = z.object({ name: z.string(), sizeBytes: z.int() });
+export type ExportFile = z.infer<typeof exportFileSchema>;
+
 export const accountingExportSchema = z.object({
   id: z.uuid(),
   status: z.enum(['queued', 'running', 'completed', 'failed']),
@@ -177,8 +181,10 @@ export const accountingExportSchema = z.object({
   itemCount: z.int(),
   processedCount: z.int(),
   failedCount: z.int(),
-  failure: exportFailureSchema.nullable().describe('Why the whole export failed'),
-  files: z.array(z.object({ name: z.string(), sizeBytes: z.int(), downloadPath: z.string() })),
+  failure: exportFailureSchema
+    .nullable()
+    .describe('Why the export failed, or why a queued export waits for its next attempt'),
+  files: z.array(exportFileSchema.extend({ downloadPath: z.string() })),
   createdAt: instantSchema,
   completedAt: instantSchema.nullable(),
 });

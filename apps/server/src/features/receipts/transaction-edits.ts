@@ -1,4 +1,5 @@
 import { MAX_RECEIPT_COUNT } from '@corporate-card/core/limits';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
@@ -70,22 +71,43 @@ export async function recordReceiptChange(
 }
 
 /**
- * Locks the comment and the receipts. Read them for the export only after this call.
- * Returns null if the transaction was exported before. Call publishTransactionChange after the commit.
+ * Locks the comments and the receipts. Read them for the export only after this call.
+ * Omits a transaction that was exported before. Call publishTransactionChange after the commit.
  */
+export async function markTransactionsExported(
+  database: Database,
+  transactionIds: string[],
+  exportedAt: Date,
+): Promise<TransactionReference[]> {
+  return database
+    .updateTable('transactions')
+    .set({ exportedAt })
+    .where('id', '=', sql<string>`any(${transactionIds})`)
+    .where('exportedAt', 'is', null)
+    .returning(['id', 'companyId', 'holderId'])
+    .execute();
+}
+
 export async function markTransactionExported(
   database: Database,
   transactionId: string,
   exportedAt: Date,
 ): Promise<TransactionReference | null> {
-  const transaction = await database
-    .updateTable('transactions')
-    .set({ exportedAt })
-    .where('id', '=', transactionId)
-    .where('exportedAt', 'is', null)
-    .returning(['id', 'companyId', 'holderId'])
-    .executeTakeFirst();
+  const [transaction] = await markTransactionsExported(database, [transactionId], exportedAt);
   return transaction ?? null;
+}
+
+/** Allows edits again after the export target rejected the transactions. */
+export async function unmarkTransactionsExported(
+  database: Database,
+  transactionIds: string[],
+): Promise<TransactionReference[]> {
+  return database
+    .updateTable('transactions')
+    .set({ exportedAt: null })
+    .where('id', '=', sql<string>`any(${transactionIds})`)
+    .returning(['id', 'companyId', 'holderId'])
+    .execute();
 }
 
 export function publishTransactionChange(

@@ -22,8 +22,12 @@ export interface NewBankTransaction {
 
 type CreationResult = { reference: string } & ({ id: string } | { errorMessage: string });
 
-/** Returns a valid access token, other than `rejectedToken` if that is given. */
-export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;
+interface XeroAccess {
+  /** Returns a valid access token, other than `rejectedToken` if that is given. */
+  getAccessToken: (rejectedToken?: string) => Promise<string>;
+  /** Called when the organisation no longer accepts the connection. */
+  onAccessDenied: () => Promise<void>;
+}
 
 const validationErrorsSchema = z.array(z.object({ Message: z.string() })).default([]);
 const errorSchema = z.object({
@@ -70,7 +74,7 @@ export type XeroAccountingApi = ReturnType<typeof createAccountingApi>;
 export function createAccountingApi(
   settings: XeroSettings,
   tenantId: string,
-  getAccessToken: AccessTokenProvider,
+  { getAccessToken, onAccessDenied }: XeroAccess,
 ) {
   async function callApi(path: string, request: XeroRequest = { headers: {} }): Promise<unknown> {
     const url = createXeroUrl(settings, 'api', `/api.xro/2.0/${path}`);
@@ -88,6 +92,7 @@ export function createAccountingApi(
     if (response.status === 401) response = await sendWithToken(await getAccessToken(accessToken));
 
     if (response.status === 401 || response.status === 403) {
+      await onAccessDenied();
       throw new XeroAuthorizationError(
         `Xero denied access to ${url.pathname} with status ${response.status}`,
       );

@@ -1,10 +1,8 @@
 import type { Readable } from 'node:stream';
 import type { Locale } from '@corporate-card/core/locales';
-import type { AccountingSettings, ExportFailure } from '@corporate-card/core/schemas/accounting';
+import type { ExportFailure, ExportSettings } from '@corporate-card/core/schemas/accounting';
 import type { Booking } from './booking.ts';
 import type { ReceiptDocument } from './receipt-pdfs.ts';
-
-export type ExportSettings = Omit<AccountingSettings, 'isConfigured' | 'nextExportOn'>;
 
 /** Bookings of one calendar month, in posting order, with the means to read receipts and store files. */
 export interface ExportBatch {

@@ -1,0 +1,100 @@
+import { WEB_PATHS } from '@corporate-card/core/web-paths';
+import type { Locale } from '@corporate-card/core/locales';
+import type { ServerContext } from '../../../context.ts';
+import type { EmailBlock, EmailContent } from '../../../emails/email-content.ts';
+import { renderEmail } from '../../../emails/render-email.ts';
+import type { ExportRow } from './export-queries.ts';
+
+const TARGET_NAMES = { datev: 'DATEV', xero: 'Xero', csv: 'CSV' };
+
+const TEXTS = {
+  en: {
+    readySubject: (target: string) => `Your ${target} export is ready`,
+    failedSubject: (target: string) => `Your ${target} export needs attention`,
+    ready: 'The bookings and their receipts are ready to download.',
+    failed: 'Some items were not exported. Month end shows the cause of each and lets you try again.',
+    disconnected: 'The connection to Xero has ended. Connect again, and the next export catches up.',
+    company: 'Company',
+    exportedCount: 'Exported',
+    failedCount: 'Not exported',
+    missingCount: 'Waiting for a receipt',
+    download: 'Download export',
+    review: 'Open month end',
+    connect: 'Connect Xero',
+  },
+  de: {
+    readySubject: (target: string) => `Dein ${target}-Export ist fertig`,
+    failedSubject: (target: string) => `Bitte prüfe deinen ${target}-Export`,
+    ready: 'Die Buchungen und ihre Belege stehen zum Download bereit.',
+    failed:
+      'Einige Posten wurden nicht exportiert. Im Monatsabschluss siehst du den Grund und kannst es erneut versuchen.',
+    disconnected:
+      'Die Verbindung zu Xero ist beendet. Verbinde Xero erneut, dann holt der nächste Export alles nach.',
+    company: 'Unternehmen',
+    exportedCount: 'Exportiert',
+    failedCount: 'Nicht exportiert',
+    missingCount: 'Warten auf einen Beleg',
+    download: 'Export herunterladen',
+    review: 'Monatsabschluss öffnen',
+    connect: 'Xero verbinden',
+  },
+};
+
+type ExportSummary = ExportRow & { companyName: string; missingReceiptCount: number | null };
+
+function createContent(summary: ExportSummary, locale: Locale, webUrl: string): EmailContent {
+  const texts = TEXTS[locale];
+  const target = TARGET_NAMES[summary.settings.exportTarget];
+  const fields: [string, string][] = [
+    [texts.company, summary.companyName],
+    [texts.exportedCount, String(summary.itemCount - summary.failedCount)],
+  ];
+  if (summary.failedCount > 0) fields.push([texts.failedCount, String(summary.failedCount)]);
+  if (summary.missingReceiptCount) fields.push([texts.missingCount, String(summary.missingReceiptCount)]);
+
+  function createBlocks(text: string, label: string, path: string): EmailBlock[] {
+    return [
+      { type: 'paragraph', text },
+      { type: 'fields', fields },
+      { type: 'button', label, url: webUrl + path },
+    ];
+  }
+
+  if (summary.failedCount === 0) {
+    return {
+      subject: texts.readySubject(target),
+      blocks: createBlocks(texts.ready, texts.download, WEB_PATHS.exports),
+    };
+  }
+  const blocks =
+    summary.failure?.code === 'xero_disconnected'
+      ? createBlocks(texts.disconnected, texts.connect, WEB_PATHS.accountingSetup)
+      : createBlocks(texts.failed, texts.review, WEB_PATHS.monthEnd);
+  return { subject: texts.failedSubject(target), blocks };
+}
+
+export async function sendExportEmail(
+  { database, mailer, settings }: ServerContext,
+  { exportId, userId }: { exportId: string; userId: string },
+): Promise<void> {
+  const recipient = await database
+    .selectFrom('users')
+    .select(['email', 'locale'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const summary = await database
+    .selectFrom('accountingExports')
+    .innerJoin('companies', 'companies.id', 'accountingExports.companyId')
+    .selectAll('accountingExports')
+    .select('companies.name as companyName')
+    .select((builder) =>
+      builder
+        .selectFrom('missingReceiptCounts')
+        .select(({ fn }) => fn.sum<number | null>('missingCount').as('count'))
+        .whereRef('missingReceiptCounts.companyId', '=', 'companies.id')
+        .as('missingReceiptCount'),
+    )
+    .where('accountingExports.id', '=', exportId)
+    .executeTakeFirstOrThrow();
+  await mailer.sendEmail(renderEmail(recipient, createContent(summary, recipient.locale, settings.webUrl)));
+}

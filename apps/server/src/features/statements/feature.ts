@@ -1,0 +1,39 @@
+import { createPageSchema, pageQuerySchema } from '@corporate-card/core/schemas/primitives';
+import {
+  statementFileParamsSchema,
+  statementFileQuerySchema,
+  statementSchema,
+} from '@corporate-card/core/schemas/statements';
+import type { Feature } from '../../feature.ts';
+import { createStatementFile } from './statement-file.ts';
+import { listStatements } from './statement-summaries.ts';
+
+export const statementsFeature: Feature = {
+  registerRoutes(api, context) {
+    const config = { access: 'admin' } as const;
+
+    api.get(
+      '/statements',
+      {
+        config,
+        schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(statementSchema) } },
+      },
+      (request) => listStatements(context, request.actor, request.query),
+    );
+
+    api.get(
+      '/statements/:month/:format',
+      { config, schema: { params: statementFileParamsSchema, querystring: statementFileQuerySchema } },
+      async (request, reply) => {
+        const { name, contentType, content } = await createStatementFile(context, request.actor, {
+          ...request.params,
+          ...request.query,
+        });
+        return reply
+          .type(contentType)
+          .header('content-disposition', `attachment; filename="${name}"`)
+          .send(content);
+      },
+    );
+  },
+};
