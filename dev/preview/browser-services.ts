@@ -43,6 +43,7 @@ export function createBrowserServices() {
       platform: 'ios',
       appVersion: '1.0.0',
       getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       createUuid: () => crypto.randomUUID(),
     },
     haptics: { play: () => undefined },

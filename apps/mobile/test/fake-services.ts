@@ -6,7 +6,7 @@ import { createFakeStorage, createMemoryStore } from './fake-storage';
 import { server } from './test-server';
 
 /** The services of one phone. They keep their state when the app restarts. */
-export function createFakeServices({ languageCode = 'en' } = {}) {
+export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Berlin' } = {}) {
   return {
     appLifecycle: createFakeAppLifecycle(),
     clipboard: { copyText: jest.fn(() => Promise.resolve()) },
@@ -16,6 +16,7 @@ export function createFakeServices({ languageCode = 'en' } = {}) {
       platform: Platform.OS,
       appVersion: '1.0.0',
       getLanguageCodes: () => [languageCode],
+      getTimeZone: () => timeZone,
       createUuid: randomUUID,
     },
     haptics: { play: jest.fn() },

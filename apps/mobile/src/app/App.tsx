@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { DeviceCalendarProvider } from '../i18n/DeviceCalendarProvider';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { CrashBoundary } from './CrashBoundary';
@@ -43,7 +44,9 @@ export function App({ services }: { services: Services }) {
             <KeyboardProvider>
               <StatusBar />
               <CrashBoundary>
-                <Root />
+                <DeviceCalendarProvider>
+                  <Root />
+                </DeviceCalendarProvider>
               </CrashBoundary>
             </KeyboardProvider>
           </GestureHandlerRootView>

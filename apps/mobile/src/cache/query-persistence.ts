@@ -26,9 +26,15 @@ function createStoredQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
+/** Queries with `meta.isPinned` first, so that browsing never evicts Home's data. Then the newest. */
+function compareRetention(first: DehydratedQuery, second: DehydratedQuery): number {
+  const pinOrder = Number(second.meta?.isPinned === true) - Number(first.meta?.isPinned === true);
+  return pinOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
 function serializeClient(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(compareRetention)
     .slice(0, MAX_QUERY_COUNT)
     .map(createStoredQuery);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

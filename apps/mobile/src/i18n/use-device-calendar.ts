@@ -1,7 +1,10 @@
-import { getCalendarDate } from '@corporate-card/core/periods';
+import { createRequiredContext } from '../app/required-context';
 
-const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-export function useDeviceCalendar(): { timeZone: string; today: string } {
-  return { timeZone, today: getCalendarDate(new Date(), timeZone) };
+export interface DeviceCalendar {
+  timeZone: string;
+  /** YYYY-MM-DD in `timeZone`. */
+  today: string;
 }
+
+export const [DeviceCalendarContext, useDeviceCalendar] =
+  createRequiredContext<DeviceCalendar>('DeviceCalendarContext');

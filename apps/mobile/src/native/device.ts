@@ -1,7 +1,7 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { DeviceService } from '../services/device';
 
@@ -12,5 +12,6 @@ export const device: DeviceService = {
   platform: isIos ? 'ios' : 'android',
   appVersion: nativeApplicationVersion ?? '',
   getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   createUuid: randomUUID,
 };

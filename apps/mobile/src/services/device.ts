@@ -5,5 +5,7 @@ export interface DeviceService {
   appVersion: string;
   /** ISO 639 codes of the user's languages, most preferred first. */
   getLanguageCodes: () => string[];
+  /** An IANA name, such as Europe/Berlin. */
+  getTimeZone: () => string;
   createUuid: () => string;
 }

@@ -21,7 +21,7 @@ export function ReplacementOffer({ card }: { card: Card }) {
       />
     );
   }
-  if (card.terminatedReason === 'admin' && user.role !== 'admin') return null;
+  if (card.isAdminTermination && user.role !== 'admin') return null;
   return (
     <Button
       label={t('replacement.title')}

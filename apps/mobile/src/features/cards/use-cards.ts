@@ -34,7 +34,7 @@ export function useHolderCards(holderId: string) {
     queryKey: [...CARDS_QUERY_KEY, 'holder', holderId],
     queryFn: () => loadCards(() => listAllCards(api, isOwn ? {} : { scope: 'company', holderId })),
     // The store keeps only recent cards of other holders.
-    ...(isOwn ? {} : { staleTime: 0 }),
+    ...(isOwn ? { meta: { isPinned: true } } : { staleTime: 0 }),
   });
   const cards = useStore(
     store,

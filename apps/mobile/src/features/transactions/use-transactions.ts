@@ -33,7 +33,8 @@ function createFeedOptions({ api }: Session, filter: FeedFilter, queryKey: reado
 }
 
 export function useLatestTransactions() {
-  const query = useInfiniteQuery(createFeedOptions(useSession(), { scope: 'own' }, LATEST_KEY));
+  const options = createFeedOptions(useSession(), { scope: 'own' }, LATEST_KEY);
+  const query = useInfiniteQuery({ ...options, meta: { isPinned: true } });
   return { transactions: query.data?.pages[0]?.items, query };
 }
 
@@ -80,5 +81,9 @@ export function useTransactionDetail(transactionId: string) {
 
 export function useTransactionSummary() {
   const api = useApi();
-  return useQuery({ queryKey: SUMMARY_KEY, queryFn: () => getTransactionSummary(api) });
+  return useQuery({
+    queryKey: SUMMARY_KEY,
+    queryFn: () => getTransactionSummary(api),
+    meta: { isPinned: true },
+  });
 }
