@@ -1,6 +1,7 @@
 import type { NetworkService } from '@corporate-card/mobile/src/services/network';
 import type { Services } from '@corporate-card/mobile/src/services/services';
 import type { KeyValueStore } from '@corporate-card/mobile/src/services/storage';
+import { browserSheets } from './browser-sheets';
 import { createFakeAppLifecycle } from './fakes/fake-app-lifecycle';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:4000';
@@ -53,6 +54,7 @@ export function createBrowserServices() {
     },
     network,
     secureStorage: openLocalStorageStore('secure'),
+    sheets: browserSheets,
     storage: { openStore: openLocalStorageStore },
   } satisfies Services;
 }

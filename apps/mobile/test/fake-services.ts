@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { createFakeAppLifecycle } from '../../../dev/preview/fakes/fake-app-lifecycle';
+import { sheets } from '../src/native/sheets';
 import { createFakeNetwork } from './fake-network';
 import { createFakeStorage, createMemoryStore } from './fake-storage';
 import { server } from './test-server';
@@ -23,6 +24,7 @@ export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Ber
     links: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
     network: createFakeNetwork(),
     secureStorage: createMemoryStore(),
+    sheets,
     storage: createFakeStorage(),
   };
 }

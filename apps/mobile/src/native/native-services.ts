@@ -6,6 +6,7 @@ import { readConfiguration } from './configuration';
 import { device } from './device';
 import { haptics } from './haptics';
 import { network } from './network';
+import { sheets } from './sheets';
 import { secureStorage, storage } from './storage';
 
 export function createNativeServices(): Services {
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
     },
     network,
     secureStorage,
+    sheets,
     storage,
   };
 }

@@ -11,6 +11,7 @@ import { PerksScreen } from '../features/perks/PerksScreen';
 import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
 import { CardTransactionsScreen } from '../features/transactions/CardTransactionsScreen';
 import { TransactionDetailScreen } from '../features/transactions/TransactionDetailScreen';
+import { useServices } from '../services/ServicesContext';
 import { PromptSheet } from '../ui/PromptSheet';
 import type { RootStackParamList } from './routes';
 import { useScreenOptions } from './screen-options';
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
+  const { sheets } = useServices();
   const { t } = useTranslation(['general', 'cards', 'perks', 'physicalCards', 'holderRequests']);
 
   return (
@@ -63,7 +65,7 @@ export function SignedInNavigator() {
         />
       </Stack.Group>
 
-      <Stack.Group screenOptions={sheetOptions}>
+      <Stack.Group screenOptions={sheetOptions} screenLayout={sheets.screenLayout}>
         <Stack.Screen name="Prompt" component={PromptSheet} />
         <Stack.Screen name="ReportCard" component={ReportCardSheet} />
       </Stack.Group>

@@ -1,8 +1,8 @@
-import { RADII } from '@corporate-card/core/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../services/ServicesContext';
 import { IconButton } from '../ui/IconButton';
 import { FONT_FAMILIES, useTheme } from '../ui/theme';
 
@@ -15,6 +15,7 @@ function CloseButton() {
 /** Options for a stack's screens: `stackOptions` for all, and one more for each presentation. */
 export function useScreenOptions() {
   const { colors } = useTheme();
+  const { sheets } = useServices();
   return {
     stackOptions: {
       title: '',
@@ -26,12 +27,9 @@ export function useScreenOptions() {
     },
     modalOptions: { presentation: 'modal', headerBackVisible: false, headerLeft: () => <CloseButton /> },
     sheetOptions: {
-      presentation: 'formSheet',
       headerShown: false,
-      sheetAllowedDetents: 'fitToContents',
-      sheetCornerRadius: RADII.sheet,
-      sheetGrabberVisible: true,
       contentStyle: { backgroundColor: colors.surface },
+      ...sheets.screenOptions,
     },
   } satisfies Record<string, NativeStackNavigationOptions>;
 }

@@ -4,6 +4,7 @@ import type { DeviceService } from './device';
 import type { HapticsService } from './haptics';
 import type { LinkService } from './links';
 import type { NetworkService } from './network';
+import type { SheetService } from './sheets';
 import type { SecureStorageService, StorageService } from './storage';
 
 export interface Configuration {
@@ -23,5 +24,6 @@ export interface Services {
   links: LinkService;
   network: NetworkService;
   secureStorage: SecureStorageService;
+  sheets: SheetService;
   storage: StorageService;
 }

@@ -32,7 +32,14 @@ export function CardBackground({ face, hasPattern = true }: { face: CardFaceName
           <Stop offset={0} stopColor={gradientStart} />
           <Stop offset={1} stopColor={gradientEnd} />
         </LinearGradient>
-        <RadialGradient id={`${id}stroke`} cx={0} cy={0} rx={320} ry={205} gradientUnits="userSpaceOnUse">
+        <RadialGradient
+          id={`${id}stroke`}
+          cx={0}
+          cy={0}
+          r={330}
+          gradientTransform="scale(1 0.64)"
+          gradientUnits="userSpaceOnUse"
+        >
           <Stop offset={0} stopColor={pattern} stopOpacity={0.42} />
           <Stop offset={0.55} stopColor={pattern} stopOpacity={0.13} />
           <Stop offset={1} stopColor={pattern} stopOpacity={0} />

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
@@ -43,11 +43,11 @@ export function ToastHost() {
       style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />
-      <View accessible role="alert" style={styles.message}>
+      <Pressable role="alert" onPress={dismissToast} style={styles.message}>
         <Text variant="secondary" weight={500} color="background">
           {message}
         </Text>
-      </View>
+      </Pressable>
       {action && (
         <TextButton
           label={action.label}
