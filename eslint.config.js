@@ -60,6 +60,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['dev/console/page/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['apps/**', 'packages/**'],
     ignores: UNTYPED_FILES,

@@ -11,6 +11,16 @@ import { createUser } from '@corporate-card/server/features/companies/create-use
 import type { DevServer } from './dev-server.ts';
 
 export const FIXTURE_PASSWORD = 'corporate-card-demo';
+export const FIXTURE_COMPANY = {
+  name: 'Nordlicht GmbH',
+  status: 'approved',
+  currency: 'EUR',
+  timeZone: 'Europe/Berlin',
+  cashbackBasisPoints: 100,
+  creditLimitMinor: 1_000_000_00,
+  address: { line1: 'Hafenweg 12', postalCode: '20457', city: 'Hamburg', country: 'DE' },
+} as const;
+
 const DISTANT_FUTURE = new Date('2999-01-01');
 const FIRST_NAMES = [
   'Lena',
@@ -63,13 +73,7 @@ export async function createFixtureCompany(
 
   return database.transaction().execute(async (transaction) => {
     const companyId = await createCompany(transaction, {
-      name: 'Nordlicht GmbH',
-      status: 'approved',
-      currency: 'EUR',
-      timeZone: 'Europe/Berlin',
-      cashbackBasisPoints: 100,
-      creditLimitMinor: 1_000_000_00,
-      address: { line1: 'Hafenweg 12', postalCode: '20457', city: 'Hamburg', country: 'DE' },
+      ...FIXTURE_COMPANY,
       createdAt,
       ...companyOptions,
     });

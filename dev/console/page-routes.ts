@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { formatMoney } from '@corporate-card/core/money';
+import { idSchema } from '@corporate-card/core/schemas/primitives';
+import { selectCards } from '@corporate-card/server/features/cards/card-queries';
+import { selectTransactions } from '@corporate-card/server/features/transactions/transaction-queries';
+import type { Api } from '@corporate-card/server/http/api';
+import fastifyStatic from '@fastify/static';
+import { z } from 'zod';
+import type { DevServer } from '../dev-server.ts';
+import { FIXTURE_PASSWORD } from '../fixtures.ts';
+
+const MAX_LISTED_COUNT = 100;
+const MAX_TRANSACTION_COUNT = 8;
+
+async function listCardTransactions({ context }: DevServer, cardId: string) {
+  const rows = await selectTransactions(context.database)
+    .select(['transactions.paymentRef', 'transactions.mcc'])
+    .where('transactions.cardId', '=', cardId)
+    .orderBy('transactions.occurredAt', 'desc')
+    .limit(MAX_TRANSACTION_COUNT)
+    .execute();
+  return rows.map((row) => ({ ...row, amountText: formatMoney(row.amountMinor, row.currency, 'en') }));
+}
+
+async function getPageState(server: DevServer, cardId: string | undefined) {
+  const { context, clock, cardIssuer, smtpSink } = server;
+  const users = await context.database
+    .selectFrom('users')
+    .select(['fullName', 'email', 'role', 'status'])
+    .orderBy('createdAt')
+    .orderBy('role', 'desc')
+    .orderBy('fullName')
+    .limit(MAX_LISTED_COUNT)
+    .execute();
+  return {
+    now: clock.now(),
+    availability: cardIssuer.availability,
+    password: FIXTURE_PASSWORD,
+    users,
+    cards: await selectCards(context).orderBy('cards.createdAt').limit(MAX_LISTED_COUNT).execute(),
+    transactions: cardId ? await listCardTransactions(server, cardId) : [],
+    emails: smtpSink
+      .listEmails()
+      .slice(0, 6)
+      .map(({ html, ...email }) => email),
+  };
+}
+
+export function registerPageRoutes(api: Api, server: DevServer): void {
+  void api.register(fastifyStatic, {
+    root: path.join(import.meta.dirname, 'page'),
+    setHeaders: (reply) =>
+      void reply.header('content-security-policy', "default-src 'self'; frame-ancestors 'none'"),
+  });
+
+  api.get('/state', { schema: { querystring: z.object({ cardId: idSchema.optional() }) } }, ({ query }) =>
+    getPageState(server, query.cardId),
+  );
+}

@@ -1,0 +1,22 @@
+import { showStatus } from './actions.js';
+import { renderAccounts } from './sections/accounts.js';
+import { renderEnvironment } from './sections/environment.js';
+import { getSelectedCardId, renderPayments } from './sections/payments.js';
+
+const REFRESH_INTERVAL_MS = 1000;
+const SECTION_RENDERERS = [renderPayments, renderEnvironment, renderAccounts];
+
+async function refreshPage() {
+  const cardId = getSelectedCardId();
+  try {
+    const response = await fetch(cardId ? `/state?cardId=${cardId}` : '/state');
+    const state = await response.json();
+    await Promise.all(SECTION_RENDERERS.map((renderSection) => renderSection(state)));
+  } catch {
+    showStatus('The dev server is not running.', true);
+  }
+}
+
+document.addEventListener('refresh', refreshPage);
+setInterval(refreshPage, REFRESH_INTERVAL_MS);
+await refreshPage();

@@ -1,0 +1,26 @@
+import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
+import type { DevServer } from '../dev-server.ts';
+import { createSeededRandom } from '../seeded-random.ts';
+import { createDemoCompany } from './demo-company.ts';
+import { createShowcaseSteps, createSpendingSteps } from './spending.ts';
+import { runTimeline } from './timeline.ts';
+
+const PAST_MONTH_COUNT = 6;
+const RANDOM_SEED = 20_457;
+
+/** Replays the demo company's history through the product's own functions. Requires stopped job workers. */
+export async function seedDemo(server: DevServer): Promise<void> {
+  const { clock } = server;
+  const nowMs = clock.now().getTime();
+  const firstMonth = addMonths(getCalendarMonth(clock.now(), 'UTC'), -PAST_MONTH_COUNT);
+  const startMs = Date.parse(getFirstDateOfMonth(firstMonth));
+
+  clock.set(new Date(startMs));
+  const demo = await createDemoCompany(server);
+  const steps = [
+    ...createSpendingSteps(server, demo, createSeededRandom(RANDOM_SEED), startMs, nowMs),
+    ...createShowcaseSteps(server, demo, nowMs),
+  ];
+  await runTimeline(clock, steps, nowMs);
+  clock.reset();
+}
