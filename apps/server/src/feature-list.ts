@@ -1,19 +1,29 @@
 import type { Feature } from './feature.ts';
 import { cardsFeature } from './features/cards/feature.ts';
 import { devicesFeature } from './features/devices/feature.ts';
+import { emailLinksFeature } from './features/email-links/feature.ts';
 import { healthFeature } from './features/health/feature.ts';
+import { invitationsFeature } from './features/invitations/feature.ts';
 import { liveEventsFeature } from './features/live-events/feature.ts';
+import { passwordResetFeature } from './features/password-reset/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
 import { rateLimitsFeature } from './features/rate-limits/feature.ts';
+import { registrationFeature } from './features/registration/feature.ts';
 import { sessionsFeature } from './features/sessions/feature.ts';
 import { signInFeature } from './features/sign-in/feature.ts';
 import { transactionsFeature } from './features/transactions/feature.ts';
+import { webSessionsFeature } from './features/web-sessions/feature.ts';
 
 export const FEATURES: Feature[] = [
   healthFeature,
   rateLimitsFeature,
   signInFeature,
   sessionsFeature,
+  emailLinksFeature,
+  registrationFeature,
+  invitationsFeature,
+  passwordResetFeature,
+  webSessionsFeature,
   profileFeature,
   devicesFeature,
   cardsFeature,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { COMPANY_CURRENCIES } from '../currencies.ts';
-import { MAX_INVITEE_COUNT, MAX_PERSON_NAME_LENGTH } from '../email-list.ts';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.ts';
+import { MAX_INVITEE_COUNT } from '../email-list.ts';
 import { LOCALES } from '../locales.ts';
 import { emailSchema, roleSchema } from './accounts.ts';
 import { addressSchema, createLineSchema } from './primitives.ts';
+import { newPasswordSchema, personNameSchema, phoneNumberInputSchema } from './profile.ts';
 
 const MAX_COMPANY_NAME_LENGTH = 100;
 
@@ -17,24 +17,19 @@ function isTimeZone(name: string): boolean {
   }
 }
 
-const personNameSchema = createLineSchema(MAX_PERSON_NAME_LENGTH);
 const optionalPersonNameSchema = personNameSchema.or(z.literal('')).default('');
 
 /** What a card issuer needs to know about a cardholder. */
 const personSchema = z.object({
   firstName: personNameSchema,
   lastName: personNameSchema,
-  phoneNumber: createLineSchema(40).describe("International, or national in the company's country"),
+  phoneNumber: phoneNumberInputSchema.describe("International, or national in the company's country"),
 });
 
 /** The secret of an emailed link. It travels in a body, never in a URL that a server could log. */
 export const linkTokenSchema = z.object({ token: z.string().min(1).max(200) });
 
-export const newPasswordSchema = z.object({
-  password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
-});
-
-export const passwordLinkSchema = linkTokenSchema.extend(newPasswordSchema.shape);
+export const passwordLinkSchema = linkTokenSchema.extend({ password: newPasswordSchema });
 export type PasswordLinkInput = z.infer<typeof passwordLinkSchema>;
 
 export const registrationSchema = z.object({
@@ -72,6 +67,7 @@ export const createInvitationsSchema = z.object({
   role: roleSchema.default('cardholder'),
 });
 export type CreateInvitationsInput = z.input<typeof createInvitationsSchema>;
+export type NewInvitations = z.output<typeof createInvitationsSchema>;
 
 const invitationResultSchema = z.object({
   email: z.string(),

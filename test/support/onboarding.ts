@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { TEST_ADDRESS } from './fixtures.ts';
+
+export const NEW_PASSWORD = 'correct horse battery';
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@nordlicht.example`;
+}
+
+/** Runs the pending jobs and returns the emails to `email`, newest first. */
+export async function receiveEmails(server, email) {
+  await server.runJobs();
+  return server.smtpSink.listEmails(email);
+}
+
+export async function receiveLink(server, email) {
+  const [{ text }] = await receiveEmails(server, email);
+  return /^http\S+$/m.exec(text)[0];
+}
+
+export async function receiveLinkToken(server, email) {
+  return new URL(await receiveLink(server, email)).hash.slice(1);
+}
+
+export function readSignInCode(server, email) {
+  return /\b\d{6}\b/.exec(server.smtpSink.listEmails(email)[0].text)[0];
+}
+
+export function submitTestRegistration(server, email, { company = {}, admin = {}, locale = 'en' } = {}) {
+  return server.anonymous.post('/registrations', {
+    company: {
+      name: 'Südwind GmbH',
+      address: TEST_ADDRESS,
+      currency: 'EUR',
+      timeZone: 'Europe/Berlin',
+      ...company,
+    },
+    admin: { email, firstName: 'Ida', lastName: 'Sommer', phoneNumber: '0151 23456789', ...admin },
+    locale,
+  });
+}
+
+/** Registers a company, which is then under review, and returns its admin's credentials. */
+export async function registerTestCompany(server, email = createUniqueEmail()) {
+  await submitTestRegistration(server, email);
+  await server.anonymous.post('/registrations/confirm', {
+    token: await receiveLinkToken(server, email),
+    password: NEW_PASSWORD,
+  });
+  return { email, password: NEW_PASSWORD };
+}
+
+/** Returns the invited user's id, address and link token. */
+export async function inviteTestEmployee({ server, admin }, invitee = {}) {
+  const email = createUniqueEmail();
+  await admin.post('/invitations', { invitees: [{ email, ...invitee }] });
+  const { id } = await server.context.database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  return { id, email, token: await receiveLinkToken(server, email) };
+}
