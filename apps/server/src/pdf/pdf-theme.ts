@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import { COLORS as COLOR_SCHEMES } from '@corporate-card/core/design-tokens';
 import anyAscii from 'any-ascii';
 
@@ -9,7 +9,7 @@ export const PAGE = { width: 595.28, height: 841.89, margin: 52, bottomMargin: 7
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
 
 function getFontPath(weight: string): string {
-  return fileURLToPath(import.meta.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
+  return createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
 }
 
 export const REGULAR_FONT = getFontPath('400Regular');

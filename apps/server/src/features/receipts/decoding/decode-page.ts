@@ -15,7 +15,7 @@ sharp.concurrency(1);
 sharp.cache(false);
 
 const pool = new Piscina<DecodingTask, DecodingResult>({
-  filename: import.meta.resolve('./decoding-worker.ts'),
+  filename: new URL('./decoding-worker.ts', import.meta.url).href,
   minThreads: 0,
   maxThreads: THREAD_COUNT,
   idleTimeout: IDLE_THREAD_TIMEOUT_MS,
