@@ -1,0 +1,30 @@
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+interface SerializedError {
+  type: string;
+  message: string;
+  code?: unknown;
+  stack?: string;
+  cause?: SerializedError;
+}
+
+/** Omits all other properties: libraries attach connections, request bodies and failing rows to errors. */
+function serializeError(error: unknown): SerializedError {
+  if (!(error instanceof Error)) return { type: typeof error, message: String(error) };
+  return {
+    type: error.constructor.name,
+    message: error.message,
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack,
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Omits the query string, which may hold a search term or an OAuth code, and all headers. */
+function serializeRequest({ method, url }: { method: string; url: string }) {
+  return { method, path: url.split('?')[0] };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+}
