@@ -10,7 +10,8 @@ import type { IssuerEventHandlers } from '@corporate-card/server/integrations/is
 import { createSmtpMailer } from '@corporate-card/server/integrations/smtp/smtp-mailer';
 import { createIssuerEventHandlers } from '@corporate-card/server/issuer-event-handlers';
 import { createJobRunner, type JobRunner } from '@corporate-card/server/jobs/job-runner';
-import { pino, type LevelWithSilent } from 'pino';
+import { createLogger } from '@corporate-card/server/logger';
+import type { LevelWithSilent } from 'pino';
 import { createAdjustableClock, type AdjustableClock } from './adjustable-clock.ts';
 import { prepareDevDatabase } from './database.ts';
 import { FakeCardIssuer } from './issuer/fake-card-issuer.ts';
@@ -56,7 +57,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   } = options;
   await prepareDevDatabase(databaseUrl);
 
-  const logger = pino({ level: options.logLevel ?? 'warn' });
+  const logger = createLogger(options.logLevel ?? 'warn');
   const clock = createAdjustableClock();
   const statePool = createPool({ connectionString: databaseUrl, max: 5 }, logger);
   const stateStore = createStateStore(statePool);

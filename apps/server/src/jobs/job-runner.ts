@@ -42,7 +42,7 @@ export async function createJobRunner(context: ServerContext): Promise<JobRunner
     superviseIntervalSeconds: 15,
     monitorIntervalSeconds: 15,
   });
-  boss.on('error', (error) => logger.error(error, 'Job queue error'));
+  boss.on('error', (error) => logger.error({ reason: error.message }, 'Job queue error'));
   await boss.start();
   for (const job of jobs) await boss.createQueue(job.name, { ...JOB_QUEUE_OPTIONS, ...job.queueOptions });
   for (const schedule of schedules) await boss.createQueue(schedule.name, SCHEDULE_QUEUE_OPTIONS);

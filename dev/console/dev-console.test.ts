@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { createHttpClient } from '@corporate-card/test/support/http-client';
+import { createTestAccount } from '@corporate-card/test/support/ledger';
+import { useTestServer } from '@corporate-card/test/support/server';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startDevConsole } from './dev-console.ts';
+
+const server = useTestServer();
+let devConsole;
+let client;
+
+beforeAll(async () => {
+  devConsole = await startDevConsole(server, 0);
+  client = createHttpClient(devConsole.url);
+});
+
+afterAll(() => devConsole.close());
+
+test('rejects a Host that is not loopback', async () => {
+  const [response] = await once(
+    get(devConsole.url, { headers: { host: 'other.example' }, agent: false }),
+    'response',
+  );
+  response.resume();
+
+  expect(response.statusCode).toBe(403);
+});
+
+test('rejects a request from another origin', async () => {
+  const response = await client.sendRequest('POST', '/companies', {}, { origin: 'https://other.example' });
+
+  expect(response.status).toBe(403);
+});
+
+test('repeating an issuerRef redelivers the request', async () => {
+  const account = await createTestAccount(server);
+  const payment = {
+    cardId: account.card.id,
+    amountMinor: 9_00,
+    merchantName: 'Café Elbgold',
+    issuerRef: 'iauth_repeated',
+  };
+
+  await client.post('/issuer/authorizations', payment);
+  const response = await client.post('/issuer/authorizations', payment);
+
+  expect(response.body).toEqual({ issuerRef: 'iauth_repeated', approved: true, declineReason: null });
+  expect(await account.getSpentMinor()).toBe(9_00);
+});
+
+test('a payment with an unknown card answers 404', async () => {
+  const response = await client.post('/issuer/authorizations', {
+    cardId: crypto.randomUUID(),
+    amountMinor: 1,
+    merchantName: 'Shop',
+  });
+
+  expect(response.status).toBe(404);
+});
