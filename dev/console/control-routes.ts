@@ -23,8 +23,8 @@ export function registerControlRoutes(api: Api, server: DevServer): void {
   );
 
   api.post('/access-tokens', { schema: { body: z.object({ userId: idSchema }) } }, async ({ body }) => {
-    const { accessToken } = await createFixtureSession(server, body.userId);
-    return { accessToken };
+    const { accessToken, refreshToken } = await createFixtureSession(server, body.userId);
+    return { accessToken, refreshToken };
   });
 
   api.get('/emails', { schema: { querystring: z.object({ to: z.string().optional() }) } }, ({ query }) => ({

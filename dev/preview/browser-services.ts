@@ -3,6 +3,10 @@ import type { Services } from '@corporate-card/mobile/src/services/services';
 import type { KeyValueStore } from '@corporate-card/mobile/src/services/storage';
 import { browserSheets } from './browser-sheets';
 import { createFakeAppLifecycle } from './fakes/fake-app-lifecycle';
+import { createFakeBiometrics } from './fakes/fake-biometrics';
+import { createFakePush } from './fakes/fake-push';
+import { createFakeScreenPrivacy } from './fakes/fake-screen-privacy';
+import { createFakeWallet } from './fakes/fake-wallet';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:4000';
 
@@ -37,6 +41,7 @@ export function createBrowserServices() {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
   return {
     appLifecycle: createFakeAppLifecycle(),
+    biometrics: createFakeBiometrics(openLocalStorageStore('keychain')),
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     configuration: { apiUrl, webUrl: process.env.EXPO_PUBLIC_WEB_URL ?? apiUrl },
     device: {
@@ -53,8 +58,11 @@ export function createBrowserServices() {
       openSystemSettings: () => window.alert('A phone opens its system settings here.'),
     },
     network,
+    push: createFakePush('ios'),
+    screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: openLocalStorageStore('secure'),
     sheets: browserSheets,
     storage: { openStore: openLocalStorageStore },
+    wallet: createFakeWallet('ios'),
   } satisfies Services;
 }

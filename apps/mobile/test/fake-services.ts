@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { createFakeAppLifecycle } from '../../../dev/preview/fakes/fake-app-lifecycle';
+import { createFakeBiometrics } from '../../../dev/preview/fakes/fake-biometrics';
+import { createFakePush } from '../../../dev/preview/fakes/fake-push';
+import { createFakeScreenPrivacy } from '../../../dev/preview/fakes/fake-screen-privacy';
+import { createFakeWallet } from '../../../dev/preview/fakes/fake-wallet';
 import { sheets } from '../src/native/sheets';
 import { createFakeNetwork } from './fake-network';
 import { createFakeStorage, createMemoryStore } from './fake-storage';
@@ -10,6 +14,7 @@ import { server } from './test-server';
 export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Berlin' } = {}) {
   return {
     appLifecycle: createFakeAppLifecycle(),
+    biometrics: createFakeBiometrics(createMemoryStore()),
     clipboard: { copyText: jest.fn(() => Promise.resolve()) },
     configuration: { apiUrl: server.apiUrl, webUrl: 'https://cards.example' },
     device: {
@@ -23,8 +28,11 @@ export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Ber
     haptics: { play: jest.fn() },
     links: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
     network: createFakeNetwork(),
+    push: createFakePush(Platform.OS),
+    screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createMemoryStore(),
     sheets,
     storage: createFakeStorage(),
+    wallet: createFakeWallet(Platform.OS),
   };
 }

@@ -1,18 +1,25 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
+import { appLockTexts } from '../features/app-lock/texts';
+import { cardDetailsTexts } from '../features/card-details/texts';
 import { cardsTexts } from '../features/cards/texts';
 import { cashbackTexts } from '../features/cashback/texts';
 import { holderRequestsTexts } from '../features/holder-requests/texts';
 import { homeTexts } from '../features/home/texts';
 import { perksTexts } from '../features/perks/texts';
 import { physicalCardsTexts } from '../features/physical-cards/texts';
+import { pushTexts } from '../features/push/texts';
+import { settingsTexts } from '../features/settings/texts';
 import { signInTexts } from '../features/sign-in/texts';
 import { transactionsTexts } from '../features/transactions/texts';
+import { walletTexts } from '../features/wallet/texts';
 import { formTexts } from '../forms/texts';
 import { uiTexts } from '../ui/texts';
 import { generalTexts } from './general-texts';
 
 /** The texts of each namespace, in both languages. */
 export const NAMESPACE_TEXTS = {
+  appLock: appLockTexts,
+  cardDetails: cardDetailsTexts,
   cards: cardsTexts,
   cashback: cashbackTexts,
   errors: errorTexts,
@@ -22,9 +29,12 @@ export const NAMESPACE_TEXTS = {
   home: homeTexts,
   perks: perksTexts,
   physicalCards: physicalCardsTexts,
+  push: pushTexts,
+  settings: settingsTexts,
   signIn: signInTexts,
   transactions: transactionsTexts,
   ui: uiTexts,
+  wallet: walletTexts,
 };
 
 type NamespaceTexts = typeof NAMESPACE_TEXTS;

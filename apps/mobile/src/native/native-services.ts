@@ -2,16 +2,21 @@ import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import type { Services } from '../services/services';
 import { appLifecycle } from './app-lifecycle';
+import { biometrics } from './biometrics';
 import { readConfiguration } from './configuration';
 import { device } from './device';
 import { haptics } from './haptics';
 import { network } from './network';
+import { push } from './push';
+import { screenPrivacy } from './screen-privacy';
 import { sheets } from './sheets';
 import { secureStorage, storage } from './storage';
+import { wallet } from './wallet';
 
 export function createNativeServices(): Services {
   return {
     appLifecycle,
+    biometrics,
     clipboard: {
       async copyText(text) {
         await Clipboard.setStringAsync(text);
@@ -25,8 +30,11 @@ export function createNativeServices(): Services {
       openSystemSettings: () => void Linking.openSettings(),
     },
     network,
+    push,
+    screenPrivacy,
     secureStorage,
     sheets,
     storage,
+    wallet,
   };
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { ConfirmPasswordScreen } from '../features/card-details/ConfirmPasswordScreen';
 import { CardDetailScreen } from '../features/cards/CardDetailScreen';
 import { ReplaceCardScreen } from '../features/cards/ReplaceCardScreen';
 import { ReportCardSheet } from '../features/cards/ReportCardSheet';
@@ -9,8 +10,14 @@ import { RequestLimitScreen } from '../features/holder-requests/RequestLimitScre
 import { PerkDetailScreen } from '../features/perks/PerkDetailScreen';
 import { PerksScreen } from '../features/perks/PerksScreen';
 import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
+import { NotificationSettingsScreen } from '../features/push/NotificationSettingsScreen';
+import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
+import { DevicesScreen } from '../features/settings/DevicesScreen';
+import { EditProfileScreen } from '../features/settings/EditProfileScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { CardTransactionsScreen } from '../features/transactions/CardTransactionsScreen';
 import { TransactionDetailScreen } from '../features/transactions/TransactionDetailScreen';
+import { AddToWalletSheet } from '../features/wallet/AddToWalletSheet';
 import { useServices } from '../services/ServicesContext';
 import { PromptSheet } from '../ui/PromptSheet';
 import type { RootStackParamList } from './routes';
@@ -22,7 +29,15 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
   const { sheets } = useServices();
-  const { t } = useTranslation(['general', 'cards', 'perks', 'physicalCards', 'holderRequests']);
+  const { t } = useTranslation([
+    'general',
+    'cards',
+    'perks',
+    'physicalCards',
+    'holderRequests',
+    'push',
+    'settings',
+  ]);
 
   return (
     <Stack.Navigator screenOptions={stackOptions}>
@@ -41,8 +56,30 @@ export function SignedInNavigator() {
       <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
       <Stack.Screen name="Perks" component={PerksScreen} options={{ title: t('perks:title') }} />
       <Stack.Screen name="PerkDetail" component={PerkDetailScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings:title') }} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+        options={{ title: t('push:title') }}
+      />
+      <Stack.Screen
+        name="Devices"
+        component={DevicesScreen}
+        options={{ title: t('settings:devices.title') }}
+      />
 
       <Stack.Group screenOptions={modalOptions}>
+        <Stack.Screen name="ConfirmPassword" component={ConfirmPasswordScreen} />
+        <Stack.Screen
+          name="EditProfile"
+          component={EditProfileScreen}
+          options={{ title: t('settings:profile.title') }}
+        />
+        <Stack.Screen
+          name="ChangePassword"
+          component={ChangePasswordScreen}
+          options={{ title: t('settings:password.title') }}
+        />
         <Stack.Screen
           name="RequestCard"
           component={RequestCardScreen}
@@ -67,6 +104,7 @@ export function SignedInNavigator() {
 
       <Stack.Group screenOptions={sheetOptions} screenLayout={sheets.screenLayout}>
         <Stack.Screen name="Prompt" component={PromptSheet} />
+        <Stack.Screen name="AddToWallet" component={AddToWalletSheet} />
         <Stack.Screen name="ReportCard" component={ReportCardSheet} />
       </Stack.Group>
     </Stack.Navigator>

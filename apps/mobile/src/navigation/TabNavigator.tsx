@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CashbackScreen } from '../features/cashback/CashbackScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { useNotificationNavigation } from '../features/push/use-notification-navigation';
+import { usePushRegistration } from '../features/push/use-push-registration';
 import { TransactionsScreen } from '../features/transactions/TransactionsScreen';
 import { useProfile } from '../session/use-profile';
 import { FONT_FAMILIES, useTheme } from '../ui/theme';
@@ -31,6 +33,9 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAdmin = useProfile().user.role === 'admin';
+  // The tabs stay mounted under every other screen, and mount only after the unlock and the opt-in.
+  usePushRegistration();
+  useNotificationNavigation();
 
   return (
     <Tab.Navigator

@@ -26,7 +26,13 @@ export type RootStackParamList = {
     declinedPayment?: { id: string; amountMinor: number; merchantName: string };
   };
   RequestCard: undefined;
+  AddToWallet: { cardId: string };
+  ConfirmPassword: undefined;
   Settings: undefined;
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -8,11 +8,12 @@ interface Preferences {
   /** null follows the device's language. */
   locale: Locale | null;
   lastEmail: string;
+  hasRequestedPushPermission: boolean;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {
   return createStore<Preferences>()(
-    persist((): Preferences => ({ locale: null, lastEmail: '' }), {
+    persist((): Preferences => ({ locale: null, lastEmail: '', hasRequestedPushPermission: false }), {
       name: 'preferences',
       version: 1,
       storage: createJSONStorage(() => storage),

@@ -1,11 +1,15 @@
 import type { AppLifecycleService } from './app-lifecycle';
+import type { BiometricsService } from './biometrics';
 import type { ClipboardService } from './clipboard';
 import type { DeviceService } from './device';
 import type { HapticsService } from './haptics';
 import type { LinkService } from './links';
 import type { NetworkService } from './network';
+import type { PushService } from './push';
+import type { ScreenPrivacyService } from './screen-privacy';
 import type { SheetService } from './sheets';
 import type { SecureStorageService, StorageService } from './storage';
+import type { WalletService } from './wallet';
 
 export interface Configuration {
   /** Origin of the API, without a trailing slash. */
@@ -17,13 +21,17 @@ export interface Configuration {
 /** Everything outside the app's own code. Each entry point passes its implementations to `<App>`. */
 export interface Services {
   appLifecycle: AppLifecycleService;
+  biometrics: BiometricsService;
   clipboard: ClipboardService;
   configuration: Configuration;
   device: DeviceService;
   haptics: HapticsService;
   links: LinkService;
   network: NetworkService;
+  push: PushService;
+  screenPrivacy: ScreenPrivacyService;
   secureStorage: SecureStorageService;
   sheets: SheetService;
   storage: StorageService;
+  wallet: WalletService;
 }

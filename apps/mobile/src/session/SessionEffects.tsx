@@ -1,5 +1,6 @@
 import { useLiveCards } from '../features/cards/use-cards';
 import { useLiveCashback } from '../features/cashback/use-cashback';
+import { useLocaleSync } from '../features/settings/use-locale-sync';
 import { useLiveTransactions } from '../features/transactions/use-live-transactions';
 import { useLiveConnection } from '../live-events/use-live-connection';
 import { useProfileSync } from './use-profile-sync';
@@ -8,6 +9,7 @@ import { useProfileSync } from './use-profile-sync';
 export function SessionEffects() {
   useLiveConnection();
   useProfileSync();
+  useLocaleSync();
   useLiveCards();
   useLiveTransactions();
   useLiveCashback();

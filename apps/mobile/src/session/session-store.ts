@@ -11,15 +11,30 @@ interface SessionState {
   hasExpired: boolean;
   /** The single-use token of a sign-in in this process. It enrolls the device secret. */
   enrollmentToken: string | null;
+  isAppLockEnabled: boolean;
+  /** Refresh tokens of sessions that were signed out here, until the server has revoked them. */
+  unrevokedRefreshTokens: string[];
 }
+
+const INITIAL_STATE: SessionState = {
+  profile: null,
+  hasExpired: false,
+  enrollmentToken: null,
+  isAppLockEnabled: false,
+  unrevokedRefreshTokens: [],
+};
 
 export function createSessionStore(storage: KeyValueStorage, secureStorage: SecureStorageService) {
   const store = createStore<SessionState>()(
-    persist((): SessionState => ({ profile: null, hasExpired: false, enrollmentToken: null }), {
+    persist(() => INITIAL_STATE, {
       name: 'session',
       version: 1,
       storage: createJSONStorage(() => storage),
-      partialize: ({ profile }) => ({ profile }),
+      partialize: ({ profile, isAppLockEnabled, unrevokedRefreshTokens }) => ({
+        profile,
+        isAppLockEnabled,
+        unrevokedRefreshTokens,
+      }),
     }),
   );
   if (readTokens(secureStorage) === null) store.setState({ profile: null });

@@ -88,6 +88,8 @@ export function createSession(runtime: Runtime, userId: string): Session {
       if (endController.signal.aborted) return;
       removeTokens(services.secureStorage);
       endController.abort();
+      // Both are useless once the server has revoked the session, so a failure needs no retry.
+      void Promise.allSettled([services.biometrics.deleteSecret(), services.push.unregister()]);
       connectivityStore.setState({ lastUpdatedAt: null, isServerReachable: true });
       sessionStore.setState({ profile: null, hasExpired: reason === 'expired', enrollmentToken: null });
     },

@@ -20,5 +20,10 @@ export async function startSession(runtime: Runtime, verifiedSession: VerifiedSe
   clearCache(services.storage);
   writeTokens(services.secureStorage, verifiedSession);
   preferencesStore.setState({ lastEmail: profile.user.email });
-  sessionStore.setState({ profile, hasExpired: false, enrollmentToken: verifiedSession.enrollmentToken });
+  sessionStore.setState({
+    profile,
+    hasExpired: false,
+    isAppLockEnabled: false,
+    enrollmentToken: verifiedSession.enrollmentToken,
+  });
 }

@@ -1,25 +1,23 @@
 import { getProfile } from '@corporate-card/core/client/profile';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useRuntime } from '../app/runtime';
-import { useApi } from './SessionContext';
+import { useSession } from './SessionContext';
 import { useProfile } from './use-profile';
-
-export const PROFILE_QUERY_KEY = ['profile'];
 
 /** Copies each fetched profile into the session store, so that a changed role applies at once. */
 export function useProfileSync(): void {
-  const api = useApi();
+  const { api, endSignal } = useSession();
   const { sessionStore } = useRuntime();
   const storedProfile = useProfile();
-  const { data: profile } = useQuery({
-    queryKey: PROFILE_QUERY_KEY,
-    queryFn: () => getProfile(api),
+
+  useQuery({
+    queryKey: ['profile'],
+    async queryFn({ signal }) {
+      const profile = await getProfile(api);
+      if (!signal.aborted && !endSignal.aborted) sessionStore.setState({ profile });
+      return profile;
+    },
     initialData: storedProfile,
     meta: { persist: false },
   });
-
-  useEffect(() => {
-    if (sessionStore.getState().profile !== null) sessionStore.setState({ profile });
-  }, [sessionStore, profile]);
 }

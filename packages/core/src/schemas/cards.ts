@@ -150,6 +150,7 @@ export type WalletRequest = z.infer<typeof walletRequestSchema>;
 export const walletProvisioningSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('available'),
+    cardBrand: z.string().describe('The card network, such as Visa. Google Wallet needs it'),
     primaryAccountIdentifier: z.string().nullable(),
     credentials: z.record(z.string(), z.unknown()).describe("Passed unchanged to the issuer's mobile SDK"),
   }),

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { MAX_PERSON_NAME_LENGTH } from '../email-list.ts';
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.ts';
+import { MAX_PASSWORD_LENGTH, MAX_PHONE_NUMBER_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.ts';
 import { LOCALES } from '../locales.ts';
 import { notificationKindSchema } from './notifications.ts';
 import { createLineSchema } from './primitives.ts';
 
 export const personNameSchema = createLineSchema(MAX_PERSON_NAME_LENGTH);
 /** As the user typed it. The server converts it to E.164. */
-export const phoneNumberInputSchema = createLineSchema(40);
+export const phoneNumberInputSchema = createLineSchema(MAX_PHONE_NUMBER_LENGTH);
 
 export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

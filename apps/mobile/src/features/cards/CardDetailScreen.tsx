@@ -4,14 +4,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../session/use-profile';
-import { CardFace } from '../../ui/CardFace';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { Panel } from '../../ui/Group';
 import { LimitBar } from '../../ui/LimitBar';
 import { RoundActionRow } from '../../ui/RoundAction';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { FlippingCard } from '../card-details/FlippingCard';
+import { ShowDetailsAction } from '../card-details/ShowDetailsAction';
+import { useCardReveal } from '../card-details/use-card-reveal';
 import { LimitRequestStatus } from '../holder-requests/LimitRequestStatus';
 import { DeliverySection } from '../physical-cards/DeliverySection';
+import { WalletAction } from '../wallet/WalletAction';
 import { CardLoader } from './CardLoader';
 import { CardMenu } from './CardMenu';
 import { CardStatusNotice } from './CardStatusNotice';
@@ -23,7 +26,9 @@ import { CARDS_QUERY_KEY } from './use-cards';
 function CardDetail({ card }: { card: Card }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { company } = useProfile();
+  const { user, company } = useProfile();
+  const reveal = useCardReveal(card);
+  const isHolder = card.holderId === user.id;
   const title = useCardName()(card);
   const isActivated = card.status === 'active' || card.status === 'locked';
 
@@ -32,10 +37,12 @@ function CardDetail({ card }: { card: Card }) {
   return (
     <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })}>
       <ConnectionNotice />
-      <CardFace card={card} companyName={company.name} />
+      <FlippingCard card={card} companyName={company.name} reveal={reveal} />
       {isActivated && (
         <RoundActionRow>
+          {isHolder && card.type === 'virtual' && <ShowDetailsAction reveal={reveal} />}
           <LockAction card={card} />
+          {isHolder && <WalletAction card={card} />}
         </RoundActionRow>
       )}
       <CardStatusNotice card={card} />

@@ -2,16 +2,19 @@ import { MAX_PASSWORD_LENGTH } from '@corporate-card/core/limits';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ComponentProps } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../forms/FormTextField';
 import { IconButton } from '../../ui/IconButton';
-import { TextField } from '../../ui/TextField';
 
-export function PasswordField(props: ComponentProps<typeof TextField>) {
+export function PasswordField<Values extends FieldValues>(
+  props: ComponentProps<typeof FormTextField<Values>>,
+) {
   const { t } = useTranslation('signIn');
   const [isVisible, setIsVisible] = useState(false);
 
   return (
-    <TextField
+    <FormTextField
       autoCapitalize="none"
       autoComplete="current-password"
       autoCorrect={false}

@@ -3,17 +3,17 @@ import { requestSignInCode } from '@corporate-card/core/client/sign-in';
 import type { LoginInput } from '@corporate-card/core/schemas/sign-in';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../app/runtime';
+import { FormTextField } from '../../forms/FormTextField';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { PasswordField } from './PasswordField';
 import { SignInArtwork } from './SignInArtwork';
@@ -76,41 +76,20 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
         <Text color="secondary">{t('subtitle')}</Text>
       </View>
       {hasSessionExpired && <Notice message={t('sessionExpired')} />}
-      <Controller
+      <FormTextField
         control={control}
         name="email"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('email')}
-            value={field.value}
-            onChangeText={field.onChange}
-            errorText={fieldState.error?.message}
-            autoCapitalize="none"
-            autoComplete="username"
-            autoCorrect={false}
-            inputMode="email"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('password')}
-          />
-        )}
+        label={t('email')}
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
       />
       <View>
-        <Controller
-          control={control}
-          name="password"
-          render={({ field, fieldState }) => (
-            <PasswordField
-              ref={field.ref}
-              label={t('password')}
-              value={field.value}
-              onChangeText={field.onChange}
-              errorText={fieldState.error?.message}
-              onSubmitEditing={submitForm}
-            />
-          )}
-        />
+        <PasswordField control={control} name="password" label={t('password')} onSubmitEditing={submitForm} />
         <ForgotPasswordButton />
       </View>
     </FormScreen>

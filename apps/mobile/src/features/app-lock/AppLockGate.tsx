@@ -1,0 +1,56 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppLifecycleState } from '../../app/use-app-lifecycle-state';
+import { useServices } from '../../services/ServicesContext';
+import { SignInArtwork } from '../sign-in/SignInArtwork';
+import { IsAppVisibleContext } from './AppLockContext';
+import { LockScreen } from './LockScreen';
+import { useAppLockSetting } from './use-app-lock-setting';
+import { useLockState } from './use-lock-state';
+import { WindowOverlay } from './WindowOverlay';
+
+/**
+ * Hides `children` while the app is locked or not in the foreground. After a cold start they are not
+ * mounted before the unlock. Later they stay mounted, so that an open form keeps its input.
+ */
+export function AppLockGate({ children }: PropsWithChildren) {
+  const { screenPrivacy } = useServices();
+  const { isEnabled } = useAppLockSetting();
+  const { lockState, unlock } = useLockState(isEnabled);
+  const isLocked = lockState !== 'unlocked';
+  const isVisible = useAppLifecycleState() === 'active' && !isLocked;
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    screenPrivacy.setAppSwitcherProtection(true);
+    return () => screenPrivacy.setAppSwitcherProtection(false);
+  }, [screenPrivacy, isEnabled]);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  return (
+    <IsAppVisibleContext value={isVisible}>
+      <View aria-hidden={!isVisible} collapsable={false} style={styles.content}>
+        {lockState !== 'cold_start' && children}
+      </View>
+      {!isVisible && (
+        <WindowOverlay>
+          {isLocked ? (
+            <LockScreen onUnlock={unlock} />
+          ) : (
+            <View style={styles.privacyCover}>
+              <SignInArtwork />
+            </View>
+          )}
+        </WindowOverlay>
+      )}
+    </IsAppVisibleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  privacyCover: { flex: 1, justifyContent: 'center' },
+});

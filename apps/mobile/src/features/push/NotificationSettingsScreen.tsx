@@ -1,0 +1,79 @@
+import { NOTIFICATION_KINDS, type NotificationKind } from '@corporate-card/core/notifications';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import { useServices } from '../../services/ServicesContext';
+import { useProfile } from '../../session/use-profile';
+import { useProfileUpdate } from '../../session/use-profile-update';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { Group } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { GROUP_PADDING } from '../../ui/theme';
+import { showToast } from '../../ui/toast-store';
+import { usePushPermission } from './use-push-permission';
+
+function PermissionNotice() {
+  const { t } = useTranslation('push');
+  const { links } = useServices();
+  const { permission, requestPermission } = usePushPermission();
+  if (permission === undefined || permission === 'granted') return null;
+
+  const action =
+    permission === 'denied'
+      ? { label: t('permission.openSettings'), onPress: links.openSystemSettings }
+      : { label: t('permission.allow'), onPress: requestPermission };
+  return (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      title={t('permission.title')}
+      message={t('permission.message')}
+      action={action}
+    />
+  );
+}
+
+function NotificationSwitch({ kind }: { kind: NotificationKind }) {
+  const { t } = useTranslation('push');
+  const getErrorText = useErrorText();
+  const savedValue = useProfile().notificationSettings[kind];
+  const update = useProfileUpdate();
+  const pendingValue = update.isPending ? update.variables.notificationSettings?.[kind] : undefined;
+
+  function saveValue(value: boolean) {
+    update.mutate(
+      { notificationSettings: { [kind]: value } },
+      { onError: (error) => showToast({ message: getErrorText(error), tone: 'error' }) },
+    );
+  }
+
+  return (
+    <SwitchRow
+      title={t(`kinds.${kind}`)}
+      subtitle={t(`descriptions.${kind}`)}
+      value={pendingValue ?? savedValue}
+      onValueChange={saveValue}
+    />
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('push');
+  return (
+    <ScrollContent>
+      <ConnectionNotice />
+      <PermissionNotice />
+      <Group>
+        {NOTIFICATION_KINDS.map((kind) => (
+          <NotificationSwitch key={kind} kind={kind} />
+        ))}
+      </Group>
+      <Text variant="secondary" color="secondary" style={{ paddingHorizontal: GROUP_PADDING }}>
+        {t('scope')}
+      </Text>
+    </ScrollContent>
+  );
+}

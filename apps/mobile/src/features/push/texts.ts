@@ -1,0 +1,54 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const pushTexts = defineTexts({
+  en: {
+    title: 'Notifications',
+    addReceipt: 'Add receipt',
+    kinds: {
+      payments: 'Payments',
+      declines: 'Declined payments',
+      receipts: 'Receipts',
+      requests: 'Requests',
+      cards: 'Cards',
+    },
+    descriptions: {
+      payments: 'Each time you pay with a card',
+      declines: 'With the reason, as it happens',
+      receipts: 'Missing receipts and your inbox',
+      requests: 'Limit and card requests',
+      cards: 'When a card is issued or changes',
+    },
+    permission: {
+      title: 'Notifications are off on this phone',
+      message: 'Allow them to see each payment as it happens.',
+      allow: 'Allow notifications',
+      openSettings: 'Open system settings',
+    },
+    scope: 'These choices apply to all your devices.',
+  },
+  de: {
+    title: 'Mitteilungen',
+    addReceipt: 'Beleg hinzufügen',
+    kinds: {
+      payments: 'Zahlungen',
+      declines: 'Abgelehnte Zahlungen',
+      receipts: 'Belege',
+      requests: 'Anfragen',
+      cards: 'Karten',
+    },
+    descriptions: {
+      payments: 'Bei jeder Kartenzahlung',
+      declines: 'Sofort und mit dem Grund',
+      receipts: 'Fehlende Belege und dein Eingang',
+      requests: 'Limit- und Kartenanfragen',
+      cards: 'Neue und geänderte Karten',
+    },
+    permission: {
+      title: 'Mitteilungen sind auf diesem Handy aus',
+      message: 'Erlaube sie, um jede Zahlung sofort zu sehen.',
+      allow: 'Mitteilungen erlauben',
+      openSettings: 'Systemeinstellungen öffnen',
+    },
+    scope: 'Diese Auswahl gilt für alle deine Geräte.',
+  },
+});

@@ -1,0 +1,109 @@
+import { listDevices, signOutDevice } from '@corporate-card/core/client/devices';
+import type { Device } from '@corporate-card/core/schemas/devices';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useApi } from '../../session/SessionContext';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { ErrorState } from '../../ui/ErrorState';
+import { Group } from '../../ui/Group';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
+import { GROUP_PADDING } from '../../ui/theme';
+import { showToast } from '../../ui/toast-store';
+import { useConfirmation } from '../../ui/use-prompt';
+
+/** Starts with the live topic that a change of the user's sessions publishes. */
+const DEVICES_QUERY_KEY = ['profile', 'devices'];
+
+function DeviceRow({ device }: { device: Device }) {
+  const { t } = useTranslation('settings');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const confirm = useConfirmation();
+  const getErrorText = useErrorText();
+  const { formatInstant } = useFormatters();
+  const name =
+    device.deviceName ?? t(device.platform ? `devices.platforms.${device.platform}` : 'devices.unknown');
+
+  const signOut = useMutation({
+    mutationFn: () => signOutDevice(api, device.id),
+    onSuccess: () => showToast({ message: t('devices.signedOut', { name }), tone: 'success' }),
+    onError: (error) => showToast({ message: getErrorText(error), tone: 'error' }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }),
+  });
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('devices.confirmTitle', { name }),
+      message: t('devices.confirmMessage'),
+      confirmLabel: t('signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  const tile = (
+    <IconTile
+      icon={device.platform === 'web' ? Monitor : Smartphone}
+      tint={device.isCurrent ? 'green' : 'slate'}
+    />
+  );
+  if (device.isCurrent) return <Row leading={tile} title={name} subtitle={t('devices.current')} />;
+  return (
+    <Row
+      leading={tile}
+      title={name}
+      subtitle={t('devices.lastActive', { time: formatInstant(device.lastActiveAt) })}
+      trailing={
+        <TextButton
+          label={t('signOut.action')}
+          accessibilityLabel={t('devices.signOutLabel', { name })}
+          color="danger"
+          isDisabled={signOut.isPending}
+          onPress={() => void confirmSignOut()}
+        />
+      }
+    />
+  );
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation('settings');
+  const api = useApi();
+  const query = useQuery({ queryKey: DEVICES_QUERY_KEY, queryFn: () => listDevices(api), staleTime: 0 });
+
+  if (!query.data) {
+    return (
+      <ScrollContent>
+        {query.isError ? (
+          <ErrorState query={query} />
+        ) : (
+          <Skeleton>
+            <SkeletonRows rowCount={2} />
+          </Skeleton>
+        )}
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      <ConnectionNotice />
+      <Group>
+        {query.data.map((device) => (
+          <DeviceRow key={device.id} device={device} />
+        ))}
+      </Group>
+      <Text variant="secondary" color="secondary" style={{ paddingHorizontal: GROUP_PADDING }}>
+        {t('devices.advice')}
+      </Text>
+    </ScrollContent>
+  );
+}

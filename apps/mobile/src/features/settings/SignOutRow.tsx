@@ -1,0 +1,30 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../session/use-sign-out';
+import { Row } from '../../ui/Row';
+import { useConfirmation } from '../../ui/use-prompt';
+
+export function SignOutRow() {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirmation();
+  const signOut = useSignOut();
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+    });
+    if (isConfirmed) signOut();
+  }
+
+  return (
+    <Row
+      icon={LogOut}
+      title={t('signOut.action')}
+      isDestructive
+      hasChevron={false}
+      onPress={() => void confirmSignOut()}
+    />
+  );
+}

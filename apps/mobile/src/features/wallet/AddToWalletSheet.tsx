@@ -1,0 +1,86 @@
+import type { Card } from '@corporate-card/core/schemas/cards';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import type { WalletButtonProps } from '../../services/wallet';
+import { useProfile } from '../../session/use-profile';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { SheetContent } from '../../ui/SheetContent';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { BUTTON_HEIGHT } from '../../ui/theme';
+import { showToast } from '../../ui/toast-store';
+import { useCard } from '../cards/use-cards';
+import { useWalletOffer } from './use-wallet-offer';
+
+interface WalletOfferProps {
+  card: Card;
+  walletName: string;
+  onAdded: () => void;
+}
+
+function WalletOffer({ card, walletName, onAdded }: WalletOfferProps) {
+  const { t } = useTranslation(['wallet', 'general']);
+  const { AddButton } = useServices().wallet;
+  const { company } = useProfile();
+  const getErrorText = useErrorText();
+  const { data: offer, error, isFetching, refetch } = useWalletOffer(card);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const handleResult: WalletButtonProps['onComplete'] = (result) => {
+    setHasFailed(result === 'failed');
+    if (result === 'added') onAdded();
+  };
+
+  if (isFetching) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={BUTTON_HEIGHT} />
+      </Skeleton>
+    );
+  }
+  if (!offer) {
+    const action = { label: t('general:retry'), onPress: () => void refetch() };
+    return <Notice tone="danger" message={getErrorText(error)} action={action} />;
+  }
+  if (offer.status === 'unavailable') {
+    return <Notice tone="warning" title={t('unavailable')} message={t(`reasons.${offer.reason}`)} />;
+  }
+  if (offer.status === 'already_added') {
+    return <Notice tone="positive" message={t('alreadyAdded', { wallet: walletName })} />;
+  }
+  return (
+    <>
+      {hasFailed && <Notice tone="danger" message={t('failed')} />}
+      <AddButton
+        card={card}
+        provisioning={offer.provisioning}
+        pendingToken={offer.pendingToken}
+        description={company.name}
+        accessibilityLabel={t('add', { wallet: walletName })}
+        onComplete={handleResult}
+      />
+    </>
+  );
+}
+
+export function AddToWalletSheet({ route, navigation }: RootScreenProps<'AddToWallet'>) {
+  const { t } = useTranslation(['wallet', 'general']);
+  const { wallet } = useServices();
+  const { card } = useCard(route.params.cardId);
+  const walletName = t(`names.${wallet.provisioningRequest.wallet}`);
+
+  function closeWithConfirmation() {
+    navigation.goBack();
+    showToast({ message: t('added', { wallet: walletName }), tone: 'success' });
+  }
+
+  return (
+    <SheetContent title={walletName} message={t('message')}>
+      {card && <WalletOffer card={card} walletName={walletName} onAdded={closeWithConfirmation} />}
+      <Button label={t('general:close')} variant="plain" onPress={() => navigation.goBack()} />
+    </SheetContent>
+  );
+}

@@ -1,0 +1,43 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const walletTexts = defineTexts({
+  en: {
+    action: 'Add to wallet',
+    actionAdded: 'In wallet',
+    names: { apple_pay: 'Apple Wallet', google_pay: 'Google Wallet' },
+    add: 'Add to {{wallet}}',
+    message: 'Pay with your phone wherever contactless payment is accepted.',
+    added: 'Added to {{wallet}}',
+    alreadyAdded: 'This card is already in {{wallet}}.',
+    failed: 'The card wasn’t added. Try again.',
+    unavailable: 'Not available',
+    reasons: {
+      card_not_active: 'Only an active card can be added to the wallet.',
+      issuer_unsupported: 'The card issuer doesn’t offer wallets for this card.',
+      region_unsupported: 'Wallets aren’t offered in your company’s country.',
+      contact_missing: 'Add your mobile number in Settings first.',
+      device_unsupported: 'This phone can’t add payment cards from the app.',
+      app_not_approved: 'This version of the app can’t add cards. Add the card in your wallet app instead.',
+    },
+  },
+  de: {
+    action: 'Ins Wallet',
+    actionAdded: 'Im Wallet',
+    names: { apple_pay: 'Apple Wallet', google_pay: 'Google Wallet' },
+    add: 'Zu {{wallet}} hinzufügen',
+    message: 'Zahle mit deinem Handy überall dort, wo kontaktloses Bezahlen möglich ist.',
+    added: 'Zu {{wallet}} hinzugefügt',
+    alreadyAdded: 'Diese Karte ist schon in {{wallet}}.',
+    failed: 'Die Karte wurde nicht hinzugefügt. Versuche es erneut.',
+    unavailable: 'Nicht verfügbar',
+    reasons: {
+      card_not_active: 'Nur eine aktive Karte lässt sich zum Wallet hinzufügen.',
+      issuer_unsupported: 'Der Kartenherausgeber bietet für diese Karte kein Wallet an.',
+      region_unsupported: 'Im Land deines Unternehmens werden keine Wallets angeboten.',
+      contact_missing: 'Hinterlege zuerst deine Mobilnummer in den Einstellungen.',
+      device_unsupported: 'Dieses Handy kann aus der App keine Zahlungskarten hinzufügen.',
+      app_not_approved:
+        'Diese App-Version kann keine Karten hinzufügen. Füge die Karte in deiner Wallet-App hinzu.',
+    },
+  },
+});
