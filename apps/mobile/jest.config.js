@@ -31,6 +31,9 @@ function createProject({ watchPlugins, passWithNoTests, maxWorkers, ...preset })
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      // Node loads the global setup's ES modules itself. Babel would erase their import.meta.
+      '/test/support/dev-server-process',
+      '/dev/database',
     ],
   };
 }
