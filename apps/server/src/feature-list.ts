@@ -8,6 +8,7 @@ import { liveEventsFeature } from './features/live-events/feature.ts';
 import { passwordResetFeature } from './features/password-reset/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
 import { rateLimitsFeature } from './features/rate-limits/feature.ts';
+import { receiptsFeature } from './features/receipts/feature.ts';
 import { registrationFeature } from './features/registration/feature.ts';
 import { sessionsFeature } from './features/sessions/feature.ts';
 import { signInFeature } from './features/sign-in/feature.ts';
@@ -28,5 +29,6 @@ export const FEATURES: Feature[] = [
   devicesFeature,
   cardsFeature,
   transactionsFeature,
+  receiptsFeature,
   liveEventsFeature,
 ];

@@ -32,6 +32,11 @@ export async function uploadReceipt(
   return response.data;
 }
 
+export async function getReceipt(api: ApiClient, id: string): Promise<Receipt> {
+  const response = await api.get<Receipt>(`/receipts/${id}`);
+  return response.data;
+}
+
 export async function deleteReceipt(api: ApiClient, id: string): Promise<void> {
   await api.delete(`/receipts/${id}`);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getCommentLength, normalizeComment } from '../comment-text.ts';
 import { MAX_COMMENT_LENGTH } from '../limits.ts';
 import { idParamsSchema, idSchema, instantSchema } from './primitives.ts';
 
@@ -35,11 +36,10 @@ export const receiptPageParamsSchema = idParamsSchema.extend({ pageNumber: z.coe
 export const updateCommentSchema = z.object({
   comment: z
     .string()
-    .overwrite((comment) => comment.replace(/\r\n?/g, '\n').trim().normalize())
+    .overwrite(normalizeComment)
     .regex(/^(?:[^\p{Cc}\p{Cs}]|[\n\t])*$/u, 'Must not contain control characters')
-    // Counts code points, as PostgreSQL does.
     .refine(
-      (comment) => Array.from(comment).length <= MAX_COMMENT_LENGTH,
+      (comment) => getCommentLength(comment) <= MAX_COMMENT_LENGTH,
       `Must have at most ${MAX_COMMENT_LENGTH} characters`,
     )
     .nullable()

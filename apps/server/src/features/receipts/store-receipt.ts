@@ -81,7 +81,11 @@ async function writeFiles(
   await Promise.all([
     fileStorage.writeFile(storagePath, content),
     fileStorage.writeFile(getThumbnailPath(storagePath), jpeg),
-  ]);
+  ]).catch((cause: unknown) => {
+    throw new DomainError('service_unavailable', 'The file storage is unavailable; retry the request', {
+      cause,
+    });
+  });
   return { ...values, storagePath, sizeBytes: content.length, createdAt: clock.now() };
 }
 

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { markTransactionExported } from '@corporate-card/server/features/receipts/transaction-edits';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+
+export function createTestImage({ width = 300, height = 600, background = 'white' } = {}) {
+  return sharp({ create: { width, height, channels: 3, background } });
+}
+
+export async function createTestPdf({ pageCount = 1, encryption = undefined } = {}) {
+  const document = await PDFDocument.create();
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+    document.addPage().drawText(`Page ${pageNumber}`, { x: 50, y: 700 });
+  }
+  if (encryption) document.encrypt(encryption);
+  return Buffer.from(await document.save());
+}
+
+/** The name and the declared type say nothing about the content, which the server must identify itself. */
+export function createUploadBody(content: Uint8Array): FormData {
+  const body = new FormData();
+  body.append('file', new Blob([content], { type: 'application/octet-stream' }), 'upload');
+  return body;
+}
+
+/** Returns the response. Without `transaction`, the receipt goes to the inbox. */
+export async function uploadTestReceipt(
+  user,
+  { transaction = undefined, content = undefined, id = randomUUID() } = {},
+) {
+  const query = transaction ? `?transactionId=${transaction.id}` : '';
+  return user.put(
+    `/receipts/${id}${query}`,
+    createUploadBody(content ?? (await createTestImage().jpeg().toBuffer())),
+  );
+}
+
+/** Returns the Receipt. */
+export async function createTestReceipt(user, upload = {}) {
+  const response = await uploadTestReceipt(user, upload);
+  expect(response).toMatchObject({ status: 200 });
+  return response.body;
+}
+
+export function exportTestTransaction({ context }, transaction) {
+  return markTransactionExported(context.database, transaction.id, context.clock.now());
+}
