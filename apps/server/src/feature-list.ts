@@ -1,7 +1,10 @@
 import type { Feature } from './feature.ts';
+import { adminOverviewFeature } from './features/admin-overview/feature.ts';
+import { cardRequestsFeature } from './features/card-requests/feature.ts';
 import { cardsFeature } from './features/cards/feature.ts';
 import { devicesFeature } from './features/devices/feature.ts';
 import { emailLinksFeature } from './features/email-links/feature.ts';
+import { employeesFeature } from './features/employees/feature.ts';
 import { healthFeature } from './features/health/feature.ts';
 import { invitationsFeature } from './features/invitations/feature.ts';
 import { liveEventsFeature } from './features/live-events/feature.ts';
@@ -31,4 +34,7 @@ export const FEATURES: Feature[] = [
   transactionsFeature,
   receiptsFeature,
   liveEventsFeature,
+  adminOverviewFeature,
+  employeesFeature,
+  cardRequestsFeature,
 ];

@@ -36,6 +36,7 @@ const noteSchema = z
   .trim()
   .max(MAX_REQUEST_NOTE_LENGTH)
   .regex(/^(?:[^\p{Cc}\p{Cs}]|[\t\r\n])*$/u, 'Must not contain control characters')
+  .transform((text) => (text === '' ? null : text))
   .nullish();
 
 const requestFields = { id: idSchema, requestedLimitMinor: limitMinorSchema, reason: noteSchema };

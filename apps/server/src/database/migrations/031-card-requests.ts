@@ -13,6 +13,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       kind card_request_kind not null,
       status card_request_status not null default 'open',
       card_id uuid references cards,
+      -- For new_card: the id that an approval gives the card, and the end of that approval's lease.
+      reserved_card_id uuid not null default gen_random_uuid(),
+      lease_expires_at timestamptz,
       card_type card_type not null,
       card_label text,
       shipping_address jsonb,

@@ -2,7 +2,7 @@ import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import type { CardRow } from './card-queries.ts';
 
-export function assertNotTerminated(card: CardRow): void {
+export function assertNotTerminated(card: Pick<CardRow, 'id' | 'status'>): void {
   if (card.status === 'terminated') throw new DomainError('card_terminated', `Card ${card.id} is terminated`);
 }
 
@@ -18,7 +18,7 @@ export function assertPhysical(card: CardRow): void {
     throw new DomainError('card_not_physical', `Card ${card.id} is not a physical card`);
 }
 
-export function assertHolder(actor: Actor, card: CardRow): void {
+export function assertHolder(actor: Actor, card: Pick<CardRow, 'id' | 'holderId'>): void {
   if (card.holderId !== actor.userId) {
     throw new DomainError('forbidden', `Only the holder of card ${card.id} can perform this action`);
   }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Shipment } from '@corporate-card/core/schemas/cards';
 import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import type { Actor } from '../access/actor.ts';
@@ -23,6 +24,12 @@ type NewCard = Pick<
   'id' | 'rootCardId' | 'holderId' | 'type' | 'nameOnCard' | 'monthlyLimitMinor' | 'shippingAddress'
 > &
   Partial<Omit<CardRow, 'issuerAccountId'>>;
+
+interface CreateCardOptions {
+  replacedCard?: CardRow;
+  /** Runs in the transaction that stores the card. If it throws, the card is not stored. */
+  beforeCommit?: (transaction: Database) => Promise<void>;
+}
 
 async function getEligibleHolder({ database }: ServerContext, companyId: string, holderId: string) {
   const holder = await database
@@ -87,7 +94,7 @@ export async function createCard(
   context: ServerContext,
   actor: Actor,
   card: NewCard,
-  replacedCard?: CardRow,
+  { replacedCard, beforeCommit }: CreateCardOptions = {},
 ) {
   const { companyId, currency, userId: actorId } = actor;
   const { id: cardId, type, monthlyLimitMinor, shippingAddress } = card;
@@ -119,6 +126,7 @@ export async function createCard(
       .executeTakeFirst();
     if (!inserted) return;
 
+    await beforeCommit?.(transaction);
     const auditFields = { companyId, actorId, at };
     await recordAuditEvent(transaction, {
       ...auditFields,

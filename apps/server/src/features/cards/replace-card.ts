@@ -50,6 +50,6 @@ export async function replaceCard(
     allowedCategories: card.allowedCategories,
     shippingAddress: card.shippingAddress && (input.shippingAddress ?? card.shippingAddress),
   };
-  await createCard(context, actor, replacement, card);
+  await createCard(context, actor, replacement, { replacedCard: card });
   return getCard(context, actor, replacement.id);
 }

@@ -1,0 +1,99 @@
+import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
+import { formatMoney } from '@corporate-card/core/money';
+import { z } from 'zod';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import { renderEmail } from '../../emails/render-email.ts';
+import { defineJob, defineTopic } from '../../jobs/definitions.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+
+const MAX_LISTED_TRANSACTION_COUNT = 10;
+
+const TEXTS = {
+  en: {
+    getTitle: (count: number) => (count === 1 ? '1 receipt missing' : `${count} receipts missing`),
+    getBody: (adminName: string) => `${adminName} asks you to add your receipts.`,
+    getRemainder: (count: number) => `And ${count} more.`,
+    instruction: 'Open the Corporate Card app and tap the receipts banner on Home.',
+  },
+  de: {
+    getTitle: (count: number) => (count === 1 ? '1 Beleg fehlt' : `${count} Belege fehlen`),
+    getBody: (adminName: string) => `${adminName} bittet dich, deine Belege nachzureichen.`,
+    getRemainder: (count: number) => `Und ${count} weitere.`,
+    instruction: 'Öffne die Corporate-Card-App und tippe unter „Start“ auf den Beleg-Hinweis.',
+  },
+};
+
+const reminderSchema = z.object({ userId: z.uuid(), adminId: z.uuid() });
+
+export const reminderRequestedTopic = defineTopic('reminder-requested', reminderSchema);
+
+/** Returns the label and the amount of the newest transactions without a receipt. */
+async function describeMissingReceipts(database: Database, userId: string, locale: Locale) {
+  const transactions = await database
+    .selectFrom('transactions')
+    .select(['spendDate', 'merchantName', 'amountMinor', 'currency'])
+    .where('holderId', '=', userId)
+    .where('isReceiptMissing', '=', true)
+    .orderBy('occurredAt', 'desc')
+    .limit(MAX_LISTED_TRANSACTION_COUNT)
+    .execute();
+  const dateFormat = new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
+  return transactions.map(({ spendDate, merchantName, amountMinor, currency }): [string, string] => [
+    `${dateFormat.format(new Date(spendDate))} · ${merchantName}`,
+    formatMoney(amountMinor, currency, locale),
+  ]);
+}
+
+/** Sends a push, or an email if no device of the user accepts receipt notifications. */
+async function deliverReminder(
+  { database, mailer }: ServerContext,
+  { userId, adminId }: z.infer<typeof reminderSchema>,
+): Promise<void> {
+  const recipient = await database
+    .selectFrom('users')
+    .innerJoin('missingReceiptCounts', 'holderId', 'users.id')
+    .innerJoin('users as admins', (join) => join.on('admins.id', '=', adminId))
+    .select(['users.email', 'users.locale', 'missingCount', 'admins.fullName as adminName'])
+    .where('users.id', '=', userId)
+    .where('users.status', '=', 'active')
+    .where('missingCount', '>', 0)
+    .executeTakeFirst();
+  if (!recipient) return;
+
+  const texts = TEXTS[recipient.locale];
+  const title = texts.getTitle(recipient.missingCount);
+  const body = texts.getBody(recipient.adminName);
+  const deviceCount = await notifyUser(database, {
+    userId,
+    kind: 'receipts',
+    target: { type: 'missing_receipts' },
+    getText: () => ({ title, body }),
+  });
+  if (deviceCount > 0) return;
+
+  const fields = await describeMissingReceipts(database, userId, recipient.locale);
+  const unlistedCount = recipient.missingCount - fields.length;
+  const note =
+    unlistedCount > 0 ? `${texts.getRemainder(unlistedCount)} ${texts.instruction}` : texts.instruction;
+  await mailer.sendEmail(
+    renderEmail(recipient, {
+      subject: title,
+      blocks: [
+        { type: 'paragraph', text: body },
+        { type: 'fields', fields },
+        { type: 'note', text: note },
+      ],
+    }),
+  );
+}
+
+export const deliverReminderJob = defineJob({
+  name: 'deliver-reminder',
+  topic: reminderRequestedTopic,
+  run: deliverReminder,
+});
