@@ -1,0 +1,103 @@
+import { type ExtractedReceipt, UnreadableReceiptError } from './extracted-receipt.ts';
+import { type FiscalCode, parseFiscalCode } from './fiscal-code.ts';
+import { drawTextLine } from './image/draw-text-line.ts';
+import { enhanceContrast } from './image/enhance-contrast.ts';
+import type { GrayImage } from './image/gray-image.ts';
+import { type PreparedPage, preparePage } from './image/prepare-page.ts';
+import { readQrCodes } from './image/read-qr-codes.ts';
+import { recognizeText } from './image/recognize-text.ts';
+import { getLineLabel } from './text/line-labels.ts';
+import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts';
+
+const HEADER_LINE_COUNT = 8;
+const LINES_PER_CHECK = 3;
+const HEAVY_BLUR_SIGMA = 1.4;
+const DATE_LIKE_PATTERN = /\d\W{1,2}\w{1,3}\W{1,2}\d{2}|20[12]\d|dat(e|um)/i;
+const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
+
+type ParseReadings = (readings: string[][]) => ParsedText;
+
+function drawLines(pages: PreparedPage[]): GrayImage[] {
+  return pages.flatMap((page) => page.lines.map((line) => drawTextLine(page.enhancedImage, line)));
+}
+
+/** Reads from the top until isComplete accepts the lines so far. The rest is usually a signature and advertising. */
+async function readLines(pages: PreparedPage[], isComplete: (lines: string[]) => boolean): Promise<string[]> {
+  const lines: string[] = [];
+  for (const lineImage of drawLines(pages)) {
+    lines.push((await recognizeText(lineImage, 'eng', 'line')).text);
+    if (lines.length % LINES_PER_CHECK === 0 && isComplete(lines)) break;
+  }
+  return lines;
+}
+
+/** Reads the lines that may hold an unconfirmed field again, with another model and bolder strokes. */
+async function rereadLines(pages: PreparedPage[], firstReading: string[], parsed: ParsedText): Promise<string[]> {
+  const needsRereading = (text: string) =>
+    (!parsed.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
+    (!parsed.isTotalConfirmed && (AMOUNT_LIKE_PATTERN.test(text) || getLineLabel(text) !== null));
+  const pageLines = pages.flatMap((page) => page.lines.map((line) => ({ image: page.image, line })));
+  const lines: string[] = [];
+  for (const [index, { image, line }] of pageLines.entries()) {
+    if (!needsRereading(firstReading[index] ?? '')) continue;
+    const lineImage = await enhanceContrast(drawTextLine(image, line), HEAVY_BLUR_SIGMA);
+    lines.push((await recognizeText(lineImage, 'deu', 'line')).text);
+  }
+  return lines;
+}
+
+/** Leaves the segmentation to Tesseract, for layouts in which findTextLines lost a line. */
+async function readWholePages(pages: PreparedPage[]): Promise<string[]> {
+  const lines: string[] = [];
+  for (const page of pages) lines.push(...(await recognizeText(page.image, 'eng', 'page')).text.split('\n'));
+  return lines;
+}
+
+async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): Promise<ExtractedReceipt> {
+  const firstReading = await readLines(pages, (lines) => {
+    const { receipt, isTotalConfirmed } = parse([lines]);
+    return isTotalConfirmed && receipt.vatLines.length > 0 && receipt.time !== null;
+  });
+  const readings = [firstReading, await rereadLines(pages, firstReading, parse([firstReading]))];
+  const { receipt, isTotalConfirmed, isDateConfirmed } = parse(readings);
+  const hasText = receipt.totalMinor !== null || receipt.date !== null;
+  if ((isTotalConfirmed && isDateConfirmed) || !hasText) return receipt;
+  return parse([...readings, await readWholePages(pages)]).receipt;
+}
+
+async function findFiscalCode(images: GrayImage[]): Promise<FiscalCode | null> {
+  for (const image of images) {
+    const code = (await readQrCodes(image)).map(parseFiscalCode).find(Boolean);
+    if (code) return code;
+  }
+  return null;
+}
+
+/** Extracts one receipt from its page images: by its fiscal QR code if it has one, and otherwise by OCR. */
+export async function extractImages(images: GrayImage[], latestDate: string): Promise<ExtractedReceipt> {
+  const parse: ParseReadings = (readings) => parseReceiptText(readings, 'ocr', latestDate);
+  const pages: PreparedPage[] = [];
+  for (const image of images) {
+    const page = await preparePage(image);
+    if (page) pages.push(page);
+  }
+
+  const fiscalCode = await findFiscalCode(images);
+  if (fiscalCode) {
+    // The code does not name the merchant.
+    const { receipt } = parse([await readLines(pages, (lines) => lines.length >= HEADER_LINE_COUNT)]);
+    const { signature, ...fields } = fiscalCode;
+    return {
+      ...receipt,
+      ...fields,
+      source: 'fiscal_code',
+      documentType: 'till_receipt',
+      currency: 'EUR',
+      alternativeTotalsMinor: [],
+      alternativeDates: [],
+      documentId: signature || null,
+    };
+  }
+  if (pages.length === 0) throw new UnreadableReceiptError('no_text', 'Image contains no lines of text');
+  return readUntilConfirmed(pages, parse);
+}

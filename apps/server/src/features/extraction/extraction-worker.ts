@@ -1,0 +1,34 @@
+import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
+import { DomainError } from '../../errors.ts';
+import { openImage } from '../receipts/decoding/open-image.ts';
+import { extractEInvoice } from './e-invoice/extract-e-invoice.ts';
+import { extractImages } from './extract-images.ts';
+import { extractPdf } from './extract-pdf.ts';
+import { type ExtractedReceipt, type ExtractionResult, UnreadableReceiptError } from './extracted-receipt.ts';
+import { toGrayImage } from './image/gray-image.ts';
+
+export interface ExtractionTask {
+  content: Uint8Array;
+  mimeType: ReceiptMimeType;
+  /** No receipt can be dated later than this calendar date. */
+  latestDate: string;
+}
+
+async function extractFile({ content, mimeType, latestDate }: ExtractionTask): Promise<ExtractedReceipt> {
+  if (mimeType === 'application/pdf') return extractPdf(content, latestDate);
+  if (mimeType === 'application/xml') return extractEInvoice(content);
+  return extractImages([await toGrayImage(await openImage(content, mimeType))], latestDate);
+}
+
+/** The entry point of an extraction thread. */
+export default async function runExtractionTask(task: ExtractionTask): Promise<ExtractionResult> {
+  try {
+    const receipt = await extractFile(task);
+    const hasFields = receipt.totalMinor !== null || receipt.date !== null;
+    return hasFields ? { status: 'extracted', receipt } : { status: 'unreadable', reason: 'no_total', cause: 'Text has neither a total nor a date' };
+  } catch (error) {
+    if (error instanceof UnreadableReceiptError) return { status: 'unreadable', reason: error.reason, cause: error.message };
+    const isTooLarge = error instanceof DomainError && error.code === 'image_too_large';
+    return { status: 'unreadable', reason: isTooLarge ? 'too_large' : 'corrupt', cause: String(error) };
+  }
+}

@@ -1,0 +1,100 @@
+import type { MatchSignal } from '@corporate-card/core/schemas/inbox';
+import type { ExtractedReceipt } from '../extracted-receipt.ts';
+import { type AmountEvidence, collectEvidence, type MatchCandidate, type MatchEvidence } from './match-evidence.ts';
+
+// Less than half a week, so that the window never reaches a weekly payment's neighbour.
+export const MAX_INVOICE_DAY_DISTANCE = 3;
+const MAX_SAME_MOMENT_MINUTES = 15;
+const MAX_TIME_ZONE_MINUTES = 14 * 60;
+
+const AMOUNT_SCORES: Record<AmountEvidence, number> = { total: 50, alternative_total: 40, tip: 15, similar: 15, none: 0 };
+const MIN_SUGGESTION_SCORE = 25;
+
+export interface MatchResult<Candidate> {
+  /** The transaction to attach the receipt to without asking. */
+  certainMatch: Candidate | null;
+  /** Best first. */
+  suggestions: { candidate: Candidate; signals: MatchSignal[] }[];
+}
+
+function hasEqualAmount({ amount }: MatchEvidence): boolean {
+  return amount === 'total' || amount === 'alternative_total';
+}
+
+function hasPlausibleDate(receipt: ExtractedReceipt, candidate: MatchCandidate, evidence: MatchEvidence): boolean {
+  if (receipt.documentType === 'invoice') return evidence.dayDistance <= MAX_INVOICE_DAY_DISTANCE;
+  // A till abroad has its own time zone, so its date can differ from the company's.
+  const isAbroad = (candidate.originalCurrency ?? candidate.currency) !== candidate.currency;
+  const maxMinuteDistance = isAbroad ? MAX_TIME_ZONE_MINUTES : MAX_SAME_MOMENT_MINUTES;
+  return evidence.dayDistance === 0 || evidence.minuteDistance <= maxMinuteDistance;
+}
+
+/** An equal amount on a plausible date can be a coincidence. This is what rules one out. */
+function isCorroborated(receipt: ExtractedReceipt, evidence: MatchEvidence): boolean {
+  if (evidence.isMerchantMentioned) return true;
+  if (evidence.amount !== 'total' || evidence.dayDistance > 0) return false;
+  if (evidence.minuteDistance <= MAX_SAME_MOMENT_MINUTES) return true;
+  // Many tills print the merchant only as a logo, which OCR cannot read. Round amounts coincide too often.
+  const mayHaveUnreadLogo = receipt.source === 'ocr' || receipt.source === 'fiscal_code';
+  return mayHaveUnreadLogo && (receipt.totalMinor ?? 0) % 100 !== 0;
+}
+
+function findCertainMatch<Candidate extends MatchCandidate>(
+  receipt: ExtractedReceipt,
+  comparisons: { candidate: Candidate; evidence: MatchEvidence }[],
+): Candidate | null {
+  const contenders = comparisons.filter(
+    ({ candidate, evidence }) =>
+      hasEqualAmount(evidence) && (hasPlausibleDate(receipt, candidate, evidence) || evidence.isAlternativeDate),
+  );
+  const namedContenders = contenders.filter(({ evidence }) => evidence.isMerchantMentioned);
+  const [contender, rival] = namedContenders.length > 0 ? namedContenders : contenders;
+  if (!contender || rival) return null;
+
+  const { candidate, evidence } = contender;
+  // The merchant's own payment of that day with a tip on top is as likely as an equal amount elsewhere.
+  const hasTippedRival = comparisons.some(
+    (other) => other.evidence.amount === 'tip' && other.evidence.dayDistance === 0 && other.evidence.isMerchantMentioned,
+  );
+  if (hasTippedRival && !evidence.isMerchantMentioned) return null;
+  const isCertain = hasPlausibleDate(receipt, candidate, evidence) && isCorroborated(receipt, evidence);
+  return isCertain && candidate.receiptCount === 0 ? candidate : null;
+}
+
+function scoreDate({ dayDistance, isAlternativeDate, isSimilarDate }: MatchEvidence): number {
+  if (dayDistance === 0) return 30;
+  const proximityScore = 24 / (1 + dayDistance / MAX_INVOICE_DAY_DISTANCE);
+  return Math.max(isAlternativeDate ? 20 : 0, isSimilarDate ? 9 : 0, proximityScore);
+}
+
+function scoreCandidate(candidate: MatchCandidate, evidence: MatchEvidence): number {
+  const merchantScore = evidence.isMerchantMentioned ? 25 : 0;
+  const timeScore = 10 / (1 + evidence.minuteDistance / MAX_SAME_MOMENT_MINUTES);
+  const missingReceiptScore = candidate.receiptCount === 0 ? 4 : 0;
+  // The same purchase in another week must not outrank today's payment with a tip.
+  const tipScore = evidence.amount === 'tip' && evidence.isMerchantMentioned && evidence.dayDistance === 0 ? 15 : 0;
+  return AMOUNT_SCORES[evidence.amount] + scoreDate(evidence) + merchantScore + timeScore + missingReceiptScore + tipScore;
+}
+
+function getSignals(evidence: MatchEvidence): MatchSignal[] {
+  const signals: MatchSignal[] = [];
+  if (hasEqualAmount(evidence)) signals.push('amount');
+  if (evidence.amount === 'tip' && evidence.isMerchantMentioned) signals.push('tip');
+  if (evidence.dayDistance === 0) signals.push('date');
+  if (evidence.isMerchantMentioned) signals.push('merchant');
+  return signals;
+}
+
+/** A wrong attachment is worse than none: in every doubtful case certainMatch is null. */
+export function matchReceipt<Candidate extends MatchCandidate>(
+  receipt: ExtractedReceipt,
+  candidates: Candidate[],
+): MatchResult<Candidate> {
+  const comparisons = candidates.map((candidate) => ({ candidate, evidence: collectEvidence(receipt, candidate) }));
+  const suggestions = comparisons
+    .map(({ candidate, evidence }) => ({ candidate, signals: getSignals(evidence), score: scoreCandidate(candidate, evidence) }))
+    .filter(({ score, signals }) => score >= MIN_SUGGESTION_SCORE && signals.length > 0)
+    .toSorted((first, second) => second.score - first.score)
+    .map(({ candidate, signals }) => ({ candidate, signals }));
+  return { certainMatch: findCertainMatch(receipt, comparisons), suggestions };
+}

@@ -1,0 +1,21 @@
+import type { ExtractedReceipt } from '../extracted-receipt.ts';
+
+const MIN_SHARED_WORD_RATIO = 0.4;
+
+/** The share of the shorter text's words that the other text has too. */
+function getSharedWordRatio(firstText: string, secondText: string): number {
+  const getWords = (text: string) => new Set(text.split(' ').filter((word) => word.length >= 3));
+  const [firstWords, secondWords] = [getWords(firstText), getWords(secondText)];
+  return firstWords.intersection(secondWords).size / Math.max(1, Math.min(firstWords.size, secondWords.size));
+}
+
+/** True if two different files show one receipt, such as two photos of it. */
+export function isSameReceipt(first: ExtractedReceipt, second: ExtractedReceipt): boolean {
+  if (first.totalMinor === null || first.totalMinor !== second.totalMinor) return false;
+  if (first.date === null || first.date !== second.date) return false;
+  if (first.source === second.source && first.documentId && second.documentId) {
+    return first.documentId === second.documentId;
+  }
+  if (first.time && second.time && first.time !== second.time) return false;
+  return getSharedWordRatio(first.searchText, second.searchText) >= MIN_SHARED_WORD_RATIO;
+}

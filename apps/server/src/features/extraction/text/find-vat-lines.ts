@@ -1,0 +1,47 @@
+import { scaleAmount } from '@corporate-card/core/money';
+import type { VatLine } from '../extracted-receipt.ts';
+import type { AmountLine } from './amount-lines.ts';
+
+const BASIS_POINTS_PER_WHOLE = 10_000;
+const MAX_VAT_RATE_BASIS_POINTS = 27_00;
+const MAX_RATE_COUNT = 4;
+const MAX_CANDIDATE_COUNT_PER_RATE = 6;
+
+/** Gross amounts for which the receipt prints both the tax at this rate and the net or gross amount. */
+function findGrossAmounts(lines: AmountLine[], rate: number): number[] {
+  const rateLines = lines.filter((line) => line.rate === rate && line.label !== 'discount');
+  if (rate === 0) return rateLines.flatMap((line) => line.amounts).filter((amount) => amount > 0);
+
+  const taxLines = [...rateLines, ...lines.filter((line) => line.label === 'tax' && line.rate === null)];
+  const taxAmounts = new Set(taxLines.flatMap((line) => line.amounts).filter((amount) => amount > 1));
+  const amounts = [...new Set(lines.flatMap((line) => line.amounts))];
+  return [...taxAmounts].flatMap((tax) => {
+    // Tills round each item or the sum, so the tax can be one minor unit off.
+    const isTaxOf = (net: number) => Math.abs(scaleAmount(net, rate, BASIS_POINTS_PER_WHOLE) - tax) <= 1;
+    return [...amounts.filter((gross) => isTaxOf(gross - tax)), ...amounts.filter(isTaxOf).map((net) => net + tax)];
+  });
+}
+
+/**
+ * Returns the VAT breakdowns that the printed numbers allow, by the total that they add up to.
+ * Arithmetic identifies net, tax and gross, so the order of the columns does not matter.
+ */
+export function findVatBreakdowns(lines: AmountLine[]): Map<number, VatLine[]> {
+  const rates = new Set(
+    lines.flatMap(({ rate, label }) =>
+      rate === null || rate > MAX_VAT_RATE_BASIS_POINTS || label === 'discount' || label === 'tip' ? [] : rate,
+    ),
+  );
+  const breakdowns = new Map<number, VatLine[]>([[0, []]]);
+  for (const rate of [...rates].slice(0, MAX_RATE_COUNT)) {
+    const grossAmounts = [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE);
+    for (const [sum, vatLines] of [...breakdowns]) {
+      for (const grossMinor of grossAmounts) {
+        if (breakdowns.has(sum + grossMinor)) continue;
+        breakdowns.set(sum + grossMinor, [...vatLines, { rateBasisPoints: rate, grossMinor }]);
+      }
+    }
+  }
+  breakdowns.delete(0);
+  return breakdowns;
+}

@@ -1,0 +1,68 @@
+import { normalizeSearchText } from '@corporate-card/core/search-text';
+import { z } from 'zod';
+
+const MONTH_LANGUAGES = ['en', 'de', 'de-AT', 'fr', 'es', 'it', 'nl', 'pt', 'sv', 'da'];
+
+const MONTHS_BY_NAME = new Map([
+  ...MONTH_LANGUAGES.flatMap((language) =>
+    (['long', 'short'] as const).flatMap((style) => {
+      const format = new Intl.DateTimeFormat(language, { month: style, timeZone: 'UTC' });
+      return Array.from({ length: 12 }, (_, index) => [normalizeSearchText(format.format(Date.UTC(2000, index))), index + 1] as const);
+    }),
+  ),
+  ['mrz', 3],
+]);
+
+const YEAR = String.raw`(?<year>20\d{2}|\d{2}(?![:\d]))`;
+const NUMERIC_SEPARATOR = String.raw` ?[.,/-] ?`;
+const YEAR_FIRST_PATTERN = /(?<!\d)(?<year>20\d{2}) ?[./年-] ?(?<month>\d{1,2}) ?[./月-] ?(?<day>\d{1,2})/g;
+const NUMERIC_PATTERN = new RegExp(
+  String.raw`(?<!\d[.,/-]?)(?<day>\d{1,2})(?<separator>${NUMERIC_SEPARATOR})(?<month>\d{1,2})(?<secondSeparator>${NUMERIC_SEPARATOR})${YEAR}(?![/-]\d{3})`,
+  'g',
+);
+const NAMED_MONTH_PATTERNS = [
+  new RegExp(String.raw`(?<!\d)(?<day>\d{1,2})(?:st|nd|rd|th|er)?[ ./-]*(?:de )?(?<month>\p{L}{3,10})[ .,/'’-]*(?:de )?${YEAR}`, 'giu'),
+  new RegExp(String.raw`(?<!\p{L})(?<month>\p{L}{3,10})[ .]*(?<day>\d{1,2})(?:st|nd|rd|th)?[ ,.'’]+${YEAR}`, 'giu'),
+];
+
+export type DateOrder = 'day_first' | 'month_first';
+
+function createDate(year = '', month: string | number = '', day = ''): string | null {
+  const date = `${year.padStart(4, '20')}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return z.iso.date().safeParse(date).data ?? null;
+}
+
+function matchGroups(text: string, pattern: RegExp): Partial<Record<string, string>>[] {
+  return [...text.matchAll(pattern)].map((match) => match.groups ?? {});
+}
+
+function parseNumericDates(text: string, order: DateOrder): (string | null)[] {
+  return matchGroups(text, NUMERIC_PATTERN).map(({ day, month, year, separator = '', secondSeparator = '' }) => {
+    const isDotted = /[.,]/.test(separator);
+    // With a short year, only consistent punctuation tells a date from a row of amounts or a reference number.
+    if (year?.length === 2 && (isDotted !== /[.,]/.test(secondSeparator) || (isDotted && month?.length !== 2))) return null;
+    const dayFirst = createDate(year, month, day);
+    if (isDotted) return dayFirst;
+    const monthFirst = createDate(year, day, month);
+    return order === 'day_first' ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
+  });
+}
+
+/** Returns the calendar dates in a line. order decides a date such as 03/04/2025. */
+export function parseDates(text: string, order: DateOrder): string[] {
+  const namedDates = NAMED_MONTH_PATTERNS.flatMap((pattern) => matchGroups(text, pattern)).map(
+    ({ day, month = '', year }) => createDate(year, MONTHS_BY_NAME.get(normalizeSearchText(month)), day),
+  );
+  const yearFirstDates = matchGroups(text, YEAR_FIRST_PATTERN).map(({ day, month, year }) => createDate(year, month, day));
+  return [...yearFirstDates, ...parseNumericDates(text, order), ...namedDates].filter((date) => date !== null);
+}
+
+/** Returns the first time of day in a line as HH:MM. */
+export function parseTime(text: string): string | null {
+  const match = /(?<![\d:])([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(text);
+  if (!match) return null;
+  const [, hourText, minute, meridiem] = match;
+  const afternoonOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;
+  const hour = meridiem ? (Number(hourText) % 12) + afternoonOffset : Number(hourText);
+  return `${String(hour).padStart(2, '0')}:${minute}`;
+}

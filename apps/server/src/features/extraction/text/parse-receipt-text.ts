@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+import { getCurrencyExponent } from '@corporate-card/core/currencies';
+import type { ExtractedReceipt } from '../extracted-receipt.ts';
+import { parseAmountLines } from './amount-lines.ts';
+import { findCurrency } from './find-currency.ts';
+import { findDate } from './find-date.ts';
+import { findMerchantName } from './find-merchant.ts';
+import { findTotal } from './find-total.ts';
+import { parseTime } from './parse-dates.ts';
+import { createSearchText } from './search-text.ts';
+
+const MAX_LINE_COUNT = 1000;
+const MAX_LINE_LENGTH = 300;
+const DEFAULT_EXPONENT = 2;
+
+const INVOICE_PATTERN = /invoice|rechnungs(nummer|datum|-?nr)|factu(re|ur|ra)|fattura|\biban\b|order (number|no|id)|bestell(nummer|-?nr)/i;
+const CREDIT_NOTE_TITLE_PATTERN =
+  /^(credit (note|memo)|refund receipt|gutschrift|stornorechnung|rechnungskorrektur|creditnota|(facture d')?avoir)\b[^,]{0,30}$/i;
+
+export interface ParsedText {
+  receipt: ExtractedReceipt;
+  isTotalConfirmed: boolean;
+  isDateConfirmed: boolean;
+}
+
+function cleanLines(lines: string[]): string[] {
+  return lines
+    .map((line) => line.slice(0, MAX_LINE_LENGTH).replace(/[\s\p{C}]+/gu, ' ').trim())
+    .filter((line) => line !== '')
+    .slice(0, MAX_LINE_COUNT);
+}
+
+/** rawReadings holds the lines of one receipt once, or once for each OCR pass. */
+export function parseReceiptText(rawReadings: string[][], source: 'pdf_text' | 'ocr', latestDate: string): ParsedText {
+  const readings = rawReadings.map(cleanLines);
+  const lines = readings.flat();
+  const text = lines.join('\n');
+  const currency = findCurrency(text, source === 'ocr' ? 2 : 1);
+  const exponent = currency === null ? DEFAULT_EXPONENT : getCurrencyExponent(currency);
+  const total = findTotal(readings.map((reading) => parseAmountLines(reading, exponent)));
+  const date = findDate(lines, currency, latestDate);
+
+  const isCreditNote = lines.some((line) => CREDIT_NOTE_TITLE_PATTERN.test(line) && !/\d[.,]\d{2}\b(?!\.)/.test(line));
+  const applySign = (amountMinor: number) => (isCreditNote ? -Math.abs(amountMinor) : amountMinor);
+  const isInvoice = source === 'pdf_text' ? date.time === null : INVOICE_PATTERN.test(text) && !lines.some(parseTime);
+  return {
+    receipt: {
+      source,
+      documentType: isInvoice ? 'invoice' : 'till_receipt',
+      totalMinor: total.totalMinor && applySign(total.totalMinor),
+      alternativeTotalsMinor: total.alternativeTotalsMinor.map(applySign),
+      currency,
+      date: date.date,
+      alternativeDates: date.alternativeDates,
+      time: date.time,
+      merchantName: readings.map(findMerchantName).find(Boolean) ?? null,
+      vatLines: total.vatLines,
+      documentId: source === 'pdf_text' ? hash('sha256', text) : null,
+      searchText: createSearchText(text),
+    },
+    isTotalConfirmed: total.isConfirmed,
+    isDateConfirmed: date.isConfirmed,
+  };
+}

@@ -1,0 +1,95 @@
+import type { Locale } from '@corporate-card/core/locales';
+import { formatMoney } from '@corporate-card/core/money';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import { DomainError } from '../../errors.ts';
+import { MAX_INVOICE_DAY_DISTANCE } from '../extraction/matching/match-receipt.ts';
+import type { TransactionChange } from '../ledger/topics.ts';
+import { type NotificationText, notifyUser } from '../notifications/notify-user.ts';
+import { attachReceipt } from '../receipts/attach-receipt.ts';
+import { publishInboxChange } from '../receipts/receipt-changes.ts';
+import { type ReceiptWithExtraction, selectInboxReceipts } from './extraction-queries.ts';
+import { findOriginal } from './find-original.ts';
+import { type CandidateTransaction, matchTransactions } from './match-transactions.ts';
+import { requestVatPrefill } from './prefill-vat.ts';
+
+function getMatchNotice(transaction: CandidateTransaction, locale: Locale): NotificationText {
+  const payment = `${transaction.merchantName} · ${formatMoney(transaction.amountMinor, transaction.currency, locale)}`;
+  return { title: locale === 'de' ? 'Beleg zugeordnet' : 'Receipt attached', body: payment };
+}
+
+async function findCertainMatch(database: Database, receipt: ReceiptWithExtraction): Promise<CandidateTransaction | null> {
+  const { certainMatch } = await matchTransactions(database, receipt);
+  return certainMatch && !(await findOriginal(database, receipt)) ? certainMatch : null;
+}
+
+/** Runs under the transaction's row lock, and rejects a match that a concurrent change has overtaken. */
+async function recordMatch(
+  database: Database,
+  receipt: ReceiptWithExtraction,
+  transaction: CandidateTransaction,
+  matchedAt: Date,
+): Promise<void> {
+  const { receiptCount } = await database
+    .selectFrom('transactions')
+    .select('receiptCount')
+    .where('id', '=', transaction.id)
+    .executeTakeFirstOrThrow();
+  const insertedMatch = await database
+    .insertInto('automaticMatches')
+    .values({ receiptId: receipt.id, transactionId: transaction.id, ownerId: receipt.ownerId, matchedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('receiptId')
+    .executeTakeFirst();
+  if (receiptCount > 0 || !insertedMatch) {
+    throw new DomainError('conflict', `Transaction ${transaction.id} no longer needs receipt ${receipt.id}`);
+  }
+  await requestVatPrefill(database, transaction.id);
+  await notifyUser(database, {
+    userId: receipt.ownerId,
+    kind: 'receipts',
+    target: { type: 'inbox' },
+    getText: (locale) => getMatchNotice(transaction, locale),
+  });
+}
+
+async function attachMatch(context: ServerContext, receipt: ReceiptWithExtraction, transaction: CandidateTransaction): Promise<void> {
+  try {
+    await attachReceipt(context, {
+      receiptId: receipt.id,
+      transactionId: transaction.id,
+      beforeCommit: (database) => recordMatch(database, receipt, transaction, context.clock.now()),
+    });
+  } catch (error) {
+    // A user or an export changed the receipt or the transaction first, and that change stands.
+    if (!(error instanceof DomainError)) throw error;
+  }
+}
+
+export async function attachIfCertain(context: ServerContext, receipt: ReceiptWithExtraction): Promise<void> {
+  const transaction = await findCertainMatch(context.database, receipt);
+  if (transaction) await attachMatch(context, receipt, transaction);
+}
+
+async function listReceiptsNearPayment(database: Database, { holderId, transactionId }: TransactionChange) {
+  const receiptDate = sql<string>`(receipt_extractions.result ->> 'date')::date`;
+  return selectInboxReceipts(database, holderId)
+    .innerJoin('transactions', (join) => join.on('transactions.id', '=', transactionId))
+    .where(sql<number>`abs(${receiptDate} - transactions.spend_date)`, '<=', MAX_INVOICE_DAY_DISTANCE)
+    .execute();
+}
+
+/** Attaches the receipt that was waiting for a payment. If two different receipts fit it, the user decides. */
+export async function attachWaitingReceipt(context: ServerContext, change: TransactionChange): Promise<void> {
+  const receipts = await listReceiptsNearPayment(context.database, change);
+  const matches: { receipt: ReceiptWithExtraction; transaction: CandidateTransaction }[] = [];
+  for (const receipt of receipts) {
+    const transaction = await findCertainMatch(context.database, receipt);
+    if (transaction?.id === change.transactionId) matches.push({ receipt, transaction });
+  }
+  const [match, rival] = matches;
+  if (match && !rival) await attachMatch(context, match.receipt, match.transaction);
+  // The payment may be a new suggestion.
+  else if (receipts[0]) publishInboxChange(context, receipts[0]);
+}
