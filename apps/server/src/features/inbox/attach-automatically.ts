@@ -12,7 +12,6 @@ import { publishInboxChange } from '../receipts/receipt-changes.ts';
 import { type ReceiptWithExtraction, selectInboxReceipts } from './extraction-queries.ts';
 import { findOriginal } from './find-original.ts';
 import { type CandidateTransaction, matchTransactions } from './match-transactions.ts';
-import { requestVatPrefill } from './prefill-vat.ts';
 
 function getMatchNotice(transaction: CandidateTransaction, locale: Locale): NotificationText {
   const payment = `${transaction.merchantName} · ${formatMoney(transaction.amountMinor, transaction.currency, locale)}`;
@@ -45,7 +44,6 @@ async function recordMatch(
   if (receiptCount > 0 || !insertedMatch) {
     throw new DomainError('conflict', `Transaction ${transaction.id} no longer needs receipt ${receipt.id}`);
   }
-  await requestVatPrefill(database, transaction.id);
   await notifyUser(database, {
     userId: receipt.ownerId,
     kind: 'receipts',

@@ -3,7 +3,6 @@ import { createNotFoundError, DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { attachReceipt, detachReceipt } from '../receipts/attach-receipt.ts';
 import { getOwnReceipt } from './inbox-items.ts';
-import { requestVatPrefill } from './prefill-vat.ts';
 
 /** Even an admin attaches inbox receipts only to their own transactions. Repeating the call changes nothing. */
 export async function attachManually(context: ServerContext, actor: Actor, receiptId: string, transactionId: string): Promise<void> {
@@ -19,7 +18,6 @@ export async function attachManually(context: ServerContext, actor: Actor, recei
   await attachReceipt(context, {
     receiptId,
     transactionId,
-    beforeCommit: (database) => requestVatPrefill(database, transactionId),
   });
 }
 
@@ -37,7 +35,6 @@ export async function undoAttachment(context: ServerContext, actor: Actor, recei
         .values({ receiptId, transactionId, ownerId: actor.userId, matchedAt: now, undoneAt: now })
         .onConflict((conflict) => conflict.columns(['receiptId', 'transactionId']).doUpdateSet({ undoneAt: now }))
         .execute();
-      await requestVatPrefill(database, transactionId);
     },
   });
 }

@@ -12,7 +12,7 @@ const MAX_CANDIDATE_COUNT = 200;
 type TransactionExpressions = ExpressionBuilder<DB, 'transactions'>;
 
 /** Declined payments and released holds cost nothing, so they have no receipt. */
-export function isChargedTransaction(row: TransactionExpressions) {
+function isChargedTransaction(row: TransactionExpressions) {
   return row('transactions.status', '=', 'pending').or('transactions.settledAt', 'is not', null);
 }
 
