@@ -5,7 +5,10 @@ import { renderPdf } from '@corporate-card/server/pdf/render-pdf';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
 const require = createRequire(import.meta.url);
-GlobalFonts.registerFromPath(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'), 'Inter');
+GlobalFonts.registerFromPath(
+  require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  'Inter',
+);
 
 function formatDecimal(amountMinor: number, separator = '.') {
   return (amountMinor / 100).toFixed(2).replace('.', separator);
@@ -66,7 +69,8 @@ export function createUblInvoice({
 } = {}): Buffer {
   const root = isCreditNote ? 'CreditNote' : 'Invoice';
   const netMinor = Math.round(totalMinor / 1.19);
-  const createAmount = (name, amountMinor) => `<cbc:${name} currencyID="EUR">${formatDecimal(amountMinor)}</cbc:${name}>`;
+  const createAmount = (name, amountMinor) =>
+    `<cbc:${name} currencyID="EUR">${formatDecimal(amountMinor)}</cbc:${name}>`;
   return Buffer.from(`<?xml version="1.0" encoding="UTF-8"?>
 <${root} xmlns="urn:oasis:names:specification:ubl:schema:xsd:${root}-2"
   xmlns:cac="urn:oasis:names:specification:ubl:schema:xsd:CommonAggregateComponents-2"
@@ -97,6 +101,11 @@ export function createUblInvoice({
 
 /** Stores a file in the user's inbox and returns the receipt's id. Its extraction runs with the next jobs. */
 export async function storeInboxReceipt({ context }, user, content: Buffer): Promise<string> {
-  const receipt = await storeReceipt(context, { id: randomUUID(), ownerId: user.id, transactionId: null, content });
+  const receipt = await storeReceipt(context, {
+    id: randomUUID(),
+    ownerId: user.id,
+    transactionId: null,
+    content,
+  });
   return receipt.id;
 }

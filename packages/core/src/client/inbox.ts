@@ -2,7 +2,10 @@ import type { InboxItem, InboxSummary } from '../schemas/inbox.ts';
 import type { Page, PageQuery } from '../schemas/primitives.ts';
 import type { ApiClient } from './api-client.ts';
 
-export async function listInboxItems(api: ApiClient, query: Partial<PageQuery> = {}): Promise<Page<InboxItem>> {
+export async function listInboxItems(
+  api: ApiClient,
+  query: Partial<PageQuery> = {},
+): Promise<Page<InboxItem>> {
   const response = await api.get<Page<InboxItem>>('/inbox', { params: query });
   return response.data;
 }
@@ -17,7 +20,11 @@ export async function getInboxItem(api: ApiClient, receiptId: string): Promise<I
   return response.data;
 }
 
-export async function attachInboxItem(api: ApiClient, receiptId: string, transactionId: string): Promise<InboxItem> {
+export async function attachInboxItem(
+  api: ApiClient,
+  receiptId: string,
+  transactionId: string,
+): Promise<InboxItem> {
   const response = await api.put<InboxItem>(`/inbox/${receiptId}/transaction`, { transactionId });
   return response.data;
 }

@@ -32,7 +32,11 @@ async function readLines(pages: PreparedPage[], isComplete: (lines: string[]) =>
 }
 
 /** Reads the lines that may hold an unconfirmed field again, with another model and bolder strokes. */
-async function rereadLines(pages: PreparedPage[], firstReading: string[], parsed: ParsedText): Promise<string[]> {
+async function rereadLines(
+  pages: PreparedPage[],
+  firstReading: string[],
+  parsed: ParsedText,
+): Promise<string[]> {
   const needsRereading = (text: string) =>
     (!parsed.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
     (!parsed.isTotalConfirmed && (AMOUNT_LIKE_PATTERN.test(text) || getLineLabel(text) !== null));

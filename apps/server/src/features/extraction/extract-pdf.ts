@@ -1,10 +1,5 @@
 import sharp from 'sharp';
-import {
-  extractAttachments,
-  extractTextItems,
-  inspectPages,
-  type StructuredTextItem,
-} from 'unpdf';
+import { extractAttachments, extractTextItems, inspectPages, type StructuredTextItem } from 'unpdf';
 import { openPdf, renderPdfPage } from '../receipts/decoding/render-pdf-page.ts';
 import { extractEInvoice } from './e-invoice/extract-e-invoice.ts';
 import { extractImages } from './extract-images.ts';
@@ -35,7 +30,9 @@ async function extractEmbeddedInvoice(pdf: PdfDocument): Promise<ExtractedReceip
 /** A PDF stores text in drawing order, in which an amount can be far from its label. */
 function arrangeLines(items: StructuredTextItem[]): string[] {
   const rows: StructuredTextItem[][] = [];
-  for (const item of items.filter(({ str }) => str.trim() !== '').toSorted((first, second) => second.y - first.y)) {
+  for (const item of items
+    .filter(({ str }) => str.trim() !== '')
+    .toSorted((first, second) => second.y - first.y)) {
     const row = rows.at(-1);
     if (row?.[0] && row[0].y - item.y < item.fontSize / 2) row.push(item);
     else rows.push([item]);
@@ -55,12 +52,17 @@ function arrangeLines(items: StructuredTextItem[]): string[] {
 /** Scanners add a hidden text layer from their own OCR, which misreads digits without any sign of it. */
 async function isScan(pdf: PdfDocument): Promise<boolean> {
   const [page] = (await inspectPages(pdf, { pages: [1] })).pages;
-  return !!page && page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE && page.invisibleTextLength >= page.textLength / 2;
+  return (
+    !!page && page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE && page.invisibleTextLength >= page.textLength / 2
+  );
 }
 
 /** Renders the first pages and the last, which has the total of a long invoice. */
 async function renderPages(content: Uint8Array, pageCount: number): Promise<GrayImage[]> {
-  const firstPageNumbers = Array.from({ length: Math.min(pageCount, MAX_OCR_PAGE_COUNT) - 1 }, (_, index) => index + 1);
+  const firstPageNumbers = Array.from(
+    { length: Math.min(pageCount, MAX_OCR_PAGE_COUNT) - 1 },
+    (_, index) => index + 1,
+  );
   const images: GrayImage[] = [];
   for (const pageNumber of [...firstPageNumbers, pageCount]) {
     const { image } = await renderPdfPage(content, pageNumber, MAX_RENDERED_SIZE);
@@ -69,11 +71,18 @@ async function renderPages(content: Uint8Array, pageCount: number): Promise<Gray
   return images;
 }
 
-async function extractDocument(content: Uint8Array, pdf: PdfDocument, latestDate: string): Promise<ExtractedReceipt> {
+async function extractDocument(
+  content: Uint8Array,
+  pdf: PdfDocument,
+  latestDate: string,
+): Promise<ExtractedReceipt> {
   const embeddedInvoice = await extractEmbeddedInvoice(pdf);
   if (embeddedInvoice) return embeddedInvoice;
   if (pdf.numPages > MAX_PAGE_COUNT) {
-    throw new UnreadableReceiptError('too_many_pages', `PDF must have at most ${MAX_PAGE_COUNT} pages, has ${pdf.numPages}`);
+    throw new UnreadableReceiptError(
+      'too_many_pages',
+      `PDF must have at most ${MAX_PAGE_COUNT} pages, has ${pdf.numPages}`,
+    );
   }
   if (!(await isScan(pdf))) {
     const lines = (await extractTextItems(pdf)).items.flatMap(arrangeLines);

@@ -12,7 +12,7 @@ const EXTRACTION_TIMEOUT_MS = 90_000;
 const IDLE_THREAD_TIMEOUT_MS = 60_000;
 
 const pool = new Piscina<ExtractionTask, ExtractionResult>({
-  filename: import.meta.resolve('./extraction-worker.ts'),
+  filename: new URL('./extraction-worker.ts', import.meta.url).href,
   minThreads: 0,
   maxThreads: EXTRACTION_THREAD_COUNT,
   idleTimeout: IDLE_THREAD_TIMEOUT_MS,
@@ -23,13 +23,17 @@ const pool = new Piscina<ExtractionTask, ExtractionResult>({
 const limitConcurrency = pLimit(EXTRACTION_THREAD_COUNT);
 
 /** Reads a receipt file in a worker thread. The thread is terminated after timeoutMs. */
-export function extractReceipt(task: ExtractionTask, timeoutMs = EXTRACTION_TIMEOUT_MS): Promise<ExtractionResult> {
+export function extractReceipt(
+  task: ExtractionTask,
+  timeoutMs = EXTRACTION_TIMEOUT_MS,
+): Promise<ExtractionResult> {
   return limitConcurrency(async () => {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       return await pool.run(task, { signal });
     } catch (error) {
-      if (signal.aborted) return { status: 'unreadable', reason: 'timeout', cause: `Extraction exceeded ${timeoutMs} ms` };
+      if (signal.aborted)
+        return { status: 'unreadable', reason: 'timeout', cause: `Extraction exceeded ${timeoutMs} ms` };
       const isOutOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
       if (isOutOfMemory) return { status: 'unreadable', reason: 'too_large', cause: String(error) };
       throw error;

@@ -25,9 +25,12 @@ export default async function runExtractionTask(task: ExtractionTask): Promise<E
   try {
     const receipt = await extractFile(task);
     const hasFields = receipt.totalMinor !== null || receipt.date !== null;
-    return hasFields ? { status: 'extracted', receipt } : { status: 'unreadable', reason: 'no_total', cause: 'Text has neither a total nor a date' };
+    return hasFields
+      ? { status: 'extracted', receipt }
+      : { status: 'unreadable', reason: 'no_total', cause: 'Text has neither a total nor a date' };
   } catch (error) {
-    if (error instanceof UnreadableReceiptError) return { status: 'unreadable', reason: error.reason, cause: error.message };
+    if (error instanceof UnreadableReceiptError)
+      return { status: 'unreadable', reason: error.reason, cause: error.message };
     const isTooLarge = error instanceof DomainError && error.code === 'image_too_large';
     return { status: 'unreadable', reason: isTooLarge ? 'too_large' : 'corrupt', cause: String(error) };
   }

@@ -47,7 +47,12 @@ function parseTseCode(text: string): FiscalCode | null {
   const endedAt = new Date(/(Z|[+-]\d{2}:?\d{2})$/.test(end) ? end : `${end}Z`);
   if (!amounts || Number.isNaN(endedAt.getTime())) return null;
   const date = getCalendarDate(endedAt, GERMAN_TIME_ZONE);
-  return { ...parseGrossAmounts(amounts, getGermanRates(date)), date, time: germanTimeFormat.format(endedAt), signature };
+  return {
+    ...parseGrossAmounts(amounts, getGermanRates(date)),
+    date,
+    time: germanTimeFormat.format(endedAt),
+    signature,
+  };
 }
 
 function parseRksvCode(text: string): FiscalCode | null {

@@ -18,7 +18,10 @@ function getMatchNotice(transaction: CandidateTransaction, locale: Locale): Noti
   return { title: locale === 'de' ? 'Beleg zugeordnet' : 'Receipt attached', body: payment };
 }
 
-async function findCertainMatch(database: Database, receipt: ReceiptWithExtraction): Promise<CandidateTransaction | null> {
+async function findCertainMatch(
+  database: Database,
+  receipt: ReceiptWithExtraction,
+): Promise<CandidateTransaction | null> {
   const { certainMatch } = await matchTransactions(database, receipt);
   return certainMatch && !(await findOriginal(database, receipt)) ? certainMatch : null;
 }
@@ -52,7 +55,11 @@ async function recordMatch(
   });
 }
 
-async function attachMatch(context: ServerContext, receipt: ReceiptWithExtraction, transaction: CandidateTransaction): Promise<void> {
+async function attachMatch(
+  context: ServerContext,
+  receipt: ReceiptWithExtraction,
+  transaction: CandidateTransaction,
+): Promise<void> {
   try {
     await attachReceipt(context, {
       receiptId: receipt.id,

@@ -5,7 +5,12 @@ import { attachReceipt, detachReceipt } from '../receipts/attach-receipt.ts';
 import { getOwnReceipt } from './inbox-items.ts';
 
 /** Even an admin attaches inbox receipts only to their own transactions. Repeating the call changes nothing. */
-export async function attachManually(context: ServerContext, actor: Actor, receiptId: string, transactionId: string): Promise<void> {
+export async function attachManually(
+  context: ServerContext,
+  actor: Actor,
+  receiptId: string,
+  transactionId: string,
+): Promise<void> {
   const receipt = await getOwnReceipt(context, actor, receiptId);
   const { status } = await context.database
     .selectFrom('transactions')
@@ -33,7 +38,9 @@ export async function undoAttachment(context: ServerContext, actor: Actor, recei
       await database
         .insertInto('automaticMatches')
         .values({ receiptId, transactionId, ownerId: actor.userId, matchedAt: now, undoneAt: now })
-        .onConflict((conflict) => conflict.columns(['receiptId', 'transactionId']).doUpdateSet({ undoneAt: now }))
+        .onConflict((conflict) =>
+          conflict.columns(['receiptId', 'transactionId']).doUpdateSet({ undoneAt: now }),
+        )
         .execute();
     },
   });

@@ -1,4 +1,9 @@
-import { attachInboxItemSchema, inboxItemSchema, inboxPageSchema, inboxSummarySchema } from '@corporate-card/core/schemas/inbox';
+import {
+  attachInboxItemSchema,
+  inboxItemSchema,
+  inboxPageSchema,
+  inboxSummarySchema,
+} from '@corporate-card/core/schemas/inbox';
 import { idParamsSchema, pageQuerySchema } from '@corporate-card/core/schemas/primitives';
 import type { Feature } from '../../feature.ts';
 import { defineJob } from '../../jobs/definitions.ts';
@@ -15,20 +20,28 @@ const ITEM_SCHEMA = { params: idParamsSchema, response: { 200: inboxItemSchema }
 
 export const inboxFeature: Feature = {
   registerRoutes(api, context) {
-    api.get('/inbox', { schema: { querystring: pageQuerySchema, response: { 200: inboxPageSchema } } }, (request) =>
-      listInboxItems(context, request.actor, request.query),
+    api.get(
+      '/inbox',
+      { schema: { querystring: pageQuerySchema, response: { 200: inboxPageSchema } } },
+      (request) => listInboxItems(context, request.actor, request.query),
     );
 
     api.get('/inbox/summary', { schema: { response: { 200: inboxSummarySchema } } }, (request) =>
       getInboxSummary(context, request.actor),
     );
 
-    api.get('/inbox/:id', { schema: ITEM_SCHEMA }, ({ actor, params }) => getInboxItem(context, actor, params.id));
+    api.get('/inbox/:id', { schema: ITEM_SCHEMA }, ({ actor, params }) =>
+      getInboxItem(context, actor, params.id),
+    );
 
-    api.put('/inbox/:id/transaction', { schema: { ...ITEM_SCHEMA, body: attachInboxItemSchema } }, async ({ actor, params, body }) => {
-      await attachManually(context, actor, params.id, body.transactionId);
-      return getInboxItem(context, actor, params.id);
-    });
+    api.put(
+      '/inbox/:id/transaction',
+      { schema: { ...ITEM_SCHEMA, body: attachInboxItemSchema } },
+      async ({ actor, params, body }) => {
+        await attachManually(context, actor, params.id, body.transactionId);
+        return getInboxItem(context, actor, params.id);
+      },
+    );
 
     api.delete('/inbox/:id/transaction', { schema: ITEM_SCHEMA }, async ({ actor, params }) => {
       await undoAttachment(context, actor, params.id);

@@ -35,6 +35,8 @@ export async function findOriginal(
     .limit(MAX_COMPARED_RECEIPT_COUNT)
     .execute();
   return others.find(
-    (other) => other.sha256 === sha256 || (extraction && other.extraction && isSameReceipt(extraction, other.extraction)),
+    (other) =>
+      other.sha256 === sha256 ||
+      (extraction && other.extraction && isSameReceipt(extraction, other.extraction)),
   );
 }

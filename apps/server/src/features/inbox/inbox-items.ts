@@ -8,7 +8,11 @@ import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 import type { ExtractedReceipt } from '../extraction/extracted-receipt.ts';
 import { getAccessibleReceipt, toReceipt } from '../receipts/receipt-queries.ts';
-import { findReceiptWithExtraction, type ReceiptWithExtraction, selectInboxReceipts } from './extraction-queries.ts';
+import {
+  findReceiptWithExtraction,
+  type ReceiptWithExtraction,
+  selectInboxReceipts,
+} from './extraction-queries.ts';
 import { findOriginal } from './find-original.ts';
 import { matchTransactions } from './match-transactions.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
@@ -30,17 +34,30 @@ function toFields(extraction: ExtractedReceipt, companyCurrency: string): Receip
 
 async function analyzeReceipt(database: Database, receipt: ReceiptWithExtraction) {
   if (receipt.transactionId) return { receipt, original: undefined, suggestions: [] };
-  const [original, { suggestions }] = await Promise.all([findOriginal(database, receipt), matchTransactions(database, receipt)]);
+  const [original, { suggestions }] = await Promise.all([
+    findOriginal(database, receipt),
+    matchTransactions(database, receipt),
+  ]);
   return { receipt, original, suggestions: suggestions.slice(0, MAX_SUGGESTION_COUNT) };
 }
 
 /** Suggestions and duplicates are calculated on each read, because every payment and receipt can change them. */
-async function toInboxItems(database: Database, actor: Actor, receipts: ReceiptWithExtraction[]): Promise<InboxItem[]> {
+async function toInboxItems(
+  database: Database,
+  actor: Actor,
+  receipts: ReceiptWithExtraction[],
+): Promise<InboxItem[]> {
   const analyses = await Promise.all(receipts.map((receipt) => analyzeReceipt(database, receipt)));
-  const transactionIds = analyses.flatMap(({ suggestions }) => suggestions.map(({ candidate }) => candidate.id));
+  const transactionIds = analyses.flatMap(({ suggestions }) =>
+    suggestions.map(({ candidate }) => candidate.id),
+  );
   const [transactions, company] = await Promise.all([
     getTransactionsById(database, transactionIds),
-    database.selectFrom('companies').select('currency').where('id', '=', actor.companyId).executeTakeFirstOrThrow(),
+    database
+      .selectFrom('companies')
+      .select('currency')
+      .where('id', '=', actor.companyId)
+      .executeTakeFirstOrThrow(),
   ]);
   return analyses.map(({ receipt, original, suggestions }) => ({
     receipt: toReceipt(receipt),
@@ -56,7 +73,11 @@ async function toInboxItems(database: Database, actor: Actor, receipts: ReceiptW
 }
 
 /** A receipt that the actor uploaded and may still see, in the inbox or attached. */
-export async function getOwnReceipt(context: ServerContext, actor: Actor, id: string): Promise<ReceiptWithExtraction> {
+export async function getOwnReceipt(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+): Promise<ReceiptWithExtraction> {
   await getAccessibleReceipt(context, actor, id);
   const receipt = await findReceiptWithExtraction(context.database, id);
   if (receipt?.ownerId !== actor.userId) throw createNotFoundError('Receipt', id);
@@ -70,14 +91,20 @@ export async function getInboxItem(context: ServerContext, actor: Actor, id: str
 }
 
 /** Newest first. */
-export async function listInboxItems({ database }: ServerContext, actor: Actor, { cursor, pageSize }: PageQuery): Promise<Page<InboxItem>> {
+export async function listInboxItems(
+  { database }: ServerContext,
+  actor: Actor,
+  { cursor, pageSize }: PageQuery,
+): Promise<Page<InboxItem>> {
   let query = selectInboxReceipts(database, actor.userId)
     .orderBy('receipts.createdAt', 'desc')
     .orderBy('receipts.id', 'desc')
     .limit(pageSize + 1);
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where((row) => row(row.refTuple('receipts.createdAt', 'receipts.id'), '<', row.tuple(new Date(createdAt), id)));
+    query = query.where((row) =>
+      row(row.refTuple('receipts.createdAt', 'receipts.id'), '<', row.tuple(new Date(createdAt), id)),
+    );
   }
   const page = createPage(await query.execute(), pageSize, (receipt) => [receipt.createdAt, receipt.id]);
   return { ...page, items: await toInboxItems(database, actor, page.items) };

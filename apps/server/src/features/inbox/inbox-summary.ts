@@ -8,10 +8,15 @@ import { getTransactionsById } from './transactions-by-id.ts';
 const RECENT_MATCH_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_RECENT_MATCH_COUNT = 20;
 
-async function listRecentMatches({ database, clock }: ServerContext, actor: Actor): Promise<AutomaticMatch[]> {
+async function listRecentMatches(
+  { database, clock }: ServerContext,
+  actor: Actor,
+): Promise<AutomaticMatch[]> {
   const rows = await selectReceipts(database)
     .innerJoin('automaticMatches as matches', (join) =>
-      join.onRef('matches.receiptId', '=', 'receipts.id').onRef('matches.transactionId', '=', 'receipts.transactionId'),
+      join
+        .onRef('matches.receiptId', '=', 'receipts.id')
+        .onRef('matches.transactionId', '=', 'receipts.transactionId'),
     )
     .select(['matches.matchedAt', 'matches.transactionId as matchedTransactionId'])
     .where('matches.ownerId', '=', actor.userId)
@@ -20,7 +25,10 @@ async function listRecentMatches({ database, clock }: ServerContext, actor: Acto
     .orderBy('matches.matchedAt', 'desc')
     .limit(MAX_RECENT_MATCH_COUNT)
     .execute();
-  const transactions = await getTransactionsById(database, rows.map((row) => row.matchedTransactionId));
+  const transactions = await getTransactionsById(
+    database,
+    rows.map((row) => row.matchedTransactionId),
+  );
   return rows.flatMap((row) => {
     const transaction = transactions.get(row.matchedTransactionId);
     if (!transaction || transaction.exportedAt) return [];

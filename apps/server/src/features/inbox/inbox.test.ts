@@ -1,6 +1,11 @@
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
-import { createReceiptImage, createReceiptPdf, createUblInvoice, storeInboxReceipt } from '@corporate-card/test/support/generated-receipts';
+import {
+  createReceiptImage,
+  createReceiptPdf,
+  createUblInvoice,
+  storeInboxReceipt,
+} from '@corporate-card/test/support/generated-receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -20,7 +25,11 @@ beforeEach(async () => {
 });
 
 function createPurchase(payment = {}) {
-  return createTestPurchase(company, card, { amountMinor: 46_00, merchantName: 'TRATTORIA LUNA', ...payment });
+  return createTestPurchase(company, card, {
+    amountMinor: 46_00,
+    merchantName: 'TRATTORIA LUNA',
+    ...payment,
+  });
 }
 
 async function getItem(receiptId) {
@@ -76,7 +85,11 @@ describe('automatic attachment', () => {
   test('matches the original amount of a payment in another currency', async () => {
     company = await createTestCompany(server, { currency: 'GBP' });
     card = await createTestCard(company);
-    const purchase = await createPurchase({ amountMinor: 39_71, originalAmountMinor: 46_00, originalCurrency: 'EUR' });
+    const purchase = await createPurchase({
+      amountMinor: 39_71,
+      originalAmountMinor: 46_00,
+      originalCurrency: 'EUR',
+    });
 
     const item = await processReceipt();
 
@@ -187,7 +200,10 @@ describe('undo', () => {
   });
 
   test('prevents the same match when the payment settles', async () => {
-    const { issuerRef } = await server.issuer.simulateAuthorization(card, { amountMinor: 46_00, merchantName: 'TRATTORIA LUNA' });
+    const { issuerRef } = await server.issuer.simulateAuthorization(card, {
+      amountMinor: 46_00,
+      merchantName: 'TRATTORIA LUNA',
+    });
     const { receipt } = await processReceipt();
     await company.holder.delete(`/inbox/${receipt.id}/transaction`);
 
@@ -309,12 +325,23 @@ describe('listing', () => {
   });
 
   test('pages from the newest receipt to the oldest', async () => {
-    const olderId = await storeInboxReceipt(server, company.holder, await createReceiptPdf({ totalMinor: 10_00 }));
-    const newerId = await storeInboxReceipt(server, company.holder, await createReceiptPdf({ totalMinor: 20_00 }));
+    const olderId = await storeInboxReceipt(
+      server,
+      company.holder,
+      await createReceiptPdf({ totalMinor: 10_00 }),
+    );
+    const newerId = await storeInboxReceipt(
+      server,
+      company.holder,
+      await createReceiptPdf({ totalMinor: 20_00 }),
+    );
 
     const firstPage = (await company.holder.get('/inbox?pageSize=1')).body;
     const secondPage = (await company.holder.get(`/inbox?pageSize=1&cursor=${firstPage.nextCursor}`)).body;
 
-    expect([...firstPage.items, ...secondPage.items].map(({ receipt }) => receipt.id)).toEqual([newerId, olderId]);
+    expect([...firstPage.items, ...secondPage.items].map(({ receipt }) => receipt.id)).toEqual([
+      newerId,
+      olderId,
+    ]);
   });
 });

@@ -3,7 +3,11 @@ import { type ExpressionBuilder, type InferResult, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/types.ts';
 import type { ExtractedReceipt } from '../extraction/extracted-receipt.ts';
-import { matchReceipt, type MatchResult, MAX_INVOICE_DAY_DISTANCE } from '../extraction/matching/match-receipt.ts';
+import {
+  matchReceipt,
+  type MatchResult,
+  MAX_INVOICE_DAY_DISTANCE,
+} from '../extraction/matching/match-receipt.ts';
 import type { ReceiptWithExtraction } from './extraction-queries.ts';
 
 const SEARCH_DAY_DISTANCE = 45;
@@ -22,11 +26,20 @@ function occursNear(row: TransactionExpressions, date: string, dayDistance: numb
   return row.between('transactions.occurredAt', start, new Date(addDays(date, dayDistance + 2)));
 }
 
-function hasStatedAmount(row: TransactionExpressions, { totalMinor, alternativeTotalsMinor }: ExtractedReceipt) {
+function hasStatedAmount(
+  row: TransactionExpressions,
+  { totalMinor, alternativeTotalsMinor }: ExtractedReceipt,
+) {
   const amounts = [totalMinor ?? 0, ...alternativeTotalsMinor].map(Math.abs);
   return row.or([
     row(row.fn<number>('abs', ['transactions.amountMinor']), 'in', amounts),
-    row(row.fn<number>('abs', [row.fn.coalesce('transactions.originalAmountMinor', 'transactions.amountMinor')]), 'in', amounts),
+    row(
+      row.fn<number>('abs', [
+        row.fn.coalesce('transactions.originalAmountMinor', 'transactions.amountMinor'),
+      ]),
+      'in',
+      amounts,
+    ),
   ]);
 }
 
@@ -51,7 +64,9 @@ function selectCandidates(database: Database, receipt: ReceiptWithExtraction, ex
     .select((row) => row('id', 'in', undoneTransactionIds).as('isUndone'))
     .where('holderId', '=', receipt.ownerId)
     .where(isChargedTransaction)
-    .where((row) => occursNear(row, date, SEARCH_DAY_DISTANCE).or(occursNear(row, uploadDate, SEARCH_DAY_DISTANCE)))
+    .where((row) =>
+      occursNear(row, date, SEARCH_DAY_DISTANCE).or(occursNear(row, uploadDate, SEARCH_DAY_DISTANCE)),
+    )
     .where((row) => hasStatedAmount(row, extraction).or(occursNear(row, date, MAX_INVOICE_DAY_DISTANCE)))
     .orderBy((row) => hasStatedAmount(row, extraction), 'desc')
     .orderBy(sql`abs(spend_date - ${date}::date)`)

@@ -8,19 +8,25 @@ import { findReceiptWithExtraction, type ReceiptWithExtraction } from './extract
 // An invoice can be dated a few days ahead, and the merchant's time zone can be ahead of UTC.
 const MAX_FUTURE_DAY_COUNT = 4;
 
-async function storeExtraction({ database, fileStorage, logger }: ServerContext, receipt: ReceiptWithExtraction): Promise<void> {
+async function storeExtraction(
+  { database, fileStorage, logger }: ServerContext,
+  receipt: ReceiptWithExtraction,
+): Promise<void> {
   const result = await extractReceipt({
     content: await fileStorage.readFile(receipt.storagePath),
     mimeType: receipt.mimeType,
     latestDate: addDays(getCalendarDate(receipt.createdAt, 'UTC'), MAX_FUTURE_DAY_COUNT),
   });
-  if (result.status === 'unreadable') logger.info({ receiptId: receipt.id, ...result }, 'Receipt is unreadable');
+  if (result.status === 'unreadable')
+    logger.info({ receiptId: receipt.id, ...result }, 'Receipt is unreadable');
   await database
     .insertInto('receiptExtractions')
     .values({
       receiptId: receipt.id,
       ownerId: receipt.ownerId,
-      ...(result.status === 'extracted' ? { result: JSON.stringify(result.receipt) } : { unreadableReason: result.reason }),
+      ...(result.status === 'extracted'
+        ? { result: JSON.stringify(result.receipt) }
+        : { unreadableReason: result.reason }),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
@@ -30,7 +36,8 @@ async function storeExtraction({ database, fileStorage, logger }: ServerContext,
 export async function processReceipt(context: ServerContext, receiptId: string): Promise<void> {
   const storedReceipt = await findReceiptWithExtraction(context.database, receiptId);
   if (!storedReceipt) return;
-  if (!storedReceipt.extraction && !storedReceipt.unreadableReason) await storeExtraction(context, storedReceipt);
+  if (!storedReceipt.extraction && !storedReceipt.unreadableReason)
+    await storeExtraction(context, storedReceipt);
 
   // The user may have attached or deleted the receipt during the extraction.
   const receipt = await findReceiptWithExtraction(context.database, receiptId);

@@ -2,10 +2,28 @@ import { getCurrencyExponent } from '@corporate-card/core/currencies';
 import { z } from 'zod';
 import { UnreadableReceiptError } from '../extracted-receipt.ts';
 import { INVOICE_SYNTAXES, type InvoiceSyntax } from './invoice-syntaxes.ts';
-import { parseXmlDocument, selectElements, selectText, selectTexts, type XmlElement } from './xml-document.ts';
+import {
+  parseXmlDocument,
+  selectElements,
+  selectText,
+  selectTexts,
+  type XmlElement,
+} from './xml-document.ts';
 
 // UNTDID 1001. These documents state positive amounts that the seller pays back.
-const CREDIT_NOTE_TYPE_CODES = new Set(['81', '83', '261', '262', '296', '308', '381', '396', '420', '458', '532']);
+const CREDIT_NOTE_TYPE_CODES = new Set([
+  '81',
+  '83',
+  '261',
+  '262',
+  '296',
+  '308',
+  '381',
+  '396',
+  '420',
+  '458',
+  '532',
+]);
 const DECIMAL_PATTERN = /^[+-]?(\d{1,11}(\.\d*)?|\.\d+)$/;
 
 export interface InvoiceParty {
@@ -50,7 +68,9 @@ function readParty(root: XmlElement, path: string, paths: InvoiceSyntax['party']
   return {
     name: selectText(party, paths.name) ?? tradingName,
     tradingName,
-    addressLines: [...selectTexts(party, paths.street), city, ...selectTexts(party, paths.country)].filter(Boolean),
+    addressLines: [...selectTexts(party, paths.street), city, ...selectTexts(party, paths.country)].filter(
+      Boolean,
+    ),
     taxIds: selectTexts(party, paths.taxIds),
   };
 }
@@ -63,7 +83,10 @@ function readInvoice(root: XmlElement, syntax: InvoiceSyntax): EInvoice {
 
   const grossMinor = readAmount(root, syntax.grossTotal);
   if (grossMinor === null || !/^[A-Z]{3}$/.test(currency)) {
-    throw new UnreadableReceiptError('no_total', `Invoice needs a valid ${syntax.grossTotal} and ${syntax.currency}`);
+    throw new UnreadableReceiptError(
+      'no_total',
+      `Invoice needs a valid ${syntax.grossTotal} and ${syntax.currency}`,
+    );
   }
   return {
     number: selectText(root, syntax.number),
@@ -90,8 +113,8 @@ function readInvoice(root: XmlElement, syntax: InvoiceSyntax): EInvoice {
     grossMinor,
     dueMinor: readAmount(root, syntax.amountDue),
     iban: selectText(root, syntax.iban),
-    notes: [syntax.paymentTerms, `${syntax.taxes}/${syntax.tax.exemptionReason}`, syntax.notes].flatMap((path) =>
-      selectTexts(root, path),
+    notes: [syntax.paymentTerms, `${syntax.taxes}/${syntax.tax.exemptionReason}`, syntax.notes].flatMap(
+      (path) => selectTexts(root, path),
     ),
   };
 }

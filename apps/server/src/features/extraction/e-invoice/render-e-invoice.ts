@@ -9,13 +9,19 @@ const MAX_NOTES_LENGTH = 10_000;
 
 function createFormatters(currency: string, locale: Locale) {
   const dateFormat = new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], { dateStyle: 'long', timeZone: 'UTC' });
-  const rateFormat = new Intl.NumberFormat(LANGUAGE_TAGS[locale], { style: 'percent', maximumFractionDigits: 2 });
+  const rateFormat = new Intl.NumberFormat(LANGUAGE_TAGS[locale], {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
   const quantityFormat = new Intl.NumberFormat(LANGUAGE_TAGS[locale], { maximumFractionDigits: 4 });
   return {
-    formatAmount: (amountMinor: number | null) => (amountMinor === null ? '' : formatMoney(amountMinor, currency, locale)),
+    formatAmount: (amountMinor: number | null) =>
+      amountMinor === null ? '' : formatMoney(amountMinor, currency, locale),
     formatDate: (date: string | null) => (date === null ? '' : dateFormat.format(new Date(date))),
-    formatRate: (basisPoints: number | null) => (basisPoints === null ? '' : rateFormat.format(basisPoints / 10_000)),
-    formatQuantity: (quantity: string | null) => (Number(quantity) ? quantityFormat.format(Number(quantity)) : ''),
+    formatRate: (basisPoints: number | null) =>
+      basisPoints === null ? '' : rateFormat.format(basisPoints / 10_000),
+    formatQuantity: (quantity: string | null) =>
+      Number(quantity) ? quantityFormat.format(Number(quantity)) : '',
   };
 }
 
@@ -51,7 +57,12 @@ function createItemBlocks({ lines, currency }: EInvoice, locale: Locale): PdfBlo
     ],
     rows: lines
       .slice(0, MAX_ROW_COUNT)
-      .map((line) => [line.name, formatQuantity(line.quantity), formatRate(line.rateBasisPoints), formatAmount(line.netMinor)]),
+      .map((line) => [
+        line.name,
+        formatQuantity(line.quantity),
+        formatRate(line.rateBasisPoints),
+        formatAmount(line.netMinor),
+      ]),
   };
   return lines.length > MAX_ROW_COUNT ? [table, { type: 'note', text: labels.omittedItems }] : [table];
 }
@@ -64,7 +75,11 @@ function createTotalsBlock({ taxes, netMinor, grossMinor, currency }: EInvoice, 
     type: 'table',
     columns: [
       { title: '', weight: 3.4 },
-      ...[labels.net, labels.vat, labels.gross].map((title) => ({ title, weight: 2, align: 'right' as const })),
+      ...[labels.net, labels.vat, labels.gross].map((title) => ({
+        title,
+        weight: 2,
+        align: 'right' as const,
+      })),
     ],
     rows: taxes
       .slice(0, MAX_ROW_COUNT)
@@ -92,7 +107,12 @@ export async function renderEInvoicePdf(content: Uint8Array, locale: Locale): Pr
     locale,
     createdAt: new Date(invoice.issueDate ?? 0),
     blocks: [
-      { type: 'highlight', label: labels.total, value: formatAmount(invoice.grossMinor), note: formatDate(invoice.issueDate) },
+      {
+        type: 'highlight',
+        label: labels.total,
+        value: formatAmount(invoice.grossMinor),
+        note: formatDate(invoice.issueDate),
+      },
       createFieldsBlock(invoice, locale),
       ...createItemBlocks(invoice, locale),
       createTotalsBlock(invoice, locale),

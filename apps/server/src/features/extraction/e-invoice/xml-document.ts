@@ -45,13 +45,16 @@ export function parseXmlDocument(content: Uint8Array): XmlElement {
   }
 }
 
+function getChildren(parent: XmlElement, name: string): XmlElement[] {
+  const children = parent[name];
+  return Array.isArray(children) ? children : [];
+}
+
 /** path is a list of local names separated by slashes; `|` separates alternative names of one step. */
 export function selectElements(element: XmlElement, path: string): XmlElement[] {
   let elements = [element];
   for (const step of path.split('/')) {
-    elements = elements
-      .flatMap((parent) => step.split('|').flatMap((name) => parent[name] ?? []))
-      .filter((child) => typeof child !== 'string');
+    elements = elements.flatMap((parent) => step.split('|').flatMap((name) => getChildren(parent, name)));
   }
   return elements;
 }
@@ -60,7 +63,13 @@ export function selectTexts(element: XmlElement, path: string): string[] {
   return selectElements(element, path)
     .map((child) => child[TEXT_KEY])
     .filter((text) => typeof text === 'string')
-    .map((text) => text.slice(0, MAX_TEXT_LENGTH).toWellFormed().replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .map((text) =>
+      text
+        .slice(0, MAX_TEXT_LENGTH)
+        .toWellFormed()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
     .filter((text) => text !== '');
 }
 

@@ -40,7 +40,10 @@ function drawSegment(source: GrayImage, segment: TextSegment, target: GrayImage,
  * size, such as a large total, and spends time on the gaps between columns.
  */
 export function drawTextLine(source: GrayImage, line: TextLine): GrayImage {
-  const width = Math.min(MAX_LINE_WIDTH, line.reduce((sum, segment) => sum + getStripWidth(segment), 0));
+  const width = Math.min(
+    MAX_LINE_WIDTH,
+    line.reduce((sum, segment) => sum + getStripWidth(segment), 0),
+  );
   const height = STRIP_HEIGHT + 2 * VERTICAL_MARGIN;
   const target = { pixels: new Uint8Array(width * height).fill(WHITE), width, height };
   let targetLeft = 0;

@@ -59,7 +59,10 @@ function getLineY(glyphs: InkRegion[]): number {
 
 /** The height of capitals and digits. */
 function getGlyphHeight(glyphs: InkRegion[]): number {
-  return getQuantile(glyphs.map(({ height }) => height), 0.8);
+  return getQuantile(
+    glyphs.map(({ height }) => height),
+    0.8,
+  );
 }
 
 /** The pieces of broken glyphs can form a second line on top of the first. */
@@ -99,8 +102,14 @@ function estimateSlope(glyphs: InkRegion[]): number {
 function measureSegment(glyphs: InkRegion[], minGlyphHeight: number): TextSegment {
   const slope = estimateSlope(glyphs);
   const left = Math.min(...glyphs.map(({ x, width }) => x - width / 2));
-  const top = getQuantile(glyphs.map(({ x, y, height }) => y - height / 2 - slope * (x - left)), 0.12);
-  const baseline = getQuantile(glyphs.map(({ x, y, height }) => y + height / 2 - slope * (x - left)), 0.55);
+  const top = getQuantile(
+    glyphs.map(({ x, y, height }) => y - height / 2 - slope * (x - left)),
+    0.12,
+  );
+  const baseline = getQuantile(
+    glyphs.map(({ x, y, height }) => y + height / 2 - slope * (x - left)),
+    0.55,
+  );
   const glyphHeight = Math.max(baseline - top, minGlyphHeight);
   return {
     left,
@@ -108,7 +117,10 @@ function measureSegment(glyphs: InkRegion[], minGlyphHeight: number): TextSegmen
     leftY: baseline - glyphHeight / 2,
     slope,
     glyphHeight,
-    glyphWidth: getQuantile(glyphs.map(({ width }) => width), 0.7),
+    glyphWidth: getQuantile(
+      glyphs.map(({ width }) => width),
+      0.7,
+    ),
     glyphCount: glyphs.length,
   };
 }
@@ -127,7 +139,9 @@ function isOrnament(glyphs: InkRegion[]): boolean {
 /** Finds the lines of a rectified image whose body text is glyphSize pixels high, from top to bottom. */
 export function findTextLines(image: GrayImage, glyphSize: number): TextLine[] {
   const glyphs = findInkRegions(image, INK_THRESHOLD)
-    .filter(({ width, height }) => height > glyphSize * 0.45 && height < glyphSize * 3.5 && width < height * 8)
+    .filter(
+      ({ width, height }) => height > glyphSize * 0.45 && height < glyphSize * 3.5 && width < height * 8,
+    )
     .slice(0, MAX_GLYPH_COUNT);
   return mergeOverlappingLines(groupIntoLines(glyphs))
     .filter((line) => line.length >= 2 && !isOrnament(line))

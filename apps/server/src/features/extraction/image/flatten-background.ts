@@ -45,10 +45,15 @@ async function estimateWhitePoints(image: GrayImage): Promise<GrayImage> {
   const noise = await estimateNoise(image, background);
   const brightestPaper = background.pixels.toSorted().at(-background.pixels.length / 50) ?? WHITE;
   const pixels = background.pixels.map((paper, index) =>
-    paper < brightestPaper * MIN_PAPER_BRIGHTNESS_RATIO ? 0 : Math.max(0, paper - 2 * (noise.pixels[index] ?? 0)),
+    paper < brightestPaper * MIN_PAPER_BRIGHTNESS_RATIO
+      ? 0
+      : Math.max(0, paper - 2 * (noise.pixels[index] ?? 0)),
   );
   return renderPipeline(
-    createPipeline({ ...background, pixels }).resize(image.width, image.height, { fit: 'fill', kernel: 'linear' }),
+    createPipeline({ ...background, pixels }).resize(image.width, image.height, {
+      fit: 'fill',
+      kernel: 'linear',
+    }),
   );
 }
 

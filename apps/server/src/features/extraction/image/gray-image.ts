@@ -11,7 +11,9 @@ export interface GrayImage {
 }
 
 export function createPipeline({ pixels, width, height }: GrayImage): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: 1 } }).pipelineColourspace('b-w').toColourspace('b-w');
+  return sharp(pixels, { raw: { width, height, channels: 1 } })
+    .pipelineColourspace('b-w')
+    .toColourspace('b-w');
 }
 
 export async function renderPipeline(pipeline: Sharp): Promise<GrayImage> {
@@ -29,7 +31,12 @@ export function scaleImage(image: GrayImage, scale: number): Promise<GrayImage> 
 export async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { width, height } = (await pipeline.metadata()).autoOrient;
   const scale = Math.min(1, Math.sqrt(MAX_WORKING_PIXEL_COUNT / (width * height)));
-  return renderPipeline(pipeline.resize(Math.ceil(width * scale)).flatten({ background: 'white' }).greyscale());
+  return renderPipeline(
+    pipeline
+      .resize(Math.ceil(width * scale))
+      .flatten({ background: 'white' })
+      .greyscale(),
+  );
 }
 
 /** Bilinear interpolation. The image is white outside its bounds. */
@@ -39,6 +46,7 @@ export function interpolatePixel({ pixels, width, height }: GrayImage, x: number
   const xFraction = x - Math.floor(x);
   const yFraction = y - Math.floor(y);
   const upper = (pixels[index] ?? WHITE) * (1 - xFraction) + (pixels[index + 1] ?? WHITE) * xFraction;
-  const lower = (pixels[index + width] ?? WHITE) * (1 - xFraction) + (pixels[index + width + 1] ?? WHITE) * xFraction;
+  const lower =
+    (pixels[index + width] ?? WHITE) * (1 - xFraction) + (pixels[index + width + 1] ?? WHITE) * xFraction;
   return upper * (1 - yFraction) + lower * yFraction;
 }

@@ -57,7 +57,13 @@ function extractRegion(inkMask: Uint8Array, width: number, startIndex: number): 
       stack.push(index + offset);
     }
   }
-  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left + 1, height: bottom - top + 1, inkPixelCount };
+  return {
+    x: (left + right) / 2,
+    y: (top + bottom) / 2,
+    width: right - left + 1,
+    height: bottom - top + 1,
+    inkPixelCount,
+  };
 }
 
 /** A pixel is ink if its value is at most threshold. */

@@ -29,7 +29,9 @@ export interface PreparedPage {
 async function probeConfidence(image: GrayImage, lines: TextLine[]): Promise<number> {
   const getLengthDifference = (line: TextLine) =>
     Math.abs(line.reduce((sum, segment) => sum + segment.glyphCount, 0) - PROBE_GLYPH_COUNT);
-  const probeLines = lines.toSorted((first, second) => getLengthDifference(first) - getLengthDifference(second));
+  const probeLines = lines.toSorted(
+    (first, second) => getLengthDifference(first) - getLengthDifference(second),
+  );
   const confidences: number[] = [];
   for (const line of probeLines.slice(0, PROBE_LINE_COUNT)) {
     confidences.push((await recognizeText(drawTextLine(image, line), 'eng', 'line')).confidence);
@@ -67,8 +69,12 @@ export async function preparePage(source: GrayImage): Promise<PreparedPage | nul
   const confidence = page?.confidence ?? 0;
   if (confidence < UPRIGHT_CONFIDENCE && isMostlyDark(source)) {
     // A screenshot in dark mode has light text.
-    const invertedPage = await prepareDarkText({ ...source, pixels: source.pixels.map((value) => WHITE - value) });
-    if (invertedPage && invertedPage.confidence > Math.max(confidence, MIN_TEXT_CONFIDENCE)) return invertedPage;
+    const invertedPage = await prepareDarkText({
+      ...source,
+      pixels: source.pixels.map((value) => WHITE - value),
+    });
+    if (invertedPage && invertedPage.confidence > Math.max(confidence, MIN_TEXT_CONFIDENCE))
+      return invertedPage;
   }
   return page;
 }

@@ -9,6 +9,10 @@ prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPa
 
 export async function readQrCodes(image: GrayImage): Promise<string[]> {
   const png = await createPipeline(image).png({ compressionLevel: 0 }).toBuffer();
-  const results = await readBarcodes(png, { formats: ['QRCodeModel2'], tryInvert: false, maxNumberOfSymbols: 4 });
+  const results = await readBarcodes(png, {
+    formats: ['QRCodeModel2'],
+    tryInvert: false,
+    maxNumberOfSymbols: 4,
+  });
   return results.filter((result) => result.isValid).map((result) => result.text);
 }

@@ -103,7 +103,11 @@ function fitProjection(glyphs: Glyph[], glyphSize: number): Projection {
   const radius = getMedian(glyphs.map(({ x, y }) => Math.hypot(x - origin.x, y - origin.y)));
   let best = { projection: { origin, angle: estimateLineAngle(glyphs), convergence: 0 }, score: 0 };
 
-  for (const [step, stepCount] of [[1.5 * DEGREE, 5], [0.5 * DEGREE, 2], [0.15 * DEGREE, 2]] as const) {
+  for (const [step, stepCount] of [
+    [1.5 * DEGREE, 5],
+    [0.5 * DEGREE, 2],
+    [0.15 * DEGREE, 2],
+  ] as const) {
     const centre = best.projection;
     for (let angleIndex = -stepCount; angleIndex <= stepCount; angleIndex++) {
       for (let convergenceIndex = -stepCount; convergenceIndex <= stepCount; convergenceIndex++) {

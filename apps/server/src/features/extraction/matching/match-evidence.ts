@@ -35,7 +35,10 @@ export interface MatchEvidence {
 }
 
 function differsInOneCharacter(first: string, second: string): boolean {
-  return first.length === second.length && Array.from(first).filter((character, index) => character !== second[index]).length === 1;
+  return (
+    first.length === second.length &&
+    Array.from(first).filter((character, index) => character !== second[index]).length === 1
+  );
 }
 
 /** A printed `$` is extracted as USD but stands for any dollar. */
@@ -57,7 +60,8 @@ function compareAmounts(receipt: ExtractedReceipt, candidate: MatchCandidate): A
     if (receipt.alternativeTotalsMinor.includes(chargedMinor)) return 'alternative_total';
     if (chargedMinor > totalMinor && chargedMinor <= totalMinor * (1 + MAX_TIP_RATIO)) return 'tip';
   }
-  const isMisread = receipt.source === 'ocr' && differsInOneCharacter(String(totalMinor), String(chargedMinor));
+  const isMisread =
+    receipt.source === 'ocr' && differsInOneCharacter(String(totalMinor), String(chargedMinor));
   return isMisread || Math.abs(totalMinor) === Math.abs(chargedMinor) ? 'similar' : 'none';
 }
 
@@ -67,7 +71,8 @@ export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandi
   return {
     amount: compareAmounts(receipt, candidate),
     dayDistance: date ? Math.abs(Date.parse(date) - Date.parse(candidate.localDate)) / DAY_MS : Infinity,
-    minuteDistance: date && time ? Math.abs(Date.parse(`${date}T${time}Z`) - paymentTimeMs) / MINUTE_MS : Infinity,
+    minuteDistance:
+      date && time ? Math.abs(Date.parse(`${date}T${time}Z`) - paymentTimeMs) / MINUTE_MS : Infinity,
     isAlternativeDate: receipt.alternativeDates.includes(candidate.localDate),
     isSimilarDate: receipt.source === 'ocr' && differsInOneCharacter(date ?? '', candidate.localDate),
     isMerchantMentioned: mentionsMerchant(receipt.searchText, candidate.merchantName),

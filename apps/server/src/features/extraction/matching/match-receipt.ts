@@ -1,13 +1,24 @@
 import type { MatchSignal } from '@corporate-card/core/schemas/inbox';
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
-import { type AmountEvidence, collectEvidence, type MatchCandidate, type MatchEvidence } from './match-evidence.ts';
+import {
+  type AmountEvidence,
+  collectEvidence,
+  type MatchCandidate,
+  type MatchEvidence,
+} from './match-evidence.ts';
 
 // Less than half a week, so that the window never reaches a weekly payment's neighbour.
 export const MAX_INVOICE_DAY_DISTANCE = 3;
 const MAX_SAME_MOMENT_MINUTES = 15;
 const MAX_TIME_ZONE_MINUTES = 14 * 60;
 
-const AMOUNT_SCORES: Record<AmountEvidence, number> = { total: 50, alternative_total: 40, tip: 15, similar: 15, none: 0 };
+const AMOUNT_SCORES: Record<AmountEvidence, number> = {
+  total: 50,
+  alternative_total: 40,
+  tip: 15,
+  similar: 15,
+  none: 0,
+};
 const MIN_SUGGESTION_SCORE = 25;
 
 export interface MatchResult<Candidate> {
@@ -21,7 +32,11 @@ function hasEqualAmount({ amount }: MatchEvidence): boolean {
   return amount === 'total' || amount === 'alternative_total';
 }
 
-function hasPlausibleDate(receipt: ExtractedReceipt, candidate: MatchCandidate, evidence: MatchEvidence): boolean {
+function hasPlausibleDate(
+  receipt: ExtractedReceipt,
+  candidate: MatchCandidate,
+  evidence: MatchEvidence,
+): boolean {
   if (receipt.documentType === 'invoice') return evidence.dayDistance <= MAX_INVOICE_DAY_DISTANCE;
   // A till abroad has its own time zone, so its date can differ from the company's.
   const isAbroad = (candidate.originalCurrency ?? candidate.currency) !== candidate.currency;
@@ -45,7 +60,8 @@ function findCertainMatch<Candidate extends MatchCandidate>(
 ): Candidate | null {
   const contenders = comparisons.filter(
     ({ candidate, evidence }) =>
-      hasEqualAmount(evidence) && (hasPlausibleDate(receipt, candidate, evidence) || evidence.isAlternativeDate),
+      hasEqualAmount(evidence) &&
+      (hasPlausibleDate(receipt, candidate, evidence) || evidence.isAlternativeDate),
   );
   const namedContenders = contenders.filter(({ evidence }) => evidence.isMerchantMentioned);
   const [contender, rival] = namedContenders.length > 0 ? namedContenders : contenders;
@@ -54,7 +70,10 @@ function findCertainMatch<Candidate extends MatchCandidate>(
   const { candidate, evidence } = contender;
   // The merchant's own payment of that day with a tip on top is as likely as an equal amount elsewhere.
   const hasTippedRival = comparisons.some(
-    (other) => other.evidence.amount === 'tip' && other.evidence.dayDistance === 0 && other.evidence.isMerchantMentioned,
+    (other) =>
+      other.evidence.amount === 'tip' &&
+      other.evidence.dayDistance === 0 &&
+      other.evidence.isMerchantMentioned,
   );
   if (hasTippedRival && !evidence.isMerchantMentioned) return null;
   const isCertain = hasPlausibleDate(receipt, candidate, evidence) && isCorroborated(receipt, evidence);
@@ -72,8 +91,16 @@ function scoreCandidate(candidate: MatchCandidate, evidence: MatchEvidence): num
   const timeScore = 10 / (1 + evidence.minuteDistance / MAX_SAME_MOMENT_MINUTES);
   const missingReceiptScore = candidate.receiptCount === 0 ? 4 : 0;
   // The same purchase in another week must not outrank today's payment with a tip.
-  const tipScore = evidence.amount === 'tip' && evidence.isMerchantMentioned && evidence.dayDistance === 0 ? 15 : 0;
-  return AMOUNT_SCORES[evidence.amount] + scoreDate(evidence) + merchantScore + timeScore + missingReceiptScore + tipScore;
+  const tipScore =
+    evidence.amount === 'tip' && evidence.isMerchantMentioned && evidence.dayDistance === 0 ? 15 : 0;
+  return (
+    AMOUNT_SCORES[evidence.amount] +
+    scoreDate(evidence) +
+    merchantScore +
+    timeScore +
+    missingReceiptScore +
+    tipScore
+  );
 }
 
 function getSignals(evidence: MatchEvidence): MatchSignal[] {
@@ -90,9 +117,16 @@ export function matchReceipt<Candidate extends MatchCandidate>(
   receipt: ExtractedReceipt,
   candidates: Candidate[],
 ): MatchResult<Candidate> {
-  const comparisons = candidates.map((candidate) => ({ candidate, evidence: collectEvidence(receipt, candidate) }));
+  const comparisons = candidates.map((candidate) => ({
+    candidate,
+    evidence: collectEvidence(receipt, candidate),
+  }));
   const suggestions = comparisons
-    .map(({ candidate, evidence }) => ({ candidate, signals: getSignals(evidence), score: scoreCandidate(candidate, evidence) }))
+    .map(({ candidate, evidence }) => ({
+      candidate,
+      signals: getSignals(evidence),
+      score: scoreCandidate(candidate, evidence),
+    }))
     .filter(({ score, signals }) => score >= MIN_SUGGESTION_SCORE && signals.length > 0)
     .toSorted((first, second) => second.score - first.score)
     .map(({ candidate, signals }) => ({ candidate, signals }));

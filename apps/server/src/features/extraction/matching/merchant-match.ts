@@ -3,7 +3,8 @@ import { isSimilarWord } from '../text/similar-words.ts';
 
 const MIN_SUBSTRING_LENGTH = 5;
 // Payment facilitators put their name first, as in "SQ *BLUE BOTTLE" or "PAYPAL *FIGMA".
-const FACILITATOR_PATTERN = /^(paypal|pp|sq|sumup|zettle_?|iz|ztl|tst|sp|fs|paddle(\.net)?|mol|ccv|nyx|sur) ?\*/i;
+const FACILITATOR_PATTERN =
+  /^(paypal|pp|sq|sumup|zettle_?|iz|ztl|tst|sp|fs|paddle(\.net)?|mol|ccv|nyx|sur) ?\*/i;
 const GENERIC_WORDS = new Set(
   createSearchText(
     `the der die das le la les el il au zum zur am an im www com de gmbh ag kg se ltd inc llc co and und

@@ -11,12 +11,14 @@ export interface AmountLine {
   isBareAmount: boolean;
 }
 
-const DATE_OR_TIME_PATTERN = /\b\d{1,2}([./-])\d{1,2}\1(20)?\d{2}\b|\b\d{1,2}:\d{2}(:\d{2})?\b|\b\d{1,2}\.\d{2} ?uhr/gi;
+const DATE_OR_TIME_PATTERN =
+  /\b\d{1,2}([./-])\d{1,2}\1(20)?\d{2}\b|\b\d{1,2}:\d{2}(:\d{2})?\b|\b\d{1,2}\.\d{2} ?uhr/gi;
 const RATE_PATTERN = /(?<![\d.,])(\d{1,2})(?:[.,] ?(\d{1,3}))? ?%/;
 const BARE_AMOUNT_PATTERN = /^\W*((EURO?|USD|GBP|CHF|[€$£])\W*\d[\d., ]+|\d[\d., ]+(EURO?|USD|GBP|CHF))\W*$/i;
 const NEGATIVE_PATTERN = /(^|[\s€$£])[-−][€$£]?\d[\d.,]*\d|\d[.,]\d{2}-(\s|$)/;
 // OCR puts spaces around the decimal separator of monospaced print.
-const DECIMAL_AMOUNT_PATTERN = /(?<!\d[.,]?)(\d{1,3}(?:[.,'’]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d{2}|--?(?!\d))(?!\d|[.,]\d)/g;
+const DECIMAL_AMOUNT_PATTERN =
+  /(?<!\d[.,]?)(\d{1,3}(?:[.,'’]\d{3}){1,2}|\d{1,7}) ?[.,] ?(\d{2}|--?(?!\d))(?!\d|[.,]\d)/g;
 const WHOLE_NUMBER_PATTERN = /(?<![\d.,])\d{1,3}(?:[.,]\d{3}){1,2}(?!\d)|(?<![\d.,])\d{1,8}(?![.,]?\d)/g;
 const CURRENCY_PATTERN = /[€$£¥]|\b(EURO?|USD|GBP|CHF|HUF|Ft|CZK|Kč|SEK|NOK|DKK|kr|INR|THB)(?!\p{L})/u;
 
@@ -29,11 +31,14 @@ function parseAmounts(text: string, label: LineLabel | null, exponent: number): 
   // Elsewhere, "2 119.00" is more often a quantity and a price than one amount.
   const groupedText = isTotal ? text.replace(/(?<![\d.,])(\d{1,3}) (\d{3}[.,]\d{2})/, '$1$2') : text;
   const decimalAmounts = [...groupedText.matchAll(DECIMAL_AMOUNT_PATTERN)].map(
-    ([, whole = '', fraction = '']) => Math.round((parseDigits(whole) + parseDigits(fraction) / 100) * 10 ** exponent),
+    ([, whole = '', fraction = '']) =>
+      Math.round((parseDigits(whole) + parseDigits(fraction) / 100) * 10 ** exponent),
   );
   const allowsWholeNumbers = exponent === 0 || (isTotal && label !== 'card' && CURRENCY_PATTERN.test(text));
   if (decimalAmounts.length > 0 || !allowsWholeNumbers) return decimalAmounts;
-  return (text.match(WHOLE_NUMBER_PATTERN) ?? []).slice(-1).map((whole) => parseDigits(whole) * 10 ** exponent);
+  return (text.match(WHOLE_NUMBER_PATTERN) ?? [])
+    .slice(-1)
+    .map((whole) => parseDigits(whole) * 10 ** exponent);
 }
 
 function parseAmountLine(text: string, exponent: number): AmountLine {
@@ -55,7 +60,8 @@ export function parseAmountLines(texts: string[], exponent: number): AmountLine[
   return lines.map((line, index) => {
     const previous = lines[index - 1];
     const hasWord = /\p{L}{4}/u.test(texts[index] ?? '');
-    const inheritsLabel = !line.label && !hasWord && line.amounts.length === 1 && previous?.amounts.length === 0;
+    const inheritsLabel =
+      !line.label && !hasWord && line.amounts.length === 1 && previous?.amounts.length === 0;
     return inheritsLabel ? { ...line, label: previous.label } : line;
   });
 }

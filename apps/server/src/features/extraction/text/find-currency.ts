@@ -23,7 +23,10 @@ const EURO_HINT_PATTERN = /\b(USt|St(euer)?[.-]+ ?Nr|Siret|DE ?\d{9}|ATU ?\d{8})
 
 /** OCR invents single symbols, so minSymbolCount of them must agree. */
 export function findCurrency(text: string, minSymbolCount: number): string | null {
-  const codeVotes = (text.match(CURRENCY_CODE_PATTERN) ?? []).map((value) => ({ value, weight: CODE_WEIGHT }));
+  const codeVotes = (text.match(CURRENCY_CODE_PATTERN) ?? []).map((value) => ({
+    value,
+    weight: CODE_WEIGHT,
+  }));
   // A dollar sign says less than a code such as CAD, however often it is printed.
   const symbolVotes = SYMBOL_PATTERNS.map(([value, pattern]) => {
     const symbolCount = text.match(pattern)?.length ?? 0;

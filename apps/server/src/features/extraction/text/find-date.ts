@@ -7,8 +7,14 @@ const TIME_WEIGHT = 1;
 
 // The first matching pattern gives the weight of a line's dates. A line without a label has weight 1.
 const LABEL_WEIGHTS: [RegExp, number][] = [
-  [/rechnungsdatum|belegdatum|invoice date|date of issue|issue date|issued|date paid|paid on|factuurdatum|date de (la )?factur|fecha de (la )?factura|data fattura/, 5],
-  [/\b(du|bis|until|valid|expir\w*|fallig\w*|gultig|zahlbar|echeance|verval\w*|period\w*|\w*zeitraum|ab|next|arrival|anreise|check in)\b(?! \d+ \d+ \d+ \d)/, 0.2],
+  [
+    /rechnungsdatum|belegdatum|invoice date|date of issue|issue date|issued|date paid|paid on|factuurdatum|date de (la )?factur|fecha de (la )?factura|data fattura/,
+    5,
+  ],
+  [
+    /\b(du|bis|until|valid|expir\w*|fallig\w*|gultig|zahlbar|echeance|verval\w*|period\w*|\w*zeitraum|ab|next|arrival|anreise|check in)\b(?! \d+ \d+ \d+ \d)/,
+    0.2,
+  ],
   [/liefer|leistung|deliver|shipp|order|bestell/, 0.8],
   [/dat(um|e|a|o)\b|fecha/, 2],
 ];
@@ -52,7 +58,9 @@ export function findDate(lines: string[], currency: string | null, latestDate: s
   if (!best) return { date: null, alternativeDates: [], time: null, isConfirmed: false };
 
   const bestOccurrences = occurrences.filter(({ value }) => value === best.value);
-  const alternatives = others.filter(({ weight }) => weight > best.weight / 2).slice(0, MAX_ALTERNATIVE_COUNT);
+  const alternatives = others
+    .filter(({ weight }) => weight > best.weight / 2)
+    .slice(0, MAX_ALTERNATIVE_COUNT);
   return {
     date: best.value,
     alternativeDates: alternatives.map(({ value }) => value),

@@ -1,7 +1,8 @@
 export const MAX_MERCHANT_NAME_LENGTH = 80;
 const HEADER_LINE_COUNT = 8;
 
-const LEGAL_FORM_PATTERN = /^.*?\p{L}{2}.*?[ ,](GmbH|AG|SE|KG|OHG|UG|e\.K\.|Ltd|Limited|LLC|Inc|B\.V\.|S\.?A\.?R\.?L|S\.?A\.?S|S\.r\.l\.|S\.L\.|Sdn\.? Bhd)(?!\p{L})/iu;
+const LEGAL_FORM_PATTERN =
+  /^.*?\p{L}{2}.*?[ ,](GmbH|AG|SE|KG|OHG|UG|e\.K\.|Ltd|Limited|LLC|Inc|B\.V\.|S\.?A\.?R\.?L|S\.?A\.?S|S\.r\.l\.|S\.L\.|Sdn\.? Bhd)(?!\p{L})/iu;
 const NON_NAME_PATTERN =
   /rechnung|quittung|beleg|invoice|receipt|factu|willkommen|welcome|danke|thank|\b(tel|fax|date|datum|page|seite|from|to|von|an)\b|stra(ss|ß|b)e|str\.|\d{4}|\d[.,]\d{2}|@/i;
 
@@ -12,7 +13,11 @@ function trimDecoration(line: string): string {
 /** OCR turns a logo into short fragments and punctuation. */
 function isPlausibleName(line: string): boolean {
   const wordLetterCount = (line.match(/\p{Lu}{3,}|\p{L}\p{Ll}{2,}/gu) ?? []).join('').length;
-  return wordLetterCount >= 4 && wordLetterCount >= line.replaceAll(' ', '').length * 0.7 && !NON_NAME_PATTERN.test(line);
+  return (
+    wordLetterCount >= 4 &&
+    wordLetterCount >= line.replaceAll(' ', '').length * 0.7 &&
+    !NON_NAME_PATTERN.test(line)
+  );
 }
 
 /** The first header line with a legal form, or else the first that reads like a name. */
@@ -20,7 +25,12 @@ export function findMerchantName(lines: string[]): string | null {
   // Letter-spaced headings such as "C A F E" become one word.
   const headerLines = lines
     .slice(0, HEADER_LINE_COUNT)
-    .map((line) => trimDecoration(line).replace(/^(\p{L} ){2,}\p{L}$/u, (heading) => heading.replaceAll(' ', '')));
+    .map((line) =>
+      trimDecoration(line).replace(/^(\p{L} ){2,}\p{L}$/u, (heading) => heading.replaceAll(' ', '')),
+    );
   const legalName = headerLines.map((line) => LEGAL_FORM_PATTERN.exec(line)?.[0]).find(Boolean);
-  return (legalName ?? headerLines.find(isPlausibleName))?.slice(0, MAX_MERCHANT_NAME_LENGTH).toWellFormed() ?? null;
+  return (
+    (legalName ?? headerLines.find(isPlausibleName))?.slice(0, MAX_MERCHANT_NAME_LENGTH).toWellFormed() ??
+    null
+  );
 }

@@ -43,7 +43,9 @@ function getLabelVotes(lines: AmountLine[]): Vote<number>[] {
 
 /** The sums of the first two or more item prices. */
 function getItemSums(lines: AmountLine[]): number[] {
-  const itemLines = lines.filter(({ label, amounts }) => amounts.length > 0 && (!label || label === 'discount'));
+  const itemLines = lines.filter(
+    ({ label, amounts }) => amounts.length > 0 && (!label || label === 'discount'),
+  );
   let sum = 0;
   return itemLines.map((line) => (sum += (line.amounts.at(-1) ?? 0) * (line.isNegative ? -1 : 1))).slice(1);
 }
@@ -61,7 +63,9 @@ function getArithmeticVotes(lines: AmountLine[], vatTotals: number[]): Vote<numb
     combineAmounts(getLabelledAmounts(lines, 'cash'), getLabelledAmounts(lines, 'change'), -1),
     [...vatTotals, ...combineAmounts(netAmounts, getLabelledAmounts(lines, 'tax'), 1)],
   ];
-  return derivations.flatMap((amounts) => [...new Set(amounts)].map((value) => ({ value, weight: ARITHMETIC_WEIGHT })));
+  return derivations.flatMap((amounts) =>
+    [...new Set(amounts)].map((value) => ({ value, weight: ARITHMETIC_WEIGHT })),
+  );
 }
 
 /** A total that follows a tip or a rounding line and includes it replaces the total above that line. */
@@ -71,14 +75,19 @@ function getAdjustedTotalVotes(lines: AmountLine[]): Vote<number>[] {
     const earlierTotals = getLabelledAmounts(lines.slice(0, index), 'total', 'final_total', 'subtotal');
     const laterTotals = getLabelledAmounts(lines.slice(index + 1), 'total', 'final_total', 'card', 'cash');
     const value = laterTotals.find((later) =>
-      earlierTotals.some((earlier) => later === earlier + adjustment || (label === 'rounding' && later === earlier - adjustment)),
+      earlierTotals.some(
+        (earlier) =>
+          later === earlier + adjustment || (label === 'rounding' && later === earlier - adjustment),
+      ),
     );
     return value === undefined ? [] : { value, weight: ADJUSTED_TOTAL_WEIGHT };
   });
 }
 
 function getLargestAmountVote(lines: AmountLine[]): Vote<number> {
-  const amounts = lines.filter(({ label }) => label !== 'cash' && label !== 'change').flatMap((line) => line.amounts);
+  const amounts = lines
+    .filter(({ label }) => label !== 'cash' && label !== 'change')
+    .flatMap((line) => line.amounts);
   return { value: Math.max(0, ...amounts), weight: LARGEST_AMOUNT_WEIGHT };
 }
 
@@ -106,7 +115,9 @@ export function findTotal(readings: AmountLine[][]): TotalFinding {
 
   const sign = isRefund(allLines, best.value) ? -1 : 1;
   const statedTotals = getLabelledAmounts(allLines, 'final_total', 'total', 'card');
-  const alternatives = others.filter(({ value, weight }) => weight >= MIN_ALTERNATIVE_WEIGHT && statedTotals.includes(value));
+  const alternatives = others.filter(
+    ({ value, weight }) => weight >= MIN_ALTERNATIVE_WEIGHT && statedTotals.includes(value),
+  );
   return {
     totalMinor: sign * best.value,
     alternativeTotalsMinor: alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map(({ value }) => sign * value),

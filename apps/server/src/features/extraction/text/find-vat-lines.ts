@@ -18,7 +18,10 @@ function findGrossAmounts(lines: AmountLine[], rate: number): number[] {
   return [...taxAmounts].flatMap((tax) => {
     // Tills round each item or the sum, so the tax can be one minor unit off.
     const isTaxOf = (net: number) => Math.abs(scaleAmount(net, rate, BASIS_POINTS_PER_WHOLE) - tax) <= 1;
-    return [...amounts.filter((gross) => isTaxOf(gross - tax)), ...amounts.filter(isTaxOf).map((net) => net + tax)];
+    return [
+      ...amounts.filter((gross) => isTaxOf(gross - tax)),
+      ...amounts.filter(isTaxOf).map((net) => net + tax),
+    ];
   });
 }
 
@@ -29,7 +32,9 @@ function findGrossAmounts(lines: AmountLine[], rate: number): number[] {
 export function findVatBreakdowns(lines: AmountLine[]): Map<number, VatLine[]> {
   const rates = new Set(
     lines.flatMap(({ rate, label }) =>
-      rate === null || rate > MAX_VAT_RATE_BASIS_POINTS || label === 'discount' || label === 'tip' ? [] : rate,
+      rate === null || rate > MAX_VAT_RATE_BASIS_POINTS || label === 'discount' || label === 'tip'
+        ? []
+        : rate,
     ),
   );
   const breakdowns = new Map<number, VatLine[]>([[0, []]]);

@@ -7,7 +7,10 @@ const MONTHS_BY_NAME = new Map([
   ...MONTH_LANGUAGES.flatMap((language) =>
     (['long', 'short'] as const).flatMap((style) => {
       const format = new Intl.DateTimeFormat(language, { month: style, timeZone: 'UTC' });
-      return Array.from({ length: 12 }, (_, index) => [normalizeSearchText(format.format(Date.UTC(2000, index))), index + 1] as const);
+      return Array.from(
+        { length: 12 },
+        (_, index) => [normalizeSearchText(format.format(Date.UTC(2000, index))), index + 1] as const,
+      );
     }),
   ),
   ['mrz', 3],
@@ -21,8 +24,14 @@ const NUMERIC_PATTERN = new RegExp(
   'g',
 );
 const NAMED_MONTH_PATTERNS = [
-  new RegExp(String.raw`(?<!\d)(?<day>\d{1,2})(?:st|nd|rd|th|er)?[ ./-]*(?:de )?(?<month>\p{L}{3,10})[ .,/'’-]*(?:de )?${YEAR}`, 'giu'),
-  new RegExp(String.raw`(?<!\p{L})(?<month>\p{L}{3,10})[ .]*(?<day>\d{1,2})(?:st|nd|rd|th)?[ ,.'’]+${YEAR}`, 'giu'),
+  new RegExp(
+    String.raw`(?<!\d)(?<day>\d{1,2})(?:st|nd|rd|th|er)?[ ./-]*(?:de )?(?<month>\p{L}{3,10})[ .,/'’-]*(?:de )?${YEAR}`,
+    'giu',
+  ),
+  new RegExp(
+    String.raw`(?<!\p{L})(?<month>\p{L}{3,10})[ .]*(?<day>\d{1,2})(?:st|nd|rd|th)?[ ,.'’]+${YEAR}`,
+    'giu',
+  ),
 ];
 
 export type DateOrder = 'day_first' | 'month_first';
@@ -37,15 +46,21 @@ function matchGroups(text: string, pattern: RegExp): Partial<Record<string, stri
 }
 
 function parseNumericDates(text: string, order: DateOrder): (string | null)[] {
-  return matchGroups(text, NUMERIC_PATTERN).map(({ day, month, year, separator = '', secondSeparator = '' }) => {
-    const isDotted = /[.,]/.test(separator);
-    // With a short year, only consistent punctuation tells a date from a row of amounts or a reference number.
-    if (year?.length === 2 && (isDotted !== /[.,]/.test(secondSeparator) || (isDotted && month?.length !== 2))) return null;
-    const dayFirst = createDate(year, month, day);
-    if (isDotted) return dayFirst;
-    const monthFirst = createDate(year, day, month);
-    return order === 'day_first' ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
-  });
+  return matchGroups(text, NUMERIC_PATTERN).map(
+    ({ day, month, year, separator = '', secondSeparator = '' }) => {
+      const isDotted = /[.,]/.test(separator);
+      // With a short year, only consistent punctuation tells a date from a row of amounts or a reference number.
+      if (
+        year?.length === 2 &&
+        (isDotted !== /[.,]/.test(secondSeparator) || (isDotted && month?.length !== 2))
+      )
+        return null;
+      const dayFirst = createDate(year, month, day);
+      if (isDotted) return dayFirst;
+      const monthFirst = createDate(year, day, month);
+      return order === 'day_first' ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
+    },
+  );
 }
 
 /** Returns the calendar dates in a line. order decides a date such as 03/04/2025. */
@@ -53,13 +68,19 @@ export function parseDates(text: string, order: DateOrder): string[] {
   const namedDates = NAMED_MONTH_PATTERNS.flatMap((pattern) => matchGroups(text, pattern)).map(
     ({ day, month = '', year }) => createDate(year, MONTHS_BY_NAME.get(normalizeSearchText(month)), day),
   );
-  const yearFirstDates = matchGroups(text, YEAR_FIRST_PATTERN).map(({ day, month, year }) => createDate(year, month, day));
-  return [...yearFirstDates, ...parseNumericDates(text, order), ...namedDates].filter((date) => date !== null);
+  const yearFirstDates = matchGroups(text, YEAR_FIRST_PATTERN).map(({ day, month, year }) =>
+    createDate(year, month, day),
+  );
+  return [...yearFirstDates, ...parseNumericDates(text, order), ...namedDates].filter(
+    (date) => date !== null,
+  );
 }
 
 /** Returns the first time of day in a line as HH:MM. */
 export function parseTime(text: string): string | null {
-  const match = /(?<![\d:])([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(text);
+  const match = /(?<![\d:])([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(
+    text,
+  );
   if (!match) return null;
   const [, hourText, minute, meridiem] = match;
   const afternoonOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;

@@ -13,7 +13,8 @@ const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 300;
 const DEFAULT_EXPONENT = 2;
 
-const INVOICE_PATTERN = /invoice|rechnungs(nummer|datum|-?nr)|factu(re|ur|ra)|fattura|\biban\b|order (number|no|id)|bestell(nummer|-?nr)/i;
+const INVOICE_PATTERN =
+  /invoice|rechnungs(nummer|datum|-?nr)|factu(re|ur|ra)|fattura|\biban\b|order (number|no|id)|bestell(nummer|-?nr)/i;
 const CREDIT_NOTE_TITLE_PATTERN =
   /^(credit (note|memo)|refund receipt|gutschrift|stornorechnung|rechnungskorrektur|creditnota|(facture d')?avoir)\b[^,]{0,30}$/i;
 
@@ -25,13 +26,22 @@ export interface ParsedText {
 
 function cleanLines(lines: string[]): string[] {
   return lines
-    .map((line) => line.slice(0, MAX_LINE_LENGTH).replace(/[\s\p{C}]+/gu, ' ').trim())
+    .map((line) =>
+      line
+        .slice(0, MAX_LINE_LENGTH)
+        .replace(/[\s\p{C}]+/gu, ' ')
+        .trim(),
+    )
     .filter((line) => line !== '')
     .slice(0, MAX_LINE_COUNT);
 }
 
 /** rawReadings holds the lines of one receipt once, or once for each OCR pass. */
-export function parseReceiptText(rawReadings: string[][], source: 'pdf_text' | 'ocr', latestDate: string): ParsedText {
+export function parseReceiptText(
+  rawReadings: string[][],
+  source: 'pdf_text' | 'ocr',
+  latestDate: string,
+): ParsedText {
   const readings = rawReadings.map(cleanLines);
   const lines = readings.flat();
   const text = lines.join('\n');
@@ -40,9 +50,12 @@ export function parseReceiptText(rawReadings: string[][], source: 'pdf_text' | '
   const total = findTotal(readings.map((reading) => parseAmountLines(reading, exponent)));
   const date = findDate(lines, currency, latestDate);
 
-  const isCreditNote = lines.some((line) => CREDIT_NOTE_TITLE_PATTERN.test(line) && !/\d[.,]\d{2}\b(?!\.)/.test(line));
+  const isCreditNote = lines.some(
+    (line) => CREDIT_NOTE_TITLE_PATTERN.test(line) && !/\d[.,]\d{2}\b(?!\.)/.test(line),
+  );
   const applySign = (amountMinor: number) => (isCreditNote ? -Math.abs(amountMinor) : amountMinor);
-  const isInvoice = source === 'pdf_text' ? date.time === null : INVOICE_PATTERN.test(text) && !lines.some(parseTime);
+  const isInvoice =
+    source === 'pdf_text' ? date.time === null : INVOICE_PATTERN.test(text) && !lines.some(parseTime);
   return {
     receipt: {
       source,
