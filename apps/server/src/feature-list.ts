@@ -6,6 +6,7 @@ import { devicesFeature } from './features/devices/feature.ts';
 import { emailLinksFeature } from './features/email-links/feature.ts';
 import { employeesFeature } from './features/employees/feature.ts';
 import { healthFeature } from './features/health/feature.ts';
+import { inboxFeature } from './features/inbox/feature.ts';
 import { invitationsFeature } from './features/invitations/feature.ts';
 import { liveEventsFeature } from './features/live-events/feature.ts';
 import { passwordResetFeature } from './features/password-reset/feature.ts';
@@ -37,4 +38,5 @@ export const FEATURES: Feature[] = [
   adminOverviewFeature,
   employeesFeature,
   cardRequestsFeature,
+  inboxFeature,
 ];

@@ -3,6 +3,8 @@ import type { Locale } from '@corporate-card/core/locales';
 import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import sharp, { type Sharp } from 'sharp';
 import { DomainError } from '../../../errors.ts';
+import { renderEInvoicePdf } from '../../extraction/e-invoice/render-e-invoice.ts';
+import { UnreadableReceiptError } from '../../extraction/extracted-receipt.ts';
 import { detectMimeType } from './detect-mime-type.ts';
 import { openImage } from './open-image.ts';
 import { renderPdfPage } from './render-pdf-page.ts';
@@ -35,9 +37,9 @@ async function openPage(
 ): Promise<{ image: Sharp; pageCount: number }> {
   if (mimeType.startsWith('image/')) return { image: await openImage(task.content, mimeType), pageCount: 1 };
 
-  if (mimeType === 'application/xml')
-    throw new DomainError('file_type_unsupported', 'file is an XML document');
-  const { image, pageCount } = await renderPdfPage(task.content, task.pageNumber, MAX_SIZES[task.size]);
+  const pdf =
+    mimeType === 'application/xml' ? await renderEInvoicePdf(task.content, task.locale) : task.content;
+  const { image, pageCount } = await renderPdfPage(pdf, task.pageNumber, MAX_SIZES[task.size]);
   return { image: sharp(image), pageCount };
 }
 
@@ -57,6 +59,9 @@ export default async function runDecodingTask(task: DecodingTask): Promise<Decod
     return await decodePage(task);
   } catch (error) {
     if (error instanceof DomainError) return { errorCode: error.code, message: error.message };
+    if (error instanceof UnreadableReceiptError && error.reason === 'not_an_invoice') {
+      return { errorCode: 'file_type_unsupported', message: error.message };
+    }
     return { errorCode: 'file_corrupt', message: `file cannot be decoded: ${String(error)}` };
   }
 }

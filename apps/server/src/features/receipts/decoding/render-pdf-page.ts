@@ -5,7 +5,7 @@ import { DomainError } from '../../../errors.ts';
 const ERRORS_ONLY_VERBOSITY = 0;
 
 /** Opens a PDF that has only an owner password, as every viewer does. */
-async function openPdf(content: Uint8Array) {
+export async function openPdf(content: Uint8Array) {
   try {
     // PDF.js detaches the buffer that it receives, so it gets a copy.
     return await getDocumentProxy(Uint8Array.from(content), {
