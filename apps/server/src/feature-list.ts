@@ -1,4 +1,5 @@
 import type { Feature } from './feature.ts';
+import { accountingFeature } from './features/accounting/feature.ts';
 import { adminOverviewFeature } from './features/admin-overview/feature.ts';
 import { cardRequestsFeature } from './features/card-requests/feature.ts';
 import { cardsFeature } from './features/cards/feature.ts';
@@ -16,6 +17,7 @@ import { receiptsFeature } from './features/receipts/feature.ts';
 import { registrationFeature } from './features/registration/feature.ts';
 import { sessionsFeature } from './features/sessions/feature.ts';
 import { signInFeature } from './features/sign-in/feature.ts';
+import { statementsFeature } from './features/statements/feature.ts';
 import { transactionsFeature } from './features/transactions/feature.ts';
 import { webSessionsFeature } from './features/web-sessions/feature.ts';
 
@@ -34,6 +36,8 @@ export const FEATURES: Feature[] = [
   cardsFeature,
   transactionsFeature,
   receiptsFeature,
+  accountingFeature,
+  statementsFeature,
   liveEventsFeature,
   adminOverviewFeature,
   employeesFeature,
