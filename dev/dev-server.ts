@@ -16,6 +16,7 @@ import { createAdjustableClock, type AdjustableClock } from './adjustable-clock.
 import { prepareDevDatabase } from './database.ts';
 import { FakeCardIssuer } from './issuer/fake-card-issuer.ts';
 import { IssuerSimulator } from './issuer/issuer-simulator.ts';
+import { FakePushSender } from './push/fake-push-sender.ts';
 import { startSmtpSink, type SmtpSink } from './smtp-sink.ts';
 import { createStateStore, type StateStore } from './state-store.ts';
 import { startMockXeroServer, type MockXeroServer } from './xero/mock-xero-server.ts';
@@ -41,6 +42,7 @@ export interface DevServer {
   stateStore: StateStore;
   smtpSink: SmtpSink;
   xero: MockXeroServer;
+  pushSender: FakePushSender;
   cardIssuer: FakeCardIssuer;
   issuerEventHandlers: IssuerEventHandlers;
   issuer: IssuerSimulator;
@@ -64,6 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const jwtSecret = await stateStore.initializeValue('jwtSecret', randomBytes(32).toString('hex'));
   const smtpSink = await startSmtpSink();
   const xero = await startMockXeroServer();
+  const pushSender = new FakePushSender();
   const cardIssuer = new FakeCardIssuer(stateStore, clock);
 
   const context = createContext({
@@ -72,6 +75,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     cardIssuer,
     mailer: createSmtpMailer(smtpSink.url, 'Corporate Card <no-reply@corporate-card.example>'),
+    pushSender,
     fileStorage: createLocalFileStorage(options.storageDirectory),
   });
   await migrateDatabase(context.database);
@@ -90,6 +94,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     stateStore,
     smtpSink,
     xero,
+    pushSender,
     cardIssuer,
     issuerEventHandlers,
     issuer: new IssuerSimulator(cardIssuer, issuerEventHandlers, stateStore, clock),

@@ -6,6 +6,7 @@ import type { DevServer } from '../dev-server.ts';
 import { registerControlRoutes } from './control-routes.ts';
 import { registerIssuerRoutes } from './issuer-routes.ts';
 import { registerPageRoutes } from './page-routes.ts';
+import { registerPushRoutes } from './push-routes.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -27,6 +28,7 @@ export async function startDevConsole(server: DevServer, port: number) {
   registerControlRoutes(api, server);
   registerIssuerRoutes(api, server);
   registerPageRoutes(api, server);
+  registerPushRoutes(api, server);
 
   return { url: `http://127.0.0.1:${await listenOrFail(api, '127.0.0.1', port)}`, close: () => api.close() };
 }

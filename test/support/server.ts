@@ -37,6 +37,7 @@ export function useTestServer(overrides: Partial<DevServerOptions> = {}): TestSe
     server.clock.reset();
     server.cardIssuer.availability = 'available';
     server.smtpSink.setAvailable(true);
+    server.pushSender.isAvailable = true;
   });
 
   afterAll(async () => {

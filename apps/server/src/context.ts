@@ -8,6 +8,7 @@ import type { CardIssuer } from './integrations/card-issuer.ts';
 import type { FileStorage } from './integrations/file-storage/file-storage.ts';
 import type { Mailer } from './integrations/mailer.ts';
 import type { XeroSettings } from './integrations/xero/settings.ts';
+import type { PushSender } from './integrations/push-sender.ts';
 
 export interface ServerSettings {
   databaseUrl: string;
@@ -28,6 +29,7 @@ export interface ServerDependencies {
   clock: Clock;
   cardIssuer: CardIssuer;
   mailer: Mailer;
+  pushSender: PushSender;
   fileStorage: FileStorage;
 }
 

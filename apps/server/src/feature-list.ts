@@ -3,6 +3,7 @@ import { accountingFeature } from './features/accounting/feature.ts';
 import { adminOverviewFeature } from './features/admin-overview/feature.ts';
 import { cardRequestsFeature } from './features/card-requests/feature.ts';
 import { cardsFeature } from './features/cards/feature.ts';
+import { cashbackFeature } from './features/cashback/feature.ts';
 import { devicesFeature } from './features/devices/feature.ts';
 import { emailLinksFeature } from './features/email-links/feature.ts';
 import { employeesFeature } from './features/employees/feature.ts';
@@ -10,7 +11,10 @@ import { healthFeature } from './features/health/feature.ts';
 import { inboxFeature } from './features/inbox/feature.ts';
 import { invitationsFeature } from './features/invitations/feature.ts';
 import { liveEventsFeature } from './features/live-events/feature.ts';
+import { notificationsFeature } from './features/notifications/feature.ts';
+import { operatorFeature } from './features/operator/feature.ts';
 import { passwordResetFeature } from './features/password-reset/feature.ts';
+import { perksFeature } from './features/perks/feature.ts';
 import { profileFeature } from './features/profile/feature.ts';
 import { rateLimitsFeature } from './features/rate-limits/feature.ts';
 import { receiptsFeature } from './features/receipts/feature.ts';
@@ -33,6 +37,10 @@ export const FEATURES: Feature[] = [
   webSessionsFeature,
   profileFeature,
   devicesFeature,
+  notificationsFeature,
+  cashbackFeature,
+  perksFeature,
+  operatorFeature,
   cardsFeature,
   transactionsFeature,
   receiptsFeature,

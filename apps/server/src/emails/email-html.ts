@@ -28,7 +28,7 @@ function escapeHtml(text: string): string {
 function renderField([label, value]: [string, string]): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
   return `<tr>
-    <td class="field secondary" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field secondary" width="40%" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
     <td class="field" align="right" style="${cellStyle};font-weight:600">${escapeHtml(value)}</td>
   </tr>`;
 }

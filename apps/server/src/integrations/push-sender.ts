@@ -20,3 +20,7 @@ export interface PushSender {
   /** Throws if a retry can succeed. */
   sendPush: (pushToken: PushToken, message: PushMessage) => Promise<PushResult>;
 }
+
+export function combinePushSenders(senders: Record<PushToken['platform'], PushSender>): PushSender {
+  return { sendPush: (pushToken, message) => senders[pushToken.platform].sendPush(pushToken, message) };
+}

@@ -21,3 +21,15 @@ export async function registerPushToken(
       .execute();
   });
 }
+
+export async function findPushToken(database: Database, sessionId: string): Promise<PushToken | undefined> {
+  return database
+    .selectFrom('pushTokens')
+    .select(['token', 'platform', 'environment'])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+}
+
+export async function deletePushToken(database: Database, token: string): Promise<void> {
+  await database.deleteFrom('pushTokens').where('token', '=', token).execute();
+}

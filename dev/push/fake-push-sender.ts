@@ -1,0 +1,26 @@
+import type { PushToken } from '@corporate-card/core/schemas/devices';
+import type { PushMessage, PushResult, PushSender } from '@corporate-card/server/integrations/push-sender';
+
+const MAX_STORED_PUSH_COUNT = 1_000;
+
+type SentPush = PushMessage & Pick<PushToken, 'platform' | 'token'>;
+
+/** Keeps the latest pushes in memory. */
+export class FakePushSender implements PushSender {
+  isAvailable = true;
+  readonly unregisteredTokens = new Set<string>();
+  private readonly pushes: SentPush[] = [];
+
+  sendPush({ platform, token }: PushToken, message: PushMessage): Promise<PushResult> {
+    if (!this.isAvailable) return Promise.reject(new Error('The push service is unavailable'));
+    if (this.unregisteredTokens.has(token)) return Promise.resolve({ status: 'unregistered' });
+    this.pushes.unshift({ ...message, platform, token });
+    this.pushes.splice(MAX_STORED_PUSH_COUNT);
+    return Promise.resolve({ status: 'sent' });
+  }
+
+  /** Newest first. */
+  listPushes(userId?: string): SentPush[] {
+    return this.pushes.filter((push) => userId === undefined || push.data.userId === userId);
+  }
+}
