@@ -1,6 +1,7 @@
+import { selectLocale } from '@corporate-card/core/locales';
 import { createApiClient } from '@corporate-card/core/client/api-client';
 import { createConnectivityStore } from '../connectivity/connectivity-store';
-import { createI18n, selectDeviceLocale } from '../i18n/i18n';
+import { createI18n } from '../i18n/i18n';
 import { createPreferencesStore } from '../preferences/preferences-store';
 import type { Services } from '../services/services';
 import { createSessionStore } from '../session/session-store';
@@ -10,7 +11,7 @@ import { createRequiredContext } from './required-context';
 export function createRuntime(services: Services) {
   const appStorage = services.storage.openStore('app');
   const preferencesStore = createPreferencesStore(appStorage);
-  const locale = preferencesStore.getState().locale ?? selectDeviceLocale(services.device.getLanguageCodes());
+  const locale = preferencesStore.getState().locale ?? selectLocale(services.device.getLanguageCodes());
 
   return {
     services,

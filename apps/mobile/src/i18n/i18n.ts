@@ -1,13 +1,6 @@
-import { LOCALES, type Locale } from '@corporate-card/core/locales';
+import { DEFAULT_LOCALE, LOCALES, type Locale } from '@corporate-card/core/locales';
 import { createInstance, type i18n } from 'i18next';
 import { NAMESPACE_TEXTS } from './resources';
-
-const DEFAULT_LOCALE: Locale = 'en';
-
-export function selectDeviceLocale(languageCodes: string[]): Locale {
-  const isLocale = (code: string): code is Locale => LOCALES.some((locale) => locale === code);
-  return languageCodes.find(isLocale) ?? DEFAULT_LOCALE;
-}
 
 function collectTexts(locale: Locale) {
   return Object.fromEntries(Object.entries(NAMESPACE_TEXTS).map(([name, texts]) => [name, texts[locale]]));
