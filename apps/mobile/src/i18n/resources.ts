@@ -1,13 +1,18 @@
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
+import { adminTexts } from '../features/admin/texts';
 import { appLockTexts } from '../features/app-lock/texts';
+import { cardAdminTexts } from '../features/card-admin/texts';
 import { cardDetailsTexts } from '../features/card-details/texts';
 import { cardsTexts } from '../features/cards/texts';
 import { cashbackTexts } from '../features/cashback/texts';
+import { employeesTexts } from '../features/employees/texts';
 import { holderRequestsTexts } from '../features/holder-requests/texts';
 import { homeTexts } from '../features/home/texts';
+import { issueCardTexts } from '../features/issue-card/texts';
 import { perksTexts } from '../features/perks/texts';
 import { physicalCardsTexts } from '../features/physical-cards/texts';
 import { pushTexts } from '../features/push/texts';
+import { requestDecisionsTexts } from '../features/request-decisions/texts';
 import { settingsTexts } from '../features/settings/texts';
 import { signInTexts } from '../features/sign-in/texts';
 import { transactionsTexts } from '../features/transactions/texts';
@@ -18,18 +23,23 @@ import { generalTexts } from './general-texts';
 
 /** The texts of each namespace, in both languages. */
 export const NAMESPACE_TEXTS = {
+  admin: adminTexts,
   appLock: appLockTexts,
+  cardAdmin: cardAdminTexts,
   cardDetails: cardDetailsTexts,
   cards: cardsTexts,
   cashback: cashbackTexts,
+  employees: employeesTexts,
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
   holderRequests: holderRequestsTexts,
   home: homeTexts,
+  issueCard: issueCardTexts,
   perks: perksTexts,
   physicalCards: physicalCardsTexts,
   push: pushTexts,
+  requestDecisions: requestDecisionsTexts,
   settings: settingsTexts,
   signIn: signInTexts,
   transactions: transactionsTexts,

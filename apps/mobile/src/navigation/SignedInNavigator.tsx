@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ConfirmPasswordScreen } from '../features/card-details/ConfirmPasswordScreen';
 import { CardDetailScreen } from '../features/cards/CardDetailScreen';
@@ -11,6 +10,7 @@ import { PerkDetailScreen } from '../features/perks/PerkDetailScreen';
 import { PerksScreen } from '../features/perks/PerksScreen';
 import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
 import { NotificationSettingsScreen } from '../features/push/NotificationSettingsScreen';
+import { RequestDecisionScreen } from '../features/request-decisions/RequestDecisionScreen';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
 import { DevicesScreen } from '../features/settings/DevicesScreen';
 import { EditProfileScreen } from '../features/settings/EditProfileScreen';
@@ -20,15 +20,15 @@ import { TransactionDetailScreen } from '../features/transactions/TransactionDet
 import { AddToWalletSheet } from '../features/wallet/AddToWalletSheet';
 import { useServices } from '../services/ServicesContext';
 import { PromptSheet } from '../ui/PromptSheet';
-import type { RootStackParamList } from './routes';
+import { Stack } from './root-stack';
 import { useScreenOptions } from './screen-options';
 import { TabNavigator } from './TabNavigator';
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
+import { useAdminScreens } from './use-admin-screens';
 
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
   const { sheets } = useServices();
+  const adminScreens = useAdminScreens();
   const { t } = useTranslation([
     'general',
     'cards',
@@ -36,6 +36,7 @@ export function SignedInNavigator() {
     'physicalCards',
     'holderRequests',
     'push',
+    'requestDecisions',
     'settings',
   ]);
 
@@ -54,6 +55,11 @@ export function SignedInNavigator() {
         options={{ title: t('general:tabs.transactions') }}
       />
       <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+      <Stack.Screen
+        name="RequestDecision"
+        component={RequestDecisionScreen}
+        options={{ title: t('requestDecisions:title') }}
+      />
       <Stack.Screen name="Perks" component={PerksScreen} options={{ title: t('perks:title') }} />
       <Stack.Screen name="PerkDetail" component={PerkDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings:title') }} />
@@ -107,6 +113,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="AddToWallet" component={AddToWalletSheet} />
         <Stack.Screen name="ReportCard" component={ReportCardSheet} />
       </Stack.Group>
+
+      {adminScreens}
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AdminScreen } from '../features/admin/AdminScreen';
 import { CashbackScreen } from '../features/cashback/CashbackScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { useNotificationNavigation } from '../features/push/use-notification-navigation';
@@ -18,7 +19,6 @@ import type { TabParamList } from './routes';
 const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParamList>();
-const EmptyTab = () => null;
 
 function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
   return {
@@ -62,7 +62,7 @@ export function TabNavigator() {
         options={createTabOptions(t('tabs.cashback'), Coins)}
       />
       {isAdmin && (
-        <Tab.Screen name="Admin" component={EmptyTab} options={createTabOptions(t('tabs.admin'), Users)} />
+        <Tab.Screen name="Admin" component={AdminScreen} options={createTabOptions(t('tabs.admin'), Users)} />
       )}
     </Tab.Navigator>
   );

@@ -33,6 +33,21 @@ export type RootStackParamList = {
   NotificationSettings: undefined;
   ChangePassword: undefined;
   Devices: undefined;
+  RequestDecision: { requestId: string };
+
+  // Admins only.
+  EmployeeDetail: { employeeId: string };
+  EmployeeTransactions: { employeeId: string; name: string; missingReceipt?: true };
+  InviteEmployees: undefined;
+  CompanyMissingReceipts: undefined;
+  CompanyRequests: undefined;
+  IssueCard: { holder?: { id: string; name: string } };
+  ChooseHolder: undefined;
+  EditLimit: { cardId: string };
+  EditRules: { cardId: string };
+  CardHistory: { cardId: string };
+  AdminLock: { cardId: string };
+  TerminateCard: { cardId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,3 +1,4 @@
+import { useLiveAdminTotals } from '../features/admin/use-live-admin-totals';
 import { useLiveCards } from '../features/cards/use-cards';
 import { useLiveCashback } from '../features/cashback/use-cashback';
 import { useLocaleSync } from '../features/settings/use-locale-sync';
@@ -13,5 +14,6 @@ export function SessionEffects() {
   useLiveCards();
   useLiveTransactions();
   useLiveCashback();
+  useLiveAdminTotals();
   return null;
 }

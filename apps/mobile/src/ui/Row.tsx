@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
-import { useIsLargeText } from './theme';
+import { useIsLargeText, useTheme } from './theme';
 
 interface RowProps {
   title: string;
@@ -19,6 +19,7 @@ interface RowProps {
   trailing?: ReactNode;
   accessibilityLabel?: string;
   isDestructive?: boolean;
+  isLoading?: boolean;
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
   /** Disables the row and replaces its subtitle. */
@@ -35,16 +36,18 @@ export function Row({
   trailing,
   accessibilityLabel,
   isDestructive,
+  isLoading = false,
   hasChevron,
   disabledReason,
   onPress,
 }: RowProps) {
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const isDisabled = Boolean(disabledReason);
   const enabledColor = isDestructive ? 'danger' : 'text';
   const color = isDisabled ? 'secondary' : enabledColor;
   const detail = disabledReason ?? subtitle;
-  const isChevronVisible = !isDisabled && (hasChevron ?? (Boolean(onPress) && !trailing));
+  const isChevronVisible = !isDisabled && !isLoading && (hasChevron ?? (Boolean(onPress) && !trailing));
   // Without a label of its own, `trailing` must stay readable as a separate element.
   const defaultLabel = trailing ? undefined : [title, detail, value].filter(Boolean).join(', ');
 
@@ -52,7 +55,8 @@ export function Row({
     <RowFrame
       leading={leading}
       aria-label={accessibilityLabel ?? defaultLabel}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={onPress}
     >
       {icon && (
@@ -80,6 +84,7 @@ export function Row({
           <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
         ) : null}
       </View>
+      {isLoading && <ActivityIndicator color={colors.secondary} />}
       {isChevronVisible && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </RowFrame>
   );

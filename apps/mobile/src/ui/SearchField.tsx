@@ -14,9 +14,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, onFocusChange }: SearchFieldProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -32,6 +33,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         keyboardAppearance={scheme}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

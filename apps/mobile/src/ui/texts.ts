@@ -4,6 +4,7 @@ import { defineTexts } from '../i18n/define-texts';
 export const uiTexts = defineTexts({
   en: {
     loading: 'Loading',
+    loadMore: 'Show more',
     clearSearch: 'Clear search',
     offline: { title: 'You’re offline', message: 'This shows up as soon as you’re connected again.' },
     error: { title: 'This didn’t load', message: 'Something went wrong on our side. Try again in a moment.' },
@@ -36,6 +37,7 @@ export const uiTexts = defineTexts({
   },
   de: {
     loading: 'Wird geladen',
+    loadMore: 'Mehr anzeigen',
     clearSearch: 'Suche löschen',
     offline: { title: 'Du bist offline', message: 'Sobald du wieder verbunden bist, geht es hier weiter.' },
     error: {

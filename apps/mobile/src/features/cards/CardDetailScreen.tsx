@@ -9,6 +9,7 @@ import { Panel } from '../../ui/Group';
 import { LimitBar } from '../../ui/LimitBar';
 import { RoundActionRow } from '../../ui/RoundAction';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { CardAdminSection } from '../card-admin/CardAdminSection';
 import { FlippingCard } from '../card-details/FlippingCard';
 import { ShowDetailsAction } from '../card-details/ShowDetailsAction';
 import { useCardReveal } from '../card-details/use-card-reveal';
@@ -55,6 +56,7 @@ function CardDetail({ card }: { card: Card }) {
       )}
       {isActivated && <LimitRequestStatus cardId={card.id} />}
       <CardMenu card={card} />
+      {user.role === 'admin' && <CardAdminSection card={card} />}
     </ScrollContent>
   );
 }

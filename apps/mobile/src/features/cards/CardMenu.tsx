@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useProfile } from '../../session/use-profile';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
+import { EditLimitRow } from '../card-admin/EditLimitRow';
 import { RequestLimitRow } from '../holder-requests/RequestLimitRow';
 import { useIssuerUnavailableReason } from './use-card-action';
 
@@ -25,6 +26,7 @@ export function CardMenu({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'general']);
   const navigation = useNavigation();
   const { user } = useProfile();
+  const isAdmin = user.role === 'admin';
   const issuerReason = useIssuerUnavailableReason();
   const rulesSummary = useRulesSummary(card);
   const params = { cardId: card.id };
@@ -33,13 +35,14 @@ export function CardMenu({ card }: { card: Card }) {
 
   return (
     <Group>
-      {isActivated && user.role === 'cardholder' && <RequestLimitRow cardId={card.id} />}
+      {isActivated && !isAdmin && <RequestLimitRow cardId={card.id} />}
+      {!isTerminated && isAdmin && <EditLimitRow card={card} />}
       {!isTerminated && (
         <Row
           icon={SlidersHorizontal}
           title={t('rules.title')}
           value={rulesSummary}
-          onPress={() => navigation.navigate('SpendingRules', params)}
+          onPress={() => navigation.navigate(isAdmin ? 'EditRules' : 'SpendingRules', params)}
         />
       )}
       {card.status !== 'requested' && (

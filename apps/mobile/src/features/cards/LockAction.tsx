@@ -1,5 +1,6 @@
 import { lockCard, unlockCard } from '@corporate-card/core/client/cards';
 import type { Card } from '@corporate-card/core/schemas/cards';
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import { useCardAction, useIssuerUnavailableReason } from './use-card-action';
 export function LockAction({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'errors']);
   const api = useApi();
+  const navigation = useNavigation();
   const { user } = useProfile();
   const getErrorText = useErrorText();
   const issuerReason = useIssuerUnavailableReason();
@@ -26,6 +28,8 @@ export function LockAction({ card }: { card: Card }) {
   const needsAdmin = isLocked && card.isAdminLock && user.role !== 'admin';
 
   function toggleLock() {
+    // An admin who locks another holder's card first chooses who may unlock it.
+    if (!isLocked && card.holderId !== user.id) return navigation.navigate('AdminLock', { cardId: card.id });
     mutation.mutate(!isLocked, {
       onSuccess: () => showToast({ tone: 'success', message: t(isLocked ? 'lock.unlocked' : 'lock.locked') }),
       onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),

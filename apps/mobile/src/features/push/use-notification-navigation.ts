@@ -19,6 +19,8 @@ export function useNotificationNavigation(): void {
         return navigation.navigate('TransactionDetail', { transactionId: target.transactionId });
       case 'card':
         return navigation.navigate('CardDetail', { cardId: target.cardId });
+      case 'request':
+        return navigation.navigate('RequestDecision', { requestId: target.requestId });
     }
   }
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { useSearch } from '../../ui/use-search';
 import type { FeedFilter } from './feed-filter';
 import { FilterChips } from './FilterChips';
 import { TransactionFeed } from './TransactionFeed';
@@ -10,6 +10,8 @@ import { TransactionFeed } from './TransactionFeed';
 interface FilteredTransactionFeedProps extends Pick<FeedFilter, 'scope' | 'cardId' | 'holderId'> {
   /** The initial state of the "Missing receipt" filter. */
   missingReceipt?: true;
+  /** Shown at the top, except during a search, whose results must fit above the keyboard. */
+  summary?: ReactNode;
   /** Shown above the search field. */
   header?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -21,18 +23,18 @@ export function FilteredTransactionFeed({
   cardId,
   holderId,
   missingReceipt,
+  summary,
   header,
   onRefresh,
 }: FilteredTransactionFeedProps) {
   const { t } = useTranslation('transactions');
   const [filter, setFilter] = useState<FeedFilter>({ scope, cardId, holderId, missingReceipt });
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const isNarrowed = Boolean(search ?? filter.status) || filter.cardId !== cardId;
+  const search = useSearch();
+  const isNarrowed = Boolean(search.term ?? filter.status) || filter.cardId !== cardId;
 
   function clearFilters() {
     setFilter({ scope, cardId, holderId });
-    setSearchText('');
+    search.clearText();
   }
 
   function renderEmptyState() {
@@ -53,11 +55,12 @@ export function FilteredTransactionFeed({
 
   return (
     <TransactionFeed
-      query={{ ...filter, search }}
+      query={{ ...filter, search: search.term }}
       header={
         <>
+          {!search.isActive && summary}
           {header}
-          <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t('search')} {...search.fieldProps} />
           <FilterChips filter={filter} onChange={setFilter} hasCardFilter={scope === 'own' && !cardId} />
         </>
       }

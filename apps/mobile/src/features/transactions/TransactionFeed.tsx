@@ -2,13 +2,12 @@ import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDeviceCalendar } from '../../i18n/use-device-calendar';
-import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
+import { loadNextPage, PageFooter } from '../../ui/PageFooter';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
-import { SECTION_GAP, useTheme } from '../../ui/theme';
+import { SECTION_GAP } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-content-padding';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { groupByDay, type FeedItem } from './day-groups';
@@ -47,26 +46,6 @@ function FeedPlaceholder({ query }: { query: FeedQuery }) {
   );
 }
 
-function FeedFooter({ query }: { query: FeedQuery }) {
-  const { t } = useTranslation(['transactions', 'ui']);
-  const { colors } = useTheme();
-  if (!query.hasNextPage) return null;
-  return (
-    <View style={styles.footer}>
-      {query.isFetching ? (
-        <ActivityIndicator aria-label={t('ui:loading')} color={colors.secondary} />
-      ) : (
-        <Button
-          label={t('loadMore')}
-          variant="secondary"
-          size="small"
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
-    </View>
-  );
-}
-
 /** A virtualized, live list of transactions, grouped by day. */
 export function TransactionFeed({
   query: filter,
@@ -101,10 +80,6 @@ export function TransactionFeed({
     );
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -114,8 +89,8 @@ export function TransactionFeed({
       getItemType={(item) => item.type}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
-      ListFooterComponent={<FeedFooter query={query} />}
-      onEndReached={loadNextPage}
+      ListFooterComponent={<PageFooter query={query} />}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
       // At the top, keeping the position would leave a live row hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: isAtTop }}
@@ -131,5 +106,4 @@ export function TransactionFeed({
 const styles = StyleSheet.create({
   header: { gap: SECTION_GAP },
   skeleton: { paddingTop: 20 },
-  footer: { minHeight: 76, alignItems: 'center', justifyContent: 'center' },
 });

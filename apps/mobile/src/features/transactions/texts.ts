@@ -3,7 +3,6 @@ import { defineTexts } from '../../i18n/define-texts';
 export const transactionsTexts = defineTexts({
   en: {
     search: 'Search merchants',
-    loadMore: 'Show older transactions',
     empty: { title: 'No transactions yet', message: 'Pay with a card, and it shows up here within seconds.' },
     noMatches: { title: 'No matching transactions', message: 'Check the spelling or remove a filter.' },
     noneMissing: 'No receipts missing',
@@ -82,7 +81,6 @@ export const transactionsTexts = defineTexts({
   },
   de: {
     search: 'Händler suchen',
-    loadMore: 'Ältere Umsätze anzeigen',
     empty: { title: 'Noch keine Umsätze', message: 'Jede Kartenzahlung erscheint hier in Sekunden.' },
     noMatches: {
       title: 'Keine passenden Umsätze',

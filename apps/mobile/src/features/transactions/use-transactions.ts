@@ -5,6 +5,7 @@ import {
 } from '@corporate-card/core/client/transactions';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { CURSOR_PAGING } from '../../cache/paging';
 import type { Session } from '../../session/session';
 import { useApi, useSession } from '../../session/SessionContext';
 import { matchesFilter, type FeedFilter } from './feed-filter';
@@ -24,8 +25,7 @@ function createFeedOptions({ api }: Session, filter: FeedFilter, queryKey: reado
     queryKey,
     queryFn: ({ pageParam }) =>
       listTransactions(api, { ...filter, cursor: pageParam, pageSize: FEED_PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     // Structural sharing compares by index, so an inserted row would give each following row a new identity.
     structuralSharing: false,
     meta: { persist: !filter.search },

@@ -1,0 +1,55 @@
+import type { Employee } from '@corporate-card/core/schemas/employees';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../navigation/routes';
+import { Badge } from '../../ui/Badge';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { ErrorState } from '../../ui/ErrorState';
+import { Notice } from '../../ui/Notice';
+import { PersonHeader, PersonSkeleton } from '../../ui/PersonHeader';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { CARDS_QUERY_KEY } from '../cards/use-cards';
+import { AccountSection } from './AccountSection';
+import { EmployeeCards } from './EmployeeCards';
+import { EmployeeSpend } from './EmployeeSpend';
+import { useEmployee } from './use-employees';
+
+function EmployeeDetail({ employee }: { employee: Employee }) {
+  const { t } = useTranslation('employees');
+  const { displayName, fullName, email, status } = employee;
+  return (
+    <>
+      <PersonHeader name={displayName} subtitle={fullName ? email : undefined}>
+        {status !== 'active' && (
+          <Badge label={t(`statuses.${status}`)} tone={status === 'disabled' ? 'danger' : 'warning'} />
+        )}
+      </PersonHeader>
+      {status === 'disabled' && <Notice message={t('disable.notice')} />}
+      {status === 'invited' ? (
+        <Notice message={t('invitation.notice')} />
+      ) : (
+        <>
+          <EmployeeSpend employee={employee} />
+          <EmployeeCards employee={employee} />
+        </>
+      )}
+      <AccountSection employee={employee} />
+    </>
+  );
+}
+
+export function EmployeeDetailScreen({ route }: RootScreenProps<'EmployeeDetail'>) {
+  const queryClient = useQueryClient();
+  const query = useEmployee(route.params.employeeId);
+  const refresh = () =>
+    Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })]);
+
+  if (!query.data)
+    return <ScrollContent>{query.isError ? <ErrorState query={query} /> : <PersonSkeleton />}</ScrollContent>;
+  return (
+    <ScrollContent onRefresh={refresh}>
+      <ConnectionNotice />
+      <EmployeeDetail employee={query.data} />
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,52 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const issueCardTexts = defineTexts({
+  en: {
+    title: 'Issue card',
+    type: 'Card type',
+    holder: 'Holder',
+    chooseHolder: 'Choose',
+    chooseHolderTitle: 'Choose a holder',
+    holderMissing: 'Choose who gets the card.',
+    nameOnCard: 'Name on card',
+    nameTooLong: 'Only {{max}} characters fit on a card. “{{name}}” has {{count}}.',
+    nameInvalid: 'A card can show Latin letters, spaces and . , - ’ only.',
+    printedAs: 'Printed as “{{name}}”',
+    label: 'Label',
+    labelPlaceholder: 'Optional',
+    limit: 'Monthly limit',
+    address: 'Shipping address',
+    hints: {
+      virtual: 'Ready to use at once. The limit renews on the 1st.',
+      physical: 'Sent by post. The holder activates it with its last four digits.',
+    },
+    submit: { virtual: 'Issue virtual card', physical: 'Order physical card' },
+    done: { virtual: 'Card issued to {{name}}', physical: 'Card ordered for {{name}}' },
+    alreadyIssued:
+      'Your earlier attempt went through, with the details you had entered then. Check that card before you issue another.',
+  },
+  de: {
+    title: 'Neue Karte',
+    type: 'Kartentyp',
+    holder: 'Für',
+    chooseHolder: 'Auswählen',
+    chooseHolderTitle: 'Person auswählen',
+    holderMissing: 'Wähle aus, wer die Karte bekommt.',
+    nameOnCard: 'Name auf Karte',
+    nameTooLong: 'Auf eine Karte passen nur {{max}} Zeichen. „{{name}}“ hat {{count}}.',
+    nameInvalid: 'Auf einer Karte sind nur lateinische Buchstaben, Leerzeichen und . , - ’ möglich.',
+    printedAs: 'Gedruckt als „{{name}}“',
+    label: 'Zweck',
+    labelPlaceholder: 'Optional',
+    limit: 'Monatslimit',
+    address: 'Lieferadresse',
+    hints: {
+      virtual: 'Sofort einsatzbereit. Das Limit gilt je Kalendermonat.',
+      physical: 'Kommt per Post und wird mit den letzten vier Ziffern aktiviert.',
+    },
+    submit: { virtual: 'Virtuelle Karte ausgeben', physical: 'Physische Karte bestellen' },
+    done: { virtual: 'Karte an {{name}} ausgegeben', physical: 'Karte für {{name}} bestellt' },
+    alreadyIssued:
+      'Dein früherer Versuch hat geklappt, mit den damaligen Angaben. Prüfe diese Karte, bevor du eine weitere ausgibst.',
+  },
+});

@@ -1,0 +1,73 @@
+import type { Page } from '@corporate-card/core/schemas/primitives';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorState } from './ErrorState';
+import { GroupItem } from './Group';
+import { loadNextPage, PageFooter } from './PageFooter';
+import { Skeleton, SkeletonRows } from './Skeleton';
+import { SECTION_GAP } from './theme';
+import { useContentPadding } from './use-content-padding';
+import { useRefreshControl } from './use-refresh-control';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  renderRow: (item: Item) => ReactNode;
+  /** Scrolls with the list. */
+  header: ReactNode;
+  empty: ReactElement;
+  /** Refreshes the header's data together with the list. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The rows of a paged query as one virtualized Group, with its loading, error and empty states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderRow,
+  header,
+  empty,
+  onRefresh,
+}: PagedListProps<Item>) {
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  function renderPlaceholder() {
+    if (query.data) return empty;
+    if (query.isError) return <ErrorState query={query} />;
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={5} />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={({ item, index }) => (
+        <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </GroupItem>
+      )}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={<PageFooter query={query} />}
+      onEndReached={() => loadNextPage(query)}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={contentPadding}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SECTION_GAP, marginBottom: SECTION_GAP } });

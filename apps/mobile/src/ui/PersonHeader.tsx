@@ -1,0 +1,55 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from './Avatar';
+import { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
+import { Text } from './Text';
+
+const AVATAR_SIZE = 56;
+
+interface PersonHeaderProps {
+  name: string;
+  subtitle?: string;
+  /** A Badge below the texts. */
+  children?: ReactNode;
+}
+
+/** Opens a screen that is about one person. */
+export function PersonHeader({ name, subtitle, children }: PersonHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <Avatar name={name} size={AVATAR_SIZE} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="subtitle">
+          {name}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.badge}>{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+/** The loading state of a screen that starts with a PersonHeader. */
+export function PersonSkeleton() {
+  return (
+    <Skeleton>
+      <View style={styles.header}>
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={RADII.pill} />
+        <SkeletonBlock width="55%" height={22} />
+      </View>
+      <SkeletonBlock height={120} borderRadius={RADII.group} />
+      <SkeletonRows rowCount={3} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingBottom: 6 },
+  texts: { flex: 1 },
+  badge: { alignItems: 'flex-start', marginTop: 6 },
+});
