@@ -1,8 +1,7 @@
-import { LOCALES, type Locale } from '@corporate-card/core/locales';
+import { LOCALES, selectLocale, type Locale } from '@corporate-card/core/locales';
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../app/runtime';
-import { selectDeviceLocale } from '../../i18n/i18n';
 import { useLocale } from '../../i18n/use-locale';
 import { Row } from '../../ui/Row';
 import { useChoice } from '../../ui/use-prompt';
@@ -17,7 +16,7 @@ export function LanguageRow() {
   const choose = useChoice();
 
   async function chooseLanguage() {
-    const deviceLocale = selectDeviceLocale(services.device.getLanguageCodes());
+    const deviceLocale = selectLocale(services.device.getLanguageCodes());
     const choice = await choose<Locale | 'device'>({
       title: t('language'),
       value: preferencesStore.getState().locale ?? 'device',
