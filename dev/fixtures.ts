@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { CompanyCurrency } from '@corporate-card/core/currencies';
 import type { Role } from '@corporate-card/core/schemas/accounts';
 import type { ServerContext } from '@corporate-card/server/context';
@@ -8,6 +7,8 @@ import { findActors, type Actor } from '@corporate-card/server/features/access/a
 import { hashPassword } from '@corporate-card/server/features/access/passwords';
 import { createCompany } from '@corporate-card/server/features/companies/create-company';
 import { createUser } from '@corporate-card/server/features/companies/create-user';
+import { createSecretToken, hashSecretToken } from '@corporate-card/server/features/sessions/secret-tokens';
+import { randomUUID } from 'node:crypto';
 import type { DevServer } from './dev-server.ts';
 
 export const FIXTURE_PASSWORD = 'corporate-card-demo';
@@ -112,7 +113,7 @@ export async function createFixtureCompany(
 export async function createFixtureSession(
   { context, api }: DevServer,
   userId: string,
-): Promise<{ actor: Actor; accessToken: string }> {
+): Promise<{ actor: Actor; accessToken: string; refreshToken: string }> {
   const { database, clock } = context;
   const user = await database
     .selectFrom('users')
@@ -126,7 +127,12 @@ export async function createFixtureSession(
     .values({ userId, createdAt: clock.now(), expiresAt: DISTANT_FUTURE })
     .returning('id')
     .executeTakeFirstOrThrow();
+  const refreshToken = createSecretToken();
+  await database
+    .insertInto('refreshTokens')
+    .values({ sessionId: session.id, tokenHash: hashSecretToken(refreshToken) })
+    .execute();
   const [actor] = await findActors(context, [session.id]);
   if (!actor) throw createNotFoundError('Session', session.id);
-  return { actor, accessToken: signAccessToken(api.jwt, actor, DISTANT_FUTURE) };
+  return { actor, accessToken: signAccessToken(api.jwt, actor, DISTANT_FUTURE), refreshToken };
 }

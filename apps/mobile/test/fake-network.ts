@@ -1,11 +1,14 @@
-type NetworkMode = 'online' | 'offline' | 'unreachable';
+import { once } from 'node:events';
+
+type NetworkMode = 'online' | 'offline' | 'unreachable' | 'stalled';
 
 /** Passes requests to the real server, unless the test has broken the connection. */
 export function createFakeNetwork() {
   const listeners = new Set<(isConnected: boolean) => void>();
   let mode: NetworkMode = 'online';
   let connections = new AbortController();
-  let lostResponsePattern: RegExp | null = null;
+  let lostResponse: { pattern: RegExp; onLoss?: () => void } | null = null;
+  const stubbedResponses: { pattern: RegExp; body: unknown }[] = [];
   /** Every request so far, as "GET /cards?scope=own". */
   const requests: string[] = [];
 
@@ -14,13 +17,18 @@ export function createFakeNetwork() {
     const { pathname, search } = new URL(request.url);
     const requestLine = `${request.method} ${pathname}${search}`;
     requests.push(requestLine);
+    if (mode === 'stalled') await once(connections.signal, 'abort');
     if (mode !== 'online') throw new TypeError('Network request failed');
+    const stub = stubbedResponses.find(({ pattern }) => pattern.test(requestLine));
+    if (stub) return Response.json(stub.body);
 
     const signals = [connections.signal, init?.signal ?? input.signal].filter(Boolean);
     const response = await fetch(request, { signal: AbortSignal.any(signals) });
-    if (!lostResponsePattern?.test(requestLine)) return response;
-    lostResponsePattern = null;
+    if (!lostResponse?.pattern.test(requestLine)) return response;
+    const { onLoss } = lostResponse;
+    lostResponse = null;
     await response.arrayBuffer();
+    onLoss?.();
     throw new TypeError('Network request failed');
   }
 
@@ -39,15 +47,19 @@ export function createFakeNetwork() {
     },
     requests,
     closeConnections,
-    /** `unreachable`: the device has a connection, but the server does not respond. */
+    /** `unreachable`: the device has a connection, but each request fails. `stalled`: each request hangs. */
     setMode(nextMode: NetworkMode) {
       mode = nextMode;
       if (mode !== 'online') closeConnections();
       for (const listener of listeners) listener(mode !== 'offline');
     },
     /** The server processes the next request that matches `pattern`, but its response never arrives. */
-    loseNextResponse(pattern: RegExp) {
-      lostResponsePattern = pattern;
+    loseNextResponse(pattern: RegExp, onLoss?: () => void) {
+      lostResponse = { pattern, onLoss };
+    },
+    /** For a response that the fake issuer cannot cause. */
+    stubResponse(pattern: RegExp, body: unknown) {
+      stubbedResponses.push({ pattern, body });
     },
   };
 }
