@@ -16,7 +16,14 @@ export default defineConfig({
         },
       },
       { test: { name: 'native', include: ['test/native/**/*.test.ts'], ...timeouts } },
-      { test: { name: 'browser', include: ['test/browser/**/*.test.ts'], globalSetup, ...timeouts } },
+      {
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.ts'],
+          globalSetup: [globalSetup, './test/support/build-web-app.ts'],
+          ...timeouts,
+        },
+      },
       { test: { name: 'conformance', include: ['test/conformance/**/*.test.ts'], globalSetup, ...timeouts } },
     ],
   },

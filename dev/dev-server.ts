@@ -5,6 +5,7 @@ import { createPool } from '@corporate-card/server/database/connection';
 import { migrateDatabase } from '@corporate-card/server/database/migrate';
 import type { Api } from '@corporate-card/server/http/api';
 import { listenOrFail } from '@corporate-card/server/http/listen';
+import { serveWebApp } from '@corporate-card/server/http/serve-web-app';
 import { createLocalFileStorage } from '@corporate-card/server/integrations/file-storage/local-file-storage';
 import type { IssuerEventHandlers } from '@corporate-card/server/integrations/issuer-events';
 import { createSmtpMailer } from '@corporate-card/server/integrations/smtp/smtp-mailer';
@@ -28,6 +29,8 @@ export interface DevServerOptions {
   port?: number;
   host?: string;
   webUrl?: string;
+  /** Serves the built web app, as in production. */
+  servesWebApp?: boolean;
   corsOrigins?: string[];
   logLevel?: LevelWithSilent;
 }
@@ -83,6 +86,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const issuerEventHandlers = createIssuerEventHandlers(context);
   const jobs = await createJobRunner(context);
   const api = await createServer(context);
+  if (options.servesWebApp) await serveWebApp(api);
   const apiUrl = `http://127.0.0.1:${await listenOrFail(api, host, port)}`;
 
   return {

@@ -5,12 +5,14 @@ import { getDemoEmail } from './demo/employees.ts';
 import { startDemoServer } from './demo/start-demo-server.ts';
 import { FIXTURE_PASSWORD } from './fixtures.ts';
 import { startPreview } from './start-preview.ts';
+import { startWebApp } from './start-web.ts';
 
 await runProcess(async () => {
   const configuration = readDevConfiguration();
   const server = await startDemoServer(configuration);
   await server.jobs.startWorkers();
   const devConsole = await startDevConsole(server, configuration.consolePort);
+  const webApp = await startWebApp(server, configuration.webPort);
   const { apiUrl } = server;
   const preview = await startPreview({
     port: configuration.previewPort,
@@ -22,6 +24,7 @@ await runProcess(async () => {
 Corporate Card is running. Ctrl-C stops it.
 
   Phone app preview  ${preview.url}
+  Web app            ${configuration.webUrl}
   Dev console        ${devConsole.url}  (sign-in codes, payments)
   API                ${apiUrl}
 
@@ -31,7 +34,7 @@ Corporate Card is running. Ctrl-C stops it.
 `);
 
   return async () => {
-    await Promise.all([preview.stop(), devConsole.close()]);
+    await Promise.all([preview.stop(), webApp.close(), devConsole.close()]);
     await server.close();
   };
 });

@@ -7,6 +7,7 @@ import { registerControlRoutes } from './control-routes.ts';
 import { registerIssuerRoutes } from './issuer-routes.ts';
 import { registerPageRoutes } from './page-routes.ts';
 import { registerPushRoutes } from './push-routes.ts';
+import { registerReviewRoutes } from './review-routes.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -29,6 +30,7 @@ export async function startDevConsole(server: DevServer, port: number) {
   registerIssuerRoutes(api, server);
   registerPageRoutes(api, server);
   registerPushRoutes(api, server);
+  registerReviewRoutes(api, server);
 
   return { url: `http://127.0.0.1:${await listenOrFail(api, '127.0.0.1', port)}`, close: () => api.close() };
 }

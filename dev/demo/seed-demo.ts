@@ -2,6 +2,7 @@ import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-car
 import type { DevServer } from '../dev-server.ts';
 import { createSeededRandom } from '../seeded-random.ts';
 import { createDemoCompany } from './demo-company.ts';
+import { inviteDemoEmployee } from './invitation.ts';
 import { createShowcaseSteps, createSpendingSteps } from './spending.ts';
 import { runTimeline } from './timeline.ts';
 
@@ -23,4 +24,5 @@ export async function seedDemo(server: DevServer): Promise<void> {
   ];
   await runTimeline(clock, steps, nowMs);
   clock.reset();
+  await inviteDemoEmployee(server, demo);
 }

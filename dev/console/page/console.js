@@ -2,9 +2,10 @@ import { showStatus } from './actions.js';
 import { renderAccounts } from './sections/accounts.js';
 import { renderEnvironment } from './sections/environment.js';
 import { getSelectedCardId, renderPayments } from './sections/payments.js';
+import { renderReviews } from './sections/reviews.js';
 
 const REFRESH_INTERVAL_MS = 1000;
-const SECTION_RENDERERS = [renderPayments, renderEnvironment, renderAccounts];
+const SECTION_RENDERERS = [renderReviews, renderPayments, renderEnvironment, renderAccounts];
 
 async function refreshPage() {
   const cardId = getSelectedCardId();

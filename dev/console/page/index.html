@@ -77,6 +77,10 @@
         </section>
       </div>
       <div id="side-column">
+        <section id="review-section" hidden>
+          <h2>Companies under review</h2>
+          <ul id="reviews"></ul>
+        </section>
         <section>
           <h2>Emails</h2>
           <ul id="emails"></ul>

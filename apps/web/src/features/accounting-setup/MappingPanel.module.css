@@ -1,0 +1,33 @@
+.accounts {
+  --field-width: 7.5rem;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 22rem), 1fr));
+  gap: 0 40px;
+  &[data-has-account-names='true'] {
+    --field-width: 55%;
+  }
+  li {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr) min(var(--field-width), 55%);
+    align-items: center;
+    gap: 12px;
+    padding: 8px 0;
+    border-top: 1px solid var(--color-border);
+    font-weight: 500;
+    hyphens: auto;
+  }
+  :is(input, select) {
+    min-height: 44px;
+    padding-block: 8px;
+    font-variant-numeric: tabular-nums;
+    font-weight: 400;
+  }
+  @media (width < 26rem) {
+    li {
+      grid-template-columns: minmax(0, 1fr) min(var(--field-width), 55%);
+    }
+    li > :first-child {
+      display: none;
+    }
+  }
+}

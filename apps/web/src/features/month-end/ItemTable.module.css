@@ -1,0 +1,12 @@
+.failure {
+  display: block;
+  color: var(--color-danger);
+}
+.credit {
+  color: var(--color-positive);
+}
+.codingSummary {
+  max-width: 12rem;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}

@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { FolderDown } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { Page } from '../../ui/Page';
+import { ExportCard } from '../exports/ExportCard';
+import { accountingSettingsQuery, isInProgress, useExports } from '../exports/queries';
+import { ExportDialog } from './ExportDialog';
+import { MonthItems } from './MonthItems';
+import { MonthSwitcher } from './MonthSwitcher';
+import { FailedItemsTask, MissingReceiptsTask, PreviousMonthTask, SetupTask } from './MonthTasks';
+import { countItems, useAccountingMonth } from './queries';
+import { StatusFilter } from './StatusFilter';
+import { useMonthFilter } from './use-month-filter';
+
+export function MonthEndPage() {
+  const { t } = useTranslation(['monthEnd', 'general']);
+  const { month, currentMonth, status, setMonth, setStatus } = useMonthFilter();
+  const [isExportDialogOpen, setIsExportDialogOpen] = useState(false);
+  const { data: settings } = useQuery(accountingSettingsQuery);
+  const { data: summary } = useAccountingMonth(month);
+  const latestExport = useExports().data?.find((item) => item.month === month || isInProgress(item));
+
+  const isExporting = latestExport !== undefined && isInProgress(latestExport);
+  const hasOpenItems = summary !== undefined && countItems(summary, 'ready', 'failed', 'missing_receipt') > 0;
+  const actions = (
+    <>
+      <MonthSwitcher month={month} lastMonth={currentMonth} onChange={setMonth} />
+      <Button
+        icon={FolderDown}
+        disabled={!settings?.isConfigured || !hasOpenItems || isExporting}
+        onClick={() => setIsExportDialogOpen(true)}
+      >
+        {t('export.open')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Page title={t('general:navigation.monthEnd')} description={t('description')} actions={actions}>
+      <StatusFilter summary={summary} selectedStatus={status} onChange={setStatus} />
+      {settings?.isConfigured === false && <SetupTask />}
+      {month === currentMonth && <PreviousMonthTask month={month} onOpen={setMonth} />}
+      {summary && !isExporting && (
+        <FailedItemsTask summary={summary} onRetry={() => setIsExportDialogOpen(true)} />
+      )}
+      {summary && <MissingReceiptsTask count={summary.totals.missing_receipt.count} />}
+      {latestExport && (
+        <ExportCard key={latestExport.id} accountingExport={latestExport} showsFailedCount={false} />
+      )}
+      <MonthItems month={month} status={status} onClearStatus={() => setStatus(undefined)} />
+      {isExportDialogOpen && summary && settings && (
+        <ExportDialog
+          summary={summary}
+          exportTarget={settings.exportTarget}
+          onClose={() => setIsExportDialogOpen(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import type { AccountingStatus } from '@corporate-card/core/schemas/accounting';
+import { useQuery } from '@tanstack/react-query';
+import { CalendarCheck, ListFilter } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { PagedList } from '../../ui/QueryContent';
+import { accountingSettingsQuery } from '../exports/queries';
+import { BookingDialog } from './BookingDialog';
+import { ItemTable } from './ItemTable';
+import { useAccountingMonth, useAccountingTransactions } from './queries';
+
+interface MonthItemsProps {
+  month: string;
+  status: AccountingStatus | undefined;
+  onClearStatus: () => void;
+}
+
+export function MonthItems({ month, status, onClearStatus }: MonthItemsProps) {
+  const { t } = useTranslation('monthEnd');
+  const { formatDate } = useFormatters();
+  const [openTransactionId, setOpenTransactionId] = useState<string | null>(null);
+  const query = useAccountingTransactions(month, status);
+  const { data: settings } = useQuery(accountingSettingsQuery);
+  const { data: summary } = useAccountingMonth(month);
+  const credits = summary?.cashbackCredits.filter((credit) => !status || credit.status === status) ?? [];
+  const openItem = query.data?.find(({ transaction }) => transaction.id === openTransactionId);
+
+  const table = (
+    <ItemTable
+      items={query.data ?? []}
+      credits={credits}
+      cashbackAccount={settings?.cashbackAccount}
+      onOpen={setOpenTransactionId}
+    />
+  );
+  const emptyState = status ? (
+    <EmptyState
+      icon={ListFilter}
+      title={t(`emptyFilter.${status}`)}
+      description={t('emptyFilter.description')}
+      action={
+        <Button variant="secondary" onClick={onClearStatus}>
+          {t('emptyFilter.action')}
+        </Button>
+      }
+    />
+  ) : (
+    <EmptyState
+      icon={CalendarCheck}
+      title={t('empty.title', { month: formatDate(month, 'month') })}
+      description={t('empty.description')}
+    />
+  );
+
+  return (
+    <>
+      <PagedList query={query} emptyState={credits.length > 0 ? table : emptyState}>
+        {() => table}
+      </PagedList>
+      {openItem && settings && (
+        <BookingDialog item={openItem} settings={settings} onClose={() => setOpenTransactionId(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+.switcher {
+  display: flex;
+  align-items: center;
+  max-width: 100%;
+  border-radius: var(--radius-pill);
+  background: var(--color-surface);
+  strong {
+    width: 8.5em;
+    text-align: center;
+  }
+  button:disabled {
+    opacity: 0.35;
+  }
+}

@@ -1,0 +1,34 @@
+.viewer {
+  --color-surface: var(--color-background);
+  display: grid;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr);
+  min-height: 28rem;
+  overflow: hidden;
+  border-radius: var(--radius-group);
+  background: var(--color-background);
+  contain: size;
+}
+.page {
+  padding: 16px;
+  overflow: auto;
+  border-radius: inherit;
+  outline-offset: -2px;
+  img {
+    display: block;
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+  }
+  &[data-zoomed='true'] img {
+    width: 150%;
+    height: auto;
+  }
+}
+.toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 4px;
+  padding: 0 8px 8px;
+}

@@ -1,0 +1,130 @@
+import { downloadReceiptImage } from '@corporate-card/core/client/receipts';
+import { getTransaction } from '@corporate-card/core/client/transactions';
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import { useQuery } from '@tanstack/react-query';
+import { ChevronLeft, ChevronRight, ReceiptText, ZoomIn, ZoomOut } from 'lucide-react';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../session/session';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryContent } from '../../ui/QueryContent';
+import styles from './ReceiptViewer.module.css';
+
+interface ReceiptPage {
+  receiptId: string;
+  pageNumber: number;
+}
+
+function BlobImage({ content, description }: { content: Blob; description: string }) {
+  const showContent = useCallback(
+    (image: HTMLImageElement) => {
+      const url = URL.createObjectURL(content);
+      image.src = url;
+      return () => URL.revokeObjectURL(url);
+    },
+    [content],
+  );
+  return <img ref={showContent} alt={description} />;
+}
+
+function PageImage({ receiptId, pageNumber, description }: ReceiptPage & { description: string }) {
+  const query = useQuery({
+    queryKey: ['receipt-page', receiptId, pageNumber],
+    queryFn: async () =>
+      new Blob([await downloadReceiptImage(api, receiptId, pageNumber)], { type: 'image/jpeg' }),
+    staleTime: Infinity,
+  });
+  return (
+    <QueryContent query={query}>
+      {(content) => <BlobImage content={content} description={description} />}
+    </QueryContent>
+  );
+}
+
+function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
+  const { t } = useTranslation('monthEnd');
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const index = Math.min(requestedIndex, pages.length - 1);
+  const page = pages[index];
+  const description = t('receipt.page', { number: index + 1, count: pages.length });
+  return (
+    <>
+      <div
+        className={styles.page}
+        data-zoomed={isZoomed}
+        tabIndex={0}
+        role="group"
+        aria-label={t('receipt.title')}
+      >
+        {page && <PageImage {...page} description={description} />}
+      </div>
+      <div className={styles.toolbar}>
+        {pages.length > 1 && (
+          <>
+            <Button
+              variant="plain"
+              size="small"
+              icon={ChevronLeft}
+              aria-label={t('receipt.previous')}
+              disabled={index === 0}
+              onClick={() => setRequestedIndex(index - 1)}
+            />
+            <small aria-live="polite">{description}</small>
+            <Button
+              variant="plain"
+              size="small"
+              icon={ChevronRight}
+              aria-label={t('receipt.next')}
+              disabled={index === pages.length - 1}
+              onClick={() => setRequestedIndex(index + 1)}
+            />
+          </>
+        )}
+        <Button
+          variant="plain"
+          size="small"
+          icon={isZoomed ? ZoomOut : ZoomIn}
+          onClick={() => setIsZoomed(!isZoomed)}
+        >
+          {t(isZoomed ? 'receipt.zoomOut' : 'receipt.zoomIn')}
+        </Button>
+      </div>
+    </>
+  );
+}
+
+/** Shows the pages of all receipts of a transaction in sequence. The server renders every file type as JPEG. */
+export function ReceiptViewer({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation('monthEnd');
+  const query = useQuery({
+    queryKey: ['transaction', transaction.id],
+    queryFn: () => getTransaction(api, transaction.id),
+    select: ({ receipts }) =>
+      receipts.flatMap(({ id, pageCount }) =>
+        Array.from({ length: pageCount }, (_, index) => ({ receiptId: id, pageNumber: index + 1 })),
+      ),
+  });
+
+  function getEmptyDescription(): string {
+    if (transaction.exportedAt) return t('receipt.exportedWithout');
+    return transaction.isReceiptMissing
+      ? t('receipt.missing', { name: transaction.holderName })
+      : t('receipt.notRequired');
+  }
+
+  return (
+    <div className={styles.viewer}>
+      <QueryContent query={query}>
+        {(pages) =>
+          pages.length > 0 ? (
+            <PageBrowser pages={pages} />
+          ) : (
+            <EmptyState icon={ReceiptText} title={t('receipt.none')} description={getEmptyDescription()} />
+          )
+        }
+      </QueryContent>
+    </div>
+  );
+}

@@ -1,0 +1,86 @@
+import { acceptInvitation, previewInvitation } from '@corporate-card/core/client/invitations';
+import { acceptInvitationSchema, type AcceptInvitationInput } from '@corporate-card/core/schemas/onboarding';
+import { WEB_PATHS } from '@corporate-card/core/web-paths';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { PartyPopper } from 'lucide-react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/use-locale';
+import { publicApi } from '../../session/session';
+import { Button } from '../../ui/Button';
+import { Form } from '../../ui/form/Form';
+import { NewPasswordField } from '../../ui/form/PasswordField';
+import { ErrorNotice } from '../../ui/Notice';
+import { StandalonePage } from '../../ui/StandalonePage';
+import { EmailLinkGate, type EmailLink } from '../sign-in/EmailLinkGate';
+import { isPhoneNumberError, PersonFields } from './PersonFields';
+import { PhoneAppSteps } from './PhoneAppSteps';
+
+const formSchema = acceptInvitationSchema.omit({ token: true, locale: true });
+
+function InvitationStep({ token, preview }: EmailLink) {
+  const { t } = useTranslation('onboarding');
+  const locale = useLocale();
+  const { email, companyName } = preview;
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      firstName: preview.firstName,
+      lastName: preview.lastName,
+      phoneNumber: '',
+      password: '',
+    },
+  });
+  const [firstName, lastName] = useWatch({ control: form.control, name: ['firstName', 'lastName'] });
+  const acceptance = useMutation({
+    mutationFn: (input: AcceptInvitationInput) => acceptInvitation(publicApi, input),
+  });
+  const card = { companyName, holderName: `${firstName} ${lastName}` };
+
+  if (acceptance.isSuccess) {
+    return (
+      <StandalonePage
+        icon={PartyPopper}
+        title={t('invitation.doneTitle', { firstName })}
+        description={t('invitation.doneDescription')}
+        card={card}
+      >
+        <PhoneAppSteps email={email} />
+      </StandalonePage>
+    );
+  }
+  return (
+    <StandalonePage
+      title={t('invitation.title', { companyName })}
+      description={t('invitation.description', { email })}
+      card={card}
+    >
+      <Form onSubmit={form.handleSubmit((values) => acceptance.mutate({ ...values, token, locale }))}>
+        <FormProvider {...form}>
+          <PersonFields submitError={acceptance.error} />
+        </FormProvider>
+        <NewPasswordField control={form.control} name="password" label={t('password')} email={email} />
+        {!isPhoneNumberError(acceptance.error) && <ErrorNotice error={acceptance.error} />}
+        <Button type="submit" size="large" isLoading={acceptance.isPending}>
+          {t('invitation.submit')}
+        </Button>
+      </Form>
+    </StandalonePage>
+  );
+}
+
+export function AcceptInvitationPage() {
+  const { t } = useTranslation(['onboarding', 'general']);
+  return (
+    <EmailLinkGate
+      previewLink={previewInvitation}
+      Step={InvitationStep}
+      recovery={{
+        description: t('invitation.invalidLink'),
+        label: t('general:signIn'),
+        path: WEB_PATHS.signIn,
+      }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+.field {
+  position: relative;
+  display: flex;
+  gap: 8px;
+  span {
+    display: grid;
+    flex: 1;
+    place-items: center;
+    height: 4.25rem;
+    border: 1px solid var(--color-control-border);
+    border-radius: var(--radius-field);
+    background: var(--color-surface);
+    font-size: 1.625rem;
+    font-weight: 600;
+  }
+  &:has([aria-invalid='true']) span {
+    border-color: var(--color-danger);
+  }
+  &:focus-within [data-current='true'] {
+    outline: 2px solid var(--color-primary);
+    outline-offset: -1px;
+  }
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    font-size: 1rem;
+    opacity: 0;
+  }
+}

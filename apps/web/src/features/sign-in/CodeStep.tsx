@@ -1,0 +1,71 @@
+import { requestSignInCode } from '@corporate-card/core/client/sign-in';
+import { SIGN_IN_CODE_LENGTH } from '@corporate-card/core/limits';
+import type { Challenge, LoginInput } from '@corporate-card/core/schemas/sign-in';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { publicApi, signIn } from '../../session/session';
+import { Button } from '../../ui/Button';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { StandalonePage } from '../../ui/StandalonePage';
+import { CodeField } from './CodeField';
+import styles from './CodeStep.module.css';
+
+interface CodeStepProps {
+  credentials: LoginInput;
+  firstChallenge: Challenge;
+  returnPath: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ credentials, firstChallenge, returnPath, onBack }: CodeStepProps) {
+  const { t } = useTranslation(['signIn', 'general']);
+  const [{ challengeId }, setChallenge] = useState(firstChallenge);
+  const [code, setCode] = useState('');
+  const verification = useMutation({
+    mutationFn: (enteredCode: string) => signIn({ challengeId, code: enteredCode }, returnPath),
+    onError: () => setCode(''),
+  });
+  const resend = useMutation({
+    mutationFn: () => requestSignInCode(publicApi, credentials),
+    onMutate: verification.reset,
+    onSuccess: setChallenge,
+  });
+  const isSigningIn = verification.isPending || verification.isSuccess;
+
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    if (newCode.length !== SIGN_IN_CODE_LENGTH) return;
+    resend.reset();
+    verification.mutate(newCode);
+  }
+
+  return (
+    <StandalonePage
+      title={t('checkEmail')}
+      description={
+        <>
+          {t('code.sentTo')} <strong className={styles.email}>{credentials.email}</strong>
+        </>
+      }
+    >
+      <CodeField
+        value={code}
+        isReadOnly={isSigningIn}
+        isInvalid={verification.isError && code === ''}
+        onChange={changeCode}
+      />
+      <ErrorNotice error={verification.error ?? resend.error} />
+      {isSigningIn && <Notice>{t('code.checking')}</Notice>}
+      {resend.isSuccess && <Notice tone="positive">{t('code.resent')}</Notice>}
+      <div className={styles.actions}>
+        <Button variant="secondary" isLoading={resend.isPending} onClick={() => resend.mutate()}>
+          {t('code.resend')}
+        </Button>
+        <Button variant="plain" onClick={onBack}>
+          {t('general:back')}
+        </Button>
+      </div>
+    </StandalonePage>
+  );
+}

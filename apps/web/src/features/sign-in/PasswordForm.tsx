@@ -1,0 +1,33 @@
+import { passwordLinkSchema, type PasswordLinkInput } from '@corporate-card/core/schemas/onboarding';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../ui/Button';
+import { Form } from '../../ui/form/Form';
+import { NewPasswordField } from '../../ui/form/PasswordField';
+import { ErrorNotice } from '../../ui/Notice';
+
+interface PasswordFormProps {
+  token: string;
+  email: string;
+  fieldLabel: string;
+  submitLabel: string;
+  mutation: UseMutationResult<void, Error, PasswordLinkInput>;
+}
+
+/** Sets a password with the token of an emailed link. */
+export function PasswordForm({ token, email, fieldLabel, submitLabel, mutation }: PasswordFormProps) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordLinkSchema),
+    defaultValues: { token, password: '' },
+  });
+  return (
+    <Form onSubmit={handleSubmit((input) => mutation.mutate(input))}>
+      <NewPasswordField control={control} name="password" label={fieldLabel} email={email} autoFocus />
+      <ErrorNotice error={mutation.error} />
+      <Button type="submit" size="large" isLoading={mutation.isPending}>
+        {submitLabel}
+      </Button>
+    </Form>
+  );
+}

@@ -1,0 +1,4 @@
+.resetLink {
+  justify-self: start;
+  font-size: 0.875rem;
+}

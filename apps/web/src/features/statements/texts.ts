@@ -1,0 +1,46 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const statementTexts = defineTexts({
+  en: {
+    description: 'A statement covers a calendar month and is due on the 15th of the next.',
+    empty: {
+      title: 'No statements yet',
+      description: 'Your first statement appears with your first card payment.',
+    },
+    finalTitle: 'Statement for {{month}}',
+    provisionalTitle: '{{month}} so far',
+    provisional: 'Still running',
+    dueOn: 'Due {{date}}',
+    nothingDue: 'Nothing to pay',
+    month: 'Month',
+    openingBalance: 'Opening balance',
+    purchases: 'Purchases',
+    refunds: 'Refunds',
+    cashback: 'Cashback',
+    repayments: 'Repayments',
+    amountDue: 'Amount due',
+    downloads: 'Downloads',
+    fileName: 'statement-{{month}}.{{format}}',
+  },
+  de: {
+    description: 'Eine Abrechnung umfasst einen Kalendermonat und ist am 15. des Folgemonats fällig.',
+    empty: {
+      title: 'Noch keine Abrechnungen',
+      description: 'Die erste Abrechnung erscheint mit der ersten Kartenzahlung.',
+    },
+    finalTitle: 'Abrechnung für {{month}}',
+    provisionalTitle: '{{month}} bisher',
+    provisional: 'Läuft noch',
+    dueOn: 'Fällig am {{date}}',
+    nothingDue: 'Nichts zu zahlen',
+    month: 'Monat',
+    openingBalance: 'Anfangssaldo',
+    purchases: 'Einkäufe',
+    refunds: 'Erstattungen',
+    cashback: 'Cashback',
+    repayments: 'Rückzahlungen',
+    amountDue: 'Fälliger Betrag',
+    downloads: 'Downloads',
+    fileName: 'abrechnung-{{month}}.{{format}}',
+  },
+});

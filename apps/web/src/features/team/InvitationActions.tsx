@@ -1,0 +1,55 @@
+import { resendInvitation, revokeInvitation } from '@corporate-card/core/client/invitations';
+import type { Employee } from '@corporate-card/core/schemas/employees';
+import { useMutation } from '@tanstack/react-query';
+import { Check } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../session/session';
+import { Button } from '../../ui/Button';
+import { ConfirmationDialog, FailureDialog } from '../../ui/Dialog';
+import { ActionsCell } from '../../ui/Table';
+import { refetchEmployees } from './queries';
+
+export function InvitationActions({ invitee }: { invitee: Employee }) {
+  const { t } = useTranslation('team');
+  const [isRevoking, setIsRevoking] = useState(false);
+  const resend = useMutation({ mutationFn: () => resendInvitation(api, invitee.id) });
+  const revocation = useMutation({
+    mutationFn: () => revokeInvitation(api, invitee.id),
+    onSettled: refetchEmployees,
+  });
+  return (
+    <ActionsCell>
+      <Button variant="plain" size="small" onClick={() => setIsRevoking(true)}>
+        {t('revoke.open')}
+      </Button>
+      <Button
+        variant="secondary"
+        size="small"
+        aria-live="polite"
+        icon={resend.isSuccess ? Check : undefined}
+        isLoading={resend.isPending}
+        onClick={() => resend.mutate()}
+      >
+        {t(resend.isSuccess ? 'resend.done' : 'resend.label')}
+      </Button>
+      {resend.isError && (
+        <FailureDialog
+          title={t('resend.failed')}
+          error={resend.error}
+          onRetry={() => resend.mutate()}
+          onClose={resend.reset}
+        />
+      )}
+      {isRevoking && (
+        <ConfirmationDialog
+          title={t('revoke.title')}
+          description={t('revoke.description', { email: invitee.email })}
+          confirmLabel={t('revoke.confirm')}
+          mutation={revocation}
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
+    </ActionsCell>
+  );
+}

@@ -1,0 +1,98 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const teamTexts = defineTexts({
+  en: {
+    description: 'Invite people here. Cards, limits and roles are in the phone app’s Admin tab.',
+    empty: {
+      title: 'It’s just you so far',
+      description: 'Invite your colleagues. Once they’ve joined, you can issue their cards in the phone app.',
+    },
+    columns: { name: 'Name', role: 'Role', status: 'Status', spend: 'This month' },
+    cardCount_zero: 'No card',
+    cardCount_one: '1 card',
+    cardCount_other: '{{count}} cards',
+    statuses: { active: 'Active', invited: 'Invited', disabled: 'Disabled' },
+    roles: {
+      cardholder: { label: 'Cardholder', description: 'Sees their own cards' },
+      admin: { label: 'Admin', description: 'Manages everything' },
+    },
+    invite: {
+      open: 'Invite people',
+      description: 'Everyone gets an email with a link to set up their account.',
+      label: 'Email addresses',
+      hint: 'Type or paste them, also from an email or a spreadsheet.',
+      recognized: 'Recognised addresses',
+      noEntries: 'Enter at least one address.',
+      invalidEntries: 'Correct or remove what isn’t an address: {{entries}}',
+      tooMany: 'You can invite up to {{count}} people at a time.',
+      submit_one: 'Send invitation',
+      submit_other: 'Send {{count}} invitations',
+    },
+    results: {
+      title_one: 'Invitation sent',
+      title_other: '{{count}} invitations sent',
+      none: 'No invitation sent',
+      description: 'Each link works for seven days.',
+    },
+    outcomes: {
+      invited: 'Invited',
+      already_invited: 'Already invited',
+      already_member: 'Already in your team',
+      email_taken: 'Used by another company',
+    },
+    resend: { label: 'Resend', done: 'Sent', failed: 'The invitation wasn’t sent' },
+    revoke: {
+      open: 'Revoke',
+      title: 'Revoke this invitation?',
+      description: 'The link sent to {{email}} stops working. You can invite them again later.',
+      confirm: 'Revoke invitation',
+    },
+  },
+  de: {
+    description: 'Hier lädst du Personen ein. Karten, Limits und Rollen findest du in der App unter Admin.',
+    empty: {
+      title: 'Bisher bist du allein',
+      description: 'Lade dein Team ein. Wer beigetreten ist, kann in der App eine Karte von dir bekommen.',
+    },
+    columns: { name: 'Name', role: 'Rolle', status: 'Status', spend: 'Dieser Monat' },
+    cardCount_zero: 'Keine Karte',
+    cardCount_one: '1 Karte',
+    cardCount_other: '{{count}} Karten',
+    statuses: { active: 'Aktiv', invited: 'Eingeladen', disabled: 'Deaktiviert' },
+    roles: {
+      cardholder: { label: 'Mitglied', description: 'Sieht die eigenen Karten' },
+      admin: { label: 'Admin', description: 'Verwaltet alles' },
+    },
+    invite: {
+      open: 'Personen einladen',
+      description: 'Alle erhalten eine E-Mail mit einem Link, um ihr Konto einzurichten.',
+      label: 'E-Mail-Adressen',
+      hint: 'Tippe oder füge sie ein, auch aus einer E-Mail oder Tabelle.',
+      recognized: 'Erkannte Adressen',
+      noEntries: 'Gib mindestens eine Adresse ein.',
+      invalidEntries: 'Korrigiere oder entferne, was keine Adresse ist: {{entries}}',
+      tooMany: 'Du kannst bis zu {{count}} Personen auf einmal einladen.',
+      submit_one: 'Einladung senden',
+      submit_other: '{{count}} Einladungen senden',
+    },
+    results: {
+      title_one: 'Einladung gesendet',
+      title_other: '{{count}} Einladungen gesendet',
+      none: 'Keine Einladung gesendet',
+      description: 'Jeder Link gilt sieben Tage.',
+    },
+    outcomes: {
+      invited: 'Eingeladen',
+      already_invited: 'Schon eingeladen',
+      already_member: 'Schon im Team',
+      email_taken: 'Bei anderer Firma registriert',
+    },
+    resend: { label: 'Erneut senden', done: 'Gesendet', failed: 'Die Einladung wurde nicht gesendet' },
+    revoke: {
+      open: 'Zurückziehen',
+      title: 'Einladung zurückziehen?',
+      description: 'Der Link an {{email}} wird ungültig. Du kannst die Person später erneut einladen.',
+      confirm: 'Einladung zurückziehen',
+    },
+  },
+});

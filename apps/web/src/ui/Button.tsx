@@ -1,0 +1,50 @@
+import { LoaderCircle, type LucideIcon } from 'lucide-react';
+import type { ComponentProps, MouseEvent } from 'react';
+import { Link, type LinkProps } from 'react-router';
+import styles from './Button.module.css';
+
+export interface ButtonAppearance {
+  variant?: 'primary' | 'secondary' | 'plain' | 'danger';
+  size?: 'small' | 'medium' | 'large';
+}
+
+interface ButtonProps extends ButtonAppearance, ComponentProps<'button'> {
+  icon?: LucideIcon;
+  isLoading?: boolean;
+}
+
+function ignoreClick(event: MouseEvent): void {
+  event.preventDefault();
+}
+
+/** Without children it is a round icon button and needs an aria-label. */
+export function Button({
+  variant = 'primary',
+  size = 'medium',
+  icon: Icon,
+  isLoading = false,
+  onClick,
+  children,
+  ...props
+}: ButtonProps) {
+  return (
+    <button
+      type="button"
+      {...props}
+      className={styles.button}
+      data-variant={variant}
+      data-size={size}
+      data-icon-only={children === undefined}
+      // The disabled attribute would take the keyboard focus away while the request runs.
+      aria-disabled={isLoading || undefined}
+      onClick={isLoading ? ignoreClick : onClick}
+    >
+      {isLoading ? <LoaderCircle className={styles.spinner} /> : Icon && <Icon />}
+      {children}
+    </button>
+  );
+}
+
+export function LinkButton({ variant = 'primary', size = 'medium', ...props }: ButtonAppearance & LinkProps) {
+  return <Link {...props} className={styles.button} data-variant={variant} data-size={size} />;
+}

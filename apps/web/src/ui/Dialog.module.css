@@ -1,0 +1,60 @@
+.dialog {
+  --padding: clamp(20px, 4vw, 28px);
+  width: 32rem;
+  max-width: calc(100vw - 24px);
+  max-height: calc(100dvh - 24px);
+  padding: var(--padding);
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-sheet);
+  background: var(--color-surface);
+  box-shadow: 0 24px 64px var(--color-shadow);
+  color: var(--color-text);
+  text-align: left;
+  white-space: normal;
+  animation: enter 200ms ease-out;
+  &[open] {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 20px;
+  }
+  &[data-wide='true'] {
+    width: 64rem;
+  }
+  &::backdrop {
+    background: var(--color-scrim);
+  }
+  > hgroup {
+    padding-right: 48px;
+    h2 {
+      font-size: 1.375rem;
+      letter-spacing: -0.02em;
+    }
+    p {
+      margin-top: 6px;
+      color: var(--color-secondary);
+    }
+  }
+}
+.closeButton {
+  position: absolute;
+  top: calc(var(--padding) - 4px);
+  right: calc(var(--padding) - 4px);
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 8px;
+  margin-top: 4px;
+  @media (width < 30rem) {
+    > * {
+      flex-grow: 1;
+    }
+  }
+}
+@keyframes enter {
+  from {
+    opacity: 0;
+    translate: 0 8px;
+  }
+}

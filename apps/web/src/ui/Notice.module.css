@@ -1,0 +1,27 @@
+.notice {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 16px;
+  padding: 12px 16px;
+  border-radius: var(--radius-control);
+  background: var(--tone-background);
+  color: var(--tone);
+  font-size: 0.875rem;
+  font-weight: 500;
+  > p {
+    display: flex;
+    flex: 1 1 16rem;
+    gap: 10px;
+    min-width: 0;
+    svg {
+      margin-top: 1px;
+    }
+    span {
+      min-width: 0;
+    }
+  }
+  > :is(button, a)[data-variant='secondary'] {
+    --background: var(--color-surface);
+  }
+}

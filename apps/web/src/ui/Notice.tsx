@@ -1,0 +1,31 @@
+import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useErrorText } from '../i18n/use-error-text';
+import type { Tone } from './Badge';
+import styles from './Notice.module.css';
+
+const ICONS = { neutral: Info, positive: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+
+interface NoticeProps {
+  tone?: Tone;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Notice({ tone = 'neutral', action, children }: NoticeProps) {
+  const Icon = ICONS[tone];
+  return (
+    <div className={styles.notice} data-tone={tone}>
+      <p role={tone === 'danger' ? 'alert' : 'status'}>
+        <Icon />
+        <span>{children}</span>
+      </p>
+      {action}
+    </div>
+  );
+}
+
+export function ErrorNotice({ error }: { error: Error | null }) {
+  const getErrorText = useErrorText();
+  return error && <Notice tone="danger">{getErrorText(error)}</Notice>;
+}

@@ -1,0 +1,52 @@
+.group {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 12rem), 1fr));
+  gap: 12px;
+  legend {
+    margin-bottom: 6px;
+    padding: 0;
+    font-size: 0.875rem;
+    font-weight: 500;
+  }
+}
+.card {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 14px 16px;
+  border-radius: var(--radius-control);
+  box-shadow: inset 0 0 0 1px var(--color-border);
+  cursor: pointer;
+  transition: box-shadow 160ms;
+  &:hover {
+    box-shadow: inset 0 0 0 1px var(--color-control-border);
+  }
+  &:has(:checked) {
+    box-shadow: inset 0 0 0 2px var(--color-primary);
+  }
+  &:has(:disabled) {
+    background: var(--color-background);
+    box-shadow: none;
+    color: var(--color-secondary);
+    cursor: not-allowed;
+  }
+  small {
+    display: block;
+    margin-top: 2px;
+  }
+  input {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    margin: 0;
+    border: 1px solid var(--color-control-border);
+    border-radius: 50%;
+    appearance: none;
+    &:checked {
+      border: 6px solid var(--color-primary);
+    }
+    &:disabled {
+      visibility: hidden;
+    }
+  }
+}

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { DiscardDialog } from './Dialog';
+
+/** `requestClose` asks before it closes a form with unsaved changes. Render `discardDialog` inside the form's dialog. */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onClose: () => void) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return {
+    requestClose: hasUnsavedChanges ? () => setIsConfirming(true) : onClose,
+    discardDialog: isConfirming && (
+      <DiscardDialog onDiscard={onClose} onKeep={() => setIsConfirming(false)} />
+    ),
+  };
+}
