@@ -1,4 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import http from 'node:http';
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import {
@@ -17,6 +20,7 @@ import { storeReceipt } from './store-receipt.ts';
 import { markTransactionExported } from './transaction-edits.ts';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
+const WAIT_OPTIONS = { timeout: 20_000 };
 
 const server = useTestServer();
 let company, holder, card, transaction;
@@ -140,6 +144,24 @@ describe('uploading', () => {
 
     expect(response.body.code).toBe('service_unavailable');
     expect((await getDetail()).receipts).toEqual([]);
+  });
+
+  test('deletes the temporary file of an upload whose connection breaks', async () => {
+    const mkdtempDisposable = vi.spyOn(fs, 'mkdtempDisposable');
+    onTestFinished(() => mkdtempDisposable.mockRestore());
+    const headers = {
+      authorization: `Bearer ${holder.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    };
+    const request = http.request(`${server.apiUrl}/receipts/${randomUUID()}`, { method: 'PUT', headers });
+    request.on('error', () => undefined);
+    request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7 first half');
+    const directory = await vi.waitUntil(() => mkdtempDisposable.mock.settledResults[0]?.value, WAIT_OPTIONS);
+    await vi.waitUntil(() => existsSync(`${directory.path}/file`), WAIT_OPTIONS);
+
+    request.destroy();
+
+    await expect.poll(() => existsSync(directory.path), WAIT_OPTIONS).toBe(false);
   });
 
   test('does not count a business meal record as the receipt', async () => {

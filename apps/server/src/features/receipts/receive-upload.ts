@@ -1,5 +1,7 @@
 import fs from 'node:fs/promises';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { DomainError } from '../../errors.ts';
@@ -13,21 +15,20 @@ const MAX_WAITING_UPLOAD_COUNT = 200;
 // Uploads wait in temporary files, so memory use does not grow with the number of clients.
 const limitBufferedUploads = pLimit(MAX_BUFFERED_UPLOAD_COUNT);
 
-function convertMultipartError(error: FastifyError & { syscall?: string }): Error {
+function convertMultipartError(error: NodeJS.ErrnoException): Error {
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') return createFileTooLargeError();
   const isFileSystemError = error.syscall !== undefined;
-  if (isFileSystemError) return error;
+  if (isFileSystemError || error instanceof DomainError) return error;
   return new DomainError('validation_failed', `body: Expected multipart/form-data: ${error.message}`);
 }
 
-/** Returns the path of a temporary file, which @fastify/multipart removes after the response. */
-async function saveFilePart(request: FastifyRequest): Promise<string> {
-  const { files } = await request.saveRequestFiles().catch((error: unknown) => {
-    throw convertMultipartError(error as FastifyError);
-  });
-  const part = files.find(({ fieldname }) => fieldname === 'file');
-  if (!part) throw new DomainError('validation_failed', 'body: Expected a file part named "file"');
-  return part.filepath;
+async function saveFilePart(request: FastifyRequest, filePath: string): Promise<void> {
+  const part = await request.file();
+  if (part?.fieldname !== 'file') {
+    throw new DomainError('validation_failed', 'body: Expected a file part named "file"');
+  }
+  await fs.writeFile(filePath, part.file);
+  if (part.file.truncated) throw createFileTooLargeError();
 }
 
 export async function receiveUpload(
@@ -36,13 +37,17 @@ export async function receiveUpload(
   id: string,
   transactionId: string | null,
 ): Promise<ReceiptRow> {
+  await using temporaryDirectory = await fs.mkdtempDisposable(path.join(tmpdir(), 'receipt-upload-'));
+  const temporaryPath = path.join(temporaryDirectory.path, 'file');
   // The body is read first: phones report a response that interrupts their upload as a network error.
-  const temporaryPath = await saveFilePart(request);
+  await saveFilePart(request, temporaryPath).catch((error: unknown) => {
+    throw convertMultipartError(error as Error);
+  });
   if (transactionId) await getTransaction(context, request.actor, transactionId);
   if (limitBufferedUploads.pendingCount >= MAX_WAITING_UPLOAD_COUNT) {
     throw new DomainError('service_unavailable', 'Too many uploads are waiting; retry the request');
   }
-  return limitBufferedUploads(async () => {
+  return await limitBufferedUploads(async () => {
     const content = await fs.readFile(temporaryPath);
     return storeReceipt(context, { id, ownerId: request.actor.userId, transactionId, content });
   });
