@@ -1,7 +1,10 @@
 import type { NetworkService } from '@corporate-card/mobile/src/services/network';
 import type { Services } from '@corporate-card/mobile/src/services/services';
 import type { KeyValueStore } from '@corporate-card/mobile/src/services/storage';
+import { createBrowserFilePicker } from './browser-file-picker';
+import { files, imageCompressor } from './browser-files';
 import { browserSheets } from './browser-sheets';
+import { BrowserPdfView } from './BrowserPdfView';
 import { createFakeAppLifecycle } from './fakes/fake-app-lifecycle';
 import { createFakeBiometrics } from './fakes/fake-biometrics';
 import { createFakePush } from './fakes/fake-push';
@@ -52,12 +55,16 @@ export function createBrowserServices() {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       createUuid: () => crypto.randomUUID(),
     },
+    filePicker: createBrowserFilePicker(),
+    files,
     haptics: { play: () => undefined },
+    imageCompressor,
     links: {
       openUrl: (url) => void window.open(url, '_blank', 'noopener'),
       openSystemSettings: () => window.alert('A phone opens its system settings here.'),
     },
     network,
+    PdfView: BrowserPdfView,
     push: createFakePush('ios'),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: openLocalStorageStore('secure'),

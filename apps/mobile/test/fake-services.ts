@@ -6,6 +6,7 @@ import { createFakePush } from '../../../dev/preview/fakes/fake-push';
 import { createFakeScreenPrivacy } from '../../../dev/preview/fakes/fake-screen-privacy';
 import { createFakeWallet } from '../../../dev/preview/fakes/fake-wallet';
 import { sheets } from '../src/native/sheets';
+import { createFakeFileServices } from './fake-files';
 import { createFakeNetwork } from './fake-network';
 import { createFakeStorage, createMemoryStore } from './fake-storage';
 import { server } from './test-server';
@@ -25,6 +26,7 @@ export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Ber
       getTimeZone: () => timeZone,
       createUuid: randomUUID,
     },
+    ...createFakeFileServices(),
     haptics: { play: jest.fn() },
     links: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
     network: createFakeNetwork(),

@@ -5,6 +5,7 @@ import { cardAdminTexts } from '../features/card-admin/texts';
 import { cardDetailsTexts } from '../features/card-details/texts';
 import { cardsTexts } from '../features/cards/texts';
 import { cashbackTexts } from '../features/cashback/texts';
+import { commentTexts } from '../features/comments/texts';
 import { employeesTexts } from '../features/employees/texts';
 import { holderRequestsTexts } from '../features/holder-requests/texts';
 import { homeTexts } from '../features/home/texts';
@@ -12,10 +13,12 @@ import { issueCardTexts } from '../features/issue-card/texts';
 import { perksTexts } from '../features/perks/texts';
 import { physicalCardsTexts } from '../features/physical-cards/texts';
 import { pushTexts } from '../features/push/texts';
+import { receiptTexts } from '../features/receipts/texts';
 import { requestDecisionsTexts } from '../features/request-decisions/texts';
 import { settingsTexts } from '../features/settings/texts';
 import { signInTexts } from '../features/sign-in/texts';
 import { transactionsTexts } from '../features/transactions/texts';
+import { uploadTexts } from '../features/upload-queue/texts';
 import { walletTexts } from '../features/wallet/texts';
 import { formTexts } from '../forms/texts';
 import { uiTexts } from '../ui/texts';
@@ -30,6 +33,7 @@ export const NAMESPACE_TEXTS = {
   cards: cardsTexts,
   cashback: cashbackTexts,
   employees: employeesTexts,
+  comments: commentTexts,
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
@@ -40,10 +44,12 @@ export const NAMESPACE_TEXTS = {
   physicalCards: physicalCardsTexts,
   push: pushTexts,
   requestDecisions: requestDecisionsTexts,
+  receipts: receiptTexts,
   settings: settingsTexts,
   signIn: signInTexts,
   transactions: transactionsTexts,
   ui: uiTexts,
+  uploads: uploadTexts,
   wallet: walletTexts,
 };
 

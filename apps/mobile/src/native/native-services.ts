@@ -5,8 +5,12 @@ import { appLifecycle } from './app-lifecycle';
 import { biometrics } from './biometrics';
 import { readConfiguration } from './configuration';
 import { device } from './device';
+import { filePicker } from './file-picker';
+import { files } from './files';
 import { haptics } from './haptics';
+import { imageCompressor } from './image-compressor';
 import { network } from './network';
+import { PdfView } from './PdfView';
 import { push } from './push';
 import { screenPrivacy } from './screen-privacy';
 import { sheets } from './sheets';
@@ -24,12 +28,16 @@ export function createNativeServices(): Services {
     },
     configuration: readConfiguration(),
     device,
+    filePicker,
+    files,
     haptics,
+    imageCompressor,
     links: {
       openUrl: (url) => void Linking.openURL(url),
       openSystemSettings: () => void Linking.openSettings(),
     },
     network,
+    PdfView,
     push,
     screenPrivacy,
     secureStorage,

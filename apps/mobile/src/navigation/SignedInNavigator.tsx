@@ -10,6 +10,9 @@ import { PerkDetailScreen } from '../features/perks/PerkDetailScreen';
 import { PerksScreen } from '../features/perks/PerksScreen';
 import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
 import { NotificationSettingsScreen } from '../features/push/NotificationSettingsScreen';
+import { AddReceiptSheet } from '../features/receipts/AddReceiptSheet';
+import { MissingReceiptsScreen } from '../features/receipts/MissingReceiptsScreen';
+import { ReceiptViewerScreen } from '../features/receipts/viewer/ReceiptViewerScreen';
 import { RequestDecisionScreen } from '../features/request-decisions/RequestDecisionScreen';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
 import { DevicesScreen } from '../features/settings/DevicesScreen';
@@ -17,6 +20,7 @@ import { EditProfileScreen } from '../features/settings/EditProfileScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { CardTransactionsScreen } from '../features/transactions/CardTransactionsScreen';
 import { TransactionDetailScreen } from '../features/transactions/TransactionDetailScreen';
+import { SignOutWithUploadsSheet } from '../features/upload-queue/SignOutWithUploadsSheet';
 import { AddToWalletSheet } from '../features/wallet/AddToWalletSheet';
 import { useServices } from '../services/ServicesContext';
 import { PromptSheet } from '../ui/PromptSheet';
@@ -37,6 +41,7 @@ export function SignedInNavigator() {
     'holderRequests',
     'push',
     'requestDecisions',
+    'receipts',
     'settings',
   ]);
 
@@ -60,6 +65,11 @@ export function SignedInNavigator() {
         component={RequestDecisionScreen}
         options={{ title: t('requestDecisions:title') }}
       />
+      <Stack.Screen
+        name="MissingReceipts"
+        component={MissingReceiptsScreen}
+        options={{ title: t('receipts:missing.title') }}
+      />
       <Stack.Screen name="Perks" component={PerksScreen} options={{ title: t('perks:title') }} />
       <Stack.Screen name="PerkDetail" component={PerkDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings:title') }} />
@@ -75,6 +85,11 @@ export function SignedInNavigator() {
       />
 
       <Stack.Group screenOptions={modalOptions}>
+        <Stack.Screen
+          name="ReceiptViewer"
+          component={ReceiptViewerScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
         <Stack.Screen name="ConfirmPassword" component={ConfirmPasswordScreen} />
         <Stack.Screen
           name="EditProfile"
@@ -110,6 +125,8 @@ export function SignedInNavigator() {
 
       <Stack.Group screenOptions={sheetOptions} screenLayout={sheets.screenLayout}>
         <Stack.Screen name="Prompt" component={PromptSheet} />
+        <Stack.Screen name="AddReceipt" component={AddReceiptSheet} />
+        <Stack.Screen name="SignOutWithUploads" component={SignOutWithUploadsSheet} />
         <Stack.Screen name="AddToWallet" component={AddToWalletSheet} />
         <Stack.Screen name="ReportCard" component={ReportCardSheet} />
       </Stack.Group>

@@ -1,5 +1,7 @@
+import type { Receipt } from '@corporate-card/core/schemas/receipts';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AddReceiptProblem } from '../features/receipts/use-add-receipts';
 
 // React Navigation needs type aliases: an interface has no implicit index signature.
 export type TabParamList = {
@@ -17,6 +19,12 @@ export type RootStackParamList = {
   CardTransactions: { cardId: string };
   ReportCard: { cardId: string };
   Prompt: undefined;
+  MissingReceipts: undefined;
+  /** `transactionId` is null for the inbox. */
+  AddReceipt: { transactionId: string | null; problem?: AddReceiptProblem };
+  /** `receipt` saves a request, so that downloaded pages open offline. A queued receipt has none. */
+  ReceiptViewer: { receiptId: string; receipt?: Receipt; isReadOnly?: boolean };
+  SignOutWithUploads: { itemCount: number };
   Perks: undefined;
   PerkDetail: { perkId: string };
   ActivateCard: { cardId: string };

@@ -1,8 +1,10 @@
 import { useLiveAdminTotals } from '../features/admin/use-live-admin-totals';
 import { useLiveCards } from '../features/cards/use-cards';
 import { useLiveCashback } from '../features/cashback/use-cashback';
+import { useReceiptImageCleanup } from '../features/receipts/use-receipt-image';
 import { useLocaleSync } from '../features/settings/use-locale-sync';
 import { useLiveTransactions } from '../features/transactions/use-live-transactions';
+import { useUploadRunner } from '../features/upload-queue/use-upload-runner';
 import { useLiveConnection } from '../live-events/use-live-connection';
 import { useProfileSync } from './use-profile-sync';
 
@@ -15,5 +17,7 @@ export function SessionEffects() {
   useLiveTransactions();
   useLiveCashback();
   useLiveAdminTotals();
+  useUploadRunner();
+  useReceiptImageCleanup();
   return null;
 }

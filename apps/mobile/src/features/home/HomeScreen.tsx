@@ -6,6 +6,7 @@ import { ErrorState } from '../../ui/ErrorState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabScreen } from '../../ui/TabScreen';
 import { useHolderCards } from '../cards/use-cards';
+import { MissingReceiptsBanner } from '../receipts/MissingReceiptsBanner';
 import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
 import { CardCarousel } from './CardCarousel';
 import { HomeSkeleton } from './HomeSkeleton';
@@ -39,6 +40,7 @@ export function HomeScreen() {
         ) : (
           <>
             <CardCarousel cards={cards} />
+            <MissingReceiptsBanner />
             <LatestTransactions />
           </>
         )}

@@ -8,6 +8,8 @@ import { ErrorState } from '../../ui/ErrorState';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { CommentSection } from '../comments/CommentSection';
+import { ReceiptsSection } from '../receipts/ReceiptsSection';
 import { DeclineExplanation } from './DeclineExplanation';
 import { getStatusKey } from './status-key';
 import { TransactionFacts } from './TransactionFacts';
@@ -36,6 +38,8 @@ function DetailSections({ transaction }: { transaction: TransactionDetail }) {
       {statusKey === 'declined' && <DeclineExplanation transaction={transaction} />}
       {statusKey === 'pending' && <Notice icon={Clock} message={t('detail.pendingExplanation')} />}
       {statusKey === 'reversed' && <Notice message={t('detail.releasedExplanation')} />}
+      {statusKey !== 'declined' && <ReceiptsSection transaction={transaction} />}
+      <CommentSection transaction={transaction} />
       <TransactionFacts transaction={transaction} />
     </>
   );

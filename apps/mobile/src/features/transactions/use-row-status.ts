@@ -2,10 +2,13 @@ import type { Colors } from '@corporate-card/core/design-tokens';
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/SessionContext';
+import { useReceiptUploadState } from '../upload-queue/use-upload-queue';
 import { getStatusKey } from './status-key';
 
 interface RowStatus {
@@ -16,8 +19,9 @@ interface RowStatus {
 
 /** The one fact that a row shows below its amount. */
 export function useRowStatus(transaction: Transaction): RowStatus {
-  const { t } = useTranslation('transactions');
+  const { t } = useTranslation(['transactions', 'uploads']);
   const { userId } = useSession();
+  const uploadState = useReceiptUploadState(transaction.id);
   const statusKey = getStatusKey(transaction);
   const text = t(`statuses.${statusKey}`);
 
@@ -25,6 +29,9 @@ export function useRowStatus(transaction: Transaction): RowStatus {
     const reason = t(`declines.${transaction.declineReason ?? 'issuer'}.short`);
     return { text: `${text} · ${reason}`, color: 'danger' };
   }
+  if (uploadState === 'failed')
+    return { text: t('uploads:uploadFailed'), color: 'danger', icon: CircleAlert };
+  if (uploadState) return { text: t(`uploads:states.${uploadState}`), color: 'secondary', icon: CloudUpload };
   if (statusKey === 'pending') return { text, color: 'secondary', icon: Clock };
   if (transaction.isReceiptMissing) {
     const isOwn = transaction.holderId === userId;

@@ -1,0 +1,115 @@
+import { MAX_COMMENT_LENGTH } from '@corporate-card/core/limits';
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, TextInput, View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/FieldError';
+import { Panel } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
+import { getTextStyle, MAX_FONT_SCALE, Text } from '../../ui/Text';
+import { createStylesHook, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { showToast } from '../../ui/toast-store';
+import { CommentStatus } from './CommentStatus';
+import { useCommentEditor } from './use-comment-editor';
+
+/** A draft that the export overtook. It can no longer be saved, but it can be copied. */
+function UnsavedDraft({ text, onDiscard }: { text: string; onDiscard: () => void }) {
+  const { t } = useTranslation('comments');
+  const styles = useStyles();
+  const { clipboard } = useServices();
+
+  async function copyDraft() {
+    await clipboard.copyText(text);
+    showToast({ tone: 'success', message: t('copied') });
+  }
+
+  return (
+    <>
+      <Notice tone="warning" title={t('unsavedDraft')} message={text} />
+      <View style={styles.actions}>
+        <Button size="small" variant="plain" label={t('discard')} onPress={onDiscard} />
+        <Button size="small" variant="secondary" label={t('copy')} onPress={() => void copyDraft()} />
+      </View>
+    </>
+  );
+}
+
+export function CommentSection({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation('comments');
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const editor = useCommentEditor(transaction);
+  const [hasSaved, setHasSaved] = useState(false);
+  const isExported = transaction.exportedAt !== null;
+  const isEditing = editor.hasChanges && !isExported;
+  const isStatusVisible =
+    !editor.hasChanges && !isExported && (hasSaved || editor.queuedComment !== undefined);
+  const counterValues = { length: editor.length, limit: MAX_COMMENT_LENGTH };
+
+  function handleSave() {
+    Keyboard.dismiss();
+    editor.saveComment();
+    setHasSaved(true);
+  }
+
+  return (
+    <Panel>
+      <View style={styles.header}>
+        <Text role="heading" weight={600}>
+          {t('title')}
+        </Text>
+        {!isExported && (
+          <Text
+            aria-label={t('counterLabel', counterValues)}
+            variant="secondary"
+            color={editor.isValid ? 'secondary' : 'danger'}
+            isTabular
+          >
+            {t('counter', counterValues)}
+          </Text>
+        )}
+      </View>
+      {/* No maxLength: it would silently cut pasted text. */}
+      <TextInput
+        aria-label={t('title')}
+        multiline
+        scrollEnabled={false}
+        editable={!isExported}
+        value={isExported ? (transaction.comment ?? '') : editor.text}
+        placeholder={t(isExported ? 'none' : 'placeholder')}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onChangeText={editor.changeText}
+        style={[styles.input, isExported && styles.lockedInput]}
+      />
+      {isEditing && !editor.isValid && <FieldError message={t('tooLong', counterValues)} />}
+      {isEditing && (
+        <View style={styles.actions}>
+          <Button size="small" variant="plain" label={t('discard')} onPress={editor.discardDraft} />
+          <Button size="small" label={t('save')} isDisabled={!editor.isValid} onPress={handleSave} />
+        </View>
+      )}
+      {isStatusVisible && <CommentStatus queuedComment={editor.queuedComment} />}
+      {isExported && editor.hasChanges && <UnsavedDraft text={editor.text} onDiscard={editor.discardDraft} />}
+    </Panel>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 12 },
+  input: {
+    ...getTextStyle('body'),
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -4,
+    padding: 0,
+    paddingTop: 0,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+  lockedInput: { color: colors.secondary },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4 },
+}));

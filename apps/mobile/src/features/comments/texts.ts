@@ -1,0 +1,36 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+
+export const commentTexts = defineTexts({
+  en: {
+    title: 'Comment',
+    placeholder: 'What was this for?',
+    none: 'No comment',
+    counter: '{{length}} / {{limit}}',
+    counterLabel: '{{length}} of {{limit}} characters',
+    tooLong: 'Shorten the comment to {{limit}} characters.',
+    save: 'Save comment',
+    discard: 'Discard',
+    saved: 'Saved',
+    saving: 'Saving…',
+    queued: 'Saves by itself when you’re back online',
+    unsavedDraft: 'Your draft wasn’t saved before the export',
+    copy: 'Copy draft',
+    copied: 'Draft copied',
+  },
+  de: {
+    title: 'Kommentar',
+    placeholder: 'Wofür war diese Zahlung?',
+    none: 'Kein Kommentar',
+    counter: '{{length}} / {{limit}}',
+    counterLabel: '{{length}} von {{limit}} Zeichen',
+    tooLong: 'Kürze den Kommentar auf {{limit}} Zeichen.',
+    save: 'Speichern',
+    discard: 'Verwerfen',
+    saved: 'Gespeichert',
+    saving: 'Wird gespeichert…',
+    queued: 'Wird gespeichert, sobald du online bist',
+    unsavedDraft: 'Dein Entwurf kam nicht mehr in den Export',
+    copy: 'Entwurf kopieren',
+    copied: 'Entwurf kopiert',
+  },
+});
