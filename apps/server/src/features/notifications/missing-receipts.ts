@@ -7,12 +7,12 @@ import { notifyUser } from './notify-user.ts';
 const FIRST_REMINDER_HOUR = 9;
 const LAST_REMINDER_HOUR = 17;
 
-export async function notifyMissingReceipts(
+async function notifyMissingReceipts(
   database: Database,
   userId: string,
   missingCount: number,
-): Promise<number> {
-  return notifyUser(database, {
+): Promise<void> {
+  await notifyUser(database, {
     userId,
     kind: 'receipts',
     target: { type: 'missing_receipts' },
@@ -30,16 +30,19 @@ function isDaytime(instant: Date, timeZone: string): boolean {
 
 async function listHoldersToRemind(database: Database, timeZone: string, date: string) {
   const pushTokens = database.selectFrom('sessions').innerJoin('pushTokens', 'sessionId', 'sessions.id');
-  return database
+  const holders = await database
     .selectFrom('missingReceiptCounts')
     .innerJoin('companies', 'companies.id', 'companyId')
     .leftJoin('missingReceiptNotifications', 'missingReceiptNotifications.userId', 'holderId')
-    .select(['holderId', 'missingCount'])
+    .leftJoin('adminReminders', 'adminReminders.userId', 'holderId')
+    .select(['holderId', 'missingCount', 'remindedAt'])
     .where('missingCount', '>', 0)
     .where('timeZone', '=', timeZone)
     .where((row) => row.or([row('notifiedDate', 'is', null), row('notifiedDate', '<', date)]))
     .where('holderId', 'in', pushTokens.select('sessions.userId'))
     .execute();
+  // An admin's reminder replaces the automatic one of the same day.
+  return holders.filter(({ remindedAt }) => !remindedAt || getCalendarDate(remindedAt, timeZone) !== date);
 }
 
 /** Returns false if another worker has already reminded the user on that date. */

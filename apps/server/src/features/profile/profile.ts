@@ -6,6 +6,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Actor } from '../access/actor.ts';
 import { getUserSearchText } from '../companies/user-search-text.ts';
+import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { normalizePhoneNumber } from './phone-number.ts';
 import { publishProfileChange } from './publish-profile-change.ts';
 
@@ -52,5 +53,6 @@ export async function updateProfile(
     return getProfile(transaction, actor);
   });
   publishProfileChange(context, actor);
+  if (changes.firstName ?? changes.lastName) publishEmployeeChange(context, actor.companyId);
   return updatedProfile;
 }

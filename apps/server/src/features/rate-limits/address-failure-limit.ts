@@ -1,6 +1,6 @@
+import { ERROR_STATUSES } from '@corporate-card/core/error-codes';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
-import { ERROR_STATUSES } from '@corporate-card/core/error-codes';
 import { DomainError } from '../../errors.ts';
 import { createRateLimitError, type RateLimit } from './rate-limit.ts';
 

@@ -1,0 +1,35 @@
+import { expect } from 'vitest';
+import { createHttpClient } from './http-client.ts';
+import type { TestServer } from './server.ts';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function advanceClock({ clock }: TestServer, durationMs: number) {
+  clock.set(new Date(clock.now().getTime() + durationMs));
+}
+
+/** Returns the body for POST /auth/verify, with the code from the user's latest email. */
+export async function requestCode(server: TestServer, { email, password }) {
+  const response = await server.anonymous.post('/auth/login', { email, password });
+  expect(response).toMatchObject({ status: 200 });
+  const [code] = /\d{6}/.exec(server.smtpSink.listEmails(email)[0].text);
+  return { challengeId: response.body.challengeId, code };
+}
+
+/** Signs in with password and code. Returns the tokens and an HTTP client of the new session. */
+export async function signInUser(server: TestServer, user, device = {}) {
+  const response = await server.anonymous.post('/auth/verify', {
+    ...(await requestCode(server, user)),
+    ...device,
+  });
+  expect(response).toMatchObject({ status: 200 });
+  return { ...response.body, ...createHttpClient(server.apiUrl, response.body.accessToken) };
+}
+
+/** Sends `count` requests concurrently and counts the responses by error code, or as `ok`. */
+export async function countOutcomes(count: number, sendRequest) {
+  const responses = await Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+  const groups = Object.groupBy(responses, (response) => response.body.code ?? 'ok');
+  return Object.fromEntries(Object.entries(groups).map(([outcome, group]) => [outcome, group.length]));
+}
