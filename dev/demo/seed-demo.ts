@@ -1,6 +1,7 @@
 import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
 import type { DevServer } from '../dev-server.ts';
 import { createSeededRandom } from '../seeded-random.ts';
+import { createAdminTaskSteps } from './admin-tasks.ts';
 import { createDemoCompany } from './demo-company.ts';
 import { inviteDemoEmployee } from './invitation.ts';
 import { createShowcaseSteps, createSpendingSteps } from './spending.ts';
@@ -21,6 +22,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
   const steps = [
     ...createSpendingSteps(server, demo, createSeededRandom(RANDOM_SEED), startMs, nowMs),
     ...createShowcaseSteps(server, demo, nowMs),
+    ...createAdminTaskSteps(server, demo, nowMs),
   ];
   await runTimeline(clock, steps, nowMs);
   clock.reset();

@@ -6,8 +6,8 @@ import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { getUserSearchText } from '../companies/user-search-text.ts';
 import { consumeEmailLink, createInvalidLinkError, getLinkSubjectId } from '../email-links/email-links.ts';
 import { selectRecipients } from '../email-links/link-recipient.ts';
+import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { normalizePhoneNumber } from '../profile/phone-number.ts';
-import { publishEmployeesChange } from './manage-invitations.ts';
 
 export async function getInvitee(context: ServerContext, token: string) {
   const userId = await getLinkSubjectId(context, 'invitation', token);
@@ -39,5 +39,5 @@ export async function acceptInvitation(context: ServerContext, input: AcceptInvi
       at: context.clock.now(),
     });
   });
-  publishEmployeesChange(context, companyId);
+  publishEmployeeChange(context, companyId);
 }

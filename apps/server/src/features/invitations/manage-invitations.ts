@@ -7,6 +7,7 @@ import type { Actor } from '../access/actor.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { createUser, type NewUser } from '../companies/create-user.ts';
 import { HOUR_MS } from '../email-links/email-links.ts';
+import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { invitationRequestedTopic } from './invitation-email.ts';
 
@@ -14,15 +15,6 @@ const COMPANY_REQUEST_LIMIT = { name: 'invitation-requests', maxCount: 60, windo
 const RESEND_LIMIT = { name: 'invitation-resends', maxCount: 5, windowMs: HOUR_MS };
 
 type Inviter = Pick<Actor, 'userId' | 'companyId'>;
-
-export function publishEmployeesChange(context: ServerContext, companyId: string): void {
-  context.liveEvents.publishChange({
-    type: 'invalidation',
-    topic: 'employees',
-    audience: 'user_and_admins',
-    companyId,
-  });
-}
 
 async function inviteUser(
   transaction: Database,
@@ -90,7 +82,7 @@ export async function createInvitations(
     }
     return outcomes;
   });
-  publishEmployeesChange(context, companyId);
+  publishEmployeeChange(context, companyId);
   return results;
 }
 
@@ -125,7 +117,7 @@ export async function revokeInvitation(context: ServerContext, actor: Actor, use
       at: context.clock.now(),
     });
   });
-  publishEmployeesChange(context, companyId);
+  publishEmployeeChange(context, companyId);
 }
 
 /** Deletes an open invitation of `email`, whose owner has chosen to register a company instead. */
