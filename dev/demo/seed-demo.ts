@@ -2,8 +2,10 @@ import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-car
 import type { DevServer } from '../dev-server.ts';
 import { createSeededRandom } from '../seeded-random.ts';
 import { createAdminTaskSteps } from './admin-tasks.ts';
+import { createBillingSteps } from './billing.ts';
 import { createDemoCompany } from './demo-company.ts';
 import { inviteDemoEmployee } from './invitation.ts';
+import { importDemoPerks } from './perks.ts';
 import { createShowcaseSteps, createSpendingSteps } from './spending.ts';
 import { runTimeline } from './timeline.ts';
 
@@ -21,10 +23,12 @@ export async function seedDemo(server: DevServer): Promise<void> {
   const demo = await createDemoCompany(server);
   const steps = [
     ...createSpendingSteps(server, demo, createSeededRandom(RANDOM_SEED), startMs, nowMs),
+    ...createBillingSteps(server, demo, firstMonth, nowMs),
     ...createShowcaseSteps(server, demo, nowMs),
     ...createAdminTaskSteps(server, demo, nowMs),
   ];
   await runTimeline(clock, steps, nowMs);
   clock.reset();
+  await importDemoPerks(server);
   await inviteDemoEmployee(server, demo);
 }

@@ -86,6 +86,10 @@
           <ul id="emails"></ul>
         </section>
         <section>
+          <h2>Pushes</h2>
+          <ul id="pushes"></ul>
+        </section>
+        <section>
           <h2>Accounts</h2>
           <p>Password of the demo accounts: <code id="password"></code></p>
           <ul id="users"></ul>

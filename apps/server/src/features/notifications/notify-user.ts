@@ -12,7 +12,7 @@ import { enqueueMessage } from '../../jobs/outbox.ts';
 const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 300;
 
-interface NotificationText {
+export interface NotificationText {
   title: string;
   body: string;
 }
