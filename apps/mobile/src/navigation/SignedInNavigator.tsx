@@ -9,6 +9,7 @@ import { RequestLimitScreen } from '../features/holder-requests/RequestLimitScre
 import { PerkDetailScreen } from '../features/perks/PerkDetailScreen';
 import { PerksScreen } from '../features/perks/PerksScreen';
 import { ActivateCardScreen } from '../features/physical-cards/ActivateCardScreen';
+import { SetPinScreen } from '../features/physical-cards/SetPinScreen';
 import { NotificationSettingsScreen } from '../features/push/NotificationSettingsScreen';
 import { AddReceiptSheet } from '../features/receipts/AddReceiptSheet';
 import { MissingReceiptsScreen } from '../features/receipts/MissingReceiptsScreen';
@@ -85,6 +86,11 @@ export function SignedInNavigator() {
       />
 
       <Stack.Group screenOptions={modalOptions}>
+        <Stack.Screen
+          name="SetPin"
+          component={SetPinScreen}
+          options={{ title: t('physicalCards:pin.title') }}
+        />
         <Stack.Screen
           name="ReceiptViewer"
           component={ReceiptViewerScreen}

@@ -36,6 +36,7 @@ export type RootStackParamList = {
   RequestCard: undefined;
   AddToWallet: { cardId: string };
   ConfirmPassword: undefined;
+  SetPin: { cardId: string };
   Settings: undefined;
   EditProfile: undefined;
   NotificationSettings: undefined;

@@ -40,8 +40,8 @@ export function CardBackground({ face, hasPattern = true }: { face: CardFaceName
           gradientTransform="scale(1 0.64)"
           gradientUnits="userSpaceOnUse"
         >
-          <Stop offset={0} stopColor={pattern} stopOpacity={0.42} />
-          <Stop offset={0.55} stopColor={pattern} stopOpacity={0.13} />
+          <Stop offset={0} stopColor={pattern} stopOpacity={0.5} />
+          <Stop offset={0.5} stopColor={pattern} stopOpacity={0.2} />
           <Stop offset={1} stopColor={pattern} stopOpacity={0} />
         </RadialGradient>
       </Defs>

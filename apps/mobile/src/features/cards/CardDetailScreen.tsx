@@ -15,6 +15,7 @@ import { ShowDetailsAction } from '../card-details/ShowDetailsAction';
 import { useCardReveal } from '../card-details/use-card-reveal';
 import { LimitRequestStatus } from '../holder-requests/LimitRequestStatus';
 import { DeliverySection } from '../physical-cards/DeliverySection';
+import { SetPinAction } from '../physical-cards/SetPinAction';
 import { WalletAction } from '../wallet/WalletAction';
 import { CardLoader } from './CardLoader';
 import { CardMenu } from './CardMenu';
@@ -42,6 +43,7 @@ function CardDetail({ card }: { card: Card }) {
       {isActivated && (
         <RoundActionRow>
           {isHolder && card.type === 'virtual' && <ShowDetailsAction reveal={reveal} />}
+          {isHolder && card.type === 'physical' && <SetPinAction cardId={card.id} />}
           <LockAction card={card} />
           {isHolder && <WalletAction card={card} />}
         </RoundActionRow>

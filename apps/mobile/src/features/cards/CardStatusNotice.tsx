@@ -3,7 +3,9 @@ import { useIsMutating } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { useCardFaceLabel } from '../../ui/CardFace';
 import { Notice } from '../../ui/Notice';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { useIssuerUnavailableReason } from './use-card-action';
 
 /** Explains the most important state that restricts the card or its actions. */
@@ -12,6 +14,7 @@ export function CardStatusNotice({ card }: { card: Card }) {
   const issuerReason = useIssuerUnavailableReason();
   // Each lock is unconfirmed for a moment while its request is in flight.
   const isRequestInFlight = useIsMutating() > 0;
+  useChangeAnnouncement(useCardFaceLabel(card));
 
   if (!card.isStatusConfirmed && !isRequestInFlight) {
     return <Notice tone="warning" title={t('unconfirmed.title')} message={t('unconfirmed.message')} />;
@@ -30,5 +33,6 @@ export function CardStatusNotice({ card }: { card: Card }) {
   if (card.status === 'locked' && card.isAdminLock) {
     return <Notice icon={Lock} title={t('lock.byAdmin')} message={t('errors:admin_lock')} />;
   }
+  if (card.status === 'locked') return <Notice icon={Lock} message={t('lock.explanation')} />;
   return null;
 }

@@ -6,7 +6,8 @@ export const cardsTexts = defineTexts({
     lock: {
       lock: 'Lock',
       unlock: 'Unlock',
-      locked: 'Card locked. Payments are declined.',
+      locked: 'Card locked',
+      explanation: 'While the card is locked, payments are declined and it can’t be added to a wallet.',
       unlocked: 'Card unlocked',
       byAdmin: 'Locked by an admin',
     },
@@ -62,7 +63,9 @@ export const cardsTexts = defineTexts({
     lock: {
       lock: 'Sperren',
       unlock: 'Entsperren',
-      locked: 'Karte gesperrt. Zahlungen werden abgelehnt.',
+      locked: 'Karte gesperrt',
+      explanation:
+        'Solange die Karte gesperrt ist, werden Zahlungen abgelehnt und sie lässt sich keinem Wallet hinzufügen.',
       unlocked: 'Karte entsperrt',
       byAdmin: 'Von einem Admin gesperrt',
     },

@@ -16,10 +16,13 @@ async function listAllCards(api: ApiClient, query: Partial<ListCardsQuery>): Pro
   return nextCursor ? [...items, ...(await listAllCards(api, { ...query, cursor: nextCursor }))] : items;
 }
 
-/** Terminated cards last, then physical cards first, then oldest first. Locking a card does not move it. */
+// Locking a card must not move it.
+const STATUS_RANKS = { active: 0, locked: 0, requested: 1, terminated: 2 };
+
+/** Usable cards first, then physical before virtual, then oldest first. */
 function compareCards(first: Card, second: Card): number {
   return (
-    Number(first.status === 'terminated') - Number(second.status === 'terminated') ||
+    STATUS_RANKS[first.status] - STATUS_RANKS[second.status] ||
     Number(first.type === 'virtual') - Number(second.type === 'virtual') ||
     Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
     first.id.localeCompare(second.id)

@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toast-store';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { useRequestMutation } from './use-own-requests';
 
 function useSubject(request: CardRequest): string {
@@ -27,6 +28,9 @@ export function RequestStatus({ request }: { request: CardRequest }) {
   const subject = useSubject(request);
   const withdrawal = useRequestMutation(() => withdrawCardRequest(api, request.id));
 
+  const title = t(`status.${request.status}`, { name: request.deciderName ?? '' });
+  useChangeAnnouncement(title);
+
   function withdrawRequest() {
     if (withdrawal.isPending) return;
     withdrawal.mutate(undefined, {
@@ -37,20 +41,14 @@ export function RequestStatus({ request }: { request: CardRequest }) {
   if (request.status === 'open') {
     const label = t(withdrawal.isPending ? 'status.withdrawing' : 'status.withdraw');
     return (
-      <Notice
-        icon={Clock}
-        title={t('status.open')}
-        message={subject}
-        action={{ label, onPress: withdrawRequest }}
-      />
+      <Notice icon={Clock} title={title} message={subject} action={{ label, onPress: withdrawRequest }} />
     );
   }
-  const isApproved = request.status === 'approved';
   const note = request.decisionNote && t('status.note', { note: request.decisionNote });
   return (
     <Notice
-      tone={isApproved ? 'positive' : 'warning'}
-      title={t(isApproved ? 'status.approved' : 'status.rejected', { name: request.deciderName ?? '' })}
+      tone={request.status === 'approved' ? 'positive' : 'warning'}
+      title={title}
       message={[subject, note].filter(Boolean).join('\n')}
     />
   );

@@ -27,6 +27,7 @@ export const holderRequestsTexts = defineTexts({
     status: {
       open: 'Waiting for your admin',
       approved: 'Approved by {{name}}',
+      withdrawn: 'Withdrawn',
       rejected: 'Rejected by {{name}}',
       limit: 'Monthly limit of {{limit}}',
       temporaryLimit: 'Limit of {{limit}} until the end of {{month}}',
@@ -62,6 +63,7 @@ export const holderRequestsTexts = defineTexts({
     status: {
       open: 'Wartet auf deinen Admin',
       approved: 'Genehmigt von {{name}}',
+      withdrawn: 'Zurückgezogen',
       rejected: 'Abgelehnt von {{name}}',
       limit: 'Monatslimit von {{limit}}',
       temporaryLimit: 'Limit von {{limit}} bis Ende {{month}}',

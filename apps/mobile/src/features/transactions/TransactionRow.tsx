@@ -2,7 +2,7 @@ import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { CategoryIcon } from '../../ui/CategoryIcon';
@@ -13,6 +13,9 @@ import { useIsLargeText } from '../../ui/theme';
 import { LiveArrival } from './LiveArrival';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
 import { useRowStatus } from './use-row-status';
+
+// Below this window width, the card's digits would be cut off by the status.
+const MIN_WIDTH_FOR_DIGITS = 360;
 
 export type RowSubtitle = 'time' | 'category' | 'holder';
 
@@ -26,13 +29,14 @@ interface TransactionRowProps {
 function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): string {
   const { t } = useTranslation('ui');
   const { formatAmount, formatInstant } = useFormatters();
+  const { width } = useWindowDimensions();
   if (subtitle === 'time') return formatInstant(transaction.occurredAt);
   if (subtitle === 'holder') return transaction.holderName;
   const original = getOriginalAmount(transaction);
   const detail = original
     ? formatAmount(original.amountMinor, original.currency)
     : t(`categories.${transaction.merchantCategory}`);
-  return `${detail} · ${transaction.cardLast4}`;
+  return width < MIN_WIDTH_FOR_DIGITS ? detail : `${detail} · ${transaction.cardLast4}`;
 }
 
 export const TransactionRow = memo(function TransactionRow({

@@ -1,0 +1,67 @@
+import { setCardPin } from '@corporate-card/core/client/cards';
+import { PIN_LENGTH } from '@corporate-card/core/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useSession } from '../../session/SessionContext';
+import { showToast } from '../../ui/toast-store';
+import { useDeviceSecretGate } from '../card-details/use-device-secret-gate';
+import { DigitForm } from './DigitForm';
+
+/** The PIN lives in this screen's state only: never in a store or in a mutation's variables. */
+export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
+  const { t } = useTranslation(['physicalCards', 'general']);
+  const { api, services } = useSession();
+  const getErrorText = useErrorText();
+  const runWithDeviceSecret = useDeviceSecretGate();
+  const [chosenPin, setChosenPin] = useState<string | null>(null);
+  const [digits, setDigits] = useState('');
+  const [errorText, setErrorText] = useState<string | null>(null);
+
+  function showError(text: string) {
+    services.haptics.play('error');
+    setErrorText(text);
+  }
+
+  const mutation = useMutation({
+    mutationFn: () =>
+      runWithDeviceSecret(t('pin.prompt'), (deviceSecret) =>
+        setCardPin(api, route.params.cardId, { pin: digits, deviceSecret }),
+      ),
+    onSuccess: (result) => {
+      if (result === null) return;
+      if (navigation.isFocused()) navigation.goBack();
+      showToast({ tone: 'success', message: t('pin.done') });
+    },
+    onError: (error) => showError(getErrorText(error)),
+  });
+
+  function submitDigits() {
+    setErrorText(null);
+    if (digits === chosenPin) return mutation.mutate();
+    if (chosenPin !== null) showError(t('pin.mismatch'));
+    setChosenPin(chosenPin === null ? digits : null);
+    setDigits('');
+  }
+
+  const step = chosenPin === null ? 'choose' : 'repeat';
+  return (
+    <DigitForm
+      label={t(`pin.${step}`)}
+      message={t(`pin.${step}Message`)}
+      length={PIN_LENGTH}
+      secureTextEntry
+      value={digits}
+      onChange={(text) => {
+        setErrorText(null);
+        setDigits(text);
+      }}
+      errorText={errorText}
+      submitLabel={t(step === 'choose' ? 'general:continue' : 'pin.submit')}
+      isLoading={mutation.isPending}
+      onSubmit={submitDigits}
+    />
+  );
+}
