@@ -15,6 +15,7 @@ export default defineConfig({
           ...timeouts,
         },
       },
+      { test: { name: 's3', include: ['test/s3/**/*.test.ts'], ...timeouts } },
       { test: { name: 'native', include: ['test/native/**/*.test.ts'], ...timeouts } },
       {
         test: {

@@ -4,7 +4,10 @@ import { DomainError } from '../../../errors.ts';
 
 const ERRORS_ONLY_VERBOSITY = 0;
 
-/** Opens a PDF that has only an owner password, as every viewer does. */
+/**
+ * Opens a PDF that has only an owner password, as every viewer does.
+ * unpdf takes the standard fonts and character maps from pdfjs-dist, so the host needs no fonts.
+ */
 export async function openPdf(content: Uint8Array) {
   try {
     // PDF.js detaches the buffer that it receives, so it gets a copy.
