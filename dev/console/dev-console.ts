@@ -6,6 +6,7 @@ import type { DevServer } from '../dev-server.ts';
 import { registerControlRoutes } from './control-routes.ts';
 import { registerIssuerRoutes } from './issuer-routes.ts';
 import { registerPageRoutes } from './page-routes.ts';
+import { registerPerkRoutes } from './perk-routes.ts';
 import { registerPushRoutes } from './push-routes.ts';
 import { registerReviewRoutes } from './review-routes.ts';
 
@@ -29,6 +30,7 @@ export async function startDevConsole(server: DevServer, port: number) {
   registerControlRoutes(api, server);
   registerIssuerRoutes(api, server);
   registerPageRoutes(api, server);
+  registerPerkRoutes(api, server);
   registerPushRoutes(api, server);
   registerReviewRoutes(api, server);
 

@@ -19,7 +19,8 @@ export async function findFreePort() {
 }
 
 async function isListening(url) {
-  const response = await fetch(url).catch(() => null);
+  // A kept-alive socket would expire unnoticed while Babel blocks the event loop, and fail the first test.
+  const response = await fetch(url, { headers: { Connection: 'close' } }).catch(() => null);
   await response?.arrayBuffer();
   return response !== null;
 }
