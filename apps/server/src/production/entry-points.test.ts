@@ -1,0 +1,108 @@
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from '@corporate-card/dev/database';
+import { openEventStream } from '@corporate-card/test/support/event-stream';
+import { enrollTestDevice } from '@corporate-card/test/support/fixtures';
+import { createHttpClient } from '@corporate-card/test/support/http-client';
+import { createTestAccount } from '@corporate-card/test/support/ledger';
+import { useProductionServer } from '@corporate-card/test/support/production';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { readConfiguration } from './configuration.ts';
+
+const server = useProductionServer();
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+async function readText(url) {
+  return (await fetch(url)).text();
+}
+
+describe('configuration', () => {
+  test.each([
+    { overrides: { JWT_SECRET: undefined }, expected: 'JWT_SECRET: Required' },
+    { overrides: { JWT_SECRET: 'short' }, expected: 'JWT_SECRET: Too small' },
+    { overrides: { PUBLIC_URL: 'http://cards.example' }, expected: 'PUBLIC_URL: Expected an https URL' },
+    { overrides: { PUBLIC_URL: 'cards.example' }, expected: 'PUBLIC_URL: Invalid URL' },
+    { overrides: { TRUSTED_PROXIES: 'true' }, expected: 'TRUSTED_PROXIES.0: Expected none, or addresses' },
+    { overrides: { APNS_KEY_ID: 'ABC123' }, expected: 'APNS_BUNDLE_ID: Required' },
+    { overrides: { STORAGE_DIRECTORY: '' }, expected: 'Set either STORAGE_DIRECTORY or the S3_* variables' },
+  ])('$overrides is rejected with "$expected"', ({ overrides, expected }) => {
+    expect(() => readConfiguration({ ...server.stack.environment, ...overrides })).toThrow(expected);
+  });
+
+  test('an unreachable database stops the start with one line', async () => {
+    const start = server.stack.startApi({ DATABASE_URL: 'postgres://user:secret@127.0.0.1:1/cards' });
+
+    await expect(start).rejects.toThrow(/^Cannot connect to PostgreSQL at 127\.0\.0\.1:1 .*DATABASE_URL\.$/);
+  });
+});
+
+test('an API and two workers migrate an empty database at the same time', async () => {
+  const DATABASE_URL = createTemporaryDatabaseUrl('test');
+  await prepareDevDatabase(DATABASE_URL);
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+  const { startApi, startWorker } = server.stack;
+
+  const processes = await Promise.all([startApi, startWorker, startWorker].map((start) => start({ DATABASE_URL })));
+
+  expect(await Promise.all(processes.map((started) => started.stop()))).toEqual([0, 0, 0]);
+});
+
+describe('API process', () => {
+  let instance;
+
+  beforeAll(async () => {
+    instance = await server.stack.startApi({ SHUTDOWN_DELAY_SECONDS: '2', TRUSTED_PROXIES: '127.0.0.1' });
+  });
+
+  test('serves the web app', async () => {
+    expect(await readText(`${instance.apiUrl}/register`)).toContain('<title>Corporate Card</title>');
+  });
+
+  test('counts requests by route pattern, on the monitoring port only', async () => {
+    await fetch(`${instance.apiUrl}/cards/42`);
+
+    expect(await readText(`${instance.monitoringUrl}/metrics`)).toContain(
+      'http_request_duration_seconds_count{method="GET",route="/cards/:id",status="401"} 1',
+    );
+    expect((await fetch(`${instance.apiUrl}/metrics`)).status).toBe(404);
+  });
+
+  test("logs the client's address behind a trusted proxy", async () => {
+    await fetch(`${instance.apiUrl}/health`, { headers: { 'x-forwarded-for': '203.0.113.7' } });
+
+    await vi.waitFor(() => expect(instance.logLines.join()).toContain('"address":"203.0.113.7"'), WAIT_OPTIONS);
+  });
+
+  test('logs neither secrets nor card data', async () => {
+    const { holder, card } = await createTestAccount(server);
+    const client = createHttpClient(instance.apiUrl, holder.accessToken);
+    const deviceSecret = await enrollTestDevice({ ...holder, ...client });
+
+    const { number } = (await client.post(`/cards/${card.id}/details`, { deviceSecret })).body;
+
+    await vi.waitFor(() => expect(instance.logLines.join()).toContain('/cards/:id/details'), WAIT_OPTIONS);
+    const secrets = [number, deviceSecret, holder.password, holder.accessToken, server.stack.environment.STRIPE_SECRET_KEY];
+    expect(secrets.filter((secret) => instance.logLines.join().includes(secret))).toEqual([]);
+  });
+
+  test('on SIGTERM fails readiness, keeps serving, then closes its streams and exits', async () => {
+    const { holder } = await createTestAccount(server);
+    const stream = await openEventStream(instance, holder);
+
+    const exit = instance.stop();
+    await vi.waitUntil(async () => (await fetch(`${instance.monitoringUrl}/ready`)).status === 503, WAIT_OPTIONS);
+
+    expect((await fetch(`${instance.apiUrl}/health`)).status).toBe(200);
+    await stream.closed;
+    expect(await exit).toBe(0);
+  });
+});
+
+test('the worker sends a changed limit to Stripe and reports its queues', async () => {
+  const { admin, card } = await createTestAccount(server);
+  await admin.patch(`/cards/${card.id}`, { monthlyLimitMinor: 300_00 });
+
+  const worker = await server.stack.startWorker();
+
+  const getLimit = () => server.stripe.state.getCard(card.issuerCardId).spending_controls.spending_limits[0].amount;
+  await vi.waitFor(() => expect(getLimit()).toBe(600_00), WAIT_OPTIONS);
+  expect(await readText(`${worker.monitoringUrl}/metrics`)).toContain('job_queue_jobs{queue="sync-card",state="queued"}');
+});
