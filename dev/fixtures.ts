@@ -111,7 +111,7 @@ export async function createFixtureCompany(
 
 /** Opens a session without sign-in. It and its access token outlast any change of the clock. */
 export async function createFixtureSession(
-  { context, api }: DevServer,
+  { context, api }: Pick<DevServer, 'context' | 'api'>,
   userId: string,
 ): Promise<{ actor: Actor; accessToken: string; refreshToken: string }> {
   const { database, clock } = context;

@@ -81,7 +81,11 @@ export async function createProductionStack(templateDatabaseUrl?: string) {
   async function startTrackedProcess(fileName: string, overrides: NodeJS.ProcessEnv = {}) {
     // Only PostgreSQL's variables are inherited, so that no real credential reaches the process.
     const inherited = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-    const started = await startProcess(fileName, { ...Object.fromEntries(inherited), ...environment, ...overrides });
+    const started = await startProcess(fileName, {
+      ...Object.fromEntries(inherited),
+      ...environment,
+      ...overrides,
+    });
     processes.push(started);
     return started;
   }
@@ -94,7 +98,12 @@ export async function createProductionStack(templateDatabaseUrl?: string) {
     startWorker: (overrides?: NodeJS.ProcessEnv) => startTrackedProcess('worker-main.ts', overrides),
     async close() {
       await Promise.all(processes.map((started) => started.stop('SIGKILL')));
-      await Promise.all([stripe.close(), smtpSink.close(), dropDatabase(databaseUrl), rm(directory, { recursive: true })]);
+      await Promise.all([
+        stripe.close(),
+        smtpSink.close(),
+        dropDatabase(databaseUrl),
+        rm(directory, { recursive: true }),
+      ]);
     },
   };
 }

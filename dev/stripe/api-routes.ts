@@ -1,7 +1,13 @@
 import { generateKeyPairSync, randomInt } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { compactDecrypt } from 'jose';
-import { createObject, StripeApiError, type MockCard, type StripeObject, type StripeState } from './stripe-state.ts';
+import {
+  createObject,
+  StripeApiError,
+  type MockCard,
+  type StripeObject,
+  type StripeState,
+} from './stripe-state.ts';
 
 type Params = Record<string, unknown>;
 interface ObjectRoute {
@@ -19,7 +25,12 @@ const CARD_NUMBER_PREFIX = '400000999000';
 
 function createList(url: string, objects: StripeObject[], { limit = 10, starting_after }: Params) {
   const remaining = objects.slice(objects.findIndex(({ id }) => id === starting_after) + 1);
-  return { object: 'list', url, data: remaining.slice(0, Number(limit)), has_more: remaining.length > Number(limit) };
+  return {
+    object: 'list',
+    url,
+    data: remaining.slice(0, Number(limit)),
+    has_more: remaining.length > Number(limit),
+  };
 }
 
 function toSpendingControls({ spending_controls: controls }: CardParams) {
@@ -29,13 +40,23 @@ function toSpendingControls({ spending_controls: controls }: CardParams) {
 
 function createCardholder(params: Params): StripeObject {
   if (!/^[A-Za-z.,' -]{1,24}$/.test(String(params.name))) throw new StripeApiError(400, 'name is invalid');
-  if (!params.phone_number) throw new StripeApiError(400, 'phone_number is required for cardholders in the EU');
-  return { ...createObject('issuing.cardholder', 'ich'), status: 'active', metadata: {}, requirements: {}, ...params };
+  if (!params.phone_number)
+    throw new StripeApiError(400, 'phone_number is required for cardholders in the EU');
+  return {
+    ...createObject('issuing.cardholder', 'ich'),
+    status: 'active',
+    metadata: {},
+    requirements: {},
+    ...params,
+  };
 }
 
 function createCard(state: StripeState, params: Params & CardParams): MockCard {
   if (params.type === 'physical' && !params.shipping) throw new StripeApiError(400, 'shipping is required');
-  if (typeof params.replacement_for === 'string' && state.getCard(params.replacement_for).status !== 'canceled') {
+  if (
+    typeof params.replacement_for === 'string' &&
+    state.getCard(params.replacement_for).status !== 'canceled'
+  ) {
     throw new StripeApiError(400, 'A lost card must be canceled before it is replaced');
   }
   const shipment = { status: 'pending', carrier: null, tracking_number: null, tracking_url: null, eta: null };
@@ -52,7 +73,9 @@ function createCard(state: StripeState, params: Params & CardParams): MockCard {
     last4: String(randomInt(1000, 10_000)),
     exp_month: 1,
     exp_year: 2031,
-    shipping: params.shipping ? { service: 'standard', type: 'individual', ...shipment, ...params.shipping } : null,
+    shipping: params.shipping
+      ? { service: 'standard', type: 'individual', ...shipment, ...params.shipping }
+      : null,
     spending_controls: toSpendingControls(params),
     wallets: { apple_pay: { ...wallet }, google_pay: { ...wallet }, primary_account_identifier: null },
   };
@@ -65,7 +88,9 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
 
   api.post<ObjectRoute>('/v1/issuing/cardholders', ({ body }) => state.addObject(createCardholder(body)));
   api.post<ObjectRoute>('/v1/issuing/cards', ({ body }) => state.addObject(createCard(state, body)));
-  api.get<ObjectRoute>('/v1/issuing/cards', ({ query }) => createList('/v1/issuing/cards', state.listObjects('issuing.card'), query));
+  api.get<ObjectRoute>('/v1/issuing/cards', ({ query }) =>
+    createList('/v1/issuing/cards', state.listObjects('issuing.card'), query),
+  );
 
   api.get<ObjectRoute>('/v1/issuing/cards/:id', ({ params, query }) => {
     const card = state.getCard(params.id);
@@ -77,7 +102,11 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
     const card = state.getCard(params.id);
     if (card.status === 'canceled') throw new StripeApiError(400, 'A canceled card cannot be updated');
     const { pin, spending_controls, ...fields } = body;
-    if (pin) pins.set(card.id, Buffer.from((await compactDecrypt(pin.encrypted_number, privateKey)).plaintext).toString());
+    if (pin)
+      pins.set(
+        card.id,
+        Buffer.from((await compactDecrypt(pin.encrypted_number, privateKey)).plaintext).toString(),
+      );
     Object.assign(card, fields, spending_controls && { spending_controls: toSpendingControls(body) });
     state.addEvent('issuing_card.updated', card);
     return card;
@@ -87,7 +116,9 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
   api.get<ObjectRoute>('/v1/issuing/transactions/:id', ({ params }) => state.getObject(params.id));
 
   api.get<ObjectRoute>('/v1/issuing/tokens', ({ query }) => {
-    const tokens = state.listObjects('issuing.token').filter(({ card, status }) => card === query.card && status === query.status);
+    const tokens = state
+      .listObjects('issuing.token')
+      .filter(({ card, status }) => card === query.card && status === query.status);
     return createList('/v1/issuing/tokens', tokens, query);
   });
 
@@ -97,7 +128,9 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
   });
 
   api.get<{ Querystring: { types: string[]; created?: { gte: string } } }>('/v1/events', ({ query }) => {
-    const events = state.events.filter(({ type, created }) => query.types.includes(type) && created >= Number(query.created?.gte ?? 0));
+    const events = state.events.filter(
+      ({ type, created }) => query.types.includes(type) && created >= Number(query.created?.gte ?? 0),
+    );
     return createList('/v1/events', events.toReversed(), query);
   });
 }

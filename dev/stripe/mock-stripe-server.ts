@@ -28,14 +28,23 @@ export async function startMockStripeServer() {
   /** `status` fails every request; `lostResponseCount` drops the responses of requests that took effect. */
   const faults: { status: number | null; lostResponseCount: number } = { status: null, lostResponseCount: 0 };
 
-  const api = Fastify({ routerOptions: { querystringParser: (text) => qs.parse(text) }, forceCloseConnections: true });
-  api.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
-    done(null, qs.parse(String(body))),
+  const api = Fastify({
+    routerOptions: { querystringParser: (text) => qs.parse(text) },
+    forceCloseConnections: true,
+  });
+  api.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, qs.parse(String(body))),
   );
 
   api.setErrorHandler((error: Error, _request, reply) => {
-    const { status, fields } = error instanceof StripeApiError ? error : { status: 500, fields: { type: 'api_error' } };
-    return reply.status(status).header('stripe-should-retry', 'false').send({ error: { ...fields, message: error.message } });
+    const { status, fields } =
+      error instanceof StripeApiError ? error : { status: 500, fields: { type: 'api_error' } };
+    return reply
+      .status(status)
+      .header('stripe-should-retry', 'false')
+      .send({ error: { ...fields, message: error.message } });
   });
 
   api.addHook('preHandler', async ({ url, headers, body }, reply) => {
@@ -46,14 +55,23 @@ export async function startMockStripeServer() {
     const previous = exchangesByIdempotencyKey.get(String(headers['idempotency-key']));
     if (!previous) return;
     if (JSON.stringify(previous.params) !== JSON.stringify(body)) {
-      throw new StripeApiError(400, 'The idempotency key was used with other parameters', { type: 'idempotency_error' });
+      throw new StripeApiError(400, 'The idempotency key was used with other parameters', {
+        type: 'idempotency_error',
+      });
     }
     return reply.type('application/json').send(previous.responseText);
   });
 
   api.addHook('onSend', (request, reply, responseText: string, done) => {
     const { method, headers, body, query, routeOptions } = request;
-    const exchange = { method, route: routeOptions.url, headers, params: body ?? query, status: reply.statusCode, responseText };
+    const exchange = {
+      method,
+      route: routeOptions.url,
+      headers,
+      params: body ?? query,
+      status: reply.statusCode,
+      responseText,
+    };
     exchanges.push(exchange);
     const key = headers['idempotency-key'];
     if (key && reply.statusCode === 200) exchangesByIdempotencyKey.set(String(key), exchange);

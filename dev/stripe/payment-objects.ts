@@ -27,7 +27,12 @@ export function createAmounts({ currency }: MockCard, payment: SimulatedPayment,
 }
 
 function createMerchantData({ merchantName = 'Test Merchant', mcc = '5999' }: SimulatedPayment) {
-  return { name: merchantName, category_code: mcc, category: 'miscellaneous_specialty_retail', network_id: '1234567890' };
+  return {
+    name: merchantName,
+    category_code: mcc,
+    category: 'miscellaneous_specialty_retail',
+    network_id: '1234567890',
+  };
 }
 
 /** The state during the first request: nothing is authorized yet. */
@@ -50,12 +55,23 @@ export function createAuthorization(card: MockCard, payment: SimulatedPayment): 
   };
 }
 
-export function addPendingRequest(authorization: MockAuthorization, payment: SimulatedPayment): MockAuthorization {
-  return { ...authorization, pending_request: { ...createAmounts(authorization.card, payment), is_amount_controllable: false } };
+export function addPendingRequest(
+  authorization: MockAuthorization,
+  payment: SimulatedPayment,
+): MockAuthorization {
+  return {
+    ...authorization,
+    pending_request: { ...createAmounts(authorization.card, payment), is_amount_controllable: false },
+  };
 }
 
 /** A capture has a negative amount and a refund a positive one. */
-export function createTransaction(type: 'capture' | 'refund', card: MockCard, payment: SimulatedPayment, authorizationId?: string) {
+export function createTransaction(
+  type: 'capture' | 'refund',
+  card: MockCard,
+  payment: SimulatedPayment,
+  authorizationId?: string,
+) {
   return {
     ...createObject('issuing.transaction', 'ipi'),
     ...createAmounts(card, payment, type === 'capture' ? -1 : 1),

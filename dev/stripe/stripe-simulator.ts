@@ -6,7 +6,13 @@ import {
   createTransaction,
   type MockAuthorization,
 } from './payment-objects.ts';
-import { createEvent, createObject, type MockEvent, type StripeObject, type StripeState } from './stripe-state.ts';
+import {
+  createEvent,
+  createObject,
+  type MockEvent,
+  type StripeObject,
+  type StripeState,
+} from './stripe-state.ts';
 import { sendWebhook } from './webhook-sender.ts';
 
 interface CardRef {
@@ -26,10 +32,20 @@ export class StripeSimulator {
   }
 
   /** With `decision`, Stripe decides without asking the server. */
-  async simulateAuthorization(card: CardRef, payment: SimulatedPayment, decision?: { approved: boolean; reason: string }) {
-    const authorization = this.#state.addObject(createAuthorization(this.#state.getCard(card.issuerCardId), payment));
+  async simulateAuthorization(
+    card: CardRef,
+    payment: SimulatedPayment,
+    decision?: { approved: boolean; reason: string },
+  ) {
+    const authorization = this.#state.addObject(
+      createAuthorization(this.#state.getCard(card.issuerCardId), payment),
+    );
     const approved = await this.#addRequest(authorization, payment, decision);
-    Object.assign(authorization, { approved, amount: payment.amountMinor, status: approved ? 'pending' : 'closed' });
+    Object.assign(authorization, {
+      approved,
+      amount: payment.amountMinor,
+      status: approved ? 'pending' : 'closed',
+    });
     await this.emitEvent('issuing_authorization.created', authorization);
     return { issuerRef: authorization.id, approved };
   }
@@ -46,7 +62,12 @@ export class StripeSimulator {
     const authorization = this.#getAuthorization(issuerRef);
     const { amountMinor = authorization.amount, isFinal = true } = options;
     const { name: merchantName, category_code: mcc } = authorization.merchant_data;
-    const transaction = createTransaction('capture', authorization.card, { amountMinor, merchantName, mcc }, issuerRef);
+    const transaction = createTransaction(
+      'capture',
+      authorization.card,
+      { amountMinor, merchantName, mcc },
+      issuerRef,
+    );
     authorization.transactions.push(this.#state.addObject(transaction));
     if (isFinal) authorization.status = 'closed';
     await this.emitEvent('issuing_authorization.updated', authorization);
@@ -62,7 +83,10 @@ export class StripeSimulator {
   }
 
   async simulateExpiry(issuerRef: string) {
-    await this.emitEvent('issuing_authorization.updated', Object.assign(this.#getAuthorization(issuerRef), { status: 'expired' }));
+    await this.emitEvent(
+      'issuing_authorization.updated',
+      Object.assign(this.#getAuthorization(issuerRef), { status: 'expired' }),
+    );
   }
 
   async simulateForcedCapture(card: CardRef, payment: SimulatedPayment) {
@@ -71,20 +95,34 @@ export class StripeSimulator {
   }
 
   async simulateRefund(card: CardRef, payment: SimulatedPayment & { authorizationRef?: string }) {
-    const transaction = createTransaction('refund', this.#state.getCard(card.issuerCardId), payment, payment.authorizationRef);
+    const transaction = createTransaction(
+      'refund',
+      this.#state.getCard(card.issuerCardId),
+      payment,
+      payment.authorizationRef,
+    );
     await this.emitEvent('issuing_transaction.created', this.#state.addObject(transaction));
   }
 
   async simulateShipment({ issuerCardId }: CardRef, status = 'shipped') {
     const card = this.#state.getCard(issuerCardId);
-    card.shipping = { ...card.shipping, status, carrier: 'dhl', tracking_number: '00340434161094042557', eta: card.created };
+    card.shipping = {
+      ...card.shipping,
+      status,
+      carrier: 'dhl',
+      tracking_number: '00340434161094042557',
+      eta: card.created,
+    };
     await this.emitEvent('issuing_card.updated', card);
   }
 
   async simulateWalletToken({ issuerCardId }: CardRef) {
     const token = createObject('issuing.token', 'intok');
     const fields = { card: issuerCardId, status: 'active', network: 'visa', wallet_provider: 'apple_pay' };
-    await this.emitEvent('issuing_token.created', this.#state.addObject({ ...token, ...fields, network_updated_at: token.created }));
+    await this.emitEvent(
+      'issuing_token.created',
+      this.#state.addObject({ ...token, ...fields, network_updated_at: token.created }),
+    );
   }
 
   async emitEvent(type: string, object: StripeObject): Promise<void> {
@@ -108,7 +146,9 @@ export class StripeSimulator {
     const { status } = authorization.card;
     if (status !== 'active') return { approved: false, reason: `card_${status}` };
 
-    const response = await this.sendEvent(createEvent('issuing_authorization.request', addPendingRequest(authorization, payment)));
+    const response = await this.sendEvent(
+      createEvent('issuing_authorization.request', addPendingRequest(authorization, payment)),
+    );
     const { approved } = (await response.json()) as { approved?: unknown };
     if (response.status !== 200 || !response.headers.has('stripe-version') || typeof approved !== 'boolean') {
       return { approved: false, reason: 'webhook_error' };
@@ -116,9 +156,17 @@ export class StripeSimulator {
     return { approved, reason: approved ? 'webhook_approved' : 'webhook_declined' };
   }
 
-  async #addRequest(authorization: MockAuthorization, payment: SimulatedPayment, ownDecision?: { approved: boolean; reason: string }) {
+  async #addRequest(
+    authorization: MockAuthorization,
+    payment: SimulatedPayment,
+    ownDecision?: { approved: boolean; reason: string },
+  ) {
     const decision = ownDecision ?? (await this.#decideRequest(authorization, payment));
-    authorization.request_history.push({ ...createAmounts(authorization.card, payment), ...decision, created: authorization.created });
+    authorization.request_history.push({
+      ...createAmounts(authorization.card, payment),
+      ...decision,
+      created: authorization.created,
+    });
     return decision.approved;
   }
 }

@@ -27,14 +27,23 @@ export function createObject(object: string, idPrefix: string): StripeObject {
 }
 
 export function createEvent(type: string, object: StripeObject): MockEvent {
-  return { ...createObject('event', 'evt'), type, pending_webhooks: 1, data: { object: structuredClone(object) } };
+  return {
+    ...createObject('event', 'evt'),
+    type,
+    pending_webhooks: 1,
+    data: { object: structuredClone(object) },
+  };
 }
 
 export class StripeApiError extends Error {
   readonly status: number;
   readonly fields: { type: string; code?: string };
 
-  constructor(status: number, message: string, fields: StripeApiError['fields'] = { type: 'invalid_request_error' }) {
+  constructor(
+    status: number,
+    message: string,
+    fields: StripeApiError['fields'] = { type: 'invalid_request_error' },
+  ) {
     super(message);
     this.status = status;
     this.fields = fields;
@@ -54,7 +63,10 @@ export class StripeState {
   getObject(id: string): StripeObject {
     const object = this.objects.get(id);
     if (object) return object;
-    throw new StripeApiError(404, `No such object: '${id}'`, { type: 'invalid_request_error', code: 'resource_missing' });
+    throw new StripeApiError(404, `No such object: '${id}'`, {
+      type: 'invalid_request_error',
+      code: 'resource_missing',
+    });
   }
 
   getCard(id: string): MockCard {

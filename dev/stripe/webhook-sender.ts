@@ -10,11 +10,15 @@ export function createWebhookRequest(event: MockEvent, secret: string, signedAtM
   const body = JSON.stringify(event);
   const timestamp = Math.floor(signedAtMs / 1000);
   const signature = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
-  const headers = { 'content-type': 'application/json; charset=utf-8', 'stripe-signature': `t=${timestamp},v1=${signature}` };
+  const headers = {
+    'content-type': 'application/json; charset=utf-8',
+    'stripe-signature': `t=${timestamp},v1=${signature}`,
+  };
   return { method: 'POST', headers, body };
 }
 
 export function sendWebhook(serverUrl: string, event: MockEvent): Promise<Response> {
-  const { path, secret } = event.type === 'issuing_authorization.request' ? WEBHOOKS.authorizations : WEBHOOKS.events;
+  const { path, secret } =
+    event.type === 'issuing_authorization.request' ? WEBHOOKS.authorizations : WEBHOOKS.events;
   return fetch(serverUrl + path, createWebhookRequest(event, secret));
 }

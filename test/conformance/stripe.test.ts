@@ -7,13 +7,17 @@ import { testCardIssuerContract } from '../support/card-issuer-contract.ts';
 import { createTestAccount } from '../support/ledger.ts';
 import { useProductionServer } from '../support/production.ts';
 
-const SPECIFICATION_PATH = path.join(process.env.CONFORMANCE_DATA_DIRECTORY, 'services/data/stripe/issuing.openapi.json');
+const SPECIFICATION_PATH = path.join(
+  process.env.CONFORMANCE_DATA_DIRECTORY,
+  'services/data/stripe/issuing.openapi.json',
+);
 
 /** Converts OpenAPI's `nullable` to JSON Schema, and closes objects so that a misspelled field fails. */
 function toJsonSchema(_key, value) {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
   const { nullable, ...schema } = value;
-  if (schema.type === 'object' && Object.keys(schema.properties ?? {}).length > 0) schema.additionalProperties ??= false;
+  if (schema.type === 'object' && Object.keys(schema.properties ?? {}).length > 0)
+    schema.additionalProperties ??= false;
   return nullable === true ? { anyOf: [{ type: 'null' }, schema] } : schema;
 }
 
@@ -24,7 +28,9 @@ const requestAjv = new Ajv({ ...ajvOptions, coerceTypes: true });
 const payloadAjv = new Ajv(ajvOptions).addSchema({ components }, 'stripe');
 
 function findOperation({ method, route }) {
-  const specificationPath = Object.keys(paths).find((candidate) => candidate.replace(/\{\w+\}/, ':id') === route);
+  const specificationPath = Object.keys(paths).find(
+    (candidate) => candidate.replace(/\{\w+\}/, ':id') === route,
+  );
   return paths[specificationPath][method.toLowerCase()];
 }
 
@@ -36,8 +42,11 @@ function listRequestErrors(exchange) {
     required: queryParameters.filter(({ required }) => required).map(({ name }) => name),
     additionalProperties: false,
   };
-  const schema = exchange.method === 'GET' ? querySchema : requestBody.content['application/x-www-form-urlencoded'].schema;
-  return requestAjv.validate(schema, structuredClone(exchange.params)) ? [] : [`${exchange.route}: ${requestAjv.errorsText()}`];
+  const schema =
+    exchange.method === 'GET' ? querySchema : requestBody.content['application/x-www-form-urlencoded'].schema;
+  return requestAjv.validate(schema, structuredClone(exchange.params))
+    ? []
+    : [`${exchange.route}: ${requestAjv.errorsText()}`];
 }
 
 function listPayloadErrors(payload) {

@@ -19,7 +19,13 @@ export function testCardIssuerContract(server) {
       locale: 'de',
       billingAddress: TEST_ADDRESS,
     });
-    const card = { cardId: randomUUID(), issuerCardholderId, type: 'virtual', currency: 'EUR', monthlyLimitMinor: 500_00 };
+    const card = {
+      cardId: randomUUID(),
+      issuerCardholderId,
+      type: 'virtual',
+      currency: 'EUR',
+      monthlyLimitMinor: 500_00,
+    };
 
     expect(await cardIssuer.createCard(card)).toEqual(await cardIssuer.createCard(card));
   });
@@ -47,10 +53,21 @@ export function testCardIssuerContract(server) {
   test('a virtual card pays at once, in a foreign currency too', async () => {
     const account = await createTestAccount(server);
 
-    await account.authorizePayment(9_20, { merchantName: 'Ramen Ya', mcc: '5812', originalAmountMinor: 1500, originalCurrency: 'JPY' });
+    await account.authorizePayment(9_20, {
+      merchantName: 'Ramen Ya',
+      mcc: '5812',
+      originalAmountMinor: 1500,
+      originalCurrency: 'JPY',
+    });
 
     expect(await account.listTransactions()).toMatchObject([
-      { status: 'pending', amountMinor: 9_20, originalAmountMinor: 1500, originalCurrency: 'JPY', merchantName: 'Ramen Ya' },
+      {
+        status: 'pending',
+        amountMinor: 9_20,
+        originalAmountMinor: 1500,
+        originalCurrency: 'JPY',
+        merchantName: 'Ramen Ya',
+      },
     ]);
   });
 
@@ -71,7 +88,9 @@ export function testCardIssuerContract(server) {
     await account.holder.post(`/cards/${account.card.id}/unlock`);
     await account.authorizePayment(2_00);
 
-    const transactions = (await account.listTransactions()).toSorted((left, right) => left.amountMinor - right.amountMinor);
+    const transactions = (await account.listTransactions()).toSorted(
+      (left, right) => left.amountMinor - right.amountMinor,
+    );
     expect(transactions).toMatchObject([{ declineReason: 'locked' }, { status: 'pending' }]);
   });
 
@@ -92,23 +111,32 @@ export function testCardIssuerContract(server) {
 
     await server.issuer.simulateCapture(issuerRef, { amountMinor: 487_30 });
 
-    expect(await account.listTransactions()).toMatchObject([{ status: 'settled', amountMinor: 487_30, authorizedMinor: 600_00, heldMinor: 0 }]);
+    expect(await account.listTransactions()).toMatchObject([
+      { status: 'settled', amountMinor: 487_30, authorizedMinor: 600_00, heldMinor: 0 },
+    ]);
   });
 
   test.each([
     { method: 'simulateIncrement', options: { amountMinor: 500_00 }, expectedSpentMinor: 600_00 },
-    { method: 'simulateCapture', options: { amountMinor: 200_00, isFinal: false }, expectedSpentMinor: 600_00 },
+    {
+      method: 'simulateCapture',
+      options: { amountMinor: 200_00, isFinal: false },
+      expectedSpentMinor: 600_00,
+    },
     { method: 'simulateReversal', options: { amountMinor: 150_00 }, expectedSpentMinor: 450_00 },
     { method: 'simulateReversal', options: {}, expectedSpentMinor: 0 },
     { method: 'simulateExpiry', options: {}, expectedSpentMinor: 0 },
-  ])('$method $options on a hold of 600 of 1,000 leaves $expectedSpentMinor spent', async ({ method, options, expectedSpentMinor }) => {
-    const account = await createTestAccount(server, { monthlyLimitMinor: 1000_00 });
-    const { issuerRef } = await account.authorizePayment(600_00);
+  ])(
+    '$method $options on a hold of 600 of 1,000 leaves $expectedSpentMinor spent',
+    async ({ method, options, expectedSpentMinor }) => {
+      const account = await createTestAccount(server, { monthlyLimitMinor: 1000_00 });
+      const { issuerRef } = await account.authorizePayment(600_00);
 
-    await server.issuer[method](issuerRef, options);
+      await server.issuer[method](issuerRef, options);
 
-    expect(await account.getSpentMinor()).toBe(expectedSpentMinor);
-  });
+      expect(await account.getSpentMinor()).toBe(expectedSpentMinor);
+    },
+  );
 
   test('a refund links to a capture', async () => {
     const account = await createTestAccount(server);
@@ -134,7 +162,9 @@ export function testCardIssuerContract(server) {
 
     const replacement = (await holder.post(`/cards/${card.id}/replacement`)).body;
 
-    expect(await server.issuer.simulateAuthorization(replacement, { amountMinor: 1_00 })).toMatchObject({ approved: true });
+    expect(await server.issuer.simulateAuthorization(replacement, { amountMinor: 1_00 })).toMatchObject({
+      approved: true,
+    });
   });
 
   test('a shipment reaches the card', async () => {
@@ -142,13 +172,18 @@ export function testCardIssuerContract(server) {
 
     await server.issuer.simulateShipment(card, 'shipped');
 
-    expect((await holder.get(`/cards/${card.id}`)).body).toMatchObject({ status: 'requested', shipment: { status: 'shipped', carrier: 'DHL' } });
+    expect((await holder.get(`/cards/${card.id}`)).body).toMatchObject({
+      status: 'requested',
+      shipment: { status: 'shipped', carrier: 'DHL' },
+    });
   });
 
   test("the revealed number ends in the card's last four digits", async () => {
     const { holder, card } = await createTestAccount(server);
 
-    const response = await holder.post(`/cards/${card.id}/details`, { deviceSecret: await enrollTestDevice(holder) });
+    const response = await holder.post(`/cards/${card.id}/details`, {
+      deviceSecret: await enrollTestDevice(holder),
+    });
 
     expect(response.body.number).toMatch(new RegExp(`^\\d{12}${card.last4}$`));
   });
@@ -157,13 +192,19 @@ export function testCardIssuerContract(server) {
     const { card } = await createTestAccount(server, { type: 'physical' });
     const { cardIssuer } = server.context;
 
-    expect([await cardIssuer.setPin(card, '4927'), await cardIssuer.setMonthlyLimit(card, 900_00)]).toEqual([undefined, undefined]);
+    expect([await cardIssuer.setPin(card, '4927'), await cardIssuer.setMonthlyLimit(card, 900_00)]).toEqual([
+      undefined,
+      undefined,
+    ]);
   });
 
   test('wallet provisioning answers with a status', async () => {
     const { holder, card } = await createTestAccount(server);
 
-    const response = await holder.post(`/cards/${card.id}/wallet`, { wallet: 'google_pay', sdkApiVersion: '2019-09-09' });
+    const response = await holder.post(`/cards/${card.id}/wallet`, {
+      wallet: 'google_pay',
+      sdkApiVersion: '2019-09-09',
+    });
 
     expect(['available', 'unavailable']).toContain(response.body.status);
   });

@@ -9,7 +9,7 @@ import { registerAccessControl } from './features/access/access-control.ts';
 import { registerRateLimits } from './features/rate-limits/rate-limit-plugin.ts';
 import { createApi, type Api } from './http/api.ts';
 
-export async function createServer(context: ServerContext): Promise<Api> {
+export async function createServer(context: ServerContext, features = FEATURES): Promise<Api> {
   const { settings } = context;
   const api = createApi(context.logger, settings.trustedProxies);
 
@@ -31,7 +31,7 @@ export async function createServer(context: ServerContext): Promise<Api> {
   registerAccessControl(api, context);
   await registerRateLimits(api, context);
 
-  for (const feature of FEATURES) {
+  for (const feature of features) {
     // Each feature has its own scope, so its hooks and body parsers do not affect other routes.
     await api.register(async (scope: Api) => feature.registerRoutes?.(scope, context));
   }

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { pino, type LevelWithSilent, type Logger } from 'pino';
 
 interface SerializedError {
   type: string;
@@ -20,11 +20,6 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
-/** Omits the query string, which may hold a search term or an OAuth code, and all headers. */
-function serializeRequest({ method, url }: { method: string; url: string }) {
-  return { method, path: url.split('?')[0] };
-}
-
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+export function createLogger(level: LevelWithSilent): Logger {
+  return pino({ level, serializers: { err: serializeError } });
 }

@@ -1,9 +1,12 @@
 import type { z } from 'zod';
 import { StartupError } from './errors.ts';
 
-/** Validates process.env. An empty variable counts as unset. The error names variables, never their values. */
-export function parseEnvironment<Configuration>(schema: z.ZodType<Configuration>): Configuration {
-  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
+/** An empty variable counts as unset. The error names variables, never their values. */
+export function parseEnvironment<Configuration>(
+  schema: z.ZodType<Configuration>,
+  environment = process.env,
+): Configuration {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
   const result = schema.safeParse(variables, {
     error: (issue) => (issue.input === undefined ? 'Required' : undefined),
   });

@@ -13,7 +13,12 @@ await runProcess(async () => {
 
   const jobs = await createJobRunner(context, features);
   await jobs.startWorkers();
-  const monitoring = await startMonitoringServer(context, createWorkerMetrics(jobs, context), HOST, MONITORING_PORT);
+  const monitoring = await startMonitoringServer(
+    context,
+    createWorkerMetrics(jobs, context),
+    HOST,
+    MONITORING_PORT,
+  );
   context.logger.info({ monitoringPort: monitoring.port }, 'Started');
 
   return async () => {

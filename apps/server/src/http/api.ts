@@ -1,5 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { handleError, handleUnknownRoute } from './error-handler.ts';
 
@@ -18,6 +18,7 @@ export type Api = FastifyInstance<
 export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = []): Api {
   const api = Fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -27,5 +28,19 @@ export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = 
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
+  // One line a request, without the URL: its query string may hold a search term or an OAuth code.
+  api.addHook('onResponse', ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }, done) => {
+    log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: statusCode,
+        durationMs: Math.round(elapsedTime),
+        address: ip,
+      },
+      'Request',
+    );
+    done();
+  });
   return api;
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { PgBoss, type Job as QueuedJob, type JobResult } from 'pg-boss';
+import { PgBoss, type Job as QueuedJob, type JobResult, type QueueResult } from 'pg-boss';
 import type { ServerContext } from '../context.ts';
 import { FEATURES } from '../feature-list.ts';
 import type { Job } from './definitions.ts';
@@ -27,13 +27,14 @@ export interface JobRunner {
   stopWorkers: () => Promise<void>;
   /** Runs each schedule and all queued jobs, delayed retries included. Requires stopped workers. */
   runPendingJobs: () => Promise<void>;
+  listQueues: () => Promise<QueueResult[]>;
   close: () => Promise<void>;
 }
 
-export async function createJobRunner(context: ServerContext): Promise<JobRunner> {
+export async function createJobRunner(context: ServerContext, features = FEATURES): Promise<JobRunner> {
   const { database, logger } = context;
-  const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
-  const schedules = FEATURES.flatMap((feature) => feature.schedules ?? []);
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const schedules = features.flatMap((feature) => feature.schedules ?? []);
   let relay: { controller: AbortController; completion: Promise<void> } | null = null;
 
   const boss = new PgBoss({
@@ -120,6 +121,7 @@ export async function createJobRunner(context: ServerContext): Promise<JobRunner
   return {
     startWorkers,
     stopWorkers,
+    listQueues: () => boss.getQueues(),
     async runPendingJobs() {
       await runQueuedJobs(true);
       for (const { name, run } of schedules) await runAndLogFailure(name, () => run(context));

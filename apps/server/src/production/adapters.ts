@@ -22,7 +22,8 @@ export async function createFileStorage({ storage }: Configuration): Promise<Fil
 /** Emails carry sign-in codes, so a connection that leaves the machine must use TLS unless the URL opts out. */
 export function getSmtpUrl({ SMTP_URL }: Configuration): string {
   const url = new URL(SMTP_URL);
-  if (!isLoopbackUrl(SMTP_URL) && !url.searchParams.has('requireTLS')) url.searchParams.set('requireTLS', 'true');
+  if (!isLoopbackUrl(SMTP_URL) && !url.searchParams.has('requireTLS'))
+    url.searchParams.set('requireTLS', 'true');
   return url.href;
 }
 
@@ -48,7 +49,10 @@ async function createAndroidSender({ fcm }: Configuration, logger: Logger): Prom
   const { createFcmSender } = await import('../integrations/fcm/fcm-sender.ts');
   const { createFcmAccessTokenProvider } = await import('../integrations/fcm/fcm-access-token.ts');
   const serviceAccount = { clientEmail: fcm.FCM_CLIENT_EMAIL, privateKey: fcm.FCM_PRIVATE_KEY };
-  return createFcmSender({ projectId: fcm.FCM_PROJECT_ID, getAccessToken: createFcmAccessTokenProvider(serviceAccount) });
+  return createFcmSender({
+    projectId: fcm.FCM_PROJECT_ID,
+    getAccessToken: createFcmAccessTokenProvider(serviceAccount),
+  });
 }
 
 export async function createPushSender(configuration: Configuration, logger: Logger): Promise<PushSender> {

@@ -23,7 +23,11 @@ const secureUrlSchema = z
 const proxyListSchema = z
   .string()
   .transform((text) => (text === 'none' ? [] : text.split(',').map((address) => address.trim())))
-  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected none, or addresses and CIDR ranges')));
+  .pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected none, or addresses and CIDR ranges'),
+    ),
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -75,26 +79,29 @@ const xeroSchema = z.object({
 });
 
 /** Returns null if no variable of the group is set. Setting one requires the others. */
-function parseOptionalGroup<Schema extends z.ZodObject>(schema: Schema): z.output<Schema> | null {
-  const isConfigured = Object.keys(schema.shape).some((name) => process.env[name]);
-  return isConfigured ? parseEnvironment(schema as z.ZodType<z.output<Schema>>) : null;
+function parseOptionalGroup<Shape extends z.ZodRawShape>(
+  schema: z.ZodObject<Shape>,
+  variables: NodeJS.ProcessEnv,
+) {
+  const isConfigured = Object.keys(schema.shape).some((name) => variables[name]);
+  return isConfigured ? parseEnvironment(schema, variables) : null;
 }
 
-function parseStorage(directory: string | undefined) {
-  const s3 = parseOptionalGroup(s3Schema);
+function parseStorage(directory: string | undefined, variables: NodeJS.ProcessEnv) {
+  const s3 = parseOptionalGroup(s3Schema, variables);
   if (s3 && !directory) return { type: 's3', ...s3 } as const;
   if (directory && !s3) return { type: 'directory', directory } as const;
   throw new StartupError('Invalid configuration. Set either STORAGE_DIRECTORY or the S3_* variables.');
 }
 
-export function readConfiguration() {
-  const environment = parseEnvironment(environmentSchema);
+export function readConfiguration(variables = process.env) {
+  const environment = parseEnvironment(environmentSchema, variables);
   return {
     ...environment,
-    storage: parseStorage(environment.STORAGE_DIRECTORY),
-    apns: parseOptionalGroup(apnsSchema),
-    fcm: parseOptionalGroup(fcmSchema),
-    xero: parseOptionalGroup(xeroSchema),
+    storage: parseStorage(environment.STORAGE_DIRECTORY, variables),
+    apns: parseOptionalGroup(apnsSchema, variables),
+    fcm: parseOptionalGroup(fcmSchema, variables),
+    xero: parseOptionalGroup(xeroSchema, variables),
   };
 }
 

@@ -40,7 +40,9 @@ test('an API and two workers migrate an empty database at the same time', async 
   onTestFinished(() => dropDatabase(DATABASE_URL));
   const { startApi, startWorker } = server.stack;
 
-  const processes = await Promise.all([startApi, startWorker, startWorker].map((start) => start({ DATABASE_URL })));
+  const processes = await Promise.all(
+    [startApi, startWorker, startWorker].map((start) => start({ DATABASE_URL })),
+  );
 
   expect(await Promise.all(processes.map((started) => started.stop()))).toEqual([0, 0, 0]);
 });
@@ -68,7 +70,10 @@ describe('API process', () => {
   test("logs the client's address behind a trusted proxy", async () => {
     await fetch(`${instance.apiUrl}/health`, { headers: { 'x-forwarded-for': '203.0.113.7' } });
 
-    await vi.waitFor(() => expect(instance.logLines.join()).toContain('"address":"203.0.113.7"'), WAIT_OPTIONS);
+    await vi.waitFor(
+      () => expect(instance.logLines.join()).toContain('"address":"203.0.113.7"'),
+      WAIT_OPTIONS,
+    );
   });
 
   test('logs neither secrets nor card data', async () => {
@@ -79,7 +84,13 @@ describe('API process', () => {
     const { number } = (await client.post(`/cards/${card.id}/details`, { deviceSecret })).body;
 
     await vi.waitFor(() => expect(instance.logLines.join()).toContain('/cards/:id/details'), WAIT_OPTIONS);
-    const secrets = [number, deviceSecret, holder.password, holder.accessToken, server.stack.environment.STRIPE_SECRET_KEY];
+    const secrets = [
+      number,
+      deviceSecret,
+      holder.password,
+      holder.accessToken,
+      server.stack.environment.STRIPE_SECRET_KEY,
+    ];
     expect(secrets.filter((secret) => instance.logLines.join().includes(secret))).toEqual([]);
   });
 
@@ -88,7 +99,10 @@ describe('API process', () => {
     const stream = await openEventStream(instance, holder);
 
     const exit = instance.stop();
-    await vi.waitUntil(async () => (await fetch(`${instance.monitoringUrl}/ready`)).status === 503, WAIT_OPTIONS);
+    await vi.waitUntil(
+      async () => (await fetch(`${instance.monitoringUrl}/ready`)).status === 503,
+      WAIT_OPTIONS,
+    );
 
     expect((await fetch(`${instance.apiUrl}/health`)).status).toBe(200);
     await stream.closed;
@@ -102,7 +116,10 @@ test('the worker sends a changed limit to Stripe and reports its queues', async 
 
   const worker = await server.stack.startWorker();
 
-  const getLimit = () => server.stripe.state.getCard(card.issuerCardId).spending_controls.spending_limits[0].amount;
+  const getLimit = () =>
+    server.stripe.state.getCard(card.issuerCardId).spending_controls.spending_limits[0].amount;
   await vi.waitFor(() => expect(getLimit()).toBe(600_00), WAIT_OPTIONS);
-  expect(await readText(`${worker.monitoringUrl}/metrics`)).toContain('job_queue_jobs{queue="sync-card",state="queued"}');
+  expect(await readText(`${worker.monitoringUrl}/metrics`)).toContain(
+    'job_queue_jobs{queue="sync-card",state="queued"}',
+  );
 });

@@ -23,12 +23,20 @@ export function createApiMetrics(api: Api, { ledgerPool }: ServerContext): Regis
     registers,
   });
   api.addHook('onResponse', (request, reply, done) => {
-    const labels = { method: request.method, route: request.routeOptions.url ?? 'unknown', status: reply.statusCode };
+    const labels = {
+      method: request.method,
+      route: request.routeOptions.url ?? 'unknown',
+      status: reply.statusCode,
+    };
     requestDuration.observe(labels, reply.elapsedTime / 1000);
     done();
   });
 
-  const connectionCount = new Gauge({ name: 'http_open_connections', help: 'Includes event streams', registers });
+  const connectionCount = new Gauge({
+    name: 'http_open_connections',
+    help: 'Includes event streams',
+    registers,
+  });
   api.server.on('connection', (socket) => {
     connectionCount.inc();
     socket.once('close', () => connectionCount.dec());
@@ -65,7 +73,13 @@ export function createWorkerMetrics(jobs: JobRunner, { database }: ServerContext
     labelNames: ['queue', 'state'],
     registers,
     async collect() {
-      for (const { name: queue, queuedCount, deferredCount, activeCount, failedCount } of await jobs.listQueues()) {
+      for (const {
+        name: queue,
+        queuedCount,
+        deferredCount,
+        activeCount,
+        failedCount,
+      } of await jobs.listQueues()) {
         this.set({ queue, state: 'queued' }, queuedCount);
         this.set({ queue, state: 'deferred' }, deferredCount);
         this.set({ queue, state: 'active' }, activeCount);

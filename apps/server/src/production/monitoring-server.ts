@@ -22,7 +22,9 @@ export async function startMonitoringServer(
   const api = createApi(context.logger.child({}, { level: 'warn' }));
   let isShuttingDown = false;
 
-  api.get('/metrics', async (_request, reply) => reply.type(registry.contentType).send(await registry.metrics()));
+  api.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
   api.get('/live', () => ({ status: 'ok' }));
   api.get('/ready', () => {
     if (isShuttingDown) throw new DomainError('service_unavailable', 'The process is shutting down');

@@ -40,7 +40,9 @@ function toStripeSettings(configuration: Configuration): StripeSettings {
 }
 
 /** Creates the real adapters and migrates the database. The API and the worker share it. */
-export async function createRuntime(configuration: Configuration): Promise<{ context: ServerContext; features: Feature[] }> {
+export async function createRuntime(
+  configuration: Configuration,
+): Promise<{ context: ServerContext; features: Feature[] }> {
   await (await connectOrFail(configuration.DATABASE_URL)).end();
 
   const logger = createLogger(configuration.LOG_LEVEL);

@@ -33,7 +33,11 @@ export async function listUnconfirmedAuthorizations(
       issuerCardId,
       merchant: { name: merchantName, mcc },
       occurredAt,
-      requests: facts.requests.map(({ amountMinor, original }) => ({ amountMinor, original, declineReason: 'issuer' })),
+      requests: facts.requests.map(({ amountMinor, original }) => ({
+        amountMinor,
+        original,
+        declineReason: 'issuer',
+      })),
       reversedMinor: 0,
       isClosed: true,
     },

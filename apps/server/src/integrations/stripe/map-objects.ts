@@ -53,7 +53,11 @@ export function toDate(unixSeconds: number): Date {
   return new Date(unixSeconds * 1000);
 }
 
-function toOriginal(amounts: { currency: string; merchant_amount: number; merchant_currency: string }): OriginalAmount | null {
+function toOriginal(amounts: {
+  currency: string;
+  merchant_amount: number;
+  merchant_currency: string;
+}): OriginalAmount | null {
   const { currency, merchant_amount: amount, merchant_currency: merchantCurrency } = amounts;
   if (merchantCurrency === currency) return null;
   return {
@@ -62,7 +66,11 @@ function toOriginal(amounts: { currency: string; merchant_amount: number; mercha
   };
 }
 
-function toActivity({ card, merchant_data: merchant, created }: Stripe.Issuing.Authorization | Stripe.Issuing.Transaction) {
+function toActivity({
+  card,
+  merchant_data: merchant,
+  created,
+}: Stripe.Issuing.Authorization | Stripe.Issuing.Transaction) {
   return {
     issuerCardId: getObjectId(card),
     merchant: { name: merchant.name ?? merchant.network_id, mcc: merchant.category_code },
@@ -106,16 +114,23 @@ export function toSettlementEvent(transaction: Stripe.Issuing.Transaction): Capt
   const settlement = {
     ...toActivity(transaction),
     issuerRef: transaction.id,
-    authorizationRef: transaction.authorization && !isRefundReversal ? getObjectId(transaction.authorization) : null,
+    authorizationRef:
+      transaction.authorization && !isRefundReversal ? getObjectId(transaction.authorization) : null,
     amountMinor: Math.abs(transaction.amount),
     original: toOriginal(transaction),
   };
   // A transaction does not say whether it is the last capture. The authorization's own event closes the hold.
-  return transaction.amount < 0 ? { ...settlement, type: 'capture', isFinal: false } : { ...settlement, type: 'refund' };
+  return transaction.amount < 0
+    ? { ...settlement, type: 'capture', isFinal: false }
+    : { ...settlement, type: 'refund' };
 }
 
 export function toCardEvents({ id: issuerCardId, status, shipping }: Stripe.Issuing.Card): CardEvent[] {
-  const statusEvent: CardEvent = { type: 'status', issuerCardId, status: CARD_STATUSES[status] ?? 'inactive' };
+  const statusEvent: CardEvent = {
+    type: 'status',
+    issuerCardId,
+    status: CARD_STATUSES[status] ?? 'inactive',
+  };
   if (!shipping) return [statusEvent];
   const shipment = {
     status: SHIPMENT_STATUSES[shipping.status ?? ''] ?? 'pending',

@@ -23,9 +23,13 @@ export interface StripeIntegration {
   logger: Logger;
 }
 
-export async function processAuthorization({ handlers }: StripeIntegration, authorization: Stripe.Issuing.Authorization) {
+export async function processAuthorization(
+  { handlers }: StripeIntegration,
+  authorization: Stripe.Issuing.Authorization,
+) {
   // Captures first: otherwise closing the authorization would free the limit until their own events arrive.
-  for (const transaction of authorization.transactions) await handlers.onPaymentEvent(toSettlementEvent(transaction));
+  for (const transaction of authorization.transactions)
+    await handlers.onPaymentEvent(toSettlementEvent(transaction));
   await handlers.onPaymentEvent(toAuthorizationEvent(authorization));
 }
 
@@ -35,14 +39,27 @@ async function processDisputeFunds(
   options: Stripe.RequestOptions,
 ): Promise<void> {
   const dispute = event.data.object;
-  const purchase = toSettlementEvent(await stripe.issuing.transactions.retrieve(getObjectId(dispute.transaction), {}, options));
-  const movement = { ...purchase, amountMinor: dispute.amount, original: null, occurredAt: toDate(event.created) };
+  const purchase = toSettlementEvent(
+    await stripe.issuing.transactions.retrieve(getObjectId(dispute.transaction), {}, options),
+  );
+  const movement = {
+    ...purchase,
+    amountMinor: dispute.amount,
+    original: null,
+    occurredAt: toDate(event.created),
+  };
   const paymentRef = purchase.authorizationRef ?? purchase.issuerRef;
 
   await handlers.onPaymentEvent(
     event.type === 'issuing_dispute.funds_reinstated'
       ? { ...movement, type: 'refund', issuerRef: `${dispute.id}_reinstated`, authorizationRef: paymentRef }
-      : { ...movement, type: 'capture', issuerRef: `${dispute.id}_rescinded`, authorizationRef: null, isFinal: true },
+      : {
+          ...movement,
+          type: 'capture',
+          issuerRef: `${dispute.id}_rescinded`,
+          authorizationRef: null,
+          isFinal: true,
+        },
   );
 }
 
@@ -70,7 +87,10 @@ async function dispatchEvent(integration: StripeIntegration, event: Stripe.Event
     case 'issuing_token.created':
     case 'issuing_token.updated': {
       const issuerCardId = getObjectId(event.data.object.card);
-      const tokens = await stripe.issuing.tokens.list({ card: issuerCardId, status: 'active', limit: 100 }, options);
+      const tokens = await stripe.issuing.tokens.list(
+        { card: issuerCardId, status: 'active', limit: 100 },
+        options,
+      );
       const walletAdded = tokens.data.some((token) => token.wallet_provider);
       return handlers.onCardEvent({ type: 'wallet', issuerCardId, walletAdded });
     }

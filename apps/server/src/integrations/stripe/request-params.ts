@@ -12,7 +12,9 @@ function toAddressParams({ postalCode, ...address }: Address) {
 
 /** A card without explicit limits gets Stripe's default of 500 a day. */
 export function toSpendingControls(monthlyLimitMinor: number) {
-  return { spending_limits: [{ amount: monthlyLimitMinor * FALLBACK_LIMIT_FACTOR, interval: 'monthly' as const }] };
+  return {
+    spending_limits: [{ amount: monthlyLimitMinor * FALLBACK_LIMIT_FACTOR, interval: 'monthly' as const }],
+  };
 }
 
 /** Stripe accepts only Latin names. For another script, the name on the card is their Latin spelling. */
@@ -44,7 +46,9 @@ export function toCardParams(card: NewIssuerCard): Stripe.Issuing.CardCreatePara
     status: card.type === 'virtual' ? 'active' : 'inactive',
     spending_controls: toSpendingControls(card.monthlyLimitMinor),
     metadata: { card_id: card.cardId },
-    ...(shipping && { shipping: { name: transliterateName(shipping.name), address: toAddressParams(shipping.address) } }),
+    ...(shipping && {
+      shipping: { name: transliterateName(shipping.name), address: toAddressParams(shipping.address) },
+    }),
     ...(replacesIssuerCardId && { replacement_for: replacesIssuerCardId, replacement_reason: 'lost' }),
   };
 }

@@ -24,7 +24,8 @@ async function mapRejection<Result>(request: Promise<Result>): Promise<Result> {
     return await request;
   } catch (error) {
     // 409 is a concurrent request with the same idempotency key; 401, 403 and 429 are not the request's fault.
-    const isRejection = error instanceof Stripe.errors.StripeError && [400, 402, 404].includes(error.statusCode ?? 0);
+    const isRejection =
+      error instanceof Stripe.errors.StripeError && [400, 402, 404].includes(error.statusCode ?? 0);
     throw isRejection ? new IssuerRejectedError(error.message) : error;
   }
 }
@@ -52,7 +53,10 @@ export function createStripeCardIssuer(stripe: Stripe, settings: StripeSettings)
     },
 
     async createCardholder(cardholder) {
-      const options = { ...toRequestOptions(cardholder), idempotencyKey: `cardholder-${cardholder.idempotencyKey}` };
+      const options = {
+        ...toRequestOptions(cardholder),
+        idempotencyKey: `cardholder-${cardholder.idempotencyKey}`,
+      };
       const { id } = await mapRejection(cardholders.create(toCardholderParams(cardholder), options));
       return { issuerCardholderId: id };
     },
@@ -67,21 +71,27 @@ export function createStripeCardIssuer(stripe: Stripe, settings: StripeSettings)
 
     setStatus: (card, status) => updateCard(card, { status: status === 'active' ? 'active' : 'inactive' }),
 
-    setMonthlyLimit: (card, limitMinor) => updateCard(card, { spending_controls: toSpendingControls(limitMinor) }),
+    setMonthlyLimit: (card, limitMinor) =>
+      updateCard(card, { spending_controls: toSpendingControls(limitMinor) }),
 
     async terminateCard(card, reason) {
       try {
-        await updateCard(card, { status: 'canceled', cancellation_reason: reason === 'admin' ? undefined : reason });
+        await updateCard(card, {
+          status: 'canceled',
+          cancellation_reason: reason === 'admin' ? undefined : reason,
+        });
       } catch (error) {
         // Stripe rejects every update of a canceled card.
-        const isCanceled = error instanceof IssuerRejectedError && (await retrieveCard(card)).status === 'canceled';
+        const isCanceled =
+          error instanceof IssuerRejectedError && (await retrieveCard(card)).status === 'canceled';
         if (!isCanceled) throw error;
       }
     },
 
     async revealDetails(card) {
       const { number, cvc, exp_month, exp_year } = await retrieveCard(card, ['number', 'cvc']);
-      if (!number || !cvc) throw new IssuerRejectedError(`Card ${card.issuerCardId} has no number or cvc to expand`);
+      if (!number || !cvc)
+        throw new IssuerRejectedError(`Card ${card.issuerCardId} has no number or cvc to expand`);
       return { number, cvc, expiryMonth: exp_month, expiryYear: exp_year };
     },
 

@@ -20,7 +20,9 @@ function createRequestEvent(card, amountMinor) {
 }
 
 function runReconciliation(offsetMs = 0) {
-  const schedule = server.features.flatMap(({ schedules = [] }) => schedules).find(({ name }) => name === 'reconcile-stripe');
+  const schedule = server.features
+    .flatMap(({ schedules = [] }) => schedules)
+    .find(({ name }) => name === 'reconcile-stripe');
   return schedule.run({ ...server.context, clock: { now: () => new Date(Date.now() + offsetMs) } });
 }
 
@@ -30,7 +32,9 @@ describe('requests', () => {
   test('a card has an explicit limit with headroom at Stripe', async () => {
     const { card } = await createTestAccount(server, { monthlyLimitMinor: 500_00 });
 
-    expect(getStripeCard(card).spending_controls.spending_limits).toEqual([{ amount: 1000_00, interval: 'monthly' }]);
+    expect(getStripeCard(card).spending_controls.spending_limits).toEqual([
+      { amount: 1000_00, interval: 'monthly' },
+    ]);
   });
 
   test('a lost response creates one card', async () => {
@@ -40,7 +44,9 @@ describe('requests', () => {
 
     const card = await createTestCard(company);
 
-    expect(server.stripe.state.listObjects('issuing.card').filter(({ metadata }) => metadata.card_id === card.id)).toHaveLength(1);
+    expect(
+      server.stripe.state.listObjects('issuing.card').filter(({ metadata }) => metadata.card_id === card.id),
+    ).toHaveLength(1);
   });
 
   test('each name on a card has its own cardholder, which is reused', async () => {
@@ -56,7 +62,11 @@ describe('requests', () => {
 
   test("a company's connected account is named in its requests", async () => {
     const company = await createTestCompany(server);
-    await server.context.database.updateTable('companies').set({ issuerAccountId: 'acct_1' }).where('id', '=', company.companyId).execute();
+    await server.context.database
+      .updateTable('companies')
+      .set({ issuerAccountId: 'acct_1' })
+      .where('id', '=', company.companyId)
+      .execute();
 
     await createTestCard(company);
 
@@ -83,9 +93,15 @@ describe('requests', () => {
   test("the ephemeral key is created with the mobile SDK's API version", async () => {
     const { holder, card } = await createTestAccount(server);
 
-    const response = await holder.post(`/cards/${card.id}/wallet`, { wallet: 'apple_pay', sdkApiVersion: '2020-08-27' });
+    const response = await holder.post(`/cards/${card.id}/wallet`, {
+      wallet: 'apple_pay',
+      sdkApiVersion: '2020-08-27',
+    });
 
-    expect(response.body).toMatchObject({ status: 'available', credentials: { secret: expect.stringMatching(/^ek_/) } });
+    expect(response.body).toMatchObject({
+      status: 'available',
+      credentials: { secret: expect.stringMatching(/^ek_/) },
+    });
     expect(server.stripe.exchanges.at(-1).headers['stripe-version']).toBe('2020-08-27');
   });
 
@@ -93,7 +109,10 @@ describe('requests', () => {
     const { holder, card } = await createTestAccount(server);
     getStripeCard(card).wallets.apple_pay = { eligible: false, ineligible_reason: 'unsupported_region' };
 
-    const response = await holder.post(`/cards/${card.id}/wallet`, { wallet: 'apple_pay', sdkApiVersion: '2020-08-27' });
+    const response = await holder.post(`/cards/${card.id}/wallet`, {
+      wallet: 'apple_pay',
+      sdkApiVersion: '2020-08-27',
+    });
 
     expect(response.body).toEqual({ status: 'unavailable', reason: 'region_unsupported' });
   });
@@ -106,7 +125,13 @@ describe('requests', () => {
     const { admin, holder } = await createTestCompany(server);
     server.stripe.faults.status = status;
 
-    const card = { id: randomUUID(), holderId: holder.id, type: 'virtual', nameOnCard: 'Lena', monthlyLimitMinor: 1_00 };
+    const card = {
+      id: randomUUID(),
+      holderId: holder.id,
+      type: 'virtual',
+      nameOnCard: 'Lena',
+      monthlyLimitMinor: 1_00,
+    };
     expect((await admin.post('/cards', card)).body.code).toBe(code);
   });
 });
@@ -127,7 +152,11 @@ describe('webhooks', () => {
   test('an authorization that the network approved is held', async () => {
     const account = await createTestAccount(server, { monthlyLimitMinor: 10_00 });
 
-    await server.issuer.simulateAuthorization(account.card, { amountMinor: 50_00 }, { approved: true, reason: 'network_fallback' });
+    await server.issuer.simulateAuthorization(
+      account.card,
+      { amountMinor: 50_00 },
+      { approved: true, reason: 'network_fallback' },
+    );
 
     expect(await account.getSpentMinor()).toBe(50_00);
   });
@@ -138,7 +167,11 @@ describe('webhooks', () => {
   ])("Stripe's decline $reason is listed as $declineReason", async ({ reason, declineReason }) => {
     const account = await createTestAccount(server);
 
-    await server.issuer.simulateAuthorization(account.card, { amountMinor: 50_00 }, { approved: false, reason });
+    await server.issuer.simulateAuthorization(
+      account.card,
+      { amountMinor: 50_00 },
+      { approved: false, reason },
+    );
 
     expect(await account.listTransactions()).toMatchObject([{ status: 'declined', declineReason }]);
   });
@@ -193,16 +226,23 @@ describe('reconciliation', () => {
   test('applies the events that no webhook delivered', async () => {
     const account = await createTestAccount(server);
     server.issuer.isDeliveringEvents = false;
-    await server.issuer.simulateCapture((await account.authorizePayment(600_00)).issuerRef, { amountMinor: 487_30 });
+    await server.issuer.simulateCapture((await account.authorizePayment(600_00)).issuerRef, {
+      amountMinor: 487_30,
+    });
 
     await runReconciliation();
 
-    expect(await account.listTransactions()).toMatchObject([{ status: 'settled', amountMinor: 487_30, heldMinor: 0 }]);
+    expect(await account.listTransactions()).toMatchObject([
+      { status: 'settled', amountMinor: 487_30, heldMinor: 0 },
+    ]);
   });
 
   test('locks a card that was frozen at Stripe', async () => {
     const { holder, card } = await createTestAccount(server);
-    server.stripe.state.addEvent('issuing_card.updated', Object.assign(getStripeCard(card), { status: 'inactive' }));
+    server.stripe.state.addEvent(
+      'issuing_card.updated',
+      Object.assign(getStripeCard(card), { status: 'inactive' }),
+    );
 
     await runReconciliation();
 

@@ -10,20 +10,33 @@ const routeOptions = { config: { access: 'public' }, schema: { hide: true } } as
 
 function verifyEvent(request: FastifyRequest, secret: string): Stripe.Event {
   try {
-    return Stripe.webhooks.constructEvent(request.body as Buffer, request.headers['stripe-signature'] ?? '', secret);
+    return Stripe.webhooks.constructEvent(
+      request.body as Buffer,
+      request.headers['stripe-signature'] ?? '',
+      secret,
+    );
   } catch {
     throw new DomainError('validation_failed', 'Stripe-Signature: Does not match the body, or has expired');
   }
 }
 
-export function registerWebhookRoutes(api: Api, integration: StripeIntegration, settings: StripeSettings): void {
+export function registerWebhookRoutes(
+  api: Api,
+  integration: StripeIntegration,
+  settings: StripeSettings,
+): void {
   // The signature covers the exact bytes.
-  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
 
   api.post('/webhooks/stripe/authorizations', routeOptions, async (request, reply) => {
     const event = verifyEvent(request, settings.authorizationWebhookSecret);
     if (event.type !== 'issuing_authorization.request' || !event.data.object.pending_request) {
-      throw new DomainError('validation_failed', `type: Expected issuing_authorization.request, received ${event.type}`);
+      throw new DomainError(
+        'validation_failed',
+        `type: Expected issuing_authorization.request, received ${event.type}`,
+      );
     }
     const authorizationRequest = toAuthorizationRequest(event.data.object, event.data.object.pending_request);
     const { approved } = await integration.handlers.onAuthorization(authorizationRequest);
