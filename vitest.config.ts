@@ -16,6 +16,7 @@ export default defineConfig({
         },
       },
       { test: { name: 's3', include: ['test/s3/**/*.test.ts'], ...timeouts } },
+      { test: { name: 'faults', include: ['test/faults/**/*.test.ts'], globalSetup, ...timeouts } },
       { test: { name: 'native', include: ['test/native/**/*.test.ts'], ...timeouts } },
       {
         test: {

@@ -111,12 +111,21 @@ function createSaveValues(
   ];
 }
 
-function publishChanges({ liveEvents }: ServerContext, card: PaymentCard, changes: StateChange[]): void {
+function publishTransactions(
+  { liveEvents }: ServerContext,
+  card: PaymentCard,
+  transactions: TransactionState[],
+): void {
   const { companyId, cardId, holderId } = card;
-  for (const { next } of changes) {
-    liveEvents.publishChange({ type: 'transaction', id: next.id, holderId: next.holderId, companyId });
+  for (const transaction of transactions) {
+    liveEvents.publishChange({
+      type: 'transaction',
+      id: transaction.id,
+      holderId: transaction.holderId,
+      companyId,
+    });
   }
-  if (changes.length > 0) liveEvents.publishChange({ type: 'card', id: cardId, holderId, companyId });
+  if (transactions.length > 0) liveEvents.publishChange({ type: 'card', id: cardId, holderId, companyId });
 }
 
 /** Applies `addFacts` under the card's and the company's lock, and posts the resulting ledger entries. */
@@ -141,7 +150,12 @@ export async function updatePayment<Result>(
       client.query('commit'),
     ]);
     isCommitted = true;
-    publishChanges(context, key.card, changes);
+    // A redelivery publishes too: the instance that committed the first delivery may have died before it did.
+    publishTransactions(
+      context,
+      key.card,
+      changes.length > 0 ? changes.map(({ next }) => next) : loaded.payment,
+    );
     return result;
   } finally {
     // Closing the connection rolls back a failed transaction.

@@ -6,6 +6,8 @@ import type { Database } from '../../database/connection.ts';
 export const NOTIFICATION_CHANNEL = 'live_events';
 // Keeps a payload below PostgreSQL's limit of 8000 bytes.
 const MAX_CHANGES_PER_NOTIFICATION = 40;
+// A pooled connection may have been closed. A longer outage also closes the streams, whose clients refetch.
+const RETRY_COUNT = 2;
 
 /** Names what changed. The instance that holds a recipient's stream loads the current data. */
 export type LiveChange = { companyId: string } & (
@@ -28,16 +30,23 @@ export function createLiveEventPublisher(database: Database, logger: Logger): Li
   const pendingChanges: LiveChange[] = [];
   let sending: Promise<void> | null = null;
 
+  async function sendNotification(payload: string, remainingRetryCount: number): Promise<void> {
+    try {
+      await sql`select pg_notify(${NOTIFICATION_CHANNEL}, ${payload})`.execute(database);
+    } catch (error) {
+      logger.warn(error, 'Publishing live events failed');
+      if (remainingRetryCount > 0) await sendNotification(payload, remainingRetryCount - 1);
+    }
+  }
+
   async function sendPendingChanges(): Promise<void> {
     // Yield once, so that the changes of one commit share a notification.
     await Promise.resolve();
     while (pendingChanges.length > 0) {
-      const payload = JSON.stringify(pendingChanges.splice(0, MAX_CHANGES_PER_NOTIFICATION));
-      try {
-        await sql`select pg_notify(${NOTIFICATION_CHANNEL}, ${payload})`.execute(database);
-      } catch (error) {
-        logger.warn(error, 'Publishing live events failed');
-      }
+      await sendNotification(
+        JSON.stringify(pendingChanges.splice(0, MAX_CHANGES_PER_NOTIFICATION)),
+        RETRY_COUNT,
+      );
     }
     sending = null;
   }

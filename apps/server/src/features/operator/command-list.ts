@@ -4,6 +4,7 @@ import { listCompaniesCommand } from './commands/list-companies.ts';
 import { recordRepaymentCommand } from './commands/record-repayment.ts';
 import { setCashbackRateCommand } from './commands/set-cashback-rate.ts';
 import { setCreditLimitCommand } from './commands/set-credit-limit.ts';
+import { verifyLedgerCommand } from './commands/verify-ledger.ts';
 import type { OperatorCommand } from './operator-command.ts';
 
 export const OPERATOR_COMMANDS: OperatorCommand[] = [
@@ -13,4 +14,5 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
   setCashbackRateCommand,
   recordRepaymentCommand,
   importPerksCommand,
+  verifyLedgerCommand,
 ];
