@@ -11,7 +11,8 @@ import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts'
 
 const HEADER_LINE_COUNT = 8;
 const LINES_PER_CHECK = 3;
-const HEAVY_BLUR_SIGMA = 1.4;
+// Another model and bolder strokes make other mistakes than the first pass, so agreement is evidence.
+const REREADING_PASSES = [{ language: 'deu', blurSigma: 1.3 }, { language: 'eng', blurSigma: 1.8 }] as const;
 const DATE_LIKE_PATTERN = /\d\W{1,2}\w{1,3}\W{1,2}\d{2}|20[12]\d|dat(e|um)/i;
 const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
 
@@ -31,21 +32,22 @@ async function readLines(pages: PreparedPage[], isComplete: (lines: string[]) =>
   return lines;
 }
 
-/** Reads the lines that may hold an unconfirmed field again, with another model and bolder strokes. */
+/** Reads the lines that may hold an unconfirmed field again. */
 async function rereadLines(
   pages: PreparedPage[],
   firstReading: string[],
-  parsed: ParsedText,
+  { receipt, isTotalConfirmed }: ParsedText,
+  { language, blurSigma }: (typeof REREADING_PASSES)[number],
 ): Promise<string[]> {
   const needsRereading = (text: string) =>
-    (!parsed.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
-    (!parsed.isTotalConfirmed && (AMOUNT_LIKE_PATTERN.test(text) || getLineLabel(text) !== null));
+    (!receipt.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
+    (!isTotalConfirmed && (AMOUNT_LIKE_PATTERN.test(text) || getLineLabel(text) !== null));
   const pageLines = pages.flatMap((page) => page.lines.map((line) => ({ image: page.image, line })));
   const lines: string[] = [];
   for (const [index, { image, line }] of pageLines.entries()) {
     if (!needsRereading(firstReading[index] ?? '')) continue;
-    const lineImage = await enhanceContrast(drawTextLine(image, line), HEAVY_BLUR_SIGMA);
-    lines.push((await recognizeText(lineImage, 'deu', 'line')).text);
+    const lineImage = await enhanceContrast(drawTextLine(image, line), blurSigma);
+    lines.push((await recognizeText(lineImage, language, 'line')).text);
   }
   return lines;
 }
@@ -62,10 +64,12 @@ async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): 
     const { receipt, isTotalConfirmed } = parse([lines]);
     return isTotalConfirmed && receipt.vatLines.length > 0 && receipt.time !== null;
   });
-  const readings = [firstReading, await rereadLines(pages, firstReading, parse([firstReading]))];
-  const { receipt, isTotalConfirmed, isDateConfirmed } = parse(readings);
-  const hasText = receipt.totalMinor !== null || receipt.date !== null;
-  if ((isTotalConfirmed && isDateConfirmed) || !hasText) return receipt;
+  const readings = [firstReading];
+  for (const pass of REREADING_PASSES) readings.push(await rereadLines(pages, firstReading, parse(readings), pass));
+
+  const { receipt, isTotalConfirmed } = parse(readings);
+  const hasFields = receipt.totalMinor !== null || receipt.date !== null;
+  if ((isTotalConfirmed && receipt.isDateConfirmed) || !hasFields) return receipt;
   return parse([...readings, await readWholePages(pages)]).receipt;
 }
 
@@ -99,6 +103,7 @@ export async function extractImages(images: GrayImage[], latestDate: string): Pr
       currency: 'EUR',
       alternativeTotalsMinor: [],
       alternativeDates: [],
+ isDateConfirmed: true,
       documentId: signature || null,
     };
   }

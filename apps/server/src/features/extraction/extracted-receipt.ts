@@ -19,6 +19,8 @@ export interface ExtractedReceipt {
   date: string | null;
   /** Other readings of the date that are nearly as likely. */
   alternativeDates: string[];
+  /** False if OCR read the date only once or its readings disagree. */
+  isDateConfirmed: boolean;
   /** Local time of day as HH:MM. */
   time: string | null;
   merchantName: string | null;

@@ -15,7 +15,8 @@ export function extractEInvoice(content: Uint8Array): ExtractedReceipt {
     currency: invoice.currency,
     date: invoice.issueDate,
     alternativeDates: [],
-    time: null,
+    isDateConfirmed: true,
+ time: null,
     merchantName: seller.name?.slice(0, MAX_MERCHANT_NAME_LENGTH).toWellFormed() ?? null,
     vatLines: invoice.taxes
       .map(({ rateBasisPoints, netMinor, taxMinor }) => ({

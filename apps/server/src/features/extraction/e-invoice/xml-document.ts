@@ -32,9 +32,15 @@ const parser = new XMLParser({
   transformTagName: (name) => CII_NAMES_BY_ZUGFERD_1_NAME.get(name) ?? name,
 });
 
+function decodeXml(content: Uint8Array): string {
+  const declaration = new TextDecoder().decode(content.subarray(0, 200));
+  const encoding = /^<\?xml[^>]* encoding=["'](iso-8859-15?|windows-1252)["']/i.exec(declaration)?.[1];
+  return new TextDecoder(encoding).decode(content).trimStart();
+}
+
 /** Refuses a DOCTYPE, which no e-invoice needs, so that no entity can be declared or resolved. */
 export function parseXmlDocument(content: Uint8Array): XmlElement {
-  const xml = new TextDecoder().decode(content).trimStart();
+  const xml = decodeXml(content);
   if (xml.includes('<!DOCTYPE')) {
     throw new UnreadableReceiptError('not_an_invoice', 'XML document must not contain a DOCTYPE declaration');
   }

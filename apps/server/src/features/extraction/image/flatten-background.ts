@@ -10,7 +10,7 @@ const MAX_NOISE_LEVEL = 40;
 const MIN_PAPER_BRIGHTNESS_RATIO = 0.25;
 
 function filterAxis(source: Uint8Array, stride: number, extremum: 'max' | 'min'): Uint8Array {
-  const target = source.slice();
+  const target = new Uint8Array(source);
   for (let offset = -CLOSING_RADIUS * stride; offset <= CLOSING_RADIUS * stride; offset += stride) {
     const end = Math.min(source.length, source.length - offset);
     for (let index = Math.max(0, -offset); index < end; index++) {

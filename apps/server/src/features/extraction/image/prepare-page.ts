@@ -2,7 +2,7 @@ import { enhanceContrast } from './enhance-contrast.ts';
 import { findTextLines, type TextLine } from './find-text-lines.ts';
 import { flattenBackground } from './flatten-background.ts';
 import { drawTextLine } from './draw-text-line.ts';
-import { type GrayImage, WHITE } from './gray-image.ts';
+import { type GrayImage, scaleImage, WHITE } from './gray-image.ts';
 import { getMedian } from './quantile.ts';
 import { recognizeText } from './recognize-text.ts';
 import { rectifyText } from './rectify-text.ts';
@@ -13,7 +13,7 @@ const BLUR_SIGMA = 0.8;
 const MAX_LINE_COUNT = 200;
 const PROBE_LINE_COUNT = 3;
 const PROBE_GLYPH_COUNT = 16;
-const UPRIGHT_CONFIDENCE = 80;
+const UPRIGHT_CONFIDENCE = 62;
 const MIN_TEXT_CONFIDENCE = 35;
 
 /** An upright page with horizontal lines. */
@@ -59,15 +59,15 @@ async function prepareDarkText(source: GrayImage): Promise<PreparedPage | null> 
   return rotatedPage.confidence > page.confidence ? rotatedPage : page;
 }
 
-function isMostlyDark({ pixels }: GrayImage): boolean {
-  return getMedian([...pixels.filter((_, index) => index % 997 === 0)]) < WHITE / 3;
+async function isMostlyDark(image: GrayImage): Promise<boolean> {
+  return getMedian([...(await scaleImage(image, 1 / 32)).pixels]) < WHITE / 3;
 }
 
 /** Finds the text in a photo, a scan or a screenshot, in any rotation. Returns null if there is none. */
 export async function preparePage(source: GrayImage): Promise<PreparedPage | null> {
   const page = await prepareDarkText(source);
   const confidence = page?.confidence ?? 0;
-  if (confidence < UPRIGHT_CONFIDENCE && isMostlyDark(source)) {
+  if (confidence < UPRIGHT_CONFIDENCE && (await isMostlyDark(source))) {
     // A screenshot in dark mode has light text.
     const invertedPage = await prepareDarkText({
       ...source,

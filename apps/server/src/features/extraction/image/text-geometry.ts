@@ -4,10 +4,11 @@ import type { GrayImage } from './gray-image.ts';
 
 const MIN_GLYPH_SIZE = 7;
 const MAX_GLYPH_SIZE = 150;
+const MIN_GLYPH_INK_RATIO = 0.14;
 const MIN_GLYPH_COUNT = 12;
 const MAX_GLYPH_COUNT = 4000;
 const DEGREE = Math.PI / 180;
-const MARGIN_IN_GLYPHS = 2.5;
+const MARGIN_IN_GLYPHS = 4;
 
 interface Point {
   x: number;
@@ -47,11 +48,11 @@ function getTypicalGlyphSize(glyphs: Glyph[]): number {
 function findGlyphs(image: GrayImage): Glyph[] {
   const regions = findInkRegions(image, calculateInkThreshold(image.pixels))
     .map((region) => ({ ...region, size: Math.max(region.width, region.height) }))
-    .filter(({ size }) => size >= MIN_GLYPH_SIZE && size <= MAX_GLYPH_SIZE);
+    .filter(({ size }) => size >= MIN_GLYPH_SIZE && size <= MAX_GLYPH_SIZE)
+    // Wood grain, creases and the paper's edge are streaks, with less ink for their length than a letter.
+    .filter(({ size, inkPixelCount }) => inkPixelCount >= size ** 2 * MIN_GLYPH_INK_RATIO);
   const typicalSize = getTypicalGlyphSize(regions);
-  return regions
-    .filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.2)
-    .slice(0, MAX_GLYPH_COUNT);
+  return regions.filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.2).slice(0, MAX_GLYPH_COUNT);
 }
 
 function projectPoints(points: Point[], { origin, angle, convergence }: Projection): Point[] {
@@ -122,11 +123,22 @@ function fitProjection(glyphs: Glyph[], glyphSize: number): Projection {
   return best.projection;
 }
 
-/** Keeps the points that are part of a word. The texture of a table rarely forms such rows. */
-function selectWordPoints(points: Point[], glyphSize: number): Point[] {
-  const isInSameWord = (first: Point, second: Point) =>
-    Math.abs(first.y - second.y) < glyphSize * 0.25 && Math.abs(first.x - second.x) < glyphSize * 2.5;
-  return points.filter((point) => points.filter((other) => isInSameWord(point, other)).length >= 4);
+function selectRowPoints(points: Point[], glyphSize: number, minRowLength: number): Point[] {
+  const isInSameRow = (first: Point, second: Point) =>
+    Math.abs(first.y - second.y) < glyphSize * 0.2 && Math.abs(first.x - second.x) < glyphSize * 3;
+  return points.filter((point) => points.filter((other) => isInSameRow(point, other)).length >= minRowLength);
+}
+
+/** Keeps long words, which the texture of a table rarely imitates, and the short ones near them, such as amounts. */
+function selectTextPoints(points: Point[], glyphSize: number): Point[] {
+  const shortWordPoints = selectRowPoints(points, glyphSize, 2);
+  const longWordPoints = selectRowPoints(shortWordPoints, glyphSize, 5);
+  const isNearLongWord = (point: Point) =>
+    longWordPoints.some(({ x, y }) => {
+      const isOnSameLine = Math.abs(y - point.y) < glyphSize * 0.2;
+      return isOnSameLine || Math.hypot(x - point.x, y - point.y) < glyphSize * 6;
+    });
+  return shortWordPoints.filter(isNearLongWord);
 }
 
 /** Locates the text in a flattened image. Returns null if the image has none. */
@@ -135,7 +147,7 @@ export function measureTextGeometry(image: GrayImage): TextGeometry | null {
   if (glyphs.length < MIN_GLYPH_COUNT) return null;
   const glyphSize = getTypicalGlyphSize(glyphs);
   const projection = fitProjection(glyphs, glyphSize);
-  const points = selectWordPoints(projectPoints(glyphs, projection), glyphSize);
+  const points = selectTextPoints(projectPoints(glyphs, projection), glyphSize);
   if (points.length === 0) return null;
 
   const margin = glyphSize * MARGIN_IN_GLYPHS;

@@ -1,10 +1,11 @@
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
+import { isDollarCurrency } from '../text/find-currency.ts';
 import { mentionsMerchant } from './merchant-match.ts';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_TIP_RATIO = 0.3;
-const DOLLAR_CURRENCIES = new Set(['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN']);
+
 
 export interface MatchCandidate {
   id: string;
@@ -28,9 +29,8 @@ export interface MatchEvidence {
   dayDistance: number;
   /** Minutes between the receipt's time and the payment; Infinity without a time. */
   minuteDistance: number;
+  /** The payment's date is another reading of the receipt's date, or one digit from an unconfirmed one. */
   isAlternativeDate: boolean;
-  /** The dates differ in one digit, which OCR may have misread. */
-  isSimilarDate: boolean;
   isMerchantMentioned: boolean;
 }
 
@@ -44,7 +44,7 @@ function differsInOneCharacter(first: string, second: string): boolean {
 /** A printed `$` is extracted as USD but stands for any dollar. */
 function isCompatibleCurrency({ currency, source }: ExtractedReceipt, chargedCurrency: string): boolean {
   if (currency === null || currency === chargedCurrency) return true;
-  return currency === 'USD' && source !== 'e_invoice' && DOLLAR_CURRENCIES.has(chargedCurrency);
+  return currency === 'USD' && source !== 'e_invoice' && isDollarCurrency(chargedCurrency);
 }
 
 function compareAmounts(receipt: ExtractedReceipt, candidate: MatchCandidate): AmountEvidence {
@@ -73,8 +73,7 @@ export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandi
     dayDistance: date ? Math.abs(Date.parse(date) - Date.parse(candidate.localDate)) / DAY_MS : Infinity,
     minuteDistance:
       date && time ? Math.abs(Date.parse(`${date}T${time}Z`) - paymentTimeMs) / MINUTE_MS : Infinity,
-    isAlternativeDate: receipt.alternativeDates.includes(candidate.localDate),
-    isSimilarDate: receipt.source === 'ocr' && differsInOneCharacter(date ?? '', candidate.localDate),
+    isAlternativeDate: receipt.alternativeDates.includes(candidate.localDate) || (!receipt.isDateConfirmed && differsInOneCharacter(date ?? '', candidate.localDate)),
     isMerchantMentioned: mentionsMerchant(receipt.searchText, candidate.merchantName),
   };
 }

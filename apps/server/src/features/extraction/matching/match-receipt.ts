@@ -80,10 +80,10 @@ function findCertainMatch<Candidate extends MatchCandidate>(
   return isCertain && candidate.receiptCount === 0 ? candidate : null;
 }
 
-function scoreDate({ dayDistance, isAlternativeDate, isSimilarDate }: MatchEvidence): number {
+function scoreDate({ dayDistance, isAlternativeDate }: MatchEvidence): number {
   if (dayDistance === 0) return 30;
   const proximityScore = 24 / (1 + dayDistance / MAX_INVOICE_DAY_DISTANCE);
-  return Math.max(isAlternativeDate ? 20 : 0, isSimilarDate ? 9 : 0, proximityScore);
+  return Math.max(isAlternativeDate ? 15 : 0, proximityScore);
 }
 
 function scoreCandidate(candidate: MatchCandidate, evidence: MatchEvidence): number {

@@ -14,7 +14,10 @@ export interface AmountLine {
 const DATE_OR_TIME_PATTERN =
   /\b\d{1,2}([./-])\d{1,2}\1(20)?\d{2}\b|\b\d{1,2}:\d{2}(:\d{2})?\b|\b\d{1,2}\.\d{2} ?uhr/gi;
 const RATE_PATTERN = /(?<![\d.,])(\d{1,2})(?:[.,] ?(\d{1,3}))? ?%/;
+// In a row of a VAT table, the percent sign is often in the heading or misread as a digit.
+const TABLE_RATE_PATTERN = /(?<![\d.,])([12]?\d)(?:[.,]0{1,2}[^\s.,]?)(?=(?:\D+\d+[.,] ?\d{2}){2})/;
 const BARE_AMOUNT_PATTERN = /^\W*((EURO?|USD|GBP|CHF|[€$£])\W*\d[\d., ]+|\d[\d., ]+(EURO?|USD|GBP|CHF))\W*$/i;
+const SUGGESTED_TIP_PATTERN = /\d ?%.*\d[.,]\d{2}.*\btotal\b.*\d/i;
 const NEGATIVE_PATTERN = /(^|[\s€$£])[-−][€$£]?\d[\d.,]*\d|\d[.,]\d{2}-(\s|$)/;
 // OCR puts spaces around the decimal separator of monospaced print.
 const DECIMAL_AMOUNT_PATTERN =
@@ -41,21 +44,28 @@ function parseAmounts(text: string, label: LineLabel | null, exponent: number): 
     .map((whole) => parseDigits(whole) * 10 ** exponent);
 }
 
+/** Rounds to a tenth of a percent, which corrects a misread last digit. */
+function parseRate(text: string): number | null {
+  const match = RATE_PATTERN.exec(text) ?? TABLE_RATE_PATTERN.exec(text);
+  return match && Math.round(Number(`${match[1]}.${match[2] ?? 0}`) * 10) * 10;
+}
+
 function parseAmountLine(text: string, exponent: number): AmountLine {
   const label = getLineLabel(text);
-  const rateMatch = RATE_PATTERN.exec(text);
+  
   const numericText = text.replace(RATE_PATTERN, ' ').replace(DATE_OR_TIME_PATTERN, ' ');
   return {
     label,
     amounts: parseAmounts(numericText, label, exponent),
     isNegative: NEGATIVE_PATTERN.test(numericText),
-    rate: rateMatch && Math.round(Number(`${rateMatch[1]}.${rateMatch[2] ?? 0}`) * 100),
+    rate: parseRate(text),
     isBareAmount: BARE_AMOUNT_PATTERN.test(text),
   };
 }
 
 /** An amount that stands alone takes the label of the line above it, if that line has no amount. */
-export function parseAmountLines(texts: string[], exponent: number): AmountLine[] {
+export function parseAmountLines(allTexts: string[], exponent: number): AmountLine[] {
+  const texts = allTexts.filter((text) => !SUGGESTED_TIP_PATTERN.test(text));
   const lines = texts.map((text) => parseAmountLine(text, exponent));
   return lines.map((line, index) => {
     const previous = lines[index - 1];

@@ -17,21 +17,24 @@ const SYMBOL_PATTERNS = Object.entries({
   BRL: /R\$ ?\d/g,
 });
 
-const CODE_WEIGHT = 3;
+const CODE_WEIGHT = 2;
+const DOLLAR_CURRENCIES = new Set(['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN']);
 // Euro-area tax terms, for receipts that print no currency.
-const EURO_HINT_PATTERN = /\b(USt|St(euer)?[.-]+ ?Nr|Siret|DE ?\d{9}|ATU ?\d{8})/i;
+const EURO_HINT_PATTERN = /\b(USt|St(euer)?[. -]+Nr|Siret|DE ?\d{9}|ATU ?\d{8})/i;
+
+export function isDollarCurrency(currency: string): boolean {
+  return DOLLAR_CURRENCIES.has(currency);
+}
 
 /** OCR invents single symbols, so minSymbolCount of them must agree. */
 export function findCurrency(text: string, minSymbolCount: number): string | null {
-  const codeVotes = (text.match(CURRENCY_CODE_PATTERN) ?? []).map((value) => ({
-    value,
-    weight: CODE_WEIGHT,
+  const codes: string[] = text.match(CURRENCY_CODE_PATTERN) ?? [];
+  const dollarCurrency = codes.find(isDollarCurrency) ?? 'USD';
+  const codeVotes = codes.map((value) => ({ value, weight: CODE_WEIGHT }));
+  const symbolVotes = SYMBOL_PATTERNS.map(([currency, pattern]) => ({
+    value: currency === 'USD' ? dollarCurrency : currency,
+    weight: text.match(pattern)?.length ?? 0,
   }));
-  // A dollar sign says less than a code such as CAD, however often it is printed.
-  const symbolVotes = SYMBOL_PATTERNS.map(([value, pattern]) => {
-    const symbolCount = text.match(pattern)?.length ?? 0;
-    return { value, weight: value === 'USD' ? Math.min(symbolCount, CODE_WEIGHT - 0.5) : symbolCount };
-  });
   const [best] = rankVotes([...codeVotes, ...symbolVotes]);
   if (best && best.weight >= minSymbolCount) return best.value;
   return EURO_HINT_PATTERN.test(text) ? 'EUR' : null;

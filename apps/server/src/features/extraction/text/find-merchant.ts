@@ -2,12 +2,13 @@ export const MAX_MERCHANT_NAME_LENGTH = 80;
 const HEADER_LINE_COUNT = 8;
 
 const LEGAL_FORM_PATTERN =
-  /^.*?\p{L}{2}.*?[ ,](GmbH|AG|SE|KG|OHG|UG|e\.K\.|Ltd|Limited|LLC|Inc|B\.V\.|S\.?A\.?R\.?L|S\.?A\.?S|S\.r\.l\.|S\.L\.|Sdn\.? Bhd)(?!\p{L})/iu;
+  /^.*?\p{L}{4}.*?[ ,](G[mn]bH|GMBH|AG|SE|KG|OHG|UG|e\.K\.|Ltd|LTD|Limited|LLC|Inc|INC|B\.V\.|SARL|SAS|S\.r\.l\.|S\.L\.)(?!\p{L})/u;
+const DOCUMENT_TITLE_PATTERN = /^(tax )?(rechnung|quittung|kassenbon|invoice|receipt|factu(re|ur|ra))\b\W*/i;
 const NON_NAME_PATTERN =
-  /rechnung|quittung|beleg|invoice|receipt|factu|willkommen|welcome|danke|thank|\b(tel|fax|date|datum|page|seite|from|to|von|an)\b|stra(ss|ß|b)e|str\.|\d{4}|\d[.,]\d{2}|@/i;
+  /beleg|willkommen|welcome|danke|thank|^(tel|fax|date|datum|page|seite|from|to|von|an|nr|no|number)\b|\b(qty|amount|total)\b|\d{4}|\d[.,]\d{2}|\D \d+$|[@:]/i;
 
 function trimDecoration(line: string): string {
-  return line.replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '');
+  return line.replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '').replace(DOCUMENT_TITLE_PATTERN, '');
 }
 
 /** OCR turns a logo into short fragments and punctuation. */

@@ -11,6 +11,7 @@ const LABEL_WEIGHTS: Partial<Record<LineLabel, number>> = {
   subtotal: 1,
   cash: 1,
 };
+const ADJUSTMENT_SIGNS: Partial<Record<LineLabel, number[]>> = { tip: [1], rounding: [1, -1], discount: [-1] };
 const BARE_AMOUNT_WEIGHT = 2.5;
 const ARITHMETIC_WEIGHT = 3;
 const LARGEST_AMOUNT_WEIGHT = 1;
@@ -68,16 +69,17 @@ function getArithmeticVotes(lines: AmountLine[], vatTotals: number[]): Vote<numb
   );
 }
 
-/** A total that follows a tip or a rounding line and includes it replaces the total above that line. */
+/** A total that follows a tip, a discount or a rounding and includes it replaces the total above that line. */
 function getAdjustedTotalVotes(lines: AmountLine[]): Vote<number>[] {
   return lines.flatMap(({ label, amounts: [adjustment] }, index) => {
-    if (!adjustment || (label !== 'tip' && label !== 'rounding')) return [];
+    const signs = label && ADJUSTMENT_SIGNS[label];
+    if (!adjustment || !signs) return [];
     const earlierTotals = getLabelledAmounts(lines.slice(0, index), 'total', 'final_total', 'subtotal');
     const laterTotals = getLabelledAmounts(lines.slice(index + 1), 'total', 'final_total', 'card', 'cash');
     const value = laterTotals.find((later) =>
       earlierTotals.some(
         (earlier) =>
-          later === earlier + adjustment || (label === 'rounding' && later === earlier - adjustment),
+          signs.some((sign) => later === earlier + sign * adjustment),
       ),
     );
     return value === undefined ? [] : { value, weight: ADJUSTED_TOTAL_WEIGHT };
@@ -114,9 +116,9 @@ export function findTotal(readings: AmountLine[][]): TotalFinding {
   if (!best) return { totalMinor: null, alternativeTotalsMinor: [], vatLines: [], isConfirmed: false };
 
   const sign = isRefund(allLines, best.value) ? -1 : 1;
-  const statedTotals = getLabelledAmounts(allLines, 'final_total', 'total', 'card');
+  const statedTotals = getLabelVotes(allLines).filter(({ weight }) => weight >= MIN_ALTERNATIVE_WEIGHT);
   const alternatives = others.filter(
-    ({ value, weight }) => weight >= MIN_ALTERNATIVE_WEIGHT && statedTotals.includes(value),
+    ({ value }) => statedTotals.some((stated) => stated.value === value),
   );
   return {
     totalMinor: sign * best.value,

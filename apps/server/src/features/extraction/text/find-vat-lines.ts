@@ -37,9 +37,9 @@ export function findVatBreakdowns(lines: AmountLine[]): Map<number, VatLine[]> {
         : rate,
     ),
   );
+  const rateCandidates = [...rates].map((rate) => ({ rate, grossAmounts: [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE) })).filter(({ grossAmounts }) => grossAmounts.length > 0);
   const breakdowns = new Map<number, VatLine[]>([[0, []]]);
-  for (const rate of [...rates].slice(0, MAX_RATE_COUNT)) {
-    const grossAmounts = [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE);
+  for (const { rate, grossAmounts } of rateCandidates.slice(0, MAX_RATE_COUNT)) {
     for (const [sum, vatLines] of [...breakdowns]) {
       for (const grossMinor of grossAmounts) {
         if (breakdowns.has(sum + grossMinor)) continue;

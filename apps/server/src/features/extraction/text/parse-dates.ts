@@ -20,7 +20,7 @@ const YEAR = String.raw`(?<year>20\d{2}|\d{2}(?![:\d]))`;
 const NUMERIC_SEPARATOR = String.raw` ?[.,/-] ?`;
 const YEAR_FIRST_PATTERN = /(?<!\d)(?<year>20\d{2}) ?[./年-] ?(?<month>\d{1,2}) ?[./月-] ?(?<day>\d{1,2})/g;
 const NUMERIC_PATTERN = new RegExp(
-  String.raw`(?<!\d[.,/-]?)(?<day>\d{1,2})(?<separator>${NUMERIC_SEPARATOR})(?<month>\d{1,2})(?<secondSeparator>${NUMERIC_SEPARATOR})${YEAR}(?![/-]\d{3})`,
+  String.raw`(?<!\d[.,-]?)(?<day>\d{1,2})(?<separator>${NUMERIC_SEPARATOR})(?<month>\d{1,2})(?<secondSeparator>${NUMERIC_SEPARATOR})${YEAR}(?![/-]\d{3})`,
   'g',
 );
 const NAMED_MONTH_PATTERNS = [
@@ -78,7 +78,7 @@ export function parseDates(text: string, order: DateOrder): string[] {
 
 /** Returns the first time of day in a line as HH:MM. */
 export function parseTime(text: string): string | null {
-  const match = /(?<![\d:])([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(
+  const match = /(?<!\d:?)([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(
     text,
   );
   if (!match) return null;

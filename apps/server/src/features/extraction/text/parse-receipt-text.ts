@@ -21,7 +21,7 @@ const CREDIT_NOTE_TITLE_PATTERN =
 export interface ParsedText {
   receipt: ExtractedReceipt;
   isTotalConfirmed: boolean;
-  isDateConfirmed: boolean;
+  
 }
 
 function cleanLines(lines: string[]): string[] {
@@ -65,13 +65,14 @@ export function parseReceiptText(
       currency,
       date: date.date,
       alternativeDates: date.alternativeDates,
-      time: date.time,
+      isDateConfirmed: source === 'pdf_text' || date.isConfirmed,
+ time: date.time,
       merchantName: readings.map(findMerchantName).find(Boolean) ?? null,
       vatLines: total.vatLines,
       documentId: source === 'pdf_text' ? hash('sha256', text) : null,
       searchText: createSearchText(text),
     },
     isTotalConfirmed: total.isConfirmed,
-    isDateConfirmed: date.isConfirmed,
+    
   };
 }

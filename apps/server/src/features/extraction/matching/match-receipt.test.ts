@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest';
+import { matchReceipt } from './match-receipt.ts';
+import { isSameReceipt } from './same-receipt.ts';
+
+function createReceipt(fields = {}) {
+  return {
+    source: 'ocr',
+    documentType: 'till_receipt',
+    totalMinor: 46_00,
+    alternativeTotalsMinor: [],
+    currency: 'EUR',
+    date: '2026-03-12',
+    alternativeDates: [],
+    isDateConfirmed: true,
+    time: '12:40',
+    merchantName: 'Trattoria Luna',
+    vatLines: [],
+    documentId: null,
+    searchText: 'trattoria luna hafenweg hamburg summe',
+    ...fields,
+  };
+}
+
+function createPayment(fields = {}) {
+  return {
+    id: 'payment',
+    merchantName: 'TRATTORIA LUNA',
+    amountMinor: 46_00,
+    currency: 'EUR',
+    originalAmountMinor: null,
+    originalCurrency: null,
+    localDate: '2026-03-12',
+    localTime: '18:00',
+    receiptCount: 0,
+    ...fields,
+  };
+}
+
+const INVOICE = { source: 'e_invoice', documentType: 'invoice', time: null };
+const IN_DOLLARS = { amountMinor: 42_17, originalAmountMinor: 46_00, originalCurrency: 'USD' };
+
+describe('attaches', () => {
+  test.each([
+    ['an equal total, date and merchant', {}, {}],
+    ['a merchant behind a payment facilitator', {}, { merchantName: 'SumUp *Trattoria Lu' }],
+    ['an unknown merchant name at the same minute', {}, { merchantName: 'ROSSI', localTime: '12:41' }],
+    ['an unknown merchant name with an uneven amount', { totalMinor: 46_17 }, { merchantName: 'ROSSI', amountMinor: 46_17 }],
+    ['the original amount of a foreign payment', { currency: 'USD' }, IN_DOLLARS],
+    ['the original amount if the receipt names no currency', { currency: null }, IN_DOLLARS],
+    ['a dollar sign to Canadian dollars', { currency: 'USD' }, { ...IN_DOLLARS, originalCurrency: 'CAD' }],
+    ['an evening abroad that is the next day at home', { currency: 'USD', time: '20:00' }, { ...IN_DOLLARS, localDate: '2026-03-13', localTime: '02:01' }],
+    ['a payment just after midnight', { time: '23:58' }, { localDate: '2026-03-13', localTime: '00:02' }],
+    ['an invoice charged three days later', INVOICE, { localDate: '2026-03-15' }],
+    ['an invoice issued three days after its charge', INVOICE, { localDate: '2026-03-09' }],
+    ['a credit note to a refund', { ...INVOICE, totalMinor: -46_00 }, { amountMinor: -46_00 }],
+    ['the card payment that the receipt prints beside its total', { alternativeTotalsMinor: [50_00] }, { amountMinor: 50_00 }],
+  ])('%s', (_, receiptFields, paymentFields) => {
+    const payment = createPayment(paymentFields);
+
+    expect(matchReceipt(createReceipt(receiptFields), [payment]).certainMatch).toBe(payment);
+  });
+
+  test("today's payment when the same purchase was made a week earlier", () => {
+    const payments = [createPayment({ localDate: '2026-03-05' }), createPayment()];
+
+    expect(matchReceipt(createReceipt(), payments).certainMatch).toBe(payments[1]);
+  });
+
+  test('the named merchant when another charged the same amount that day', () => {
+    const payments = [createPayment({ merchantName: 'BUCHLADEN' }), createPayment()];
+
+    expect(matchReceipt(createReceipt(), payments).certainMatch).toBe(payments[1]);
+  });
+});
+
+describe('only suggests', () => {
+  test.each([
+    ['the same purchase a week earlier', {}, { localDate: '2026-03-05' }],
+    ['the same purchase a day earlier', {}, { localDate: '2026-03-11', localTime: '12:40' }],
+    ["an invoice's amount a week earlier", INVOICE, { localDate: '2026-03-05' }],
+    ['a charge with a tip', {}, { amountMinor: 50_00 }],
+    ['a round amount at another merchant', {}, { merchantName: 'BUCHLADEN' }],
+    ['another merchant in the same town', {}, { merchantName: 'BUCHLADEN HAMBURG' }],
+    ["a merchant that an invoice's text does not name", { ...INVOICE, totalMinor: 46_17 }, { merchantName: 'BUCHLADEN', amountMinor: 46_17 }],
+    ['the same number in another currency', { currency: 'CHF' }, {}],
+    ['a purchase for a credit note', { ...INVOICE, totalMinor: -46_00 }, {}],
+    ['a payment that has a receipt', {}, { receiptCount: 1 }],
+    ['a payment for a receipt without a date', { date: null }, {}],
+    ['a payment for a receipt without a total', { totalMinor: null }, {}],
+  ])('%s', (_, receiptFields, paymentFields) => {
+    const candidate = createPayment(paymentFields);
+
+    expect(matchReceipt(createReceipt(receiptFields), [candidate])).toMatchObject({ certainMatch: null, suggestions: [{ candidate }] });
+  });
+
+  test('two equal payments, the one nearer in time first', () => {
+    const payments = [createPayment({ localTime: '08:00' }), createPayment({ localTime: '12:42' })];
+
+    expect(matchReceipt(createReceipt(), payments)).toMatchObject({
+      certainMatch: null,
+      suggestions: [{ candidate: payments[1] }, { candidate: payments[0] }],
+    });
+  });
+
+  test('a repeated purchase if one misread digit of an unconfirmed date would change the match', () => {
+    const payments = [createPayment(), createPayment({ localDate: '2026-03-13' })];
+
+    expect(matchReceipt(createReceipt({ isDateConfirmed: false }), payments).certainMatch).toBeNull();
+  });
+
+  test("today's charge with a tip before the exact amount of a week earlier", () => {
+    const payments = [createPayment({ localDate: '2026-03-05' }), createPayment({ amountMinor: 50_00 })];
+
+    expect(matchReceipt(createReceipt(), payments).suggestions[0].candidate).toBe(payments[1]);
+  });
+});
+
+test('does not suggest a payment that has nothing in common with the receipt', () => {
+  const payment = createPayment({ merchantName: 'BUCHLADEN', amountMinor: 12_99, localDate: '2026-03-10' });
+
+  expect(matchReceipt(createReceipt(), [payment]).suggestions).toEqual([]);
+});
+
+describe('isSameReceipt', () => {
+  test('accepts a second reading with a misread word', () => {
+    expect(isSameReceipt(createReceipt(), createReceipt({ searchText: 'trattorla luna hafenweg hamburg summe' }))).toBe(true);
+  });
+
+  test.each([
+    ['time', { time: '16:05' }],
+    ['date', { date: '2026-03-13' }],
+    ['merchant', { searchText: 'buchladen marktplatz bremen summe' }],
+    ['document number', { documentId: 'RE-2' }],
+  ])('rejects an equal total with another %s', (_, fields) => {
+    expect(isSameReceipt(createReceipt({ documentId: 'RE-1' }), createReceipt(fields))).toBe(false);
+  });
+});
