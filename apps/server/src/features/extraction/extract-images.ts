@@ -12,7 +12,10 @@ import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts'
 const HEADER_LINE_COUNT = 8;
 const LINES_PER_CHECK = 3;
 // Another model and bolder strokes make other mistakes than the first pass, so agreement is evidence.
-const REREADING_PASSES = [{ language: 'deu', blurSigma: 1.3 }, { language: 'eng', blurSigma: 1.8 }] as const;
+const REREADING_PASSES = [
+  { language: 'deu', blurSigma: 1.3 },
+  { language: 'eng', blurSigma: 1.8 },
+] as const;
 const DATE_LIKE_PATTERN = /\d\W{1,2}\w{1,3}\W{1,2}\d{2}|20[12]\d|dat(e|um)/i;
 const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
 
@@ -65,7 +68,8 @@ async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): 
     return isTotalConfirmed && receipt.vatLines.length > 0 && receipt.time !== null;
   });
   const readings = [firstReading];
-  for (const pass of REREADING_PASSES) readings.push(await rereadLines(pages, firstReading, parse(readings), pass));
+  for (const pass of REREADING_PASSES)
+    readings.push(await rereadLines(pages, firstReading, parse(readings), pass));
 
   const { receipt, isTotalConfirmed } = parse(readings);
   const hasFields = receipt.totalMinor !== null || receipt.date !== null;
@@ -103,7 +107,7 @@ export async function extractImages(images: GrayImage[], latestDate: string): Pr
       currency: 'EUR',
       alternativeTotalsMinor: [],
       alternativeDates: [],
- isDateConfirmed: true,
+      isDateConfirmed: true,
       documentId: signature || null,
     };
   }

@@ -1,7 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { createReceiptImage, createReceiptPdf, createUblInvoice } from '@corporate-card/test/support/generated-receipts';
+import {
+  createReceiptImage,
+  createReceiptPdf,
+  createUblInvoice,
+} from '@corporate-card/test/support/generated-receipts';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
@@ -51,7 +55,9 @@ test.each([
 
 test('prefers a fiscal QR code to the printed text', async () => {
   const end = '2026-03-13T11:40:00.000Z';
-  const code = await createQrCode(`V0;1;Kassenbeleg-V1;Beleg^11.90_0.00_0.00_0.00_0.00^11.90:Unbar;1;2;${end};${end};ecdsa;unixTime;c2ln;a2V5`);
+  const code = await createQrCode(
+    `V0;1;Kassenbeleg-V1;Beleg^11.90_0.00_0.00_0.00_0.00^11.90:Unbar;1;2;${end};${end};ecdsa;unixTime;c2ln;a2V5`,
+  );
   const image = await sharp(createReceiptImage())
     .extend({ bottom: 320, background: 'white' })
     .composite([{ input: code, gravity: 'south' }])
@@ -59,7 +65,12 @@ test('prefers a fiscal QR code to the printed text', async () => {
 
   const result = await extractFile(image, 'image/png');
 
-  expect(result.receipt).toMatchObject({ source: 'fiscal_code', totalMinor: 11_90, date: '2026-03-13', merchantName: 'Trattoria Luna' });
+  expect(result.receipt).toMatchObject({
+    source: 'fiscal_code',
+    totalMinor: 11_90,
+    date: '2026-03-13',
+    merchantName: 'Trattoria Luna',
+  });
 });
 
 test('reads the text of a PDF', async () => {
@@ -70,7 +81,9 @@ test('reads the text of a PDF', async () => {
 
 test('reads a scanned PDF', async () => {
   const pdf = await createPdf(async (document) => {
-    document.addPage([350, 290]).drawImage(await document.embedPng(createReceiptImage()), { width: 350, height: 290 });
+    document
+      .addPage([350, 290])
+      .drawImage(await document.embedPng(createReceiptImage()), { width: 350, height: 290 });
   });
 
   const result = await extractFile(pdf, 'application/pdf');
@@ -102,17 +115,24 @@ test('reports a PDF with more than 30 pages', async () => {
 });
 
 test('reports an image with more than 64 million pixels', async () => {
-  const image = await sharp({ create: { width: 8001, height: 8000, channels: 3, background: 'white' } }).jpeg().toBuffer();
+  const image = await sharp({ create: { width: 8001, height: 8000, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
 
   expect(await extractFile(image, 'image/jpeg')).toMatchObject({ reason: 'too_large' });
 });
 
 test('reports a damaged file', async () => {
-  expect(await extractFile(createReceiptImage().subarray(0, 2000), 'image/png')).toMatchObject({ reason: 'corrupt' });
+  expect(await extractFile(createReceiptImage().subarray(0, 2000), 'image/png')).toMatchObject({
+    reason: 'corrupt',
+  });
 });
 
 test('stops at the timeout and reads the next file', async () => {
-  const results = [await extractFile(createReceiptImage(), 'image/png', 20), await extractFile(createUblInvoice(), 'application/xml')];
+  const results = [
+    await extractFile(createReceiptImage(), 'image/png', 20),
+    await extractFile(createUblInvoice(), 'application/xml'),
+  ];
 
   expect(results).toMatchObject([{ reason: 'timeout' }, { status: 'extracted' }]);
 });

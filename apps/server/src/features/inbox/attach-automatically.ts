@@ -12,6 +12,7 @@ import { publishInboxChange } from '../receipts/receipt-changes.ts';
 import { type ReceiptWithExtraction, selectInboxReceipts } from './extraction-queries.ts';
 import { findOriginal } from './find-original.ts';
 import { type CandidateTransaction, matchTransactions } from './match-transactions.ts';
+import { prefillReceiptVat } from './prefill-vat.ts';
 
 function getMatchNotice(transaction: CandidateTransaction, locale: Locale): NotificationText {
   const payment = `${transaction.merchantName} · ${formatMoney(transaction.amountMinor, transaction.currency, locale)}`;
@@ -47,6 +48,7 @@ async function recordMatch(
   if (receiptCount > 0 || !insertedMatch) {
     throw new DomainError('conflict', `Transaction ${transaction.id} no longer needs receipt ${receipt.id}`);
   }
+  await prefillReceiptVat(database, receipt.id);
   await notifyUser(database, {
     userId: receipt.ownerId,
     kind: 'receipts',

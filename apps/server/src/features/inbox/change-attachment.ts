@@ -3,6 +3,7 @@ import { createNotFoundError, DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { attachReceipt, detachReceipt } from '../receipts/attach-receipt.ts';
 import { getOwnReceipt } from './inbox-items.ts';
+import { prefillReceiptVat } from './prefill-vat.ts';
 
 /** Even an admin attaches inbox receipts only to their own transactions. Repeating the call changes nothing. */
 export async function attachManually(
@@ -20,10 +21,8 @@ export async function attachManually(
     .executeTakeFirstOrThrow(() => createNotFoundError('Transaction', transactionId));
   if (receipt.transactionId === transactionId) return;
   if (status === 'declined') throw new DomainError('conflict', `Transaction ${transactionId} was declined`);
-  await attachReceipt(context, {
-    receiptId,
-    transactionId,
-  });
+  await attachReceipt(context, { receiptId, transactionId });
+  await prefillReceiptVat(context.database, receiptId);
 }
 
 /** Undoes an automatic or a manual attachment. The receipt never attaches itself to that transaction again. */

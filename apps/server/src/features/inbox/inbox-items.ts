@@ -10,6 +10,7 @@ import type { ExtractedReceipt } from '../extraction/extracted-receipt.ts';
 import { getAccessibleReceipt, toReceipt } from '../receipts/receipt-queries.ts';
 import {
   findReceiptWithExtraction,
+  
   type ReceiptWithExtraction,
   selectInboxReceipts,
 } from './extraction-queries.ts';
@@ -51,19 +52,12 @@ async function toInboxItems(
   const transactionIds = analyses.flatMap(({ suggestions }) =>
     suggestions.map(({ candidate }) => candidate.id),
   );
-  const [transactions, company] = await Promise.all([
-    getTransactionsById(database, transactionIds),
-    database
-      .selectFrom('companies')
-      .select('currency')
-      .where('id', '=', actor.companyId)
-      .executeTakeFirstOrThrow(),
-  ]);
+  const transactions = await getTransactionsById(database, transactionIds);
   return analyses.map(({ receipt, original, suggestions }) => ({
     receipt: toReceipt(receipt),
     state: getState(receipt, original !== undefined),
     unreadableReason: receipt.unreadableReason,
-    fields: receipt.extraction && toFields(receipt.extraction, company.currency),
+    fields: receipt.extraction && toFields(receipt.extraction, actor.currency),
     duplicateOf: original ? { receiptId: original.id, transactionId: original.transactionId } : null,
     suggestions: suggestions.flatMap(({ candidate, signals }) => {
       const transaction = transactions.get(candidate.id);

@@ -6,10 +6,10 @@ import {
   createUblInvoice,
   storeInboxReceipt,
 } from '@corporate-card/test/support/generated-receipts';
+import { createTestReceipt, exportTestTransaction } from '@corporate-card/test/support/receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { markTransactionExported } from '../receipts/transaction-edits.ts';
 
 // The generated receipts default to 46.00 EUR at Trattoria Luna on this day.
 const PAYMENT_TIME = new Date('2026-03-12T12:40:00+01:00');
@@ -96,6 +96,17 @@ describe('automatic attachment', () => {
     expect(item.receipt.transactionId).toBe(purchase.id);
   });
 
+  test('sends a push that names the payment', async () => {
+    await company.holder.put('/devices/push-token', { platform: 'ios', token: company.holder.id });
+    await createPurchase();
+
+    await processReceipt();
+
+    expect(server.pushSender.listPushes(company.holder.id)).toContainEqual(
+      expect.objectContaining({ title: 'Receipt attached', body: 'TRATTORIA LUNA · €46.00' }),
+    );
+  });
+
   test('publishes the transaction with its new receipt', async () => {
     const purchase = await createPurchase();
     const stream = await openEventStream(server, company.holder);
@@ -157,7 +168,7 @@ describe('automatic attachment', () => {
 
   test('neither attaches to nor suggests an exported payment', async () => {
     const purchase = await createPurchase();
-    await markTransactionExported(server.context.database, purchase.id, PAYMENT_TIME);
+    await exportTestTransaction(server, purchase);
 
     const item = await processReceipt();
 
@@ -205,7 +216,7 @@ describe('undo', () => {
   test('is refused after the export', async () => {
     const purchase = await createPurchase();
     const { receipt } = await processReceipt();
-    await markTransactionExported(server.context.database, purchase.id, PAYMENT_TIME);
+    await exportTestTransaction(server, purchase);
 
     const { body } = await company.holder.delete(`/inbox/${receipt.id}/transaction`);
 
@@ -231,6 +242,49 @@ describe('manual attachment', () => {
     const response = await company.admin.put(`/inbox/${receiptId}/transaction`, { transactionId });
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('VAT lines', () => {
+  const EXPECTED_CODING = { vatSource: 'receipt', vatLines: [{ rateBasisPoints: 19_00, grossMinor: 46_00 }] };
+
+  async function getCoding() {
+    return (await company.admin.get('/accounting/transactions?month=2026-03')).body.items[0];
+  }
+
+  test('prefill the booking of an automatic match', async () => {
+    await createPurchase();
+
+    await processReceipt();
+
+    expect(await getCoding()).toMatchObject(EXPECTED_CODING);
+  });
+
+  test('prefill the booking of a manual match', async () => {
+    const { id: transactionId } = await createPurchase({ merchantName: 'ROSSI' });
+    const { receipt } = await processReceipt(await createReceiptPdf({ date: '2026-03-01' }));
+
+    await company.holder.put(`/inbox/${receipt.id}/transaction`, { transactionId });
+
+    expect(await getCoding()).toMatchObject(EXPECTED_CODING);
+  });
+
+  test('prefill the booking of a receipt that was uploaded to its transaction', async () => {
+    const transaction = await createPurchase();
+ await createTestReceipt(company.holder, { transaction, content: await createReceiptPdf() });
+
+    await server.runJobs();
+
+    expect(await getCoding()).toMatchObject(EXPECTED_CODING);
+  });
+
+  test('leave the booking with an undo', async () => {
+    await createPurchase();
+    const { receipt } = await processReceipt();
+
+    await company.holder.delete(`/inbox/${receipt.id}/transaction`);
+
+    expect((await getCoding()).vatLines).toEqual([]);
   });
 });
 

@@ -4,6 +4,7 @@ import { extractReceipt } from '../extraction/extract-receipt.ts';
 import { publishInboxChange } from '../receipts/receipt-changes.ts';
 import { attachIfCertain } from './attach-automatically.ts';
 import { findReceiptWithExtraction, type ReceiptWithExtraction } from './extraction-queries.ts';
+import { prefillReceiptVat } from './prefill-vat.ts';
 
 // An invoice can be dated a few days ahead, and the merchant's time zone can be ahead of UTC.
 const MAX_FUTURE_DAY_COUNT = 4;
@@ -41,7 +42,11 @@ export async function processReceipt(context: ServerContext, receiptId: string):
 
   // The user may have attached or deleted the receipt during the extraction.
   const receipt = await findReceiptWithExtraction(context.database, receiptId);
-  if (!receipt || receipt.transactionId) return;
+  if (!receipt) return;
+  if (receipt.transactionId) {
+    await prefillReceiptVat(context.database, receiptId);
+    return;
+  }
   await attachIfCertain(context, receipt);
   publishInboxChange(context, receipt);
 }

@@ -59,7 +59,11 @@ test('decodes the encoding that the XML declaration names', () => {
 });
 
 test.each([
-  ['an entity declaration', editUblInvoice('<Invoice', '<!DOCTYPE Invoice [<!ENTITY a "b">]><Invoice'), 'not_an_invoice'],
+  [
+    'an entity declaration',
+    editUblInvoice('<Invoice', '<!DOCTYPE Invoice [<!ENTITY a "b">]><Invoice'),
+    'not_an_invoice',
+  ],
   ['another kind of XML', Buffer.from('<html><body>119.00</body></html>'), 'not_an_invoice'],
   ['a truncated file', createUblInvoice().subarray(0, 900), 'corrupt'],
   ['deep nesting', Buffer.from('<a>'.repeat(5000) + '</a>'.repeat(5000)), 'corrupt'],

@@ -16,7 +16,7 @@ export function extractEInvoice(content: Uint8Array): ExtractedReceipt {
     date: invoice.issueDate,
     alternativeDates: [],
     isDateConfirmed: true,
- time: null,
+    time: null,
     merchantName: seller.name?.slice(0, MAX_MERCHANT_NAME_LENGTH).toWellFormed() ?? null,
     vatLines: invoice.taxes
       .map(({ rateBasisPoints, netMinor, taxMinor }) => ({

@@ -23,6 +23,8 @@ async function createOcrWorker(language: OcrLanguage): Promise<Tesseract.Worker>
   const worker = await Tesseract.createWorker(language, Tesseract.OEM.LSTM_ONLY, {
     langPath: path.join(path.dirname(packagePath), '4.0.0_best_int'),
     cacheMethod: 'none',
+    // A failed call rejects. Without a handler, tesseract.js also throws an uncaught exception.
+    errorHandler: () => undefined,
   });
   await worker.setParameters({ tessedit_do_invert: '0', user_defined_dpi: '300', debug_file: '/dev/null' });
   return worker;

@@ -52,7 +52,9 @@ function findGlyphs(image: GrayImage): Glyph[] {
     // Wood grain, creases and the paper's edge are streaks, with less ink for their length than a letter.
     .filter(({ size, inkPixelCount }) => inkPixelCount >= size ** 2 * MIN_GLYPH_INK_RATIO);
   const typicalSize = getTypicalGlyphSize(regions);
-  return regions.filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.2).slice(0, MAX_GLYPH_COUNT);
+  return regions
+    .filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.2)
+    .slice(0, MAX_GLYPH_COUNT);
 }
 
 function projectPoints(points: Point[], { origin, angle, convergence }: Projection): Point[] {

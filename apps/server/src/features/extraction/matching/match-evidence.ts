@@ -6,7 +6,6 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_TIP_RATIO = 0.3;
 
-
 export interface MatchCandidate {
   id: string;
   merchantName: string;
@@ -73,7 +72,9 @@ export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandi
     dayDistance: date ? Math.abs(Date.parse(date) - Date.parse(candidate.localDate)) / DAY_MS : Infinity,
     minuteDistance:
       date && time ? Math.abs(Date.parse(`${date}T${time}Z`) - paymentTimeMs) / MINUTE_MS : Infinity,
-    isAlternativeDate: receipt.alternativeDates.includes(candidate.localDate) || (!receipt.isDateConfirmed && differsInOneCharacter(date ?? '', candidate.localDate)),
+    isAlternativeDate:
+      receipt.alternativeDates.includes(candidate.localDate) ||
+      (!receipt.isDateConfirmed && differsInOneCharacter(date ?? '', candidate.localDate)),
     isMerchantMentioned: mentionsMerchant(receipt.searchText, candidate.merchantName),
   };
 }

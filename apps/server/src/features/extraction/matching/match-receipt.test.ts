@@ -44,16 +44,28 @@ describe('attaches', () => {
     ['an equal total, date and merchant', {}, {}],
     ['a merchant behind a payment facilitator', {}, { merchantName: 'SumUp *Trattoria Lu' }],
     ['an unknown merchant name at the same minute', {}, { merchantName: 'ROSSI', localTime: '12:41' }],
-    ['an unknown merchant name with an uneven amount', { totalMinor: 46_17 }, { merchantName: 'ROSSI', amountMinor: 46_17 }],
+    [
+      'an unknown merchant name with an uneven amount',
+      { totalMinor: 46_17 },
+      { merchantName: 'ROSSI', amountMinor: 46_17 },
+    ],
     ['the original amount of a foreign payment', { currency: 'USD' }, IN_DOLLARS],
     ['the original amount if the receipt names no currency', { currency: null }, IN_DOLLARS],
     ['a dollar sign to Canadian dollars', { currency: 'USD' }, { ...IN_DOLLARS, originalCurrency: 'CAD' }],
-    ['an evening abroad that is the next day at home', { currency: 'USD', time: '20:00' }, { ...IN_DOLLARS, localDate: '2026-03-13', localTime: '02:01' }],
+    [
+      'an evening abroad that is the next day at home',
+      { currency: 'USD', time: '20:00' },
+      { ...IN_DOLLARS, localDate: '2026-03-13', localTime: '02:01' },
+    ],
     ['a payment just after midnight', { time: '23:58' }, { localDate: '2026-03-13', localTime: '00:02' }],
     ['an invoice charged three days later', INVOICE, { localDate: '2026-03-15' }],
     ['an invoice issued three days after its charge', INVOICE, { localDate: '2026-03-09' }],
     ['a credit note to a refund', { ...INVOICE, totalMinor: -46_00 }, { amountMinor: -46_00 }],
-    ['the card payment that the receipt prints beside its total', { alternativeTotalsMinor: [50_00] }, { amountMinor: 50_00 }],
+    [
+      'the card payment that the receipt prints beside its total',
+      { alternativeTotalsMinor: [50_00] },
+      { amountMinor: 50_00 },
+    ],
   ])('%s', (_, receiptFields, paymentFields) => {
     const payment = createPayment(paymentFields);
 
@@ -81,7 +93,11 @@ describe('only suggests', () => {
     ['a charge with a tip', {}, { amountMinor: 50_00 }],
     ['a round amount at another merchant', {}, { merchantName: 'BUCHLADEN' }],
     ['another merchant in the same town', {}, { merchantName: 'BUCHLADEN HAMBURG' }],
-    ["a merchant that an invoice's text does not name", { ...INVOICE, totalMinor: 46_17 }, { merchantName: 'BUCHLADEN', amountMinor: 46_17 }],
+    [
+      "a merchant that an invoice's text does not name",
+      { ...INVOICE, totalMinor: 46_17 },
+      { merchantName: 'BUCHLADEN', amountMinor: 46_17 },
+    ],
     ['the same number in another currency', { currency: 'CHF' }, {}],
     ['a purchase for a credit note', { ...INVOICE, totalMinor: -46_00 }, {}],
     ['a payment that has a receipt', {}, { receiptCount: 1 }],
@@ -90,7 +106,10 @@ describe('only suggests', () => {
   ])('%s', (_, receiptFields, paymentFields) => {
     const candidate = createPayment(paymentFields);
 
-    expect(matchReceipt(createReceipt(receiptFields), [candidate])).toMatchObject({ certainMatch: null, suggestions: [{ candidate }] });
+    expect(matchReceipt(createReceipt(receiptFields), [candidate])).toMatchObject({
+      certainMatch: null,
+      suggestions: [{ candidate }],
+    });
   });
 
   test('two equal payments, the one nearer in time first', () => {
@@ -123,7 +142,9 @@ test('does not suggest a payment that has nothing in common with the receipt', (
 
 describe('isSameReceipt', () => {
   test('accepts a second reading with a misread word', () => {
-    expect(isSameReceipt(createReceipt(), createReceipt({ searchText: 'trattorla luna hafenweg hamburg summe' }))).toBe(true);
+    expect(
+      isSameReceipt(createReceipt(), createReceipt({ searchText: 'trattorla luna hafenweg hamburg summe' })),
+    ).toBe(true);
   });
 
   test.each([

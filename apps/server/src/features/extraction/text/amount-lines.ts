@@ -52,7 +52,7 @@ function parseRate(text: string): number | null {
 
 function parseAmountLine(text: string, exponent: number): AmountLine {
   const label = getLineLabel(text);
-  
+
   const numericText = text.replace(RATE_PATTERN, ' ').replace(DATE_OR_TIME_PATTERN, ' ');
   return {
     label,

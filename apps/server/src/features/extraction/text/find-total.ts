@@ -11,7 +11,11 @@ const LABEL_WEIGHTS: Partial<Record<LineLabel, number>> = {
   subtotal: 1,
   cash: 1,
 };
-const ADJUSTMENT_SIGNS: Partial<Record<LineLabel, number[]>> = { tip: [1], rounding: [1, -1], discount: [-1] };
+const ADJUSTMENT_SIGNS: Partial<Record<LineLabel, number[]>> = {
+  tip: [1],
+  rounding: [1, -1],
+  discount: [-1],
+};
 const BARE_AMOUNT_WEIGHT = 2.5;
 const ARITHMETIC_WEIGHT = 3;
 const LARGEST_AMOUNT_WEIGHT = 1;
@@ -77,10 +81,7 @@ function getAdjustedTotalVotes(lines: AmountLine[]): Vote<number>[] {
     const earlierTotals = getLabelledAmounts(lines.slice(0, index), 'total', 'final_total', 'subtotal');
     const laterTotals = getLabelledAmounts(lines.slice(index + 1), 'total', 'final_total', 'card', 'cash');
     const value = laterTotals.find((later) =>
-      earlierTotals.some(
-        (earlier) =>
-          signs.some((sign) => later === earlier + sign * adjustment),
-      ),
+      earlierTotals.some((earlier) => signs.some((sign) => later === earlier + sign * adjustment)),
     );
     return value === undefined ? [] : { value, weight: ADJUSTED_TOTAL_WEIGHT };
   });
@@ -117,9 +118,7 @@ export function findTotal(readings: AmountLine[][]): TotalFinding {
 
   const sign = isRefund(allLines, best.value) ? -1 : 1;
   const statedTotals = getLabelVotes(allLines).filter(({ weight }) => weight >= MIN_ALTERNATIVE_WEIGHT);
-  const alternatives = others.filter(
-    ({ value }) => statedTotals.some((stated) => stated.value === value),
-  );
+  const alternatives = others.filter(({ value }) => statedTotals.some((stated) => stated.value === value));
   return {
     totalMinor: sign * best.value,
     alternativeTotalsMinor: alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map(({ value }) => sign * value),

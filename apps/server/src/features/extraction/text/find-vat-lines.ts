@@ -37,7 +37,12 @@ export function findVatBreakdowns(lines: AmountLine[]): Map<number, VatLine[]> {
         : rate,
     ),
   );
-  const rateCandidates = [...rates].map((rate) => ({ rate, grossAmounts: [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE) })).filter(({ grossAmounts }) => grossAmounts.length > 0);
+  const rateCandidates = [...rates]
+    .map((rate) => ({
+      rate,
+      grossAmounts: [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE),
+    }))
+    .filter(({ grossAmounts }) => grossAmounts.length > 0);
   const breakdowns = new Map<number, VatLine[]>([[0, []]]);
   for (const { rate, grossAmounts } of rateCandidates.slice(0, MAX_RATE_COUNT)) {
     for (const [sum, vatLines] of [...breakdowns]) {

@@ -78,9 +78,7 @@ export function parseDates(text: string, order: DateOrder): string[] {
 
 /** Returns the first time of day in a line as HH:MM. */
 export function parseTime(text: string): string | null {
-  const match = /(?<!\d:?)([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(
-    text,
-  );
+  const match = /(?<!\d:?)([01]?\d|2[0-3]) ?: ?([0-5]\d)(?: ?: ?\d{2})?(?!\d)(?: ?([ap])\.?m\b)?/i.exec(text);
   if (!match) return null;
   const [, hourText, minute, meridiem] = match;
   const afternoonOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;

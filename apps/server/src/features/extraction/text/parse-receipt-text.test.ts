@@ -18,7 +18,11 @@ describe('total', () => {
     ['suggested tips', 'Total 40.00 | Suggested tip | 18% 7.20 Total 47.20 | 20% 8.00 Total 48.00', 40_00],
     ['the total of savings', 'Total 12.40 | Total savings 15.10', 12_40],
     ['the total of tax', 'Total incl. VAT 12.00 | Total VAT 2.00', 12_00],
-    ['a zero balance after payment', 'Room 2 nights 240.00 | Total 240.00 | Visa -240.00 | Balance due 0.00', 240_00],
+    [
+      'a zero balance after payment',
+      'Room 2 nights 240.00 | Total 240.00 | Visa -240.00 | Balance due 0.00',
+      240_00,
+    ],
     ['a date that looks like an amount', 'Gesamt 12.03.26 | Gesamt 9,90', 9_90],
   ])('is not confused by %s', (_, text, expectedMinor) => {
     expect(parseText(text).totalMinor).toBe(expectedMinor);
@@ -55,7 +59,10 @@ describe('total', () => {
   });
 
   test('has the card payment as an alternative if a voucher paid a part', () => {
-    expect(parseText('Summe 20,00 | Gutschein 5,00 | Visa 15,00')).toMatchObject({ totalMinor: 20_00, alternativeTotalsMinor: [15_00] });
+    expect(parseText('Summe 20,00 | Gutschein 5,00 | Visa 15,00')).toMatchObject({
+      totalMinor: 20_00,
+      alternativeTotalsMinor: [15_00],
+    });
   });
 
   test('is the amount on which the OCR passes agree', () => {
@@ -99,7 +106,8 @@ describe('currency', () => {
   });
 
   test('is the one charged if the receipt also converts its VAT', () => {
-    const text = 'Plan $20.00 | Subtotal $20.00 | VAT 19% $3.80 (EUR 3.50) | Total $23.80 | Amount paid $23.80';
+    const text =
+      'Plan $20.00 | Subtotal $20.00 | VAT 19% $3.80 (EUR 3.50) | Total $23.80 | Amount paid $23.80';
 
     expect(parseText(text).currency).toBe('USD');
   });

@@ -21,7 +21,6 @@ const CREDIT_NOTE_TITLE_PATTERN =
 export interface ParsedText {
   receipt: ExtractedReceipt;
   isTotalConfirmed: boolean;
-  
 }
 
 function cleanLines(lines: string[]): string[] {
@@ -66,13 +65,12 @@ export function parseReceiptText(
       date: date.date,
       alternativeDates: date.alternativeDates,
       isDateConfirmed: source === 'pdf_text' || date.isConfirmed,
- time: date.time,
+      time: date.time,
       merchantName: readings.map(findMerchantName).find(Boolean) ?? null,
       vatLines: total.vatLines,
       documentId: source === 'pdf_text' ? hash('sha256', text) : null,
       searchText: createSearchText(text),
     },
     isTotalConfirmed: total.isConfirmed,
-    
   };
 }
