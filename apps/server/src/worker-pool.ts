@@ -27,7 +27,11 @@ export class WorkerLimitError extends Error {
 
 /** Returns a function that runs a task in a worker thread. Threads start on demand. */
 // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- They describe the worker module.
-export function createWorkerPool<Task, Result>({ workerUrl, threadCount, idleTimeoutMs }: WorkerPoolOptions): (task: Task, timeoutMs: number) => Promise<Result> {
+export function createWorkerPool<Task, Result>({
+  workerUrl,
+  threadCount,
+  idleTimeoutMs,
+}: WorkerPoolOptions): (task: Task, timeoutMs: number) => Promise<Result> {
   const pool = new Piscina<Task, Result>({
     filename: workerUrl.href,
     minThreads: 0,

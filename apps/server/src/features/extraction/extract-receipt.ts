@@ -14,11 +14,18 @@ const runInWorker = createWorkerPool<ExtractionTask, ExtractionResult>({
 });
 
 /** Reads a receipt file in a worker thread. The thread is terminated after timeoutMs. */
-export async function extractReceipt(task: ExtractionTask, timeoutMs = EXTRACTION_TIMEOUT_MS): Promise<ExtractionResult> {
+export async function extractReceipt(
+  task: ExtractionTask,
+  timeoutMs = EXTRACTION_TIMEOUT_MS,
+): Promise<ExtractionResult> {
   try {
     return await runInWorker(task, timeoutMs);
   } catch (error) {
     if (!(error instanceof WorkerLimitError)) throw error;
-    return { status: 'unreadable', reason: error.limit === 'time' ? 'timeout' : 'too_large', cause: error.message };
+    return {
+      status: 'unreadable',
+      reason: error.limit === 'time' ? 'timeout' : 'too_large',
+      cause: error.message,
+    };
   }
 }

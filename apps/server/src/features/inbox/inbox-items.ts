@@ -10,7 +10,6 @@ import type { ExtractedReceipt } from '../extraction/extracted-receipt.ts';
 import { getAccessibleReceipt, toReceipt } from '../receipts/receipt-queries.ts';
 import {
   findReceiptWithExtraction,
-  
   type ReceiptWithExtraction,
   selectInboxReceipts,
 } from './extraction-queries.ts';

@@ -271,7 +271,7 @@ describe('VAT lines', () => {
 
   test('prefill the booking of a receipt that was uploaded to its transaction', async () => {
     const transaction = await createPurchase();
- await createTestReceipt(company.holder, { transaction, content: await createReceiptPdf() });
+    await createTestReceipt(company.holder, { transaction, content: await createReceiptPdf() });
 
     await server.runJobs();
 

@@ -6,7 +6,11 @@ import { findReceiptWithExtraction } from './extraction-queries.ts';
 export async function prefillReceiptVat(database: Database, receiptId: string): Promise<void> {
   const receipt = await findReceiptWithExtraction(database, receiptId);
   if (!receipt?.transactionId || !receipt.extraction) return;
-  const company = await database.selectFrom('companies').select('currency').where('id', '=', receipt.companyId).executeTakeFirstOrThrow();
+  const company = await database
+    .selectFrom('companies')
+    .select('currency')
+    .where('id', '=', receipt.companyId)
+    .executeTakeFirstOrThrow();
   await prefillVatLines(database, {
     receiptId,
     transactionId: receipt.transactionId,
