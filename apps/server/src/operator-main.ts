@@ -1,10 +1,14 @@
 import { pino } from 'pino';
+import { z } from 'zod';
 import { systemClock } from './clock.ts';
 import { connectOrFail } from './database/check-connection.ts';
 import { createDatabase, createPool } from './database/connection.ts';
+import { parseEnvironment } from './parse-environment.ts';
 import { StartupError } from './errors.ts';
 import { createLiveEventPublisher } from './features/live-events/publisher.ts';
 import { formatHelp, parseCommandLine } from './features/operator/command-line.ts';
+
+const environmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
 
 async function assertDatabaseIsInitialized(databaseUrl: string): Promise<void> {
   const client = await connectOrFail(databaseUrl);
@@ -19,8 +23,7 @@ async function runCommandLine(args: string[]): Promise<string> {
   if (args.length === 0 || args[0] === 'help' || args.includes('--help')) return formatHelp();
   const { command, values } = parseCommandLine(args);
 
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new StartupError('DATABASE_URL is not set');
+  const { DATABASE_URL: databaseUrl } = parseEnvironment(environmentSchema);
   await assertDatabaseIsInitialized(databaseUrl);
 
   const logger = pino({ level: 'warn' }, process.stderr);

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { notifyCardChange } from '../notifications/card-notifications.ts';
 import { selectCardRows, type CardRow } from './card-queries.ts';
 import { cardSyncTopic } from './topics.ts';
 
@@ -71,7 +72,9 @@ export async function writeCardChange(
   if (fields.some((field) => FIELDS_KNOWN_TO_ISSUER.includes(field))) {
     await enqueueMessage(transaction, cardSyncTopic, { cardId });
   }
-  return { ...card, ...values, statusVersion };
+  const newCard = { ...card, ...values, statusVersion };
+  await notifyCardChange(transaction, { action, actorId, oldCard: card, newCard });
+  return newCard;
 }
 
 export async function changeCard(

@@ -2,6 +2,7 @@ import type { Card, IssueCardInput } from '@corporate-card/core/schemas/cards';
 import type { ServerContext } from '../../context.ts';
 import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
+import { notifyCardIssued } from '../notifications/card-notifications.ts';
 import { getCard } from './card-queries.ts';
 import { createCard } from './create-card.ts';
 
@@ -14,7 +15,10 @@ export async function issueCard(context: ServerContext, actor: Actor, input: Iss
     .executeTakeFirst();
   if (!existing) {
     const shippingAddress = input.type === 'physical' ? (input.shippingAddress ?? null) : null;
-    await createCard(context, actor, { ...input, rootCardId: input.id, shippingAddress });
+    const newCard = { ...input, rootCardId: input.id, shippingAddress };
+    await createCard(context, actor, newCard, {
+      beforeCommit: (transaction) => notifyCardIssued(transaction, actor.userId, newCard),
+    });
   }
 
   const card = await getCard(context, actor, input.id);

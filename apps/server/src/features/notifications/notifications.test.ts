@@ -109,6 +109,41 @@ describe('transactions', () => {
   });
 });
 
+describe('cards', () => {
+  test('announces a card that an admin issued', async () => {
+    const { id } = await createTestCard(company);
+
+    expect(await deliverPushes()).toMatchObject([
+      { kind: 'cards', title: 'You have a new card', data: { target: { type: 'card', cardId: id } } },
+    ]);
+  });
+
+  test('announces a lock by an admin', async () => {
+    await company.admin.post(`/cards/${card.id}/lock`);
+
+    expect(await deliverPushes()).toMatchObject([{ title: 'Your card was locked' }]);
+  });
+
+  test("does not announce the holder's own lock", async () => {
+    await holder.post(`/cards/${card.id}/lock`);
+
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test('announces a shipment once', async () => {
+    const physicalCard = await createTestCard(company, { type: 'physical' });
+    await server.runJobs();
+
+    await server.issuer.simulateShipment(physicalCard, 'shipped');
+    await server.issuer.simulateShipment(physicalCard, 'shipped');
+
+    expect(await deliverPushes()).toMatchObject([
+      { title: 'Your card is on its way' },
+      { title: 'You have a new card' },
+    ]);
+  });
+});
+
 describe('delivery', () => {
   async function signInAndroidPhone() {
     const phone = await signInUser(server, holder);

@@ -284,7 +284,7 @@ describe('entry point', () => {
   test('fails with one line without DATABASE_URL', async () => {
     await expect(runProcess(['list-companies'], { DATABASE_URL: '' })).rejects.toMatchObject({
       code: 1,
-      stderr: 'Error: DATABASE_URL is not set\n',
+      stderr: 'Error: Invalid configuration. DATABASE_URL: Required.\n',
     });
   });
 });
