@@ -6,6 +6,7 @@ import { createBillingSteps } from './billing.ts';
 import { createDemoCompany } from './demo-company.ts';
 import { inviteDemoEmployee } from './invitation.ts';
 import { importDemoPerks } from './perks.ts';
+import { createReceiptSteps } from './receipts.ts';
 import { createShowcaseSteps, createSpendingSteps } from './spending.ts';
 import { runTimeline } from './timeline.ts';
 
@@ -25,6 +26,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
     ...createSpendingSteps(server, demo, createSeededRandom(RANDOM_SEED), startMs, nowMs),
     ...createBillingSteps(server, demo, firstMonth, nowMs),
     ...createShowcaseSteps(server, demo, nowMs),
+    ...createReceiptSteps(server, demo, startMs, nowMs),
     ...createAdminTaskSteps(server, demo, nowMs),
   ];
   await runTimeline(clock, steps, nowMs);
