@@ -23,6 +23,7 @@ function sumEntries(key: string, condition: string): string {
 
 const CARD_MONTH = `concat_ws(' ', root_card_id, to_char(spend_date, 'YYYY-MM'))`;
 const POSTED_MONTH = `to_char(posted_date, 'YYYY-MM')`;
+const CHANGES_AMOUNT_OWED = `type in ('capture', 'refund', 'cashback_credit', 'repayment')`;
 
 const CHECKS: LedgerCheck[] = [
   {
@@ -33,7 +34,7 @@ const CHECKS: LedgerCheck[] = [
   {
     name: 'company_balances.owed_minor',
     storedQuery: 'select company_id, owed_minor from company_balances',
-    expectedQuery: sumEntries('company_id', `type in ('capture', 'refund', 'cashback_credit', 'repayment')`),
+    expectedQuery: sumEntries('company_id', CHANGES_AMOUNT_OWED),
   },
   {
     name: 'card_spend.spent_minor',
@@ -64,6 +65,11 @@ const CHECKS: LedgerCheck[] = [
     name: 'holder_cashback.amount_minor',
     storedQuery: `select concat_ws(' ', holder_id, month), amount_minor from holder_cashback`,
     expectedQuery: sumEntries(`concat_ws(' ', holder_id, ${POSTED_MONTH})`, `type = 'cashback'`),
+  },
+  {
+    name: 'statement_totals.amount_minor',
+    storedQuery: `select concat_ws(' ', company_id, month, type), amount_minor from statement_totals`,
+    expectedQuery: sumEntries(`concat_ws(' ', company_id, ${POSTED_MONTH}, type)`, CHANGES_AMOUNT_OWED),
   },
   {
     name: 'transactions.held_minor',
