@@ -142,7 +142,8 @@ test('each acknowledged receipt and comment is stored exactly once', async () =>
 
 test("each acknowledged receipt's file can be read", async () => {
   const statuses = new Set();
-  for (const { receiptId } of acknowledged) statuses.add((await account.holder.get(`/receipts/${receiptId}/file`)).status);
+  for (const { receiptId } of acknowledged)
+    statuses.add((await account.holder.get(`/receipts/${receiptId}/file`)).status);
 
   expect(statuses).toEqual(new Set([200]));
 });
@@ -154,5 +155,8 @@ test('the stored totals equal the ledger entries', async () => {
 test('the live client of each instance catches up', async () => {
   const expected = new Set(acknowledged.map(({ issuerRef }) => issuerRef));
 
-  await vi.waitFor(() => expect(liveClients.map(({ issuerRefs }) => issuerRefs)).toEqual([expected, expected]), RETRY_OPTIONS);
+  await vi.waitFor(
+    () => expect(liveClients.map(({ issuerRefs }) => issuerRefs)).toEqual([expected, expected]),
+    RETRY_OPTIONS,
+  );
 });
