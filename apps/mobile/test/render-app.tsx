@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/app/App';
 import { createRuntime } from '../src/app/runtime';
@@ -65,8 +65,9 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** With userEvent, a slow render between press and release would turn the tap into a long press. */
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(name));
+  await fireEvent.press(await screen.findByLabelText(name));
 }
 
 /** Replaces the text of the field that has `label`. */
