@@ -40,6 +40,10 @@ function parseDisplayName(text: string): Omit<EmailListEntry, 'email'> {
   return { firstName: name.slice(0, spaceIndex), lastName: name.slice(spaceIndex + 1) };
 }
 
+function isInQuotedName(line: string, index: number): boolean {
+  return /^[^",;<]*"\s*</.test(line.slice(index));
+}
+
 function parseLine(line: string): EmailList {
   if (!line.includes('@')) return { entries: [], invalidEntries: [line] };
 
@@ -47,11 +51,10 @@ function parseLine(line: string): EmailList {
   let nameStartIndex = 0;
   for (const { 0: word, index } of line.matchAll(WORD_PATTERN)) {
     const email = word.replace(/^(mailto:|['‘“„])|['’”“.:]$/gi, '').toLowerCase();
-    const isQuotedName = /^[^",;<]*"\s*</.test(line.slice(index));
     if (email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email)) {
       const displayName = line[index - 1] === '<' ? line.slice(nameStartIndex, index - 1) : '';
       list.entries.push({ email, ...parseDisplayName(displayName) });
-    } else if (word.includes('@') || (MISSING_AT_SIGN_PATTERN.test(word) && !isQuotedName)) {
+    } else if (word.includes('@') || (MISSING_AT_SIGN_PATTERN.test(word) && !isInQuotedName(line, index))) {
       list.invalidEntries.push(word);
     } else {
       continue;

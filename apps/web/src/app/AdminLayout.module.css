@@ -111,8 +111,13 @@
   }
   .navigation {
     display: flex;
-    flex-wrap: wrap;
-    padding: 4px 12px;
+    padding: 4px 20px;
+    overflow-x: auto;
+    scroll-padding: 20px;
+    scrollbar-width: none;
+    [aria-current] {
+      scroll-initial-target: nearest;
+    }
     a {
       gap: 8px;
       padding: 0 10px;

@@ -30,6 +30,7 @@
   top: 6%;
   left: 2%;
   rotate: -10deg;
+  filter: brightness(1.35);
   span {
     display: none;
   }

@@ -41,6 +41,8 @@ export function Dialog({ title, description, isWide, onClose, children }: Dialog
       data-wide={isWide}
       aria-labelledby={titleId}
       onCancel={handleCancel}
+      // Left to the browser, a repeated Escape closes the dialog even if onClose keeps it mounted.
+      onKeyDown={(event) => event.key === 'Escape' && handleCancel(event)}
     >
       <hgroup>
         <h2 id={titleId}>{title}</h2>

@@ -35,3 +35,9 @@
   border-radius: var(--radius-group);
   background: var(--color-surface);
 }
+@media (width < 30rem) {
+  .actions,
+  .actions > * {
+    flex-grow: 1;
+  }
+}

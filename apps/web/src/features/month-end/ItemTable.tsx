@@ -64,7 +64,9 @@ function useRows({ items, credits, cashbackAccount, onOpen }: ItemTableProps): R
     amountMinor: item.transaction.amountMinor,
     onClick: () => onOpen(item.transaction.id),
   }));
-  return [...creditRows, ...transactionRows];
+  return [...transactionRows, ...creditRows].toSorted((first, second) =>
+    second.postedOn.localeCompare(first.postedOn),
+  );
 }
 
 export function ItemTable(props: ItemTableProps) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
+import { ErrorState } from '../../ui/QueryContent';
 import { ExportCard } from '../exports/ExportCard';
 import { accountingSettingsQuery, isInProgress, useExports } from '../exports/queries';
 import { ExportDialog } from './ExportDialog';
@@ -18,8 +19,11 @@ export function MonthEndPage() {
   const { t } = useTranslation(['monthEnd', 'general']);
   const { month, currentMonth, status, setMonth, setStatus } = useMonthFilter();
   const [isExportDialogOpen, setIsExportDialogOpen] = useState(false);
-  const { data: settings } = useQuery(accountingSettingsQuery);
-  const { data: summary } = useAccountingMonth(month);
+  const settingsQuery = useQuery(accountingSettingsQuery);
+  const summaryQuery = useAccountingMonth(month);
+  const { data: settings } = settingsQuery;
+  const { data: summary } = summaryQuery;
+  const failedQuery = [summaryQuery, settingsQuery].find((query) => query.isLoadingError);
   const latestExport = useExports().data?.find((item) => item.month === month || isInProgress(item));
 
   const isExporting = latestExport !== undefined && isInProgress(latestExport);
@@ -36,9 +40,17 @@ export function MonthEndPage() {
       </Button>
     </>
   );
+  const header = { title: t('general:navigation.monthEnd'), description: t('description'), actions };
 
+  if (failedQuery) {
+    return (
+      <Page {...header}>
+        <ErrorState query={failedQuery} />
+      </Page>
+    );
+  }
   return (
-    <Page title={t('general:navigation.monthEnd')} description={t('description')} actions={actions}>
+    <Page {...header}>
       <StatusFilter summary={summary} selectedStatus={status} onChange={setStatus} />
       {settings?.isConfigured === false && <SetupTask />}
       {month === currentMonth && <PreviousMonthTask month={month} onOpen={setMonth} />}

@@ -1,6 +1,7 @@
 .switcher {
   display: flex;
   align-items: center;
+  justify-content: space-between;
   max-width: 100%;
   border-radius: var(--radius-pill);
   background: var(--color-surface);

@@ -2,7 +2,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const signInTexts = defineTexts({
   en: {
-    description: 'Manage your team, close the month and download statements.',
+    description: 'Manage your team, exports and statements.',
     password: 'Password',
     forgotPassword: 'Forgot password?',
     continue: 'Continue',
@@ -37,7 +37,7 @@ export const signInTexts = defineTexts({
     },
   },
   de: {
-    description: 'Verwalte dein Team, schließe den Monat ab und lade Abrechnungen herunter.',
+    description: 'Verwalte Team, Exporte und Abrechnungen.',
     password: 'Passwort',
     forgotPassword: 'Passwort vergessen?',
     continue: 'Weiter',

@@ -1,0 +1,329 @@
+import { WEB_PATHS } from '@corporate-card/core/web-paths';
+import { startDevConsole } from '@corporate-card/dev/console/dev-console';
+import { createFixtureSession } from '@corporate-card/dev/fixtures';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createCompletePurchase } from '../support/accounting/accounting-company.ts';
+import { readExtf, readZip } from '../support/accounting/export-readers.ts';
+import { createTestCard, createTestCompany } from '../support/fixtures.ts';
+import { createHttpClient } from '../support/http-client.ts';
+import {
+  createUniqueEmail,
+  inviteTestEmployee,
+  NEW_PASSWORD,
+  readSignInCode,
+  receiveEmails,
+  receiveLink,
+} from '../support/onboarding.ts';
+import {
+  clickButton,
+  downloadFile,
+  fillAdminStep,
+  fillCompanyStep,
+  fillFields,
+  signInUser,
+  submitPassword,
+  useWebApp,
+  waitForHeading,
+  waitForText,
+} from '../support/web-app.ts';
+
+const { server, openPage } = await useWebApp();
+
+/** Returns an API client for the part that the user does on the phone. */
+async function createPhoneClient(email) {
+  const { id } = await server.context.database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  return { id, ...createHttpClient(server.apiUrl, (await createFixtureSession(server, id)).accessToken) };
+}
+
+async function registerCompany(page, email) {
+  await fillCompanyStep(page);
+  await fillAdminStep(page, email);
+  await waitForHeading(page, 'Check your email');
+  await page.goto(await receiveLink(server, email));
+  await fillFields(page, { Password: NEW_PASSWORD });
+  await clickButton(page, 'Finish registration');
+  await page.getByRole('link', { name: 'Sign in' }).click();
+  await signInUser(server, page, { email, password: NEW_PASSWORD });
+  await waitForHeading(page, 'Your company is under review');
+}
+
+async function approveInDevConsole() {
+  const devConsole = await startDevConsole(server, 0);
+  onTestFinished(devConsole.close);
+  const page = await openPage(devConsole.url);
+  await clickButton(page, 'Approve');
+  await waitForText(page, 'Approved');
+  await page.close();
+}
+
+async function inviteAndAccept(page, email) {
+  await page.getByRole('link', { name: 'Team' }).click();
+  await clickButton(page, 'Invite people');
+  await fillFields(page, { 'Email addresses': `Tom Neumann <${email}>` });
+  await clickButton(page, 'Send invitation');
+  await clickButton(page, 'Done');
+
+  const inviteePage = await openPage(await receiveLink(server, email));
+  await fillFields(inviteePage, { 'Mobile number': '0171 / 234 56 78', Password: NEW_PASSWORD });
+  await clickButton(inviteePage, 'Create account');
+  await waitForHeading(inviteePage, 'Welcome, Tom');
+}
+
+async function exportToDatev(page) {
+  await page.getByRole('link', { name: 'Accounting', exact: true }).click();
+  await fillFields(page, { 'Consultant number': '29 098', 'Client number': '55003' });
+  await clickButton(page, 'Save');
+  await waitForText(page, 'All changes are saved.');
+  await page.getByRole('link', { name: 'Month end' }).click();
+  await clickButton(page, 'Export now');
+  await clickButton(page, 'Export 1 booking');
+  await page.getByRole('progressbar').waitFor();
+  await server.runJobs();
+}
+
+test('a company goes from registration through approval and an invitation to a DATEV export', async () => {
+  const [adminEmail, employeeEmail] = [createUniqueEmail(), createUniqueEmail()];
+  const page = await openPage('/register');
+  await registerCompany(page, adminEmail);
+  await approveInDevConsole();
+  await inviteAndAccept(page, employeeEmail);
+  const company = {
+    server,
+    admin: await createPhoneClient(adminEmail),
+    holder: await createPhoneClient(employeeEmail),
+  };
+  const purchase = await createCompletePurchase(
+    { ...company, card: await createTestCard(company) },
+    { amountMinor: 46_80 },
+  );
+
+  await exportToDatev(page);
+
+  const { rows } = readExtf((await downloadFile(page, /^Bookings/)).content);
+  const documents = await readZip((await downloadFile(page, /^Receipts/)).content);
+  expect(rows).toMatchObject([{ 'Umsatz (ohne Soll/Haben-Kz)': '46,80', 'Belegfeld 1': purchase.id }]);
+  expect([...documents.keys()].toSorted()).toEqual(
+    expect.arrayContaining(['document.xml', expect.stringMatching(/\.pdf$/)]),
+  );
+});
+
+describe('registration', () => {
+  test('shows a rejected mobile number at its field', async () => {
+    const page = await openPage('/register');
+    await fillCompanyStep(page);
+
+    await fillAdminStep(page, createUniqueEmail(), '0151');
+
+    await waitForText(page, 'Check the number.');
+    expect(await page.getByLabel('Mobile number').getAttribute('aria-invalid')).toBe('true');
+  });
+
+  test('keeps the entries when going back a step', async () => {
+    const page = await openPage('/register');
+    await fillCompanyStep(page);
+
+    await clickButton(page, 'Back');
+
+    expect(await page.getByLabel('Company name').inputValue()).toBe('Südwind GmbH');
+  });
+});
+
+describe('sign-in', () => {
+  test('returns to the requested page', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/month-end?month=2026-03');
+
+    await signInUser(server, page, admin);
+
+    await waitForHeading(page, 'No transactions in March');
+  });
+
+  test('accepts a code pasted with spaces after a wrong one', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/sign-in');
+    await submitPassword(page, admin);
+    await waitForHeading(page, 'Check your email');
+    const code = readSignInCode(server, admin.email);
+    await fillFields(page, { 'Six-digit code': code === '000000' ? '111111' : '000000' });
+    await waitForText(page, 'That code isn’t right.');
+
+    await fillFields(page, { 'Six-digit code': ` ${code.slice(0, 3)} ${code.slice(3)} ` });
+
+    await waitForHeading(page, 'Month end');
+  });
+
+  test('leaves no token where a script can read it', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/sign-in');
+
+    await signInUser(server, page, admin);
+
+    await waitForHeading(page, 'Month end');
+    expect(await page.evaluate('[document.cookie, localStorage.length, sessionStorage.length]')).toEqual([
+      '',
+      0,
+      0,
+    ]);
+  });
+
+  test('points a cardholder to the phone app', async () => {
+    const { holder } = await createTestCompany(server);
+
+    const page = await openPage('/team', { user: holder });
+
+    await waitForHeading(page, 'Your cards are on your phone');
+  });
+
+  test('tabs that load at the same time keep the session', async () => {
+    const { admin } = await createTestCompany(server);
+    const firstTab = await openPage('/team', { user: admin });
+    await waitForHeading(firstTab, 'Team');
+    const tabs = [firstTab, await firstTab.context().newPage(), await firstTab.context().newPage()];
+
+    await Promise.all(tabs.map((tab) => tab.goto('/team')));
+
+    await Promise.all(tabs.map((tab) => waitForText(tab, admin.email)));
+    await firstTab.reload();
+    await waitForText(firstTab, admin.email);
+  });
+
+  test('signing out also signs out the other tabs', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/team', { user: admin });
+    await waitForHeading(page, 'Team');
+    const otherTab = await page.context().newPage();
+    await otherTab.goto('/team');
+    await waitForHeading(otherTab, 'Team');
+
+    await clickButton(page, 'Sign out');
+
+    await waitForHeading(otherTab, 'Sign in');
+  });
+
+  test('an expired access token is renewed without signing in again', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/exports', { user: admin });
+    await waitForHeading(page, 'No exports yet');
+    server.clock.set(new Date(Date.now() + 3_600_000));
+
+    await page.getByRole('link', { name: 'Team' }).click();
+
+    await waitForText(page, admin.email);
+  });
+
+  test('a session that ended elsewhere leads to the sign-in page', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/exports', { user: admin });
+    await waitForHeading(page, 'No exports yet');
+    await admin.post('/me/password', { currentPassword: admin.password, newPassword: NEW_PASSWORD });
+
+    await page.getByRole('link', { name: 'Team' }).click();
+
+    await waitForHeading(page, 'Sign in');
+  });
+
+  test('a user signs in with the password from a reset', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/reset-password');
+    await fillFields(page, { Email: admin.email });
+    await clickButton(page, 'Send link');
+    await waitForHeading(page, 'Check your email');
+    await page.goto(await receiveLink(server, admin.email));
+    await fillFields(page, { 'New password': NEW_PASSWORD });
+    await clickButton(page, 'Save password');
+    await page.getByRole('link', { name: 'Sign in' }).click();
+
+    await signInUser(server, page, { email: admin.email, password: NEW_PASSWORD });
+
+    await waitForHeading(page, 'Month end');
+  });
+});
+
+describe('team', () => {
+  test('names a mistyped address and keeps the pasted text', async () => {
+    const { admin } = await createTestCompany(server);
+    const page = await openPage('/team', { user: admin });
+    await clickButton(page, 'Invite people');
+    await fillFields(page, { 'Email addresses': 'tom@a.example; lena@a' });
+
+    await clickButton(page, 'Send invitation');
+
+    await waitForText(page, 'Correct or remove what isn’t an address: lena@a');
+    expect(await page.getByLabel('Email addresses').inputValue()).toBe('tom@a.example; lena@a');
+  });
+
+  test('resends an invitation', async () => {
+    const company = await createTestCompany(server);
+    const { email } = await inviteTestEmployee(company);
+    const page = await openPage('/team', { user: company.admin });
+
+    await clickButton(page, 'Resend');
+
+    await page.getByRole('button', { name: 'Sent' }).waitFor();
+    expect(await receiveEmails(server, email)).toHaveLength(2);
+  });
+
+  test("a revoked invitation's link explains that it is no longer valid", async () => {
+    const company = await createTestCompany(server);
+    const { email } = await inviteTestEmployee(company);
+    const page = await openPage('/team', { user: company.admin });
+    await clickButton(page, 'Revoke');
+    await clickButton(page, 'Revoke invitation');
+    await page.getByRole('row', { name: email }).waitFor({ state: 'detached' });
+
+    await page.goto(await receiveLink(server, email));
+
+    await waitForHeading(page, 'This link is no longer valid');
+  });
+});
+
+describe('language', () => {
+  test("follows the browser's language", async () => {
+    const page = await openPage('/sign-in', { locale: 'de-AT' });
+
+    await waitForHeading(page, 'Anmelden');
+    expect(await page.locator('html').getAttribute('lang')).toBe('de');
+  });
+
+  test('remembers the chosen language', async () => {
+    const page = await openPage('/sign-in');
+    await page.getByLabel('Language').selectOption('de');
+
+    await page.reload();
+
+    await waitForHeading(page, 'Anmelden');
+  });
+});
+
+describe('serving', () => {
+  test.each(Object.values(WEB_PATHS))(
+    '%s is a page under a strict policy, not an API route',
+    async (path) => {
+      const { status, headers } = await server.anonymous.get(path);
+
+      expect(status).toBe(200);
+      expect(headers.get('content-security-policy')).toMatch(
+        /^default-src 'none'; script-src 'self'; style-src 'self';/,
+      );
+    },
+  );
+
+  test('an unknown path is still a JSON error for an API client', async () => {
+    expect(await server.anonymous.get('/cards-typo')).toMatchObject({
+      status: 404,
+      body: { code: 'not_found' },
+    });
+  });
+
+  test('browsers cache an asset but not the page that names it', async () => {
+    const page = await server.anonymous.get('/');
+    const asset = await server.anonymous.get(/\/assets\/[\w-]+\.js/.exec(page.body.toString())[0]);
+
+    expect(page.headers.get('cache-control')).toBe('no-store');
+    expect(asset.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
+  });
+});
