@@ -232,13 +232,14 @@ test('downloads a past export', async () => {
   const company = await createAccountingCompany(server);
   await createCompletePurchase(company);
   const { files } = await runExport(company);
+  const { name, downloadPath } = files.find((file) => file.name.endsWith('.csv'));
   const page = await openPage('/exports', { user: company.admin });
 
   const file = await downloadFile(page, /^Bookings/);
 
   expect(file).toEqual({
-    name: files[0].name,
-    content: (await company.admin.get(files[0].downloadPath)).body,
+    name,
+    content: (await company.admin.get(downloadPath)).body,
   });
 });
 

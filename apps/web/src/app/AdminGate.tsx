@@ -19,7 +19,7 @@ export function AdminGate() {
 
   const profile = query.data;
   if (profile === undefined) {
-    return <SplashScreen>{query.isError && <ErrorState query={query} />}</SplashScreen>;
+    return <SplashScreen>{query.error && <ErrorState error={query.error} />}</SplashScreen>;
   }
   if (profile === null) {
     return <Navigate to={WEB_PATHS.signIn} state={{ returnPath: pathname + search }} replace />;

@@ -1,5 +1,5 @@
 import { isServerUnreachable } from '@corporate-card/core/client/api-error';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { CircleAlert, CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,18 +12,21 @@ import { SkeletonRows } from './Skeleton';
 interface Query<Data> {
   data: Data | undefined;
   error: Error | null;
-  refetch: () => Promise<unknown>;
 }
 
-export function ErrorState({ query }: { query: Query<unknown> }) {
+/** One outage fails all queries of a page, so the button retries all of them. */
+export function ErrorState({ error }: { error: Error }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const retryFailedQueries = () =>
+    queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
   const getErrorText = useErrorText();
   return (
     <EmptyState
-      icon={isServerUnreachable(query.error) ? CloudOff : CircleAlert}
+      icon={isServerUnreachable(error) ? CloudOff : CircleAlert}
       title={t('loadFailed')}
-      description={getErrorText(query.error)}
-      action={<Button onClick={() => void query.refetch()}>{t('retry')}</Button>}
+      description={getErrorText(error)}
+      action={<Button onClick={() => void retryFailedQueries()}>{t('retry')}</Button>}
     />
   );
 }
@@ -36,7 +39,7 @@ export function QueryContent<Data>({
   query: Query<Data>;
   children: (data: Data) => ReactNode;
 }) {
-  if (query.data === undefined) return query.error ? <ErrorState query={query} /> : <SkeletonRows />;
+  if (query.data === undefined) return query.error ? <ErrorState error={query.error} /> : <SkeletonRows />;
   return (
     <>
       {children(query.data)}

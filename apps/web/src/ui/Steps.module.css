@@ -1,5 +1,6 @@
 .steps {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 20px;
   padding: 20px;
   border-radius: var(--radius-group);

@@ -23,7 +23,7 @@ export function MonthEndPage() {
   const summaryQuery = useAccountingMonth(month);
   const { data: settings } = settingsQuery;
   const { data: summary } = summaryQuery;
-  const failedQuery = [summaryQuery, settingsQuery].find((query) => query.isLoadingError);
+  const loadingError = [summaryQuery, settingsQuery].find((query) => query.isLoadingError)?.error;
   const latestExport = useExports().data?.find((item) => item.month === month || isInProgress(item));
 
   const isExporting = latestExport !== undefined && isInProgress(latestExport);
@@ -42,10 +42,10 @@ export function MonthEndPage() {
   );
   const header = { title: t('general:navigation.monthEnd'), description: t('description'), actions };
 
-  if (failedQuery) {
+  if (loadingError) {
     return (
       <Page {...header}>
-        <ErrorState query={failedQuery} />
+        <ErrorState error={loadingError} />
       </Page>
     );
   }

@@ -34,13 +34,13 @@ export function EmailLinkGate({ previewLink, Step, recovery }: EmailLinkGateProp
     queryKey: ['email-link', pathname, token],
     queryFn: () => previewLink(publicApi, token),
     // A refetch after the link was used would replace the success page with an error.
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 
   if (query.data) return <Step key={token} token={token} preview={query.data} />;
   if (!hasErrorCode(query.error, 'link_invalid', 'validation_failed')) {
-    return <SplashScreen>{query.isError && <ErrorState query={query} />}</SplashScreen>;
+    return <SplashScreen>{query.error && <ErrorState error={query.error} />}</SplashScreen>;
   }
   return (
     <StandalonePage

@@ -13,7 +13,7 @@ export const teamTexts = defineTexts({
     cardCount_other: '{{count}} cards',
     statuses: { active: 'Active', invited: 'Invited', disabled: 'Disabled' },
     roles: {
-      cardholder: { label: 'Cardholder', description: 'Sees their own cards' },
+      cardholder: { label: 'Cardholder', description: 'Uses their own cards' },
       admin: { label: 'Admin', description: 'Manages everything' },
     },
     invite: {
@@ -60,7 +60,7 @@ export const teamTexts = defineTexts({
     cardCount_other: '{{count}} Karten',
     statuses: { active: 'Aktiv', invited: 'Eingeladen', disabled: 'Deaktiviert' },
     roles: {
-      cardholder: { label: 'Mitglied', description: 'Sieht die eigenen Karten' },
+      cardholder: { label: 'Teammitglied', description: 'Nutzt die eigenen Karten' },
       admin: { label: 'Admin', description: 'Verwaltet alles' },
     },
     invite: {

@@ -46,7 +46,7 @@
       border: 6px solid var(--color-primary);
     }
     &:disabled {
-      visibility: hidden;
+      border-color: var(--color-border);
     }
   }
 }
