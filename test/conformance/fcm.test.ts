@@ -17,14 +17,14 @@ const sendMethod = discovery.resources.projects.resources.messages.methods.send;
 function toJsonSchema(schema) {
   if (schema.$ref) return toJsonSchema(discovery.schemas[schema.$ref]);
   if (schema.type === 'any') return {};
+  if (schema.type === 'array') return { type: 'array', items: toJsonSchema(schema.items) };
+  if (schema.type !== 'object') return { type: schema.type, enum: schema.enum };
   const properties = Object.entries(schema.properties ?? {}).map(([name, value]) => [
     name,
     toJsonSchema(value),
   ]);
   return {
-    type: schema.type,
-    enum: schema.enum,
-    items: schema.items && toJsonSchema(schema.items),
+    type: 'object',
     properties: Object.fromEntries(properties),
     additionalProperties: schema.additionalProperties ? toJsonSchema(schema.additionalProperties) : false,
   };

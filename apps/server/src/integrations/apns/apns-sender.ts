@@ -5,7 +5,7 @@ const UNREGISTERED_STATUS = 410;
 // BadDeviceToken (400) also results from a wrong environment or bundle id, so it does not delete the token.
 const REJECTED_STATUSES = [400, 413];
 
-export interface ApnsOptions {
+interface ApnsOptions {
   bundleId: string;
   teamId: string;
   keyId: string;
@@ -15,7 +15,7 @@ export interface ApnsOptions {
   endpoint?: Pick<apn.ProviderOptions, 'address' | 'port' | 'ca'>;
 }
 
-export interface ApnsSender extends PushSender {
+interface ApnsSender extends PushSender {
   close: () => Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import type { PushMessage, PushResult, PushSender } from '../push-sender.ts';
 const TIMEOUT_MS = 10_000;
 const FCM_ERROR_TYPE = 'type.googleapis.com/google.firebase.fcm.v1.FcmError';
 
-export interface FcmOptions {
+interface FcmOptions {
   projectId: string;
   getAccessToken: () => Promise<string>;
   baseUrl?: string;
