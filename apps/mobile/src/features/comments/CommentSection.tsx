@@ -44,8 +44,7 @@ export function CommentSection({ transaction }: { transaction: Transaction }) {
   const [hasSaved, setHasSaved] = useState(false);
   const isExported = transaction.exportedAt !== null;
   const isEditing = editor.hasChanges && !isExported;
-  const isStatusVisible =
-    !editor.hasChanges && !isExported && (hasSaved || editor.queuedComment !== undefined);
+  const hasStatus = editor.queuedComment !== undefined || (hasSaved && !isExported);
   const counterValues = { length: editor.length, limit: MAX_COMMENT_LENGTH };
 
   function handleSave() {
@@ -93,7 +92,7 @@ export function CommentSection({ transaction }: { transaction: Transaction }) {
           <Button size="small" label={t('save')} isDisabled={!editor.isValid} onPress={handleSave} />
         </View>
       )}
-      {isStatusVisible && <CommentStatus queuedComment={editor.queuedComment} />}
+      {hasStatus && !editor.hasChanges && <CommentStatus queuedComment={editor.queuedComment} />}
       {isExported && editor.hasChanges && <UnsavedDraft text={editor.text} onDiscard={editor.discardDraft} />}
     </Panel>
   );

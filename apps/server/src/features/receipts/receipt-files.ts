@@ -1,4 +1,5 @@
 import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { decodePage } from './decoding/decode-page.ts';
@@ -11,6 +12,9 @@ export const FILE_EXTENSIONS: Record<ReceiptMimeType, string> = {
   'application/pdf': 'pdf',
   'application/xml': 'xml',
 };
+
+// A rendering reads its file only when it is next, so waiting requests hold no file in memory.
+const limitRenderings = pLimit(2);
 
 type StoragePathParts = Pick<ReceiptRow, 'id' | 'companyId' | 'transactionId' | 'sha256' | 'mimeType'>;
 
@@ -37,7 +41,9 @@ export async function renderReceiptPage(
 ): Promise<Uint8Array> {
   if (pageNumber > receipt.pageCount)
     throw createNotFoundError('Page', `${pageNumber} of receipt ${receipt.id}`);
-  const content = await fileStorage.readFile(receipt.storagePath);
-  const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale: receipt.locale });
-  return jpeg;
+  return limitRenderings(async () => {
+    const content = await fileStorage.readFile(receipt.storagePath);
+    const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale: receipt.locale });
+    return jpeg;
+  });
 }

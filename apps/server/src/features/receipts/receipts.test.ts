@@ -155,7 +155,9 @@ describe('uploading', () => {
     };
     const request = http.request(`${server.apiUrl}/receipts/${randomUUID()}`, { method: 'PUT', headers });
     request.on('error', () => undefined);
-    request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7 first half');
+    request.write(
+      '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7 first half',
+    );
     const directory = await vi.waitUntil(() => mkdtempDisposable.mock.settledResults[0]?.value, WAIT_OPTIONS);
     await vi.waitUntil(() => existsSync(`${directory.path}/file`), WAIT_OPTIONS);
 
