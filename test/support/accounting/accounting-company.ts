@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { storeReceipt } from '@corporate-card/server/features/receipts/store-receipt';
+import { receiptStoredTopic } from '@corporate-card/server/features/receipts/topics';
 import { expect } from 'vitest';
 import { createTestCard, createTestCompany, createTestPurchase } from '../fixtures.ts';
 import { createTextPdf } from './export-fixtures.ts';
@@ -30,7 +31,10 @@ export async function createAccountingCompany(server, { settings = DATEV_SETTING
 export async function addReceipt({ server, holder }, transaction, fields = {}) {
   const content = await createTextPdf(`Receipt ${transaction.id}`);
   const receipt = { id: randomUUID(), ownerId: holder.id, transactionId: transaction.id, content, ...fields };
-  return storeReceipt(server.context, receipt);
+  const storedReceipt = await storeReceipt(server.context, receipt);
+  // Text recognition would take most of each test's time.
+  await server.context.database.deleteFrom('outbox').where('topic', '=', receiptStoredTopic.name).execute();
+  return storedReceipt;
 }
 
 export async function createPurchaseWithoutReceipt(company, payment = {}) {

@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { createTextPdf } from '@corporate-card/test/support/accounting/export-fixtures';
 import sharp from 'sharp';
-import { extractText } from 'unpdf';
+import { extractText, getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
 import { createReceiptPdfs } from './receipt-pdfs.ts';
 
@@ -34,12 +34,12 @@ test('merges PDFs and images in their order', async () => {
   expect(await listPageTexts(pdf)).toEqual(['First', '', 'Last']);
 });
 
-test('turns a photo upright by its EXIF orientation', async () => {
-  const bytes = await createLandscapeImage().jpeg().withMetadata({ orientation: 6 }).toBuffer();
+test.each([5, 6, 8])('turns a photo with the EXIF orientation %i upright', async (orientation) => {
+  const bytes = await createLandscapeImage().jpeg().withMetadata({ orientation }).toBuffer();
 
-  const pdf = await PDFDocument.load(await mergeReceipts({ format: 'image', bytes }));
+  const pdf = await getDocumentProxy(new Uint8Array(await mergeReceipts({ format: 'image', bytes })));
 
-  const { width, height } = pdf.getPage(0).getSize();
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
   expect(height / width).toBeCloseTo(2);
 });
 

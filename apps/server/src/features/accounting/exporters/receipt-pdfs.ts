@@ -1,4 +1,4 @@
-import { PageSizes, PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PageSizes, PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
 /** A receipt in a format that a PDF can hold. */
@@ -15,25 +15,30 @@ const [PAGE_WIDTH] = PageSizes.A4;
 // Five images of this size fit into one file of a DATEV document package.
 const MAX_UNCHANGED_JPEG_BYTES = 3_500_000;
 const MAX_IMAGE_SIZE = { width: 2480, height: 7000, fit: 'inside', withoutEnlargement: true } as const;
+/** Clockwise, by EXIF orientation. The other orientations are mirrored. */
+const ROTATION_DEGREES: Partial<Record<number, number>> = { 1: 0, 3: 180, 6: 90, 8: 270 };
 
-/** A PDF viewer ignores the EXIF orientation, so a rotated photo is encoded again. */
-async function convertToUprightJpeg(bytes: Buffer): Promise<Buffer> {
-  const image = sharp(bytes);
+type PreparedDocument = ReceiptDocument & { rotationDegrees?: number };
+
+/** A PDF viewer ignores the EXIF orientation, so either the page is rotated or the image is encoded again. */
+async function prepareImage(receipt: ReceiptDocument): Promise<PreparedDocument> {
+  const image = sharp(receipt.bytes);
   const { format, space, orientation = 1 } = await image.metadata();
-  const isUsable = format === 'jpeg' && space !== 'cmyk' && orientation === 1;
-  if (isUsable && bytes.length <= MAX_UNCHANGED_JPEG_BYTES) return bytes;
-  return image
-    .autoOrient()
-    .resize(MAX_IMAGE_SIZE)
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer();
+  const rotationDegrees = ROTATION_DEGREES[orientation];
+  const isEmbeddable = format === 'jpeg' && space !== 'cmyk' && rotationDegrees !== undefined;
+  if (isEmbeddable && receipt.bytes.length <= MAX_UNCHANGED_JPEG_BYTES)
+    return { ...receipt, rotationDegrees };
+
+  const uprightImage = image.autoOrient().resize(MAX_IMAGE_SIZE).flatten({ background: 'white' });
+  return { ...receipt, bytes: await uprightImage.jpeg({ quality: 85 }).toBuffer() };
 }
 
-async function appendImage(target: PDFDocument, jpeg: Buffer): Promise<void> {
+async function appendImage(target: PDFDocument, jpeg: Buffer, rotationDegrees = 0): Promise<void> {
   const image = await target.embedJpg(jpeg);
-  const { width, height } = image.scale(PAGE_WIDTH / image.width);
-  target.addPage([width, height]).drawImage(image, { width, height });
+  const { width, height } = image.scale(PAGE_WIDTH / Math.min(image.width, image.height));
+  const page = target.addPage([width, height]);
+  page.drawImage(image, { width, height });
+  page.setRotation(degrees(rotationDegrees));
 }
 
 async function appendPdf(target: PDFDocument, pdf: Buffer, namePrefix: string): Promise<void> {
@@ -47,23 +52,25 @@ async function appendPdf(target: PDFDocument, pdf: Buffer, namePrefix: string): 
   }
 }
 
-async function mergeDocuments(documents: ReceiptDocument[]): Promise<Buffer> {
+async function mergeDocuments(documents: PreparedDocument[]): Promise<Buffer> {
   const [first] = documents;
   // A single PDF stays byte for byte the same, which keeps its digital signature valid.
   if (documents.length === 1 && first?.format === 'pdf' && !first.invoiceXml) return first.bytes;
 
   const merged = await PDFDocument.create({ updateMetadata: false });
-  for (const [index, { format, bytes, invoiceXml }] of documents.entries()) {
+  for (const [index, { format, bytes, invoiceXml, rotationDegrees }] of documents.entries()) {
     const namePrefix = `${index + 1}-`;
-    await (format === 'pdf' ? appendPdf(merged, bytes, namePrefix) : appendImage(merged, bytes));
+    await (format === 'pdf'
+      ? appendPdf(merged, bytes, namePrefix)
+      : appendImage(merged, bytes, rotationDegrees));
     if (invoiceXml)
       await merged.attach(invoiceXml, `${namePrefix}invoice.xml`, { mimeType: 'application/xml' });
   }
-  return Buffer.from(await merged.save());
+  return Buffer.from(await merged.save({ useObjectStreams: false }));
 }
 
-function groupBySize(documents: ReceiptDocument[], maxSizeBytes: number): ReceiptDocument[][] {
-  const groups: ReceiptDocument[][] = [];
+function groupBySize(documents: PreparedDocument[], maxSizeBytes: number): PreparedDocument[][] {
+  const groups: PreparedDocument[][] = [];
   let groupSizeBytes = 0;
   for (const document of documents) {
     const sizeBytes = document.bytes.length + (document.invoiceXml?.length ?? 0);
@@ -85,10 +92,9 @@ export async function createReceiptPdfs(
   maxSizeBytes: number,
 ): Promise<Buffer[]> {
   try {
-    const documents: ReceiptDocument[] = [];
+    const documents: PreparedDocument[] = [];
     for (const receipt of receipts) {
-      const bytes = receipt.format === 'image' ? await convertToUprightJpeg(receipt.bytes) : receipt.bytes;
-      documents.push({ ...receipt, bytes });
+      documents.push(receipt.format === 'image' ? await prepareImage(receipt) : receipt);
     }
     return await Promise.all(groupBySize(documents, maxSizeBytes).map(mergeDocuments));
   } catch (cause) {

@@ -1,6 +1,5 @@
-import { once } from 'node:events';
 import { PassThrough, type Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
 export interface ZipWriter {
@@ -10,7 +9,10 @@ export interface ZipWriter {
   abort: () => Promise<void>;
 }
 
-/** Streams a ZIP file to `consume`. Entries are not compressed, since receipts already are. */
+// Receipts hardly compress. Level 0 is no option: Java's ZipInputStream rejects streamed, uncompressed entries.
+const COMPRESSION_LEVEL = 1;
+
+/** Streams a ZIP file to `consume`. */
 export function createZipWriter(modifiedAt: Date, consume: (content: Readable) => Promise<void>): ZipWriter {
   const zipFile = new ZipFile();
   const output = zipFile.outputStream.pipe(new PassThrough());
@@ -20,11 +22,11 @@ export function createZipWriter(modifiedAt: Date, consume: (content: Readable) =
 
   return {
     async addFile(name, bytes) {
-      zipFile.addBuffer(bytes, name, { mtime: modifiedAt, compress: false });
-      // yazl writes a queued entry in the next turn of the event loop.
-      await setImmediate();
       consumerFailure.signal.throwIfAborted();
-      if (output.writableNeedDrain) await once(output, 'drain', { signal: consumerFailure.signal });
+      // yazl's addBuffer would retain every buffer until the archive is complete.
+      const input = new PassThrough().end(bytes);
+      zipFile.addReadStream(input, name, { mtime: modifiedAt, compressionLevel: COMPRESSION_LEVEL });
+      await finished(input, { signal: consumerFailure.signal, cleanup: true });
     },
     async close() {
       zipFile.end();
