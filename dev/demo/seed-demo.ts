@@ -1,6 +1,7 @@
 import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
 import type { DevServer } from '../dev-server.ts';
 import { createSeededRandom } from '../seeded-random.ts';
+import { createAccountingSteps } from './accounting.ts';
 import { createAdminTaskSteps } from './admin-tasks.ts';
 import { createBillingSteps } from './billing.ts';
 import { createDemoCompany } from './demo-company.ts';
@@ -25,6 +26,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
   const steps = [
     ...createSpendingSteps(server, demo, createSeededRandom(RANDOM_SEED), startMs, nowMs),
     ...createBillingSteps(server, demo, firstMonth, nowMs),
+    ...createAccountingSteps(server, demo, firstMonth, nowMs),
     ...createShowcaseSteps(server, demo, nowMs),
     ...createReceiptSteps(server, demo, startMs, nowMs),
     ...createAdminTaskSteps(server, demo, nowMs),
