@@ -1,19 +1,18 @@
-import type { CompanyCurrency } from '@corporate-card/core/currencies';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../i18n/use-formatters';
 import { useProfile } from '../session/use-profile';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Panel } from '../ui/Group';
-import { getTextStyle, Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
+import { Text } from '../ui/Text';
+import { useIsNarrowScreen } from '../ui/theme';
+import { AmountInput } from './AmountInput';
 import { useLimitInput } from './use-limit-input';
 
-const CURRENCY_SIGNS: Record<CompanyCurrency, string> = { EUR: '€', GBP: '£', USD: '$' };
 const DEFAULT_PRESETS_MINOR = [250_00, 500_00, 1000_00, 5000_00];
-const MAX_AMOUNT_FONT_SCALE = 1.3;
+const NARROW_SCREEN_PRESET_COUNT = 3;
 
 interface LimitFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -21,7 +20,6 @@ interface LimitFieldProps<Values extends FieldValues> {
   name: FieldPathByValue<Values, string>;
   label: string;
   presetsMinor?: number[];
-  autoFocus?: boolean;
   /** Shown below the presets, inside the panel. */
   children?: ReactNode;
 }
@@ -31,10 +29,9 @@ export function LimitField<Values extends FieldValues>({
   name,
   label,
   presetsMinor = DEFAULT_PRESETS_MINOR,
-  autoFocus,
   children,
 }: LimitFieldProps<Values>) {
-  const { colors, scheme } = useTheme();
+  const presetCount = useIsNarrowScreen() ? NARROW_SCREEN_PRESET_COUNT : presetsMinor.length;
   const { currency } = useProfile().company;
   const { formatLimit } = useFormatters();
   const { tryParseLimit, toLimitText } = useLimitInput();
@@ -43,7 +40,6 @@ export function LimitField<Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const amountMinor = tryParseLimit(value);
-  const { lineHeight, ...amountFont } = getTextStyle('amount');
 
   function handleBlur() {
     if (amountMinor !== null) onChange(toLimitText(amountMinor));
@@ -56,38 +52,21 @@ export function LimitField<Values extends FieldValues>({
         <Text aria-hidden variant="secondary" color="secondary">
           {label}
         </Text>
-        <View style={styles.amount}>
-          <Text aria-hidden variant="amount" color={error ? 'danger' : 'text'}>
-            {CURRENCY_SIGNS[currency]}
-          </Text>
-          <TextInput
-            ref={ref}
-            aria-label={label}
-            accessibilityHint={error?.message ?? currency}
-            value={value}
-            onChangeText={onChange}
-            onBlur={handleBlur}
-            autoFocus={autoFocus}
-            selectTextOnFocus
-            inputMode="numeric"
-            returnKeyType="done"
-            placeholder="0"
-            placeholderTextColor={colors.controlBorder}
-            cursorColor={colors.primary}
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
-            style={[
-              styles.input,
-              amountFont,
-              { minHeight: lineHeight, color: error ? colors.danger : colors.text },
-            ]}
-          />
-        </View>
+        <AmountInput
+          ref={ref}
+          aria-label={label}
+          accessibilityHint={error?.message ?? currency}
+          value={value}
+          onChangeText={onChange}
+          onBlur={handleBlur}
+          currency={currency}
+          isInvalid={Boolean(error)}
+        />
       </View>
       {error?.message ? <FieldError message={error.message} /> : null}
       {presetsMinor.length > 0 && (
         <View style={styles.presets}>
-          {presetsMinor.map((presetMinor) => (
+          {presetsMinor.slice(0, presetCount).map((presetMinor) => (
             <View key={presetMinor} style={styles.preset}>
               <Chip
                 label={formatLimit(presetMinor, currency)}
@@ -105,8 +84,6 @@ export function LimitField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  amount: { flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1, minWidth: 0, padding: 0 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   preset: { flexGrow: 1 },
 });

@@ -27,6 +27,8 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   });
 
   return function closeSavedForm() {
+    // A double tap can save twice; going back twice would also close the screen below.
+    if (isSaved.current) return;
     isSaved.current = true;
     navigation.goBack();
   };

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
-import { useIsLargeText, useTheme } from './theme';
+import { useIsLargeText, useIsNarrowScreen, useTheme } from './theme';
 
 interface RowProps {
   title: string;
@@ -43,6 +43,8 @@ export function Row({
 }: RowProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isStacked = isLargeText || (isNarrowScreen && Boolean(value));
   const isDisabled = Boolean(disabledReason);
   const enabledColor = isDestructive ? 'danger' : 'text';
   const color = isDisabled ? 'secondary' : enabledColor;
@@ -64,8 +66,8 @@ export function Row({
           <Icon icon={icon} color={color} />
         </View>
       )}
-      <View style={isLargeText ? styles.stackedColumns : styles.columns}>
-        <View style={!isLargeText && styles.titleColumn}>
+      <View style={isStacked ? styles.stackedColumns : styles.columns}>
+        <View style={!isStacked && styles.titleColumn}>
           <Text weight={500} color={color}>
             {title}
           </Text>
@@ -76,12 +78,12 @@ export function Row({
           ) : null}
         </View>
         {value ? (
-          <Text variant="secondary" color="secondary" style={!isLargeText && styles.value}>
+          <Text variant="secondary" color="secondary" style={!isStacked && styles.value}>
             {value}
           </Text>
         ) : null}
         {trailing ? (
-          <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
         ) : null}
       </View>
       {isLoading && <ActivityIndicator color={colors.secondary} />}

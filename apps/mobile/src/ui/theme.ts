@@ -20,6 +20,7 @@ export const FONT_FAMILIES = {
 };
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+const NARROW_SCREEN_WIDTH = 360;
 
 const THEMES = {
   light: { scheme: 'light', colors: COLORS.light, tints: TINTS.light },
@@ -46,4 +47,8 @@ export function createStylesHook<Styles extends Record<string, ViewStyle | TextS
 /** True when the system font is so large that side-by-side text must be stacked. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_TEXT_FONT_SCALE;
+}
+
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 }

@@ -50,6 +50,7 @@ export function CompanyOverview() {
           count={missingReceiptCount}
           label={t('missingReceipts', { count: missingReceiptCount })}
           icon={ReceiptText}
+          isWarning={missingReceiptCount > 0}
           onPress={() => navigation.navigate('CompanyMissingReceipts')}
         />
         <CountTile

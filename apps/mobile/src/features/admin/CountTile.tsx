@@ -9,12 +9,13 @@ interface CountTileProps {
   count: number;
   label: string;
   icon: LucideIcon;
+  isWarning?: boolean;
   onPress: () => void;
 }
 
-/** A number of open tasks. It has the warning colour unless it is zero. */
-export function CountTile({ count, label, icon, onPress }: CountTileProps) {
-  const color = count > 0 ? 'warning' : 'text';
+/** A number of open tasks. */
+export function CountTile({ count, label, icon, isWarning, onPress }: CountTileProps) {
+  const color = isWarning ? 'warning' : 'text';
   return (
     <Touchable aria-label={`${count} ${label}`} onPress={() => onPress()} style={styles.tile}>
       <Panel style={styles.panel}>

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     marginTop: 4,
   },
   credit: { flexShrink: 1 },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
 });

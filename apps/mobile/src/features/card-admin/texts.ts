@@ -23,7 +23,7 @@ export const cardAdminTexts = defineTexts({
       hasMaximumDescription: 'Larger payments are declined',
       maximum: 'Maximum amount',
       isRestricted: 'Only certain categories',
-      isRestrictedDescription: 'Payments in other categories are declined',
+      isRestrictedDescription: 'Other payments are declined',
       categoryMissing: 'Choose at least one category.',
       hint: 'The holder sees these rules. They apply from the next payment.',
       submit: 'Save rules',
@@ -84,7 +84,7 @@ export const cardAdminTexts = defineTexts({
     limit: {
       title: 'Limit ändern',
       duration: 'Gilt für',
-      durations: { permanent: 'Jeden Monat', this_month: 'Nur diesen Monat' },
+      durations: { permanent: 'Jeden Monat', this_month: 'Diesen Monat' },
       labels: { permanent: 'Monatslimit', this_month: 'Limit bis {{date}}' },
       belowSpend: {
         title: 'Damit bleibt nichts mehr übrig',

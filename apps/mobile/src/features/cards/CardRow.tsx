@@ -8,11 +8,13 @@ import { CardBackground } from '../../ui/CardBackground';
 import { getDisplayStatus, getFaceName } from '../../ui/CardFace';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/theme';
 import { formatMaskedNumber, useCardName } from './use-card-name';
 
 export function CardRow({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'ui']);
   const navigation = useNavigation();
+  const hasThumbnail = !useIsNarrowScreen();
   const { formatAmount, formatLimit } = useFormatters();
   const name = useCardName()(card);
   const subtitle = `${formatMaskedNumber(card)} · ${t(`ui:cardStatuses.${getDisplayStatus(card)}`)}`;
@@ -25,9 +27,11 @@ export function CardRow({ card }: { card: Card }) {
       subtitle={subtitle}
       accessibilityLabel={`${name}, ${subtitle}, ${t('ui:limit.spoken', { spent, limit })}`}
       leading={
-        <View style={styles.thumbnail}>
-          <CardBackground face={getFaceName(card)} />
-        </View>
+        hasThumbnail && (
+          <View style={styles.thumbnail}>
+            <CardBackground face={getFaceName(card)} />
+          </View>
+        )
       }
       trailing={
         <>

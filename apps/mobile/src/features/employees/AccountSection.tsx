@@ -65,7 +65,7 @@ function StatusRow({ employee }: { employee: Employee }) {
     const isConfirmed = await confirm({
       title: t(`${action}.title`, { name: employee.displayName }),
       message: t(`${action}.message`),
-      confirmLabel: t(`${action}.action`),
+      confirmLabel: t(`${action}.confirm`),
       isDestructive: isActive,
     });
     if (isConfirmed) mutation.mutate();

@@ -10,7 +10,6 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { useProfile } from '../../session/use-profile';
 import { Amount } from '../../ui/Amount';
-import { Banner } from '../../ui/Banner';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -39,19 +38,10 @@ export function EmployeeSpend({ employee }: { employee: Employee }) {
   const navigation = useNavigation();
   const { user, company } = useProfile();
   const { id: employeeId, displayName: name, missingReceiptCount } = employee;
-  const canRemind = missingReceiptCount > 0 && employee.status === 'active' && employeeId !== user.id;
+  const canRemind = employee.status === 'active' && employeeId !== user.id;
 
   return (
     <>
-      {missingReceiptCount > 0 && (
-        <Banner
-          icon={ReceiptText}
-          label={t('missingReceipts', { count: missingReceiptCount })}
-          onPress={() =>
-            navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
-          }
-        />
-      )}
       <Group>
         <View accessible style={styles.spend}>
           <Text variant="secondary" color="secondary">
@@ -64,8 +54,19 @@ export function EmployeeSpend({ employee }: { employee: Employee }) {
           title={t('general:tabs.transactions')}
           onPress={() => navigation.navigate('EmployeeTransactions', { employeeId, name })}
         />
-        {canRemind && <RemindRow employee={employee} />}
       </Group>
+      {missingReceiptCount > 0 && (
+        <Group>
+          <Row
+            icon={ReceiptText}
+            title={t('missingReceipts', { count: missingReceiptCount })}
+            onPress={() =>
+              navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
+            }
+          />
+          {canRemind && <RemindRow employee={employee} />}
+        </Group>
+      )}
     </>
   );
 }

@@ -21,7 +21,7 @@ export function InvitationRows({ employee: { id, email } }: { employee: Employee
     const isConfirmed = await confirm({
       title: t('invitation.revokeTitle'),
       message: t('invitation.revokeMessage', { email }),
-      confirmLabel: t('invitation.revoke'),
+      confirmLabel: t('invitation.confirmRevoke'),
       isDestructive: true,
     });
     if (isConfirmed) revoke.mutate(undefined, { onSuccess: () => navigation.goBack() });

@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const employeesTexts = defineTexts({
   en: {
     search: 'Search employees',
-    noMatches: { title: 'Nobody found', message: 'Check the spelling, or search by email address.' },
+    noMatches: { title: 'Nobody found', message: 'Check the spelling, or try their email.' },
     statuses: { invited: 'Invited', disabled: 'Disabled' },
     noCards: 'No cards',
     cardCount_one: '{{count}} card',
@@ -34,6 +34,7 @@ export const employeesTexts = defineTexts({
       title: 'Disable {{name}}?',
       message:
         'They’re signed out everywhere and their cards decline at once. Their transactions and receipts stay. You can undo this.',
+      confirm: 'Disable',
       done: 'Employee disabled',
       notice: 'Signed out everywhere. Payments with these cards are declined.',
     },
@@ -41,6 +42,7 @@ export const employeesTexts = defineTexts({
       action: 'Enable employee',
       title: 'Enable {{name}}?',
       message: 'They can sign in again, and their active cards work at once.',
+      confirm: 'Enable',
       done: 'Employee enabled',
     },
     invitation: {
@@ -50,6 +52,7 @@ export const employeesTexts = defineTexts({
       revoke: 'Revoke invitation',
       revokeTitle: 'Revoke this invitation?',
       revokeMessage: 'The link sent to {{email}} stops working.',
+      confirmRevoke: 'Revoke',
       revoked: 'Invitation revoked',
     },
     invite: {
@@ -109,6 +112,7 @@ export const employeesTexts = defineTexts({
       title: '{{name}} deaktivieren?',
       message:
         'Die Person wird überall abgemeldet und ihre Karten werden sofort abgelehnt. Umsätze und Belege bleiben erhalten. Du kannst das rückgängig machen.',
+      confirm: 'Deaktivieren',
       done: 'Konto deaktiviert',
       notice: 'Überall abgemeldet. Zahlungen mit diesen Karten werden abgelehnt.',
     },
@@ -116,6 +120,7 @@ export const employeesTexts = defineTexts({
       action: 'Konto aktivieren',
       title: '{{name}} aktivieren?',
       message: 'Die Person kann sich wieder anmelden und ihre aktiven Karten funktionieren sofort.',
+      confirm: 'Aktivieren',
       done: 'Konto aktiviert',
     },
     invitation: {
@@ -125,6 +130,7 @@ export const employeesTexts = defineTexts({
       revoke: 'Einladung zurückziehen',
       revokeTitle: 'Einladung zurückziehen?',
       revokeMessage: 'Der Link an {{email}} wird ungültig.',
+      confirmRevoke: 'Zurückziehen',
       revoked: 'Einladung zurückgezogen',
     },
     invite: {

@@ -117,14 +117,6 @@ export function DecisionForm({ request, card }: DecisionFormProps) {
     <FormScreen footer={footer}>
       <FormProvider {...form}>
         <RequestHeader request={request} />
-        {card ? (
-          <CardUsage card={card} transactionId={request.transactionId} />
-        ) : (
-          <Group>
-            <RequestedCardRows request={request} />
-            <NameOnCardRow />
-          </Group>
-        )}
         {isTerminated ? (
           <Notice tone="warning" message={t('errors:card_terminated')} />
         ) : (
@@ -138,6 +130,14 @@ export function DecisionForm({ request, card }: DecisionFormProps) {
           </LimitField>
         )}
         {card && !isTerminated && <LimitEffect card={card} limitMinor={limitMinor} duration={duration} />}
+        {card ? (
+          <CardUsage card={card} transactionId={request.transactionId} />
+        ) : (
+          <Group>
+            <RequestedCardRows request={request} />
+            <NameOnCardRow />
+          </Group>
+        )}
         <FormTextField control={control} name="note" label={t('note')} returnKeyType="done" />
       </FormProvider>
     </FormScreen>
