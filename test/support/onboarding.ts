@@ -4,7 +4,7 @@ import { TEST_ADDRESS } from './fixtures.ts';
 export const NEW_PASSWORD = 'correct horse battery';
 
 export function createUniqueEmail() {
-  return `${randomUUID()}@nordlicht.example`;
+  return `user.${randomUUID().slice(0, 8)}@nordlicht.example`;
 }
 
 /** Runs the pending jobs and returns the emails to `email`, newest first. */

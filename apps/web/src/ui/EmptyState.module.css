@@ -7,6 +7,7 @@
   border-radius: var(--radius-group);
   background: var(--color-surface);
   text-align: center;
+  text-wrap: balance;
   p {
     max-width: 26rem;
     margin-top: 4px;

@@ -37,7 +37,7 @@
 }
 @media (width < 30rem) {
   .actions,
-  .actions > * {
+  .header .actions > * {
     flex-grow: 1;
   }
 }

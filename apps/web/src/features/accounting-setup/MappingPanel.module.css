@@ -4,7 +4,8 @@
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 22rem), 1fr));
   gap: 0 40px;
   &[data-has-account-names='true'] {
-    --field-width: 55%;
+    --field-width: 52%;
+    grid-template-columns: repeat(auto-fill, minmax(min(100%, 26rem), 1fr));
   }
   li {
     display: grid;

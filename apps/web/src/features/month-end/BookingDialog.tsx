@@ -42,7 +42,7 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
           </p>
           {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
           <TransactionDetails item={item} />
-          {status === 'exported' ? (
+          {transaction.exportedAt ? (
             <Notice>{t('booking.exported')}</Notice>
           ) : (
             <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>

@@ -53,7 +53,9 @@ export function MonthEndPage() {
     <Page {...header}>
       <StatusFilter summary={summary} selectedStatus={status} onChange={setStatus} />
       {settings?.isConfigured === false && <SetupTask />}
-      {month === currentMonth && <PreviousMonthTask month={month} onOpen={setMonth} />}
+      {settings?.isConfigured && month === currentMonth && (
+        <PreviousMonthTask month={month} onOpen={setMonth} />
+      )}
       {summary && !isExporting && (
         <FailedItemsTask summary={summary} onRetry={() => setIsExportDialogOpen(true)} />
       )}

@@ -13,7 +13,7 @@ export function TransactionDetails({ item }: { item: AccountingTransaction }) {
   const locale = useLocale();
   const { transaction } = item;
   const { originalAmountMinor, originalCurrency } = transaction;
-  const isExported = item.status === 'exported';
+  const isExported = transaction.exportedAt !== null;
   const isForeign = originalAmountMinor !== null && originalCurrency !== null;
   const vatTexts = item.vatLines.map((line) =>
     t('vat.line', {

@@ -134,7 +134,7 @@ export const onboardingTexts = defineTexts({
       start: { title: 'Team einladen', description: 'Danach stellst du in der App die ersten Karten aus.' },
     },
     invitation: {
-      title: 'Tritt {{companyName}} bei',
+      title: 'Einladung von {{companyName}}',
       description: 'Richte dein Konto für {{email}} ein. Gib deinen Namen so an, wie er im Ausweis steht.',
       submit: 'Konto erstellen',
       doneTitle: 'Willkommen, {{firstName}}',
