@@ -24,7 +24,7 @@ export function GroupItem({ isFirst, isLast, children }: GroupItemProps) {
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
-      <View style={isFirst && styles.rows}>{children}</View>
+      <View style={isFirst && styles.firstItemRow}>{children}</View>
     </View>
   );
 }
@@ -38,6 +38,8 @@ export function Panel({ children, style }: { children: ReactNode; style?: StyleP
 const useStyles = createStylesHook((colors) => ({
   group: { overflow: 'hidden', borderRadius: RADII.group, backgroundColor: colors.surface },
   rows: { marginTop: -1 },
+  // An offset, not a margin: a recycled cell must keep its height.
+  firstItemRow: { top: -1 },
   item: { overflow: 'hidden', backgroundColor: colors.surface },
   firstItem: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
   lastItem: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },

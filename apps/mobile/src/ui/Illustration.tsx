@@ -1,6 +1,7 @@
 import { CARD_FACES, type Colors } from '@corporate-card/core/design-tokens';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { CardsIllustration } from './CardsIllustration';
 import { useTheme } from './theme';
 
 const FOREST = CARD_FACES.physical.gradientStart;
@@ -42,22 +43,6 @@ function drawCloud(colors: Colors) {
 }
 
 const DRAWINGS = {
-  cards: () => (
-    <>
-      <Rect transform="rotate(-11 96 70) translate(26 26)" width={140} height={88} rx={12} fill={FOREST} />
-      <G transform="rotate(6 124 94)">
-        <Rect transform="translate(54 50)" width={140} height={88} rx={12} fill={LIME} />
-        <Path
-          d="M194 66a72 72 0 0 0-72 72M194 80a58 58 0 0 0-58 58M194 94a44 44 0 0 0-44 44M194 108a30 30 0 0 0-30 30"
-          stroke={FOREST}
-          strokeOpacity={0.3}
-          strokeLinecap="butt"
-        />
-        <Path d="M69 67h36" stroke={DEEP_FOREST} strokeWidth={5} />
-        <Path d="M69 123h22" stroke={PALE_LIME} strokeWidth={5} />
-      </G>
-    </>
-  ),
   receipt: (colors) => (
     <>
       {drawReceipt(colors)}
@@ -149,10 +134,11 @@ const DRAWINGS = {
   ),
 } satisfies Record<string, (colors: Colors) => ReactNode>;
 
-export type IllustrationName = keyof typeof DRAWINGS;
+export type IllustrationName = keyof typeof DRAWINGS | 'cards';
 
 export function Illustration({ name }: { name: IllustrationName }) {
   const { colors } = useTheme();
+  if (name === 'cards') return <CardsIllustration />;
   return (
     <Svg aria-hidden width={220} height={160} viewBox="0 0 220 160">
       <Circle cx={110} cy={80} r={76} fill={colors.muted} />

@@ -54,3 +54,34 @@ test('lists a month as credited after the 5th of the next', async () => {
   expect(screen.getByLabelText('April 2026, €0.00, Accruing')).toBeVisible();
   expect(screen.getByLabelText('Earned by your cards, €5.00')).toBeVisible();
 });
+
+describe('perks', () => {
+  async function renderPerkDetail() {
+    await server.callConsole('POST', '/perks/import', {});
+    const company = await server.createCompany();
+    const { items } = await server.callApi(company.holder, 'GET', '/perks');
+    const perk = items.find(({ promoCode, url }) => promoCode && url);
+    const app = await renderApp({ user: company.holder });
+    await openTab('Cashback');
+    await pressButton('Perks');
+    await pressButton(`${perk.partnerName}, ${perk.texts.en.title}, ${perk.texts.en.benefit}`);
+    return { app, perk };
+  }
+
+  test('copies the promo code', async () => {
+    const { app, perk } = await renderPerkDetail();
+
+    await pressButton(/^Copy promo code/);
+
+    await screen.findByText('Code copied');
+    expect(app.services.clipboard.copyText).toHaveBeenCalledWith(perk.promoCode);
+  });
+
+  test("opens the partner's page", async () => {
+    const { app, perk } = await renderPerkDetail();
+
+    await pressButton('Go to offer');
+
+    expect(app.services.links.openUrl).toHaveBeenCalledWith(perk.url);
+  });
+});

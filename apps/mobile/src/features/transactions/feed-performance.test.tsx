@@ -73,6 +73,20 @@ describe('with 10,000 transactions loaded', () => {
     expect(listRenderedMerchants()).toEqual(['Taxi Hamburg']);
   });
 
+  test('a reconnect does not request each loaded page again', async () => {
+    const { app, queryClient } = await renderLongFeed();
+    await app.setNetworkMode('offline');
+    const pageCounts = [];
+    queryClient.getQueryCache().subscribe(({ query, action }) => {
+      if (action?.type === 'fetch' && query.queryKey.at(-1) === 'all')
+        pageCounts.push(query.state.data.pages.length);
+    });
+
+    await app.setNetworkMode('online');
+
+    await waitFor(() => expect(pageCounts.at(-1)).toBe(5));
+  });
+
   test('fewer than 50 rows are mounted', async () => {
     await renderLongFeed();
 

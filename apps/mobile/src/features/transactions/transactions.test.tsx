@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createCompanyWithCard } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { enterText, openTab, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
+import { FEED_PAGE_SIZE } from './transaction-cache';
 
 function findRow(label: string) {
   return screen.findByRole('button', { name: new RegExp(`^${label}`) });
@@ -18,6 +20,15 @@ async function renderTransactionsTab(company, services = createFakeServices()) {
   await openTab('Transactions');
   await screen.findByRole('searchbox');
   return app;
+}
+
+/** The event stream never connects, as behind a proxy that buffers it. */
+function blockEventStream({ network }) {
+  const { streamingFetch } = network;
+  network.streamingFetch = (input, init) =>
+    String(input.url ?? input).endsWith('/events')
+      ? new Promise(() => undefined)
+      : streamingFetch(input, init);
 }
 
 async function chooseFilter(chipName: string, optionName: string | RegExp) {
@@ -67,6 +78,20 @@ describe('live rows', () => {
     expect(listMerchants()).toEqual(['Deutsche Bahn']);
   });
 
+  test('announces a new payment to a screen reader', async () => {
+    const { company, card } = await createCompanyWithCard();
+    await renderApp({ user: company.holder });
+    await screen.findByText('No transactions yet');
+
+    await server.authorize(card, { amountMinor: 24_00, merchantName: 'Taxi Hamburg' });
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringMatching(/^Taxi Hamburg, €24.00, Pending/),
+      ),
+    );
+  });
+
   test('shows a payment that was made while the device was offline', async () => {
     const { company, card } = await createCompanyWithCard();
     const app = await renderTransactionsTab(company);
@@ -81,6 +106,19 @@ describe('live rows', () => {
 });
 
 describe('days and amounts', () => {
+  test('totals a day only when all of its pages are loaded', async () => {
+    await server.setClock('2026-03-10T12:00:00Z');
+    const { company, card } = await createCompanyWithCard();
+    for (let index = 0; index <= FEED_PAGE_SIZE; index++) await server.authorize(card, { amountMinor: 1_00 });
+    await renderTransactionsTab(company);
+    await screen.findByText('Show more');
+    expect(screen.getByRole('heading', { name: /10 March/ })).not.toHaveTextContent(/€/);
+
+    await pressButton('Show more');
+
+    expect(await screen.findByRole('heading', { name: /10 March.*€51.00$/ })).toBeVisible();
+  });
+
   test("lists a payment under its day in the device's time zone", async () => {
     await server.setClock('2027-01-14T23:30:00Z');
     const { company, card } = await createCompanyWithCard();
@@ -236,6 +274,24 @@ describe('without a connection', () => {
 
     expect(await screen.findByText(/^Offline — last updated \d\d:\d\d$/)).toBeVisible();
     expect(listMerchants()).toEqual(['Taxi Hamburg']);
+  });
+
+  test('pull to refresh loads a payment that no event announced', async () => {
+    const { company, card } = await createCompanyWithCard();
+    const services = createFakeServices();
+    blockEventStream(services);
+    await renderTransactionsTab(company, services);
+    await screen.findByText('No transactions yet');
+    await server.authorize(card, { merchantName: 'Lufthansa' });
+
+    await act(() =>
+      screen.container
+        .queryAll((element) => element.props.refreshControl)
+        .at(-1)
+        .props.refreshControl.props.onRefresh(),
+    );
+
+    expect(await findRow('Lufthansa')).toBeVisible();
   });
 
   test('says so when nothing is cached', async () => {
