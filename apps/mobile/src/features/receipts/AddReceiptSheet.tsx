@@ -11,7 +11,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SheetContent } from '../../ui/SheetContent';
-import { GROUP_PADDING, useTheme } from '../../ui/theme';
+import { GROUP_PADDING, SCREEN_MARGIN, useTheme } from '../../ui/theme';
 import { useAddReceipts, type AddReceiptProblem, type ReceiptSource } from './use-add-receipts';
 
 const SOURCES = [
@@ -79,4 +79,4 @@ export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddRecei
   );
 }
 
-const styles = StyleSheet.create({ sources: { marginHorizontal: -GROUP_PADDING } });
+const styles = StyleSheet.create({ sources: { marginLeft: -GROUP_PADDING, marginRight: -SCREEN_MARGIN } });

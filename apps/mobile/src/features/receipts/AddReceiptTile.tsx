@@ -1,5 +1,6 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -37,7 +38,7 @@ export function AddReceiptTile({ isWide, isHighlighted, disabledReason, onPress 
         isDisabled && styles.disabledTile,
       ]}
     >
-      <Icon icon={Camera} size={22} color={color} />
+      <Icon icon={isDisabled ? Lock : Camera} size={22} color={color} />
       <Text variant={isWide ? 'body' : 'label'} weight={600} color={color} isCentered>
         {t(isWide ? 'addReceipt' : 'add')}
       </Text>

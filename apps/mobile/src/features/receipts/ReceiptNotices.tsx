@@ -16,18 +16,21 @@ const REJECTION_TEXT_KEYS: Partial<Record<ApiErrorCode, 'exported' | 'limit'>> =
 export function FailureNotice({ receipt, number }: { receipt: QueuedReceipt; number: number }) {
   const { t } = useTranslation('receipts');
   const navigation = useNavigation();
+  const queue = useUploadQueue();
   const fileErrorText = useFileErrorText(receipt);
   if (!receipt.errorCode) return null;
 
+  const removeAction = { label: t('failure.remove'), onPress: () => void queue.removeItem(receipt) };
+  const viewAction = {
+    label: t('failure.view'),
+    onPress: () => navigation.navigate('ReceiptViewer', { receiptId: receipt.id }),
+  };
   return (
     <Notice
       tone="danger"
       title={t('failure.title', { number })}
       message={fileErrorText ?? t('failure.retryHint')}
-      action={{
-        label: t('failure.view'),
-        onPress: () => navigation.navigate('ReceiptViewer', { receiptId: receipt.id }),
-      }}
+      action={fileErrorText ? removeAction : viewAction}
     />
   );
 }

@@ -122,7 +122,7 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
       ) : (
         <StateOverlay state={state} label={stateLabel} />
       )}
-      {formatLabel && (
+      {formatLabel && !queuedReceipt?.errorCode && (
         <View style={styles.format}>
           <Text
             weight={600}

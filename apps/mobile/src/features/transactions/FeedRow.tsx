@@ -1,3 +1,4 @@
+import { RADII } from '@corporate-card/core/design-tokens';
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo } from 'react';
@@ -31,16 +32,24 @@ export const FeedRow = memo(function FeedRow({
     <GroupItem isFirst={isFirst} isLast={isLast}>
       <View style={styles.columns}>
         <View style={styles.row}>
-          <TransactionRow transaction={transaction} subtitle={subtitle} onPress={onSelect} />
+          <TransactionRow
+            transaction={transaction}
+            subtitle={subtitle}
+            hasCameraButton={onAddReceipt !== undefined}
+            onPress={onSelect}
+          />
         </View>
         {onAddReceipt && (
           <View style={styles.action}>
-            <IconButton
-              icon={Camera}
-              color="primary"
-              label={t('row.photographReceipt', { merchant: transaction.merchantName })}
-              onPress={() => onAddReceipt(transaction)}
-            />
+            <View style={styles.cameraButton}>
+              <IconButton
+                icon={Camera}
+                color="warning"
+                hasBackground={false}
+                label={t('row.photographReceipt', { merchant: transaction.merchantName })}
+                onPress={() => onAddReceipt(transaction)}
+              />
+            </View>
           </View>
         )}
       </View>
@@ -51,10 +60,11 @@ export const FeedRow = memo(function FeedRow({
 const useStyles = createStylesHook((colors) => ({
   columns: { flexDirection: 'row' },
   row: { flex: 1 },
+  cameraButton: { borderRadius: RADII.pill, backgroundColor: colors.warningBackground },
   action: {
     justifyContent: 'center',
-    marginLeft: -8,
-    paddingRight: 6,
+    marginLeft: -6,
+    paddingRight: 10,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

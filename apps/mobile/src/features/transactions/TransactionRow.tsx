@@ -22,6 +22,8 @@ export type RowSubtitle = 'time' | 'category' | 'holder';
 interface TransactionRowProps {
   transaction: Transaction;
   subtitle: RowSubtitle;
+  /** A camera button beside the row asks for the receipt, so the status does not. */
+  hasCameraButton?: boolean;
   /** Replaces opening Transaction detail. */
   onPress?: (transaction: Transaction) => void;
 }
@@ -42,12 +44,13 @@ function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): strin
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   subtitle,
+  hasCameraButton = false,
   onPress,
 }: TransactionRowProps) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const isLargeText = useIsLargeText();
-  const status = useRowStatus(transaction);
+  const status = useRowStatus(transaction, hasCameraButton);
   const subtitleText = useSubtitleText(transaction, subtitle);
   const { id, merchantName, amountMinor, currency } = transaction;
   const label = [merchantName, formatAmount(Math.abs(amountMinor), currency), status.text, subtitleText].join(

@@ -18,7 +18,7 @@ interface RowStatus {
 }
 
 /** The one fact that a row shows below its amount. */
-export function useRowStatus(transaction: Transaction): RowStatus {
+export function useRowStatus(transaction: Transaction, hasCameraButton: boolean): RowStatus {
   const { t } = useTranslation(['transactions', 'uploads']);
   const { userId } = useSession();
   const uploadState = useReceiptUploadState(transaction.id);
@@ -33,7 +33,7 @@ export function useRowStatus(transaction: Transaction): RowStatus {
     return { text: t('uploads:uploadFailed'), color: 'danger', icon: CircleAlert };
   if (uploadState) return { text: t(`uploads:states.${uploadState}`), color: 'secondary', icon: CloudUpload };
   if (statusKey === 'pending') return { text, color: 'secondary', icon: Clock };
-  if (transaction.isReceiptMissing) {
+  if (transaction.isReceiptMissing && !hasCameraButton) {
     const isOwn = transaction.holderId === userId;
     return { text: t(isOwn ? 'row.addReceipt' : 'row.noReceipt'), color: 'warning', icon: ReceiptText };
   }

@@ -19,7 +19,7 @@ export function QueuedReceiptPages({ receipt }: { receipt: QueuedReceipt }) {
   const fileErrorText = useFileErrorText(receipt);
 
   if (fileErrorText) {
-    return <EmptyState illustration="error" title={t('uploads:states.invalid')} message={fileErrorText} />;
+    return <EmptyState illustration="receipt" title={t('uploads:states.invalid')} message={fileErrorText} />;
   }
   if (isPending) return <LoadingPage />;
   if (uri && receipt.mimeType.startsWith('image/'))
