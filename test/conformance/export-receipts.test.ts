@@ -28,7 +28,7 @@ async function exportAsSecondReceipt(filePath) {
   const receipt = await addReceipt(company, await createCompletePurchase(company), { content });
   const [zip] = await downloadFiles(company, await runExport(company), '.zip');
   const [pdf] = (await readZip(zip)).values();
-  return { receipt, mergedPdf: await PDFDocument.load(pdf) };
+  return { receipt, content, mergedPdf: await PDFDocument.load(pdf) };
 }
 
 test.each(FILE_PATHS)('merges every page of %s', async (filePath) => {
@@ -38,12 +38,10 @@ test.each(FILE_PATHS)('merges every page of %s', async (filePath) => {
 });
 
 test.each(FILE_PATHS.filter((filePath) => filePath.startsWith('einvoices')))(
-  'keeps the XML of %s',
+  'attaches the original of %s',
   async (filePath) => {
-    const { mergedPdf } = await exportAsSecondReceipt(filePath);
+    const { content, mergedPdf } = await exportAsSecondReceipt(filePath);
 
-    expect(mergedPdf.getAttachments().map(({ name }) => name)).toContainEqual(
-      expect.stringMatching(/\.xml$/),
-    );
+    expect(mergedPdf.getAttachments().map(({ data }) => content.equals(data))).toEqual([true]);
   },
 );

@@ -48,7 +48,7 @@ async function recoverJobs() {
   await sql`update pgboss.job set heartbeat_on = now() - interval '1 hour' where state = 'active'`.execute(
     database,
   );
-  await sql`update pgboss.queue set monitor_on = null`.execute(database);
+  await sql`update pgboss.queue set monitor_claim_on = null, monitor_on = null`.execute(database);
   const boss = await new PgBoss({
     connectionString: settings.databaseUrl,
     supervise: false,

@@ -61,6 +61,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       company_id uuid not null references companies,
       export_id uuid not null references accounting_exports,
       posted_at timestamptz(3) not null,
+      -- An admin exported it without a receipt, which also holds for a retry.
+      is_receipt_waived boolean not null,
       status export_item_status not null,
       failure jsonb,
       check ((status = 'failed') = (failure is not null))

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isValidAccount } from '@corporate-card/core/ledger-accounts';
 import {
   type AccountingTransaction,
@@ -45,6 +46,15 @@ function assertValidCoding(
   }
 }
 
+function isSameCoding(input: UpdateCodingInput, current: AccountingTransaction): boolean {
+  const isSameAccount = input.account === null ? current.isDefaultAccount : input.account === current.account;
+  return (
+    isSameAccount &&
+    input.costCentre === current.costCentre &&
+    isDeepStrictEqual(input.vatLines, current.vatLines)
+  );
+}
+
 export async function updateCoding(
   context: ServerContext,
   actor: Actor,
@@ -62,7 +72,10 @@ export async function updateCoding(
     }
 
     await lockTransaction(database, transactionId);
-    const { transaction, vatSource } = await getCodedTransaction();
+    const current = await getCodedTransaction();
+    const { transaction, vatSource } = current;
+    // Saving the same values succeeds on a locked transaction, as it precedes the retry of a failed export.
+    if (transaction.exportedAt && isSameCoding(input, current)) return current;
     assertNotExported(transaction);
     assertValidCoding(input, transaction.amountMinor, settings);
 

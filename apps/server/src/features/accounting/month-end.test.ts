@@ -188,6 +188,15 @@ describe('coding', () => {
     expect(response.body.code).toBe('account_invalid');
   });
 
+  test('accepts unchanged values after the export', async () => {
+    const company = await createAccountingCompany(server);
+    const purchase = await createCompletePurchase(company);
+    await updateCoding(company, purchase, { costCentre: 'Sales' });
+    await runExport(company);
+
+    expect(await updateCoding(company, purchase, { costCentre: 'Sales' })).toMatchObject({ status: 200 });
+  });
+
   test('rejects a change after the export', async () => {
     const company = await createAccountingCompany(server);
     const purchase = await createCompletePurchase(company);

@@ -49,18 +49,22 @@ test('leaves a single PDF unchanged', async () => {
   expect(await mergeReceipts(receipt)).toEqual(receipt.bytes);
 });
 
-test('keeps the XML that a ZUGFeRD invoice carries', async () => {
+test('attaches a ZUGFeRD invoice unchanged when it merges its pages', async () => {
   const invoice = await createPdfReceipt('Invoice', (pdf) =>
     pdf.attach(Buffer.from('<Invoice/>'), 'factur-x.xml'),
   );
 
   const pdf = await PDFDocument.load(await mergeReceipts(invoice, await createPdfReceipt('Tip')));
 
-  expect(pdf.getAttachments().map(({ name }) => name)).toEqual(['factur-x.xml']);
+  expect(pdf.getAttachments().map(({ data }) => Buffer.from(data))).toEqual([invoice.bytes]);
 });
 
 test('attaches the original of an XML invoice to its rendition', async () => {
-  const receipt = { ...(await createPdfReceipt('Rendition')), invoiceXml: Buffer.from('<Invoice/>') };
+  const receipt = {
+    format: 'image',
+    bytes: await createLandscapeImage().jpeg().toBuffer(),
+    original: { extension: 'xml', bytes: Buffer.from('<Invoice/>') },
+  };
 
   const pdf = await PDFDocument.load(await mergeReceipts(receipt));
 

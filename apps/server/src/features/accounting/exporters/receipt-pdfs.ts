@@ -1,12 +1,12 @@
-import { degrees, PageSizes, PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PageSizes, PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
 /** A receipt in a format that a PDF can hold. */
 export interface ReceiptDocument {
   format: 'pdf' | 'image';
   bytes: Buffer;
-  /** The XML of an e-invoice that `bytes` depicts. Tax law treats the XML as the original. */
-  invoiceXml?: Buffer;
+  /** The e-invoice that `bytes` depicts. Tax law requires it unchanged, so the PDF gets it as an attachment. */
+  original?: { extension: 'xml' | 'pdf'; bytes: Buffer };
 }
 
 export class UnreadableReceiptError extends Error {}
@@ -41,30 +41,40 @@ async function appendImage(target: PDFDocument, jpeg: Buffer, rotationDegrees = 
   page.setRotation(degrees(rotationDegrees));
 }
 
-async function appendPdf(target: PDFDocument, pdf: Buffer, namePrefix: string): Promise<void> {
+async function loadPdf(bytes: Buffer): Promise<PDFDocument> {
   // The empty password opens a PDF that only restricts printing or editing.
-  const source = await PDFDocument.load(pdf, { password: '', updateMetadata: false });
+  return PDFDocument.load(bytes, { password: '', updateMetadata: false });
+}
+
+/** Copying pages leaves embedded files behind, such as a ZUGFeRD invoice's XML, so such a PDF is attached too. */
+async function preparePdf(receipt: ReceiptDocument): Promise<PreparedDocument> {
+  const { catalog } = await loadPdf(receipt.bytes);
+  const hasEmbeddedFiles = catalog
+    .lookupMaybe(PDFName.of('Names'), PDFDict)
+    ?.has(PDFName.of('EmbeddedFiles'));
+  return hasEmbeddedFiles ? { ...receipt, original: { extension: 'pdf', bytes: receipt.bytes } } : receipt;
+}
+
+async function appendPdf(target: PDFDocument, bytes: Buffer): Promise<void> {
+  const source = await loadPdf(bytes);
   for (const page of await target.copyPages(source, source.getPageIndices())) target.addPage(page);
-  // A ZUGFeRD invoice carries its XML as an attachment, which is looked up by its unchanged name.
-  const usedNames = target.getAttachments().map((attachment) => attachment.name);
-  for (const { name, data, mimeType } of source.getAttachments()) {
-    await target.attach(data, usedNames.includes(name) ? namePrefix + name : name, { mimeType });
-  }
+}
+
+/** A single PDF stays byte for byte the same, which keeps its digital signature valid. */
+function findSinglePdf(documents: ReceiptDocument[]): Buffer | undefined {
+  const [first] = documents;
+  return documents.length === 1 && first?.format === 'pdf' ? first.bytes : undefined;
 }
 
 async function mergeDocuments(documents: PreparedDocument[]): Promise<Buffer> {
-  const [first] = documents;
-  // A single PDF stays byte for byte the same, which keeps its digital signature valid.
-  if (documents.length === 1 && first?.format === 'pdf' && !first.invoiceXml) return first.bytes;
-
   const merged = await PDFDocument.create({ updateMetadata: false });
-  for (const [index, { format, bytes, invoiceXml, rotationDegrees }] of documents.entries()) {
-    const namePrefix = `${index + 1}-`;
-    await (format === 'pdf'
-      ? appendPdf(merged, bytes, namePrefix)
-      : appendImage(merged, bytes, rotationDegrees));
-    if (invoiceXml)
-      await merged.attach(invoiceXml, `${namePrefix}invoice.xml`, { mimeType: 'application/xml' });
+  for (const [index, { format, bytes, original, rotationDegrees }] of documents.entries()) {
+    await (format === 'pdf' ? appendPdf(merged, bytes) : appendImage(merged, bytes, rotationDegrees));
+    if (!original) continue;
+    const { extension } = original;
+    await merged.attach(original.bytes, `original-${index + 1}.${extension}`, {
+      mimeType: `application/${extension}`,
+    });
   }
   return Buffer.from(await merged.save({ useObjectStreams: false }));
 }
@@ -73,7 +83,7 @@ function groupBySize(documents: PreparedDocument[], maxSizeBytes: number): Prepa
   const groups: PreparedDocument[][] = [];
   let groupSizeBytes = 0;
   for (const document of documents) {
-    const sizeBytes = document.bytes.length + (document.invoiceXml?.length ?? 0);
+    const sizeBytes = document.bytes.length + (document.original?.bytes.length ?? 0);
     const lastGroup = groups.at(-1);
     if (lastGroup && groupSizeBytes + sizeBytes <= maxSizeBytes) {
       lastGroup.push(document);
@@ -91,12 +101,15 @@ export async function createReceiptPdfs(
   receipts: ReceiptDocument[],
   maxSizeBytes: number,
 ): Promise<Buffer[]> {
+  const singlePdf = findSinglePdf(receipts);
+  if (singlePdf) return [singlePdf];
   try {
     const documents: PreparedDocument[] = [];
     for (const receipt of receipts) {
-      documents.push(receipt.format === 'image' ? await prepareImage(receipt) : receipt);
+      documents.push(await (receipt.format === 'image' ? prepareImage(receipt) : preparePdf(receipt)));
     }
-    return await Promise.all(groupBySize(documents, maxSizeBytes).map(mergeDocuments));
+    const groups = groupBySize(documents, maxSizeBytes);
+    return await Promise.all(groups.map(async (group) => findSinglePdf(group) ?? mergeDocuments(group)));
   } catch (cause) {
     throw new UnreadableReceiptError('A receipt cannot be converted to PDF', { cause });
   }

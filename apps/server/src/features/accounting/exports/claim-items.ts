@@ -17,6 +17,7 @@ export interface ItemSelection {
 interface Item {
   id: string;
   postedAt: Date;
+  isReceiptMissing?: boolean;
 }
 
 /** Serializes a company's exports. Returns undefined if accounting is not set up. */
@@ -40,13 +41,21 @@ async function lockUnexportedTransactions(
   let query = database
     .selectFrom('transactions')
     .leftJoin('transactionCodings', 'transactionId', 'id')
-    .select(['id', 'settledAt as postedAt'])
+    .select(['id', 'settledAt as postedAt', 'isReceiptMissing'])
     .where('companyId', '=', companyId)
     .where('settledAt', '>=', period.start)
     .where('settledAt', '<', period.end)
     .where('exportedAt', 'is', null);
   if (itemIds) query = query.where('id', 'in', itemIds);
-  if (!includeIncomplete) query = query.where('isReceiptMissing', '=', false);
+  if (!includeIncomplete) {
+    const waivedIds = database
+      .selectFrom('exportItems')
+      .select('exportItems.id')
+      .where('exportItems.companyId', '=', companyId)
+      .where('exportItems.status', '=', 'failed')
+      .where('isReceiptWaived', '=', true);
+    query = query.where((builder) => builder('isReceiptMissing', '=', false).or('id', 'in', waivedIds));
+  }
   if (editedBefore)
     query = query.where(sql`coalesce(greatest(last_edited_at, edited_at), settled_at)`, '<=', editedBefore);
   return query.orderBy('id').forNoKeyUpdate('transactions').$castTo<Item>().execute();
@@ -100,10 +109,12 @@ export async function claimItems(
     .returning('id')
     .executeTakeFirstOrThrow();
   const { numAffectedRows } = await sql`
-    insert into export_items (id, posted_at, company_id, export_id, status)
-    select id, posted_at, ${companyId}, ${exportId}, 'pending'
-    from unnest(${ids}::uuid[], ${items.map((item) => item.postedAt)}::timestamptz[]) as items (id, posted_at)
-    on conflict (id) do update set export_id = excluded.export_id, status = 'pending', failure = null
+    insert into export_items (id, posted_at, is_receipt_waived, company_id, export_id, status)
+    select id, "postedAt", coalesce("isReceiptMissing", false), ${companyId}, ${exportId}, 'pending'
+    from json_to_recordset(${JSON.stringify(items)}) as items (id uuid, "postedAt" timestamptz, "isReceiptMissing" boolean)
+    on conflict (id) do update
+    set export_id = excluded.export_id, status = 'pending', failure = null,
+        is_receipt_waived = export_items.is_receipt_waived or excluded.is_receipt_waived
     where export_items.status = 'failed'
   `.execute(database);
   if (Number(numAffectedRows) !== items.length) {

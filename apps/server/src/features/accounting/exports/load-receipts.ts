@@ -14,8 +14,12 @@ async function loadDocuments(context: ServerContext, receipt: ReceiptRow): Promi
   const pages: ReceiptDocument[] = [];
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
     const jpeg = await renderReceiptPage(context, receipt, pageNumber);
-    const invoiceXml = mimeType === 'application/xml' && pageNumber === 1 ? bytes : undefined;
-    pages.push({ format: 'image', bytes: Buffer.from(jpeg), invoiceXml });
+    const hasOriginal = mimeType === 'application/xml' && pageNumber === 1;
+    pages.push({
+      format: 'image',
+      bytes: Buffer.from(jpeg),
+      original: hasOriginal ? { extension: 'xml', bytes } : undefined,
+    });
   }
   return pages;
 }

@@ -1,6 +1,7 @@
 import {
   createAccountingCompany,
   createCompletePurchase,
+  createPurchaseWithoutReceipt,
   getExport,
   listMonthItems,
   MONTH,
@@ -189,6 +190,18 @@ describe('an export', () => {
       { status: 'failed', failure: { code: 'booking_rejected', detail: expect.stringContaining("'999'") } },
       { status: 'exported', transaction: { id: company.purchase.id } },
     ]);
+  });
+
+  test('retries a rejected purchase that the admin exported without a receipt', async () => {
+    const company = await createXeroCompany(server);
+    const purchase = await createPurchaseWithoutReceipt(company);
+    await updateCoding(company, purchase, { account: '999' });
+    await runExport(company, { includeIncomplete: true });
+    await updateCoding(company, purchase, { account: '429' });
+
+    await runExport(company, { itemIds: [purchase.id] });
+
+    expect(company.organisation.bankTransactions).toMatchObject([{ Reference: purchase.id }]);
   });
 
   test('sends more transactions than fit into one batch', async () => {
