@@ -14,7 +14,10 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (isSaved.current) return navigation.dispatch(data.action);
+    if (isSaved.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
     void confirm({
       title: t('discard.title'),
       message: t('discard.message'),

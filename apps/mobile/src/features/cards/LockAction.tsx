@@ -29,7 +29,10 @@ export function LockAction({ card }: { card: Card }) {
 
   function toggleLock() {
     // An admin who locks another holder's card first chooses who may unlock it.
-    if (!isLocked && card.holderId !== user.id) return navigation.navigate('AdminLock', { cardId: card.id });
+    if (!isLocked && card.holderId !== user.id) {
+      navigation.navigate('AdminLock', { cardId: card.id });
+      return;
+    }
     mutation.mutate(!isLocked, {
       onSuccess: () => showToast({ tone: 'success', message: t(isLocked ? 'lock.unlocked' : 'lock.locked') }),
       onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),

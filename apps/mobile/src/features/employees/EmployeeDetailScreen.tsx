@@ -41,13 +41,13 @@ function EmployeeDetail({ employee }: { employee: Employee }) {
 export function EmployeeDetailScreen({ route }: RootScreenProps<'EmployeeDetail'>) {
   const queryClient = useQueryClient();
   const query = useEmployee(route.params.employeeId);
-  const refresh = () =>
+  const refreshEmployee = () =>
     Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })]);
 
   if (!query.data)
     return <ScrollContent>{query.isError ? <ErrorState query={query} /> : <PersonSkeleton />}</ScrollContent>;
   return (
-    <ScrollContent onRefresh={refresh}>
+    <ScrollContent onRefresh={refreshEmployee}>
       <ConnectionNotice />
       <EmployeeDetail employee={query.data} />
     </ScrollContent>

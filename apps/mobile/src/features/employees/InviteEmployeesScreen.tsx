@@ -88,7 +88,10 @@ export function InviteEmployeesScreen() {
     mutationFn: () => createInvitations(api, { invitees, role }),
     onSuccess(newResults) {
       void queryClient.invalidateQueries({ queryKey: EMPLOYEES_QUERY_KEY });
-      if (newResults.some((result) => result.outcome !== 'invited')) return setResults(newResults);
+      if (newResults.some((result) => result.outcome !== 'invited')) {
+        setResults(newResults);
+        return;
+      }
       closeSavedForm();
       showToast({ tone: 'success', message: t('invite.sent', { count: newResults.length }) });
     },

@@ -17,23 +17,30 @@ function selectEmployees({ database, clock }: ServerContext, { companyId, timeZo
   return database
     .selectFrom('users')
     .select(['id', 'email', 'fullName', 'displayName', 'role', 'status', 'statusRank'])
-    .select(({ selectFrom }) => [
-      selectFrom('cards')
+    .select((user) => [
+      user
+        .selectFrom('cards')
         .select((cards) => cards.fn.countAll<number>().as('count'))
         .whereRef('cards.holderId', '=', 'users.id')
         .where('cards.status', '<>', 'terminated')
         .as('cardCount'),
-      selectFrom('cardSpend')
+      user
+        .selectFrom('cardSpend')
         .select((spend) => spend.fn.sum<number>('spentMinor').as('sum'))
         .where('cardSpend.companyId', '=', companyId)
         .where('cardSpend.month', '=', getCalendarMonth(clock.now(), timeZone))
         .whereRef('cardSpend.holderId', '=', 'users.id')
         .as('spentMinor'),
-      selectFrom('missingReceiptCounts')
+      user
+        .selectFrom('missingReceiptCounts')
         .select('missingCount')
         .whereRef('holderId', '=', 'users.id')
         .as('missingCount'),
-      selectFrom('adminReminders').select('remindedAt').whereRef('userId', '=', 'users.id').as('remindedAt'),
+      user
+        .selectFrom('adminReminders')
+        .select('remindedAt')
+        .whereRef('userId', '=', 'users.id')
+        .as('remindedAt'),
     ])
     .where('users.companyId', '=', companyId);
 }

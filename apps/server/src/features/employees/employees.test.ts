@@ -225,7 +225,7 @@ describe('reminders', () => {
     return company;
   }
 
-  function remind({ admin, holder }) {
+  function remindHolder({ admin, holder }) {
     return admin.post(`/employees/${holder.id}/reminders`);
   }
 
@@ -233,7 +233,7 @@ describe('reminders', () => {
     const company = await createCompanyWithMissingReceipt();
     await company.holder.put('/devices/push-token', { platform: 'ios', token: company.holder.id });
 
-    await remind(company);
+    await remindHolder(company);
     await server.runJobs();
 
     expect(server.pushSender.listPushes(company.holder.id)).toContainEqual(
@@ -249,7 +249,7 @@ describe('reminders', () => {
     const company = await createCompanyWithMissingReceipt();
     await company.holder.patch('/me', { locale: 'de' });
 
-    await remind(company);
+    await remindHolder(company);
     await server.runJobs();
 
     expect(server.smtpSink.listEmails(company.holder.email)).toMatchObject([
@@ -260,22 +260,26 @@ describe('reminders', () => {
   test('accepts one of several concurrent reminders', async () => {
     const company = await createCompanyWithMissingReceipt();
 
-    const responses = await Promise.all([remind(company), remind(company), remind(company)]);
+    const responses = await Promise.all([
+      remindHolder(company),
+      remindHolder(company),
+      remindHolder(company),
+    ]);
 
     expect(responses.map((response) => response.status).toSorted()).toEqual([200, 429, 429]);
   });
 
   test('accepts the next reminder at nextReminderAt', async () => {
     const company = await createCompanyWithMissingReceipt();
-    const { body: employee } = await remind(company);
+    const { body: employee } = await remindHolder(company);
 
     server.clock.set(new Date(employee.nextReminderAt));
 
-    expect((await remind(company)).status).toBe(200);
+    expect((await remindHolder(company)).status).toBe(200);
   });
 
   test('rejects a reminder when no receipt is missing', async () => {
-    expect((await remind(await createTestCompany(server))).body.code).toBe('no_missing_receipts');
+    expect((await remindHolder(await createTestCompany(server))).body.code).toBe('no_missing_receipts');
   });
 
   test('reminds all active employees with missing receipts, except those reminded recently', async () => {
@@ -285,7 +289,7 @@ describe('reminders', () => {
       await createTestPurchase(company, await createTestCard(company, { holderId }));
     }
     await company.admin.patch(`/employees/${disabledEmployee.id}`, { status: 'disabled' });
-    await remind(company);
+    await remindHolder(company);
 
     const response = await company.admin.post('/reminders');
     await server.runJobs();
