@@ -70,6 +70,12 @@ export async function openTab(name: string) {
   await fireEvent.press(await screen.findByLabelText(name));
 }
 
+/** Closes the top screen as the native header's back button or a swipe does. */
+export async function pressBack() {
+  const topScreen = screen.container.queryAll((element) => 'onDismissed' in element.props).at(-1);
+  await fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+}
+
 /** Replaces the text of the field that has `label`. */
 export async function enterText(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

@@ -7,6 +7,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { TabScreen } from '../../ui/TabScreen';
 import { useHolderCards } from '../cards/use-cards';
 import { MissingReceiptsBanner } from '../receipts/MissingReceiptsBanner';
+import { SettingsButton } from '../settings/SettingsButton';
 import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
 import { CardCarousel } from './CardCarousel';
 import { HomeSkeleton } from './HomeSkeleton';
@@ -32,7 +33,7 @@ export function HomeScreen() {
   }
 
   return (
-    <TabScreen title={t('general:tabs.home')}>
+    <TabScreen title={t('general:tabs.home')} actions={<SettingsButton />}>
       <ScrollContent onRefresh={refresh}>
         <ConnectionNotice />
         {cards.length === 0 ? (

@@ -5,6 +5,7 @@ import type { NotificationResponse } from '../../services/push';
 import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
 import { useIsAppVisible } from '../app-lock/AppLockContext';
+import { useCaptureReceipt } from '../receipts/use-capture-receipt';
 
 /** Opens what a tapped notification points to. The response waits in the service until the app is unlocked. */
 export function useNotificationNavigation(): void {
@@ -12,11 +13,14 @@ export function useNotificationNavigation(): void {
   const { push } = useServices();
   const { user } = useProfile();
   const isAppVisible = useIsAppVisible();
+  const captureReceipt = useCaptureReceipt();
 
   function openTarget(target: NotificationTarget) {
     switch (target.type) {
       case 'transaction':
         return navigation.navigate('TransactionDetail', { transactionId: target.transactionId });
+      case 'missing_receipts':
+        return navigation.navigate('MissingReceipts');
       case 'card':
         return navigation.navigate('CardDetail', { cardId: target.cardId });
       case 'request':
@@ -24,9 +28,10 @@ export function useNotificationNavigation(): void {
     }
   }
 
-  const handleResponse = useEffectEvent(({ data: { userId, target } }: NotificationResponse) => {
+  const handleResponse = useEffectEvent(({ action, data: { userId, target } }: NotificationResponse) => {
     if (userId !== user.id || !target) return;
     openTarget(target);
+    if (action === 'add_receipt' && target.type === 'transaction') void captureReceipt(target.transactionId);
   });
 
   useEffect(() => {

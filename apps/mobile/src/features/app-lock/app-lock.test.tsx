@@ -1,0 +1,143 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { signInUser } from '../../../test/sign-in-user';
+import { server } from '../../../test/test-server';
+
+const MINUTE_MS = 60_000;
+const UNLOCK_PROMPT = 'Unlock Corporate Card';
+const LOCK_TITLE = 'Corporate Card is locked';
+
+async function renderAppWithLock() {
+  const company = await server.createCompany();
+  const transaction = await server.settlePurchase(company, await server.issueCard(company), {
+    merchantName: 'Café Einstein',
+  });
+  const app = await renderApp();
+  await signInUser(company.holder);
+  await pressButton('Use Face ID');
+  await screen.findByText('Café Einstein');
+  return { app, holder: company.holder, transaction, biometrics: app.services.biometrics };
+}
+
+/** Keeps the next biometric prompt open. Returns the function that ends it with a result. */
+function holdNextPrompt(biometrics) {
+  const { promise, resolve } = Promise.withResolvers();
+  biometrics.nextResults.push(promise);
+  return (result) => act(() => resolve(result));
+}
+
+async function returnFromBackground(app, durationMs) {
+  await app.setLifecycleState('background');
+  app.advanceClock(durationMs);
+  await app.setLifecycleState('active');
+}
+
+test('acceptance check 10: prompts before any data shows after 6 minutes in the background', async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  const endPrompt = holdNextPrompt(biometrics);
+
+  await returnFromBackground(app, 6 * MINUTE_MS);
+
+  expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
+  await waitFor(() => expect(biometrics.prompts).toContain(UNLOCK_PROMPT));
+  expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
+  await endPrompt('success');
+  expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
+});
+
+test('stays unlocked after 4 minutes in the background', async () => {
+  const { app } = await renderAppWithLock();
+
+  await returnFromBackground(app, 4 * MINUTE_MS);
+
+  expect(screen.getByText('Café Einstein')).toBeOnTheScreen();
+});
+
+test('locks when the clock was set back in the background', async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('cancelled');
+
+  await returnFromBackground(app, -60 * MINUTE_MS);
+
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+test('mounts no data on a cold start before the unlock', async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  await app.waitUntilStored('Café Einstein');
+  biometrics.nextResults.push('cancelled');
+
+  await app.restart();
+
+  await screen.findByText(LOCK_TITLE);
+  expect(screen.queryByText('Café Einstein', { includeHiddenElements: true })).toBeNull();
+});
+
+test('falls back to the password after three failures', async () => {
+  const { app, holder, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('failure', 'failure', 'failure');
+  await app.restart();
+  await screen.findByText(/We couldn’t recognise you/);
+  await pressButton('Unlock');
+  await waitFor(() => expect(biometrics.nextResults).toHaveLength(1));
+  await screen.findByText(/We couldn’t recognise you/);
+  await pressButton('Unlock');
+
+  await enterText('Password', holder.password);
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
+});
+
+test('stays locked after a wrong password', async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('unavailable');
+  await app.restart();
+
+  await enterText('Password', 'not the password');
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
+  expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
+});
+
+test('hides the data in the app switcher', async () => {
+  const { app } = await renderAppWithLock();
+
+  await app.setLifecycleState('inactive');
+
+  expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
+  expect(app.services.screenPrivacy.isAppSwitcherProtected).toBe(true);
+});
+
+test('opens the transaction of a notification after a cold start and the unlock', async () => {
+  const { app, holder, transaction, biometrics } = await renderAppWithLock();
+  const target = { type: 'transaction', transactionId: transaction.id };
+  const endPrompt = holdNextPrompt(biometrics);
+
+  await app.restart({
+    whileStopped: () =>
+      app.services.push.emitResponse({ action: 'open', data: { userId: holder.id, target } }),
+  });
+  await screen.findByText(LOCK_TITLE);
+  await endPrompt('success');
+
+  expect(await screen.findByLabelText('Comment')).toBeOnTheScreen();
+});
+
+test('opens the camera for Add receipt only after the unlock', async () => {
+  const { app, holder, transaction, biometrics } = await renderAppWithLock();
+  const { push, filePicker } = app.services;
+  const target = { type: 'transaction', transactionId: transaction.id };
+  const endPrompt = holdNextPrompt(biometrics);
+  await app.setLifecycleState('background');
+  app.advanceClock(6 * MINUTE_MS);
+
+  await act(() => push.emitResponse({ action: 'add_receipt', data: { userId: holder.id, target } }));
+  await app.setLifecycleState('active');
+
+  await waitFor(() => expect(biometrics.prompts).toContain(UNLOCK_PROMPT));
+  expect(filePicker.takePhoto).not.toHaveBeenCalled();
+  await endPrompt('success');
+  await waitFor(() => expect(filePicker.takePhoto).toHaveBeenCalledTimes(1));
+});

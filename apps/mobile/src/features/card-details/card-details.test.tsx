@@ -1,0 +1,231 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCompanyWithCard, renderCardDetail, SHIPPING_ADDRESS } from '../../../test/card-steps';
+import { createFakeServices } from '../../../test/fake-services';
+import { enterText, openTab, pressBack, pressButton, renderApp } from '../../../test/render-app';
+import { signInUser } from '../../../test/sign-in-user';
+import { server } from '../../../test/test-server';
+
+const CARD_NUMBER_PATTERN = /^\d{4} \d{4} \d{4} \d{4}$/;
+const CARD_BUTTON_NAME = /^Virtual card/;
+
+async function openCardAfterOptIn() {
+  const { company, card } = await createCompanyWithCard();
+  const app = await renderApp();
+  await signInUser(company.holder);
+  await pressButton('Use Face ID');
+  await pressButton(CARD_BUTTON_NAME);
+  return { app, card, holder: company.holder };
+}
+
+async function openCard(services = createFakeServices()) {
+  const { company, card } = await createCompanyWithCard();
+  const app = await renderApp({ user: company.holder, services });
+  await pressButton(CARD_BUTTON_NAME);
+  return { app, card, holder: company.holder };
+}
+
+async function revealNumber() {
+  await pressButton('Show details');
+  const numberText = await screen.findByText(CARD_NUMBER_PATTERN);
+  return numberText.props.children.replaceAll(' ', '');
+}
+
+async function confirmPassword(password) {
+  await enterText('Password', password);
+  await pressButton('Continue');
+}
+
+function queryCardNumber() {
+  return screen.queryByText(CARD_NUMBER_PATTERN, { includeHiddenElements: true });
+}
+
+describe('Show details', () => {
+  test('acceptance check 12: shows the full number after biometrics and hides it after 30 seconds', async () => {
+    const { app, card } = await openCardAfterOptIn();
+
+    const cardNumber = await revealNumber();
+
+    expect(app.services.biometrics.prompts).toContain('Show your card details');
+    expect(cardNumber.slice(-4)).toBe(card.last4);
+    app.advanceClock(20_000);
+    await screen.findByText(/^Hides in (10|\d) s$/);
+    expect(queryCardNumber()).toBeOnTheScreen();
+    app.advanceClock(10_000);
+    await waitFor(() => expect(queryCardNumber()).toBeNull(), { timeout: 3_000 });
+  });
+
+  test('requests nothing when the user cancels the prompt', async () => {
+    const { app, card } = await openCardAfterOptIn();
+    const { biometrics, network } = app.services;
+    biometrics.nextResults.push('cancelled');
+
+    await pressButton('Show details');
+    await waitFor(() => expect(biometrics.nextResults).toEqual([]));
+    await screen.findByRole('button', { name: 'Show details', busy: false });
+
+    expect(network.requests).not.toContain(`POST /cards/${card.id}/details`);
+  });
+
+  test('is masked after switching tabs and returning after 5 seconds', async () => {
+    const { app } = await openCardAfterOptIn();
+    await revealNumber();
+
+    await pressBack();
+    await openTab('Transactions');
+    app.advanceClock(5_000);
+    await openTab('Home');
+    await pressButton(CARD_BUTTON_NAME);
+
+    await screen.findByRole('button', { name: 'Show details' });
+    expect(queryCardNumber()).toBeNull();
+  });
+
+  test('is cleared when another screen opens above the card', async () => {
+    await openCardAfterOptIn();
+    await revealNumber();
+
+    await pressButton(/^Spending rules/);
+
+    await waitFor(() => expect(queryCardNumber()).toBeNull(), { timeout: 3_000 });
+  });
+
+  test('is cleared when the user leaves the app', async () => {
+    const { app } = await openCardAfterOptIn();
+    await revealNumber();
+
+    await app.setLifecycleState('background');
+
+    expect(queryCardNumber()).toBeNull();
+  });
+
+  test('stays revealed when a system prompt makes the app inactive', async () => {
+    const { app } = await openCardAfterOptIn();
+    await revealNumber();
+
+    await app.setLifecycleState('inactive');
+    await app.setLifecycleState('active');
+
+    expect(queryCardNumber()).toBeOnTheScreen();
+  });
+
+  test('blocks screenshots for as long as the number is visible', async () => {
+    const { screenPrivacy } = (await openCardAfterOptIn()).app.services;
+
+    await revealNumber();
+    expect(screenPrivacy.captureBlockCount).toBe(1);
+    await pressButton('Hide details');
+    await waitFor(() => expect(screenPrivacy.captureBlockCount).toBe(0));
+  });
+
+  test('copies the number without spaces', async () => {
+    const { app } = await openCardAfterOptIn();
+    const cardNumber = await revealNumber();
+
+    await pressButton('Copy card number');
+
+    expect(app.services.clipboard.copyText).toHaveBeenCalledWith(cardNumber);
+  });
+
+  test('never stores the number', async () => {
+    const { app, card } = await openCardAfterOptIn();
+    const cardNumber = await revealNumber();
+
+    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await app.waitUntilStored('Hotel Adlon');
+
+    expect(app.services.storage.readAllValues()).not.toContain(cardNumber);
+  });
+
+  test('asks for the password only once on a phone without a stored secret', async () => {
+    const { holder } = await openCard();
+    await pressButton('Show details');
+    await confirmPassword(holder.password);
+    await pressButton('Hide details');
+
+    expect(await revealNumber()).toHaveLength(16);
+  });
+
+  test('asks for the password when the server rejects the stored secret', async () => {
+    const services = createFakeServices();
+    await services.biometrics.writeSecret('secret of an earlier session', { message: '' });
+    const { holder } = await openCard(services);
+
+    await pressButton('Show details');
+    await confirmPassword(holder.password);
+
+    expect(await screen.findByText(CARD_NUMBER_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('is not offered for a physical card', async () => {
+    const { company, card } = await createCompanyWithCard({
+      type: 'physical',
+      shippingAddress: SHIPPING_ADDRESS,
+    });
+    await server.callApi(company.holder, 'POST', `/cards/${card.id}/activate`, { last4: card.last4 });
+
+    await renderCardDetail(company);
+
+    await screen.findByRole('button', { name: 'Add to wallet' });
+    expect(screen.queryByRole('button', { name: 'Show details' })).toBeNull();
+  });
+});
+
+describe('Add to wallet', () => {
+  const ADD_BUTTON_NAME = /^Add to (Apple|Google) Wallet$/;
+
+  async function openWalletSheetWithProvisioning(walletState) {
+    const services = createFakeServices();
+    const provisioning = {
+      status: 'available',
+      cardBrand: 'Visa',
+      primaryAccountIdentifier: null,
+      credentials: {},
+    };
+    services.network.stubResponse(/^POST \/cards\/.+\/wallet/, provisioning);
+    Object.assign(services.wallet, walletState);
+    await openCard(services);
+    await pressButton('Add to wallet');
+  }
+
+  test('gives the reason when the issuer offers no wallet', async () => {
+    await openCard();
+
+    await pressButton('Add to wallet');
+
+    expect(await screen.findByText('The card issuer doesn’t offer wallets for this card.')).toBeOnTheScreen();
+  });
+
+  test('is disabled for a locked card', async () => {
+    const { card, holder } = await openCard();
+
+    await server.callApi(holder, 'POST', `/cards/${card.id}/lock`, {});
+
+    expect(await screen.findByRole('button', { name: 'Add to wallet', disabled: true })).toBeOnTheScreen();
+  });
+
+  test('confirms that the card was added', async () => {
+    await openWalletSheetWithProvisioning({ result: 'added' });
+
+    await pressButton(ADD_BUTTON_NAME);
+
+    expect(await screen.findByText(/^Added to (Apple|Google) Wallet$/)).toBeOnTheScreen();
+  });
+
+  test('shows that adding failed', async () => {
+    await openWalletSheetWithProvisioning({ result: 'failed' });
+
+    await pressButton(ADD_BUTTON_NAME);
+
+    expect(await screen.findByText('The card wasn’t added. Try again.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { status: 'already_added', expectedText: /^This card is already in/ },
+    { status: 'device_unsupported', expectedText: /^This phone can’t add payment cards/ },
+  ])('explains the device status $status instead of showing the button', async ({ status, expectedText }) => {
+    await openWalletSheetWithProvisioning({ status });
+
+    await screen.findByText(expectedText);
+    expect(screen.queryByRole('button', { name: ADD_BUTTON_NAME })).toBeNull();
+  });
+});
