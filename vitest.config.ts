@@ -5,11 +5,21 @@ const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // Each worker runs a server with its pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 2,
     projects: [
-      { test: { name: 'core', include: ['packages/core/**/*.test.ts', 'apps/web/src/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'core',
+          isolate: false,
+          include: ['packages/core/**/*.test.ts', 'apps/web/src/**/*.test.ts'],
+        },
+      },
       {
         test: {
           name: 'server',
+          // Each file has its own database and server. Sharing the loaded modules saves seconds a file.
+          isolate: false,
           include: ['apps/server/**/*.test.ts', 'dev/**/*.test.ts', 'test/server/**/*.test.ts'],
           globalSetup,
           ...timeouts,

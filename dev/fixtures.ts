@@ -49,6 +49,8 @@ const LAST_NAMES = [
   'Hahn',
 ];
 
+const passwordHash = await hashPassword(FIXTURE_PASSWORD);
+
 export interface FixtureCompanyOptions {
   cashbackBasisPoints?: number;
   creditLimitMinor?: number;
@@ -69,7 +71,6 @@ export async function createFixtureCompany(
   options: FixtureCompanyOptions = {},
 ) {
   const { cardholderCount = 1, ...companyOptions } = options;
-  const passwordHash = await hashPassword(FIXTURE_PASSWORD);
   const createdAt = clock.now();
 
   return database.transaction().execute(async (transaction) => {
