@@ -7,6 +7,9 @@ import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
+// Three actions share a row, and a longer word would break.
+const MAX_LABEL_FONT_SCALE = 1.35;
+
 interface RoundActionProps {
   icon: LucideIcon;
   label: string;
@@ -46,7 +49,12 @@ export function RoundAction({
           <Icon icon={icon} size={22} color={isDisabled ? 'controlBorder' : iconColor} />
         )}
       </View>
-      <Text variant="label" color={isDisabled ? 'secondary' : 'text'} isCentered>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        color={isDisabled ? 'secondary' : 'text'}
+        isCentered
+      >
         {label}
       </Text>
     </Touchable>

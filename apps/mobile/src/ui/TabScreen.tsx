@@ -18,7 +18,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top + 8 }]}>
       <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         {actions}
@@ -32,11 +32,12 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 10,
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: 6,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -15,7 +15,11 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2;
 // Like the platforms' own large styles, display sizes grow less than body text.
-const MAX_DISPLAY_FONT_SCALES: Partial<Record<TextVariant, number>> = { amount: 1.3, title: 1.5 };
+const MAX_DISPLAY_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  amount: 1.3,
+  title: 1.5,
+  subtitle: 1.7,
+};
 
 export function getTextStyle(variant: TextVariant, weight?: FontWeight): TextStyle {
   const { fontWeight, ...metrics } = TYPE_SCALE[variant];

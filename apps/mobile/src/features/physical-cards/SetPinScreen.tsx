@@ -40,10 +40,16 @@ export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
 
   function submitDigits() {
     setErrorText(null);
-    if (digits === chosenPin) return mutation.mutate();
-    if (chosenPin !== null) showError(t('pin.mismatch'));
-    setChosenPin(chosenPin === null ? digits : null);
-    setDigits('');
+    if (chosenPin === null) {
+      setChosenPin(digits);
+      setDigits('');
+    } else if (digits === chosenPin) {
+      mutation.mutate();
+    } else {
+      showError(t('pin.mismatch'));
+      setChosenPin(null);
+      setDigits('');
+    }
   }
 
   const step = chosenPin === null ? 'choose' : 'repeat';

@@ -89,6 +89,7 @@ export function TransactionFeed({
       getItemType={(item) => item.type}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
+      ListEmptyComponentStyle={isComplete && styles.empty}
       ListFooterComponent={<PageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
@@ -105,5 +106,6 @@ export function TransactionFeed({
 
 const styles = StyleSheet.create({
   header: { gap: SECTION_GAP },
+  empty: { paddingTop: 48 },
   skeleton: { paddingTop: 20 },
 });

@@ -24,6 +24,7 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
         </Text>
         <Amount
           variant="amount"
+          isCentered
           {...getSpendAmountProps(amountMinor)}
           currency={currency}
           isVoid={isUncharged(transaction)}
@@ -54,6 +55,6 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 10, paddingBottom: 8 },
-  texts: { alignItems: 'center', gap: 2 },
+  texts: { alignSelf: 'stretch', gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 });
