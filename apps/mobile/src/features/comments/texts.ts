@@ -30,7 +30,7 @@ export const commentTexts = defineTexts({
     saving: 'Wird gespeichert…',
     queued: 'Wird gespeichert, sobald du online bist',
     unsavedDraft: 'Entwurf, nicht im Export',
-    copy: 'Entwurf kopieren',
+    copy: 'Kopieren',
     copied: 'Entwurf kopiert',
   },
 });

@@ -40,9 +40,8 @@ function StateOverlay({ state, label }: { state: Exclude<TileState, 'done'>; lab
   const isError = state === 'failed' || state === 'invalid';
   const color = isError ? 'danger' : 'onScrim';
   return (
-    <View style={[styles.overlay, isError ? styles.errorOverlay : styles.pendingOverlay]}>
-      {/* The scrim token is half transparent; two layers give white text its contrast on white paper. */}
-      {!isError && <View style={[styles.overlay, styles.pendingOverlay]} />}
+    <View style={styles.overlay}>
+      <View style={isError ? styles.errorBackdrop : styles.pendingBackdrop} />
       <View>
         {state === 'uploading' ? (
           <ActivityIndicator aria-hidden color={colors.onScrim} />
@@ -126,7 +125,7 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
         <View style={styles.format}>
           <Text
             weight={600}
-            color="background"
+            color="onScrim"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.formatLabel}
@@ -154,8 +153,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.icon,
   },
   overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', gap: 5 },
-  pendingOverlay: { backgroundColor: colors.scrim },
-  errorOverlay: { backgroundColor: colors.dangerBackground },
+  pendingBackdrop: { ...StyleSheet.absoluteFill, opacity: 0.72, backgroundColor: colors.onAccent },
+  errorBackdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.dangerBackground },
   label: { fontSize: 11, lineHeight: 14, paddingHorizontal: 2 },
   check: {
     position: 'absolute',
@@ -172,7 +171,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '92%',
     paddingHorizontal: 4,
     borderRadius: RADII.small,
-    backgroundColor: colors.text,
+    backgroundColor: colors.onAccent,
   },
   formatLabel: { fontSize: 10, lineHeight: 16 },
 }));

@@ -114,7 +114,7 @@ export const receiptTexts = defineTexts({
       dismiss: 'Verstanden',
     },
     sources: { camera: 'Foto aufnehmen', library: 'Aus Fotos wählen', document: 'Datei wählen' },
-    documentHint: 'PDF oder E-Rechnung, bis 10 MB',
+    documentHint: 'PDF oder XML, bis 10 MB',
     crop: { title: 'Beleg zuschneiden', confirm: 'Verwenden' },
     openSettings: 'Einstellungen öffnen',
     problems: {

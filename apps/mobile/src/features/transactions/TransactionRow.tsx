@@ -14,8 +14,8 @@ import { LiveArrival } from './LiveArrival';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
 import { useRowStatus } from './use-row-status';
 
-// Below this window width, the card's digits would be cut off by the status.
-const MIN_WIDTH_FOR_DIGITS = 360;
+// Below this width, a row omits details that would cut off its texts.
+const NARROW_WINDOW_WIDTH = 360;
 
 export type RowSubtitle = 'time' | 'category' | 'holder';
 
@@ -38,7 +38,7 @@ function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): strin
   const detail = original
     ? formatAmount(original.amountMinor, original.currency)
     : t(`categories.${transaction.merchantCategory}`);
-  return width < MIN_WIDTH_FOR_DIGITS ? detail : `${detail} · ${transaction.cardLast4}`;
+  return width < NARROW_WINDOW_WIDTH ? detail : `${detail} · ${transaction.cardLast4}`;
 }
 
 export const TransactionRow = memo(function TransactionRow({
@@ -50,6 +50,8 @@ export const TransactionRow = memo(function TransactionRow({
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const hasSpaceForIcon = !hasCameraButton || width >= NARROW_WINDOW_WIDTH;
   const status = useRowStatus(transaction, hasCameraButton);
   const subtitleText = useSubtitleText(transaction, subtitle);
   const { id, merchantName, amountMinor, currency } = transaction;
@@ -68,7 +70,7 @@ export const TransactionRow = memo(function TransactionRow({
     <LiveArrival transaction={transaction} announcement={label}>
       <RowFrame
         aria-label={label}
-        leading={<CategoryIcon category={transaction.merchantCategory} />}
+        leading={hasSpaceForIcon && <CategoryIcon category={transaction.merchantCategory} />}
         onPress={handlePress}
       >
         <View style={styles.lines}>

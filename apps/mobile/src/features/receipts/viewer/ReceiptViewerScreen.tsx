@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorText } from '../../../i18n/use-error-text';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../session/SessionContext';
-import { ErrorState } from '../../../ui/ErrorState';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { SCREEN_MARGIN, useTheme } from '../../../ui/theme';
@@ -17,7 +16,7 @@ import { useConfirmation } from '../../../ui/use-prompt';
 import type { QueuedReceipt, UploadStoreState } from '../../upload-queue/upload-store';
 import { useUploadQueue, useUploadState, useUploadStore } from '../../upload-queue/use-upload-queue';
 import { removeReceiptFromCache } from '../receipt-cache';
-import { LoadingPage } from './LoadingPage';
+import { PagePlaceholder } from './PagePlaceholder';
 import { QueuedReceiptPages } from './QueuedReceiptPages';
 import { StoredReceiptPages } from './StoredReceiptPages';
 
@@ -91,7 +90,7 @@ export function ReceiptViewerScreen({ navigation, route }: RootScreenProps<'Rece
   function renderPages() {
     if (receiptQuery.data) return <StoredReceiptPages receipt={receiptQuery.data} />;
     if (queuedReceipt) return <QueuedReceiptPages receipt={queuedReceipt} />;
-    return receiptQuery.isError ? <ErrorState query={receiptQuery} /> : <LoadingPage />;
+    return <PagePlaceholder query={receiptQuery} />;
   }
 
   return (

@@ -6,12 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../session/SessionContext';
-import { ErrorState } from '../../../ui/ErrorState';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { createStoredImageQuery } from '../use-receipt-image';
-import { LoadingPage } from './LoadingPage';
+import { PagePlaceholder } from './PagePlaceholder';
 import { ZoomableImage } from './ZoomableImage';
 
 /** Shows the server's page images, so that HEIC photos and XML e-invoices work like any other receipt. */
@@ -36,7 +35,7 @@ export function StoredReceiptPages({ receipt }: { receipt: Receipt }) {
   }
 
   function renderPage() {
-    if (!pageQuery.data) return pageQuery.isError ? <ErrorState query={pageQuery} /> : <LoadingPage />;
+    if (!pageQuery.data) return <PagePlaceholder query={pageQuery} />;
     return (
       <ZoomableImage
         key={pageNumber}

@@ -1,10 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
+import { ErrorState } from '../../../ui/ErrorState';
+import { ScrollContent } from '../../../ui/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { SCREEN_MARGIN } from '../../../ui/theme';
 
 const A4_ASPECT_RATIO = 0.707;
 
-export function LoadingPage() {
+/** Shown while `query` has no data: its error, or the skeleton of a page. */
+export function PagePlaceholder({ query }: { query: UseQueryResult }) {
+  if (query.isError)
+    return (
+      <ScrollContent>
+        <ErrorState query={query} />
+      </ScrollContent>
+    );
   return (
     <View style={styles.frame}>
       <Skeleton>
