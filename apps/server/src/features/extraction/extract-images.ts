@@ -6,11 +6,12 @@ import type { GrayImage } from './image/gray-image.ts';
 import { type PreparedPage, preparePage } from './image/prepare-page.ts';
 import { readQrCodes } from './image/read-qr-codes.ts';
 import { recognizeText } from './image/recognize-text.ts';
+import { findMerchantName } from './text/find-merchant.ts';
 import { getLineLabel } from './text/line-labels.ts';
 import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts';
 
 const HEADER_LINE_COUNT = 8;
-const LINES_PER_CHECK = 3;
+const MIN_LEGIBLE_CONFIDENCE = 60;
 // Another model and bolder strokes make other mistakes than the first pass, so agreement is evidence.
 const REREADING_PASSES = [
   { language: 'deu', blurSigma: 1.3 },
@@ -21,18 +22,30 @@ const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
 
 type ParseReadings = (readings: string[][]) => ParsedText;
 
-function drawLines(pages: PreparedPage[]): GrayImage[] {
-  return pages.flatMap((page) => page.lines.map((line) => drawTextLine(page.enhancedImage, line)));
+interface FirstReading {
+  texts: string[];
+  /** Taken from the legible lines only, because OCR reads a logo as nonsense. */
+  merchantName: string | null;
+}
+
+function listLines(pages: PreparedPage[]) {
+  return pages.flatMap((page) => page.lines.map((line) => ({ page, line })));
 }
 
 /** Reads from the top until isComplete accepts the lines so far. The rest is usually a signature and advertising. */
-async function readLines(pages: PreparedPage[], isComplete: (lines: string[]) => boolean): Promise<string[]> {
-  const lines: string[] = [];
-  for (const lineImage of drawLines(pages)) {
-    lines.push((await recognizeText(lineImage, 'eng', 'line')).text);
-    if (lines.length % LINES_PER_CHECK === 0 && isComplete(lines)) break;
+async function readLines(
+  pages: PreparedPage[],
+  isComplete: (texts: string[]) => boolean,
+): Promise<FirstReading> {
+  const texts: string[] = [];
+  const legibleTexts: string[] = [];
+  for (const { page, line } of listLines(pages)) {
+    const { text, confidence } = await recognizeText(drawTextLine(page.enhancedImage, line), 'eng', 'line');
+    texts.push(text);
+    if (confidence >= MIN_LEGIBLE_CONFIDENCE) legibleTexts.push(text);
+    if (isComplete(texts)) break;
   }
-  return lines;
+  return { texts, merchantName: findMerchantName(legibleTexts) };
 }
 
 /** Reads the lines that may hold an unconfirmed field again. */
@@ -45,11 +58,11 @@ async function rereadLines(
   const needsRereading = (text: string) =>
     (!receipt.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
     (!isTotalConfirmed && (AMOUNT_LIKE_PATTERN.test(text) || getLineLabel(text) !== null));
-  const pageLines = pages.flatMap((page) => page.lines.map((line) => ({ image: page.image, line })));
+
   const lines: string[] = [];
-  for (const [index, { image, line }] of pageLines.entries()) {
+  for (const [index, { page, line }] of listLines(pages).entries()) {
     if (!needsRereading(firstReading[index] ?? '')) continue;
-    const lineImage = await enhanceContrast(drawTextLine(image, line), blurSigma);
+    const lineImage = await enhanceContrast(drawTextLine(page.image, line), blurSigma);
     lines.push((await recognizeText(lineImage, language, 'line')).text);
   }
   return lines;
@@ -63,7 +76,7 @@ async function readWholePages(pages: PreparedPage[]): Promise<string[]> {
 }
 
 async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): Promise<ExtractedReceipt> {
-  const firstReading = await readLines(pages, (lines) => {
+  const { texts: firstReading, merchantName } = await readLines(pages, (lines) => {
     const { receipt, isTotalConfirmed } = parse([lines]);
     return isTotalConfirmed && receipt.vatLines.length > 0 && receipt.time !== null;
   });
@@ -73,8 +86,9 @@ async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): 
 
   const { receipt, isTotalConfirmed } = parse(readings);
   const hasFields = receipt.totalMinor !== null || receipt.date !== null;
-  if ((isTotalConfirmed && receipt.isDateConfirmed) || !hasFields) return receipt;
-  return parse([...readings, await readWholePages(pages)]).receipt;
+  const isConfirmed = isTotalConfirmed && receipt.isDateConfirmed;
+  if (hasFields && !isConfirmed) readings.push(await readWholePages(pages));
+  return { ...parse(readings).receipt, merchantName };
 }
 
 async function findFiscalCode(images: GrayImage[]): Promise<FiscalCode | null> {
@@ -94,14 +108,15 @@ export async function extractImages(images: GrayImage[], latestDate: string): Pr
     if (page) pages.push(page);
   }
 
-  const fiscalCode = await findFiscalCode(images);
+  const fiscalCode = await findFiscalCode([...images, ...pages.map((page) => page.enhancedImage)]);
   if (fiscalCode) {
     // The code does not name the merchant.
-    const { receipt } = parse([await readLines(pages, (lines) => lines.length >= HEADER_LINE_COUNT)]);
+    const { texts, merchantName } = await readLines(pages, (lines) => lines.length >= HEADER_LINE_COUNT);
     const { signature, ...fields } = fiscalCode;
     return {
-      ...receipt,
+      ...parse([texts]).receipt,
       ...fields,
+      merchantName,
       source: 'fiscal_code',
       documentType: 'till_receipt',
       currency: 'EUR',

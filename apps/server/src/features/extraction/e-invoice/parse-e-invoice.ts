@@ -24,6 +24,8 @@ const CREDIT_NOTE_TYPE_CODES = new Set([
   '458',
   '532',
 ]);
+// UBL puts the subject code of a note, such as #AAI#, before its text.
+const SUBJECT_CODE_PATTERN = /^#[A-Z]{3}#/;
 const DECIMAL_PATTERN = /^[+-]?(\d{1,11}(\.\d*)?|\.\d+)$/;
 
 export interface InvoiceParty {
@@ -114,7 +116,7 @@ function readInvoice(root: XmlElement, syntax: InvoiceSyntax): EInvoice {
     dueMinor: readAmount(root, syntax.amountDue),
     iban: selectText(root, syntax.iban),
     notes: [syntax.paymentTerms, `${syntax.taxes}/${syntax.tax.exemptionReason}`, syntax.notes].flatMap(
-      (path) => selectTexts(root, path),
+      (path) => selectTexts(root, path).map((note) => note.replace(SUBJECT_CODE_PATTERN, '')),
     ),
   };
 }

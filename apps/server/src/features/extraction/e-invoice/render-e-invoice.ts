@@ -43,10 +43,21 @@ function createFieldsBlock(invoice: EInvoice, locale: Locale): PdfBlock {
   return { type: 'fields', fields: fields.filter(([, value]) => value !== '') };
 }
 
-function createItemBlocks({ lines, currency }: EInvoice, locale: Locale): PdfBlock[] {
+function createItemBlocks({ lines, netMinor, currency }: EInvoice, locale: Locale): PdfBlock[] {
   if (lines.length === 0) return [];
   const labels = INVOICE_LABELS[locale];
   const { formatAmount, formatQuantity, formatRate } = createFormatters(currency, locale);
+  const rows = lines
+    .slice(0, MAX_ROW_COUNT)
+    .map((line) => [
+      line.name,
+      formatQuantity(line.quantity),
+      formatRate(line.rateBasisPoints),
+      formatAmount(line.netMinor),
+    ]);
+  const lineSumMinor = lines.reduce((sum, line) => sum + (line.netMinor ?? 0), 0);
+  if (netMinor !== null && netMinor !== lineSumMinor)
+    rows.push([labels.adjustments, '', '', formatAmount(netMinor - lineSumMinor)]);
   const table: PdfBlock = {
     type: 'table',
     columns: [
@@ -55,14 +66,7 @@ function createItemBlocks({ lines, currency }: EInvoice, locale: Locale): PdfBlo
       { title: labels.vat, weight: 1.2, align: 'right' },
       { title: labels.net, weight: 2, align: 'right' },
     ],
-    rows: lines
-      .slice(0, MAX_ROW_COUNT)
-      .map((line) => [
-        line.name,
-        formatQuantity(line.quantity),
-        formatRate(line.rateBasisPoints),
-        formatAmount(line.netMinor),
-      ]),
+    rows,
   };
   return lines.length > MAX_ROW_COUNT ? [table, { type: 'note', text: labels.omittedItems }] : [table];
 }

@@ -39,6 +39,11 @@ export async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   );
 }
 
+/** Tesseract and ZXing read this uncompressed format. */
+export function encodePortableGraymap({ pixels, width, height }: GrayImage): Buffer {
+  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+}
+
 /** Bilinear interpolation. The image is white outside its bounds. */
 export function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) return WHITE;

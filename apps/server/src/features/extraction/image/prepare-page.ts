@@ -13,8 +13,10 @@ const BLUR_SIGMA = 0.8;
 const MAX_LINE_COUNT = 200;
 const PROBE_LINE_COUNT = 3;
 const PROBE_GLYPH_COUNT = 16;
+const CONCLUSIVE_CONFIDENCE = 85;
 const UPRIGHT_CONFIDENCE = 62;
-const MIN_TEXT_CONFIDENCE = 35;
+const MIN_TEXT_CONFIDENCE = 50;
+const REDUCED_SCALE = 0.4;
 
 /** An upright page with horizontal lines. */
 export interface PreparedPage {
@@ -25,18 +27,20 @@ export interface PreparedPage {
   confidence: number;
 }
 
-/** Reads a few short lines from all over the page. */
+/** Reads up to PROBE_LINE_COUNT short lines. */
 async function probeConfidence(image: GrayImage, lines: TextLine[]): Promise<number> {
   const getLengthDifference = (line: TextLine) =>
     Math.abs(line.reduce((sum, segment) => sum + segment.glyphCount, 0) - PROBE_GLYPH_COUNT);
   const probeLines = lines.toSorted(
     (first, second) => getLengthDifference(first) - getLengthDifference(second),
   );
-  const confidences: number[] = [];
+  let confidenceSum = 0;
   for (const line of probeLines.slice(0, PROBE_LINE_COUNT)) {
-    confidences.push((await recognizeText(drawTextLine(image, line), 'eng', 'line')).confidence);
+    const { confidence } = await recognizeText(drawTextLine(image, line), 'eng', 'line');
+    if (confidence >= CONCLUSIVE_CONFIDENCE) return confidence;
+    confidenceSum += confidence;
   }
-  return confidences.reduce((sum, confidence) => sum + confidence, 0) / Math.max(1, confidences.length);
+  return confidenceSum / PROBE_LINE_COUNT;
 }
 
 async function createPage(image: GrayImage, enhancedImage: GrayImage): Promise<PreparedPage> {
@@ -63,18 +67,22 @@ async function isMostlyDark(image: GrayImage): Promise<boolean> {
   return getMedian([...(await scaleImage(image, 1 / 32)).pixels]) < WHITE / 3;
 }
 
+/** The source itself, then the variants to try if it is illegible. */
+async function* generateVariants(source: GrayImage): AsyncGenerator<GrayImage> {
+  yield source;
+  // A screenshot in dark mode has light text.
+  if (await isMostlyDark(source)) yield { ...source, pixels: source.pixels.map((value) => WHITE - value) };
+  // Reducing removes dithering and grain, and joins the dots of dot-matrix print.
+  yield await scaleImage(source, REDUCED_SCALE);
+}
+
 /** Finds the text in a photo, a scan or a screenshot, in any rotation. Returns null if there is none. */
 export async function preparePage(source: GrayImage): Promise<PreparedPage | null> {
-  const page = await prepareDarkText(source);
-  const confidence = page?.confidence ?? 0;
-  if (confidence < UPRIGHT_CONFIDENCE && (await isMostlyDark(source))) {
-    // A screenshot in dark mode has light text.
-    const invertedPage = await prepareDarkText({
-      ...source,
-      pixels: source.pixels.map((value) => WHITE - value),
-    });
-    if (invertedPage && invertedPage.confidence > Math.max(confidence, MIN_TEXT_CONFIDENCE))
-      return invertedPage;
+  let bestPage: PreparedPage | null = null;
+  for await (const variant of generateVariants(source)) {
+    const page = await prepareDarkText(variant);
+    if (page && page.confidence > (bestPage?.confidence ?? 0)) bestPage = page;
+    if (bestPage && bestPage.confidence >= MIN_TEXT_CONFIDENCE) break;
   }
-  return page;
+  return bestPage;
 }

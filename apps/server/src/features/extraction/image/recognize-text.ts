@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import Tesseract from 'tesseract.js';
-import type { GrayImage } from './gray-image.ts';
+import { encodePortableGraymap, type GrayImage } from './gray-image.ts';
 
 export type OcrLanguage = 'deu' | 'eng';
 
@@ -28,10 +28,6 @@ async function createOcrWorker(language: OcrLanguage): Promise<Tesseract.Worker>
   });
   await worker.setParameters({ tessedit_do_invert: '0', user_defined_dpi: '300', debug_file: '/dev/null' });
   return worker;
-}
-
-function encodePortableGraymap({ pixels, width, height }: GrayImage): Buffer {
-  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
 }
 
 export async function recognizeText(

@@ -1,6 +1,6 @@
 import { calculateInkThreshold, findInkRegions, type InkRegion } from './ink-regions.ts';
 import { getMedian } from './quantile.ts';
-import type { GrayImage } from './gray-image.ts';
+import { type GrayImage, WHITE } from './gray-image.ts';
 
 const MIN_GLYPH_SIZE = 7;
 const MAX_GLYPH_SIZE = 150;
@@ -46,14 +46,16 @@ function getTypicalGlyphSize(glyphs: Glyph[]): number {
 
 /** Returns the regions that have about the size of the body text. */
 function findGlyphs(image: GrayImage): Glyph[] {
-  const regions = findInkRegions(image, calculateInkThreshold(image.pixels))
+  // A threshold lighter than the optimal one keeps faded glyphs in one piece.
+  const threshold = WHITE - (WHITE - calculateInkThreshold(image.pixels)) * 0.7;
+  const regions = findInkRegions(image, threshold)
     .map((region) => ({ ...region, size: Math.max(region.width, region.height) }))
     .filter(({ size }) => size >= MIN_GLYPH_SIZE && size <= MAX_GLYPH_SIZE)
     // Wood grain, creases and the paper's edge are streaks, with less ink for their length than a letter.
     .filter(({ size, inkPixelCount }) => inkPixelCount >= size ** 2 * MIN_GLYPH_INK_RATIO);
   const typicalSize = getTypicalGlyphSize(regions);
   return regions
-    .filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.2)
+    .filter(({ size }) => size > typicalSize * 0.55 && size < typicalSize * 2.5)
     .slice(0, MAX_GLYPH_COUNT);
 }
 
@@ -127,7 +129,7 @@ function fitProjection(glyphs: Glyph[], glyphSize: number): Projection {
 
 function selectRowPoints(points: Point[], glyphSize: number, minRowLength: number): Point[] {
   const isInSameRow = (first: Point, second: Point) =>
-    Math.abs(first.y - second.y) < glyphSize * 0.2 && Math.abs(first.x - second.x) < glyphSize * 3;
+    Math.abs(first.y - second.y) < glyphSize * 0.25 && Math.abs(first.x - second.x) < glyphSize * 3.5;
   return points.filter((point) => points.filter((other) => isInSameRow(point, other)).length >= minRowLength);
 }
 
@@ -138,7 +140,7 @@ function selectTextPoints(points: Point[], glyphSize: number): Point[] {
   const isNearLongWord = (point: Point) =>
     longWordPoints.some(({ x, y }) => {
       const isOnSameLine = Math.abs(y - point.y) < glyphSize * 0.2;
-      return isOnSameLine || Math.hypot(x - point.x, y - point.y) < glyphSize * 6;
+      return isOnSameLine || Math.hypot(x - point.x, y - point.y) < glyphSize * 8;
     });
   return shortWordPoints.filter(isNearLongWord);
 }

@@ -7,7 +7,7 @@ const CURRENCY_CODE_PATTERN =
 const SYMBOL_PATTERNS = Object.entries({
   EUR: /€|\beuro\b/gi,
   GBP: /£ ?\d/g,
-  USD: /\$ ?\d+(,\d{3})*\.\d{2}|\d \$/g,
+  USD: /\$ ?\d+(,\d{3})*\.\d{2}/g,
   JPY: /[¥￥]\d|\d円/g,
   INR: /₹/g,
   PLN: /\d ?zł/g,

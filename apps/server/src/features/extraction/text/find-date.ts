@@ -4,6 +4,7 @@ import { rankVotes } from './votes.ts';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const TIME_WEIGHT = 1;
+const OTHER_ORDERS = { day_first: 'month_first', month_first: 'day_first' } as const;
 
 // The first matching pattern gives the weight of a line's dates. A line without a label has weight 1.
 const LABEL_WEIGHTS: [RegExp, number][] = [
@@ -21,7 +22,7 @@ const LABEL_WEIGHTS: [RegExp, number][] = [
 
 export interface DateFinding {
   date: string | null;
-  /** Other dates that nearly as much speaks for, typically another reading of the same digits. */
+  /** Dates with nearly as many votes, and the date with day and month swapped if its format allows that. */
   alternativeDates: string[];
   time: string | null;
   isConfirmed: boolean;
@@ -50,6 +51,7 @@ export function findDate(lines: string[], currency: string | null, latestDate: s
       .filter((date) => date <= latestDate)
       .map((date) => ({
         value: date,
+        line,
         weight: getLabelWeight(line, lines[index - 1]) + (parseTime(line) ? TIME_WEIGHT : 0),
         time: parseTime(line) ?? parseTime(lines[index + 1] ?? '') ?? parseTime(lines[index - 1] ?? ''),
       })),
@@ -61,9 +63,12 @@ export function findDate(lines: string[], currency: string | null, latestDate: s
   const alternatives = others
     .filter(({ weight }) => weight > best.weight / 2)
     .slice(0, MAX_ALTERNATIVE_COUNT);
+  const swappedDates = bestOccurrences.flatMap(({ line }) => parseDates(line, OTHER_ORDERS[order]));
+  const alternativeDates = new Set([...alternatives.map(({ value }) => value), ...swappedDates]);
+  alternativeDates.delete(best.value);
   return {
     date: best.value,
-    alternativeDates: alternatives.map(({ value }) => value),
+    alternativeDates: [...alternativeDates],
     time: bestOccurrences.findLast(({ time }) => time !== null)?.time ?? null,
     isConfirmed: bestOccurrences.length >= 2 && alternatives.length === 0,
   };

@@ -9,14 +9,15 @@ const KEYWORDS_BY_LABEL = [
     'rückgeld, zurück, wechselgeld, restgeld, retourgeld, change, rendu, cambio, resto, troco, wisselgeld, växel, reszta',
   ],
   ['subtotal', 'subtotal, sub total, zwischensumme, zw summe, subtotaal, sous total, subtotale, delsumma'],
+  ['quantity', 'qty, quantity, anzahl, total items, total item, item count'],
   [
     'final_total',
-    'zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, gesamtsumme, bruttobetrag, grand total, final total, amount due, total due, balance due, payable, to pay, amount paid, total paid, total charged, rounded, nett total, à payer, total ttc, a pagar, te betalen, totaalbedrag, totale complessivo, att betala, do zapłaty',
+    'à payer, nett total, rounded, after rounding, after adj, after adjustment, after discount',
   ],
   ['rounding', 'rounding, round, rundung, afronding, arrondi, avrundning'],
   [
     'discount',
-    'discount, rabatt, saving, saved, gespart, ersparnis, nachlass, coupon, remise, descuento, sconto, korting, punkte, points',
+    'discount, disc, rabatt, saving, saved, gespart, ersparnis, nachlass, coupon, remise, descuento, sconto, korting, punkte, points',
   ],
   ['tip', 'tip, gratuity, trinkgeld, pourboire, propina, mancia, fooi, dricks'],
   [
@@ -26,6 +27,10 @@ const KEYWORDS_BY_LABEL = [
   [
     'tax',
     'mwst, must, ust, steuer, steuersumme, umsatzsteuer, mehrwertsteuer, vat, tax, taxes, gst, hst, tva, iva, btw, moms, mva, dph, ptu',
+  ],
+  [
+    'final_total',
+    'zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, gesamtsumme, bruttobetrag, grand total, final total, amount due, total due, balance due, payable, to pay, amount paid, total paid, total charged, total ttc, a pagar, te betalen, totaalbedrag, totale complessivo, att betala, do zapłaty',
   ],
   [
     'cash',
@@ -48,6 +53,8 @@ const LABEL_RULES = KEYWORDS_BY_LABEL.map(([label, keywords]) => ({
   keywords: keywords.split(', ').map(normalizeSearchText),
 }));
 
+// Real words that are one letter away from a keyword.
+const LOOKALIKE_WORDS = new Set(['charge', 'summer', 'pesto', 'ground', 'pound', 'cart', 'mount']);
 const INCLUSIVE_PATTERN = /\b(in[ck][li]?|including|inclusive|inklusive|inclusief|incluido|with|mit)\b/;
 
 function containsKeyword(words: string[], keyword: string): boolean {
@@ -58,11 +65,12 @@ function containsKeyword(words: string[], keyword: string): boolean {
 
 /** Says what the amounts on a line of a receipt are. */
 export function getLineLabel(text: string): LineLabel | null {
-  const words: string[] = normalizeSearchText(text).match(/\p{L}+/gu) ?? [];
+  const allWords: string[] = normalizeSearchText(text).match(/\p{L}+/gu) ?? [];
+  const words = allWords.filter((word) => !LOOKALIKE_WORDS.has(word));
   const labels = LABEL_RULES.filter(({ keywords }) =>
     keywords.some((keyword) => containsKeyword(words, keyword)),
   ).map(({ label }) => label);
-  const isTotalWithTax =
-    labels[0] === 'tax' && labels.includes('total') && INCLUSIVE_PATTERN.test(words.join(' '));
-  return isTotalWithTax ? 'total' : (labels[0] ?? null);
+  const totalLabel = labels.find((label) => label === 'final_total' || label === 'total');
+  const isInclusive = (labels[0] === 'tax' || labels[0] === 'tip') && INCLUSIVE_PATTERN.test(words.join(' '));
+  return isInclusive && totalLabel ? totalLabel : (labels[0] ?? null);
 }

@@ -17,10 +17,14 @@ const MONTHS_BY_NAME = new Map([
 ]);
 
 const YEAR = String.raw`(?<year>20\d{2}|\d{2}(?![:\d]))`;
-const NUMERIC_SEPARATOR = String.raw` ?[.,/-] ?`;
 const YEAR_FIRST_PATTERN = /(?<!\d)(?<year>20\d{2}) ?[./年-] ?(?<month>\d{1,2}) ?[./月-] ?(?<day>\d{1,2})/g;
-const NUMERIC_PATTERN = new RegExp(
-  String.raw`(?<!\d[.,-]?)(?<day>\d{1,2})(?<separator>${NUMERIC_SEPARATOR})(?<month>\d{1,2})(?<secondSeparator>${NUMERIC_SEPARATOR})${YEAR}(?![/-]\d{3})`,
+// OCR reads dots as commas. With a short year, only a two-digit month tells a date from a row of amounts.
+const DOTTED_PATTERN = new RegExp(
+  String.raw`(?<!\d[.,]?)(?<day>\d{1,2}) ?[.,] ?(?<month>\d{2}|\d(?=\W+20\d{2})) ?[.,] ?${YEAR}`,
+  'g',
+);
+const SLASHED_PATTERN = new RegExp(
+  String.raw`(?<!\d[/-]?)(?<first>\d{1,2}) ?[/-] ?(?<second>\d{1,2}) ?[/-] ?${YEAR}(?![/-]\d{3})`,
   'g',
 );
 const NAMED_MONTH_PATTERNS = [
@@ -45,22 +49,12 @@ function matchGroups(text: string, pattern: RegExp): Partial<Record<string, stri
   return [...text.matchAll(pattern)].map((match) => match.groups ?? {});
 }
 
-function parseNumericDates(text: string, order: DateOrder): (string | null)[] {
-  return matchGroups(text, NUMERIC_PATTERN).map(
-    ({ day, month, year, separator = '', secondSeparator = '' }) => {
-      const isDotted = /[.,]/.test(separator);
-      // With a short year, only consistent punctuation tells a date from a row of amounts or a reference number.
-      if (
-        year?.length === 2 &&
-        (isDotted !== /[.,]/.test(secondSeparator) || (isDotted && month?.length !== 2))
-      )
-        return null;
-      const dayFirst = createDate(year, month, day);
-      if (isDotted) return dayFirst;
-      const monthFirst = createDate(year, day, month);
-      return order === 'day_first' ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
-    },
-  );
+function parseSlashedDates(text: string, order: DateOrder): (string | null)[] {
+  return matchGroups(text, SLASHED_PATTERN).map(({ first, second, year }) => {
+    const dayFirst = createDate(year, second, first);
+    const monthFirst = createDate(year, first, second);
+    return order === 'day_first' ? (dayFirst ?? monthFirst) : (monthFirst ?? dayFirst);
+  });
 }
 
 /** Returns the calendar dates in a line. order decides a date such as 03/04/2025. */
@@ -68,12 +62,10 @@ export function parseDates(text: string, order: DateOrder): string[] {
   const namedDates = NAMED_MONTH_PATTERNS.flatMap((pattern) => matchGroups(text, pattern)).map(
     ({ day, month = '', year }) => createDate(year, MONTHS_BY_NAME.get(normalizeSearchText(month)), day),
   );
-  const yearFirstDates = matchGroups(text, YEAR_FIRST_PATTERN).map(({ day, month, year }) =>
-    createDate(year, month, day),
-  );
-  return [...yearFirstDates, ...parseNumericDates(text, order), ...namedDates].filter(
-    (date) => date !== null,
-  );
+  const numericDates = [YEAR_FIRST_PATTERN, DOTTED_PATTERN]
+    .flatMap((pattern) => matchGroups(text, pattern))
+    .map(({ day, month, year }) => createDate(year, month, day));
+  return [...numericDates, ...parseSlashedDates(text, order), ...namedDates].filter((date) => date !== null);
 }
 
 /** Returns the first time of day in a line as HH:MM. */

@@ -17,6 +17,9 @@ describe('total', () => {
     ['the total before a printed tip', 'Total 46.00 | Tip 4.00 | Total 50.00', 50_00],
     ['suggested tips', 'Total 40.00 | Suggested tip | 18% 7.20 Total 47.20 | 20% 8.00 Total 48.00', 40_00],
     ['the total of savings', 'Total 12.40 | Total savings 15.10', 12_40],
+    ['the number of items', 'Total qty 12.00 | Total 9.50', 9_50],
+    ['the tax payable', 'Total 10.60 | GST payable 0.60', 10_60],
+    ['the net invoice amount', 'Rechnungsbetrag netto 100,00 | Rechnungsbetrag 119,00', 119_00],
     ['the total of tax', 'Total incl. VAT 12.00 | Total VAT 2.00', 12_00],
     [
       'a zero balance after payment',
@@ -34,6 +37,8 @@ describe('total', () => {
     ['Total TTC 1 234,56 €', 1234_56],
     ["Total CHF 1'234.55", 1234_55],
     ['Summe 20,- EUR', 20_00],
+    ['Total charge 20.00 | Cash 50.00', 20_00],
+    ['Net à payer 12,00 €', 12_00],
     ['Total $20', 20_00],
     ['Total ¥1,280', 1280],
     ['SUNME EUR 56, 70', 56_70],
@@ -89,10 +94,15 @@ describe('date', () => {
     ['Gültig bis 30.06.2026 | 05.03.2026', '2026-03-05'],
     ['Date du 05/03/2026 | Échéance 19/03/2026', '2026-03-05'],
     ['Due Apr 4, 2026 | Mar 5, 2026', '2026-03-05'],
+    ['Bon K1/05.03.2026/19:17/276', '2026-03-05'],
     ['05.03.2062', null],
     ['31.02.2026', null],
   ])('is read from "%s"', (text, expectedDate) => {
     expect(parseText(text).date).toBe(expectedDate);
+  });
+
+  test('has the other order of day and month as an alternative', () => {
+    expect(parseText('05/03/2026').alternativeDates).toEqual(['2026-05-03']);
   });
 
   test('has its time on a 24-hour clock', () => {
@@ -135,6 +145,17 @@ describe('VAT lines', () => {
 
   test('do not include a discount rate', () => {
     expect(parseText('Rabatt 10% 1,00 | Summe 11,00').vatLines).toEqual([]);
+  });
+});
+
+describe('document type', () => {
+  test.each([
+    ['Invoice 17 | Date 05.03.2026', 'pdf_text', 'invoice'],
+    ['Invoice 17 | Date 05.03.2026 14:02', 'pdf_text', 'till_receipt'],
+    ['Café Morgenrot | 05.03.2026', 'pdf_text', 'till_receipt'],
+    ['Rechnung | 05.03.2026', 'ocr', 'till_receipt'],
+  ])('of "%s" from %s is %s', (text, source, expectedType) => {
+    expect(parseText(text, source).documentType).toBe(expectedType);
   });
 });
 

@@ -6,15 +6,17 @@ import { findCurrency } from './find-currency.ts';
 import { findDate } from './find-date.ts';
 import { findMerchantName } from './find-merchant.ts';
 import { findTotal } from './find-total.ts';
-import { parseTime } from './parse-dates.ts';
+
 import { createSearchText } from './search-text.ts';
 
 const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 300;
 const DEFAULT_EXPONENT = 2;
 
+const MAX_TILL_LINE_LENGTH = 56;
+
 const INVOICE_PATTERN =
-  /invoice|rechnungs(nummer|datum|-?nr)|factu(re|ur|ra)|fattura|\biban\b|order (number|no|id)|bestell(nummer|-?nr)/i;
+  /invoice|rechnung|factu(re|ur|ra)|fattura|\biban\b|order|bestell|subscription|date paid/i;
 const CREDIT_NOTE_TITLE_PATTERN =
   /^(credit (note|memo)|refund receipt|gutschrift|stornorechnung|rechnungskorrektur|creditnota|(facture d')?avoir)\b[^,]{0,30}$/i;
 
@@ -35,6 +37,12 @@ function cleanLines(lines: string[]): string[] {
     .slice(0, MAX_LINE_COUNT);
 }
 
+/** Many tills call their receipt an invoice too, but print a time of day, on paper too narrow for long lines. */
+function isInvoice(lines: string[], source: 'pdf_text' | 'ocr', time: string | null): boolean {
+  const isNarrow = source === 'ocr' && lines.every((line) => line.length <= MAX_TILL_LINE_LENGTH);
+  return time === null && !isNarrow && lines.some((line) => INVOICE_PATTERN.test(line));
+}
+
 /** rawReadings holds the lines of one receipt once, or once for each OCR pass. */
 export function parseReceiptText(
   rawReadings: string[][],
@@ -53,12 +61,10 @@ export function parseReceiptText(
     (line) => CREDIT_NOTE_TITLE_PATTERN.test(line) && !/\d[.,]\d{2}\b(?!\.)/.test(line),
   );
   const applySign = (amountMinor: number) => (isCreditNote ? -Math.abs(amountMinor) : amountMinor);
-  const isInvoice =
-    source === 'pdf_text' ? date.time === null : INVOICE_PATTERN.test(text) && !lines.some(parseTime);
   return {
     receipt: {
       source,
-      documentType: isInvoice ? 'invoice' : 'till_receipt',
+      documentType: isInvoice(lines, source, date.time) ? 'invoice' : 'till_receipt',
       totalMinor: total.totalMinor && applySign(total.totalMinor),
       alternativeTotalsMinor: total.alternativeTotalsMinor.map(applySign),
       currency,
@@ -66,7 +72,7 @@ export function parseReceiptText(
       alternativeDates: date.alternativeDates,
       isDateConfirmed: source === 'pdf_text' || date.isConfirmed,
       time: date.time,
-      merchantName: readings.map(findMerchantName).find(Boolean) ?? null,
+      merchantName: findMerchantName(lines),
       vatLines: total.vatLines,
       documentId: source === 'pdf_text' ? hash('sha256', text) : null,
       searchText: createSearchText(text),
