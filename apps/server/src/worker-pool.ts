@@ -26,7 +26,6 @@ export class WorkerLimitError extends Error {
 }
 
 /** Returns a function that runs a task in a worker thread. Threads start on demand. */
-// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- They describe the worker module.
 export function createWorkerPool<Task, Result>({
   workerUrl,
   threadCount,

@@ -12,10 +12,10 @@ import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts'
 
 const HEADER_LINE_COUNT = 8;
 const MIN_LEGIBLE_CONFIDENCE = 60;
-// Another model and bolder strokes make other mistakes than the first pass, so agreement is evidence.
+// Another model and other proportions make other mistakes than the first pass, so agreement is evidence.
 const REREADING_PASSES = [
-  { language: 'deu', blurSigma: 1.3 },
-  { language: 'eng', blurSigma: 1.8 },
+  { language: 'deu', blurSigma: 1.3, widthScale: 1 },
+  { language: 'eng', blurSigma: 1.1, widthScale: 1.35 },
 ] as const;
 const DATE_LIKE_PATTERN = /\d\W{1,2}\w{1,3}\W{1,2}\d{2}|20[12]\d|dat(e|um)/i;
 const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
@@ -53,7 +53,7 @@ async function rereadLines(
   pages: PreparedPage[],
   firstReading: string[],
   { receipt, isTotalConfirmed }: ParsedText,
-  { language, blurSigma }: (typeof REREADING_PASSES)[number],
+  { language, blurSigma, widthScale }: (typeof REREADING_PASSES)[number],
 ): Promise<string[]> {
   const needsRereading = (text: string) =>
     (!receipt.isDateConfirmed && DATE_LIKE_PATTERN.test(text)) ||
@@ -62,7 +62,7 @@ async function rereadLines(
   const lines: string[] = [];
   for (const [index, { page, line }] of listLines(pages).entries()) {
     if (!needsRereading(firstReading[index] ?? '')) continue;
-    const lineImage = await enhanceContrast(drawTextLine(page.image, line), blurSigma);
+    const lineImage = await enhanceContrast(drawTextLine(page.image, line, widthScale), blurSigma);
     lines.push((await recognizeText(lineImage, language, 'line')).text);
   }
   return lines;

@@ -7,7 +7,7 @@ import {
   selectElements,
   selectText,
   selectTexts,
-  type XmlElement,
+  type XmlParent,
 } from './xml-document.ts';
 
 // UNTDID 1001. These documents state positive amounts that the seller pays back.
@@ -63,25 +63,24 @@ function parseDate(text: string | null): string | null {
   return z.iso.date().safeParse(date).data ?? null;
 }
 
-function readParty(root: XmlElement, path: string, paths: InvoiceSyntax['party']): InvoiceParty {
-  const party = selectElements(root, path)[0] ?? {};
-  const tradingName = selectText(party, paths.tradingName);
-  const city = selectTexts(party, paths.city).join(' ');
+function readParty(root: XmlParent, path: string, paths: InvoiceSyntax['party']): InvoiceParty {
+  const tradingName = selectText(root, `${path}/${paths.tradingName}`);
+  const city = selectTexts(root, `${path}/${paths.city}`).join(' ');
   return {
-    name: selectText(party, paths.name) ?? tradingName,
+    name: selectText(root, `${path}/${paths.name}`) ?? tradingName,
     tradingName,
-    addressLines: [...selectTexts(party, paths.street), city, ...selectTexts(party, paths.country)].filter(
+    addressLines: [...selectTexts(root, `${path}/${paths.street}`), city, ...selectTexts(root, `${path}/${paths.country}`)].filter(
       Boolean,
     ),
-    taxIds: selectTexts(party, paths.taxIds),
+    taxIds: selectTexts(root, `${path}/${paths.taxIds}`),
   };
 }
 
-function readInvoice(root: XmlElement, syntax: InvoiceSyntax): EInvoice {
+function readInvoice(root: XmlParent, syntax: InvoiceSyntax): EInvoice {
   const currency = selectText(root, syntax.currency)?.toUpperCase() ?? '';
-  const readAmount = (element: XmlElement, path: string) =>
+  const readAmount = (element: XmlParent, path: string) =>
     parseDecimal(selectText(element, path), getCurrencyExponent(currency));
-  const readRate = (element: XmlElement, path: string) => parseDecimal(selectText(element, path), 2);
+  const readRate = (element: XmlParent, path: string) => parseDecimal(selectText(element, path), 2);
 
   const grossMinor = readAmount(root, syntax.grossTotal);
   if (grossMinor === null || !/^[A-Z]{3}$/.test(currency)) {

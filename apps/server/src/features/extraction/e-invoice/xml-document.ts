@@ -1,12 +1,8 @@
-import { XMLParser } from 'fast-xml-parser';
+import { parseXml, XmlElement, type XmlDocument } from '@rgrove/parse-xml';
 import { UnreadableReceiptError } from '../extracted-receipt.ts';
 
-/** An element's children by local name. Its text is under TEXT_KEY and its attributes start with `@_`. */
-export interface XmlElement {
-  [name: string]: XmlElement[] | string | undefined;
-}
+export type XmlParent = XmlDocument | XmlElement;
 
-const TEXT_KEY = '#text';
 const MAX_TEXT_LENGTH = 1000;
 
 // ZUGFeRD 1 is an earlier version of CII with the same structure and other element names.
@@ -21,64 +17,48 @@ const CII_NAMES_BY_ZUGFERD_1_NAME = new Map([
   ['ApplicablePercent', 'RateApplicablePercent'],
 ]);
 
-const parser = new XMLParser({
-  removeNSPrefix: true,
-  ignoreAttributes: false,
-  parseTagValue: false,
-  alwaysCreateTextNode: true,
-  // Enables numeric character references such as &#228;.
-  htmlEntities: true,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-  transformTagName: (name) => CII_NAMES_BY_ZUGFERD_1_NAME.get(name) ?? name,
-});
-
 function decodeXml(content: Uint8Array): string {
   const declaration = new TextDecoder().decode(content.subarray(0, 200));
   const encoding = /^<\?xml[^>]* encoding=["'](iso-8859-15?|windows-1252)["']/i.exec(declaration)?.[1];
   return new TextDecoder(encoding).decode(content).trimStart();
 }
 
-/** Refuses a DOCTYPE, which no e-invoice needs, so that no entity can be declared or resolved. */
-export function parseXmlDocument(content: Uint8Array): XmlElement {
+/** The parser resolves no entities. A DOCTYPE, which no e-invoice needs, is refused with its own message. */
+export function parseXmlDocument(content: Uint8Array): XmlDocument {
   const xml = decodeXml(content);
   if (xml.includes('<!DOCTYPE')) {
     throw new UnreadableReceiptError('not_an_invoice', 'XML document must not contain a DOCTYPE declaration');
   }
   try {
-    return parser.parse(xml, true) as XmlElement;
-  } catch (error) {
-    throw new UnreadableReceiptError('corrupt', 'XML document is not well-formed', { cause: error });
+    return parseXml(xml);
+  } catch (cause) {
+    const [description] = String(cause).split('\n');
+    throw new UnreadableReceiptError('corrupt', `XML document is not well-formed: ${description}`, { cause });
   }
 }
 
-function getChildren(parent: XmlElement, name: string): XmlElement[] {
-  const children = parent[name];
-  return Array.isArray(children) ? children : [];
+function getLocalName({ name }: XmlElement): string {
+  const localName = name.slice(name.indexOf(':') + 1);
+  return CII_NAMES_BY_ZUGFERD_1_NAME.get(localName) ?? localName;
+}
+
+function getChildren(parent: XmlParent, name: string): XmlElement[] {
+  return parent.children.filter((child) => child instanceof XmlElement).filter((child) => getLocalName(child) === name);
 }
 
 /** path is a list of local names separated by slashes; `|` separates alternative names of one step. */
-export function selectElements(element: XmlElement, path: string): XmlElement[] {
-  let elements = [element];
-  for (const step of path.split('/')) {
-    elements = elements.flatMap((parent) => step.split('|').flatMap((name) => getChildren(parent, name)));
-  }
-  return elements;
+export function selectElements(parent: XmlParent, path: string): XmlElement[] {
+  const [step = '', ...laterSteps] = path.split('/');
+  const children = step.split('|').flatMap((name) => getChildren(parent, name));
+  return laterSteps.length === 0 ? children : children.flatMap((child) => selectElements(child, laterSteps.join('/')));
 }
 
-export function selectTexts(element: XmlElement, path: string): string[] {
-  return selectElements(element, path)
-    .map((child) => child[TEXT_KEY])
-    .filter((text) => typeof text === 'string')
-    .map((text) =>
-      text
-        .slice(0, MAX_TEXT_LENGTH)
-        .toWellFormed()
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim(),
-    )
+export function selectTexts(parent: XmlParent, path: string): string[] {
+  return selectElements(parent, path)
+    .map(({ text }) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim().slice(0, MAX_TEXT_LENGTH).toWellFormed())
     .filter((text) => text !== '');
 }
 
-export function selectText(element: XmlElement, path: string): string | null {
-  return selectTexts(element, path)[0] ?? null;
+export function selectText(parent: XmlParent, path: string): string | null {
+  return selectTexts(parent, path)[0] ?? null;
 }

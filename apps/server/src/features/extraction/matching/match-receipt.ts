@@ -9,7 +9,7 @@ import {
 
 // Less than half a week, so that the window never reaches a weekly payment's neighbour.
 export const MAX_INVOICE_DAY_DISTANCE = 3;
-const MAX_SAME_MOMENT_MINUTES = 15;
+const TIME_TOLERANCE_MINUTES = 15;
 const MAX_TIME_ZONE_MINUTES = 14 * 60;
 
 const AMOUNT_SCORES: Record<AmountEvidence, number> = {
@@ -24,7 +24,7 @@ const MIN_SUGGESTION_SCORE = 25;
 export interface MatchResult<Candidate> {
   /** The transaction to attach the receipt to without asking. */
   certainMatch: Candidate | null;
-  /** Best first. */
+  /** Best first; of equally good ones, the latest. */
   suggestions: { candidate: Candidate; signals: MatchSignal[] }[];
 }
 
@@ -40,7 +40,7 @@ function hasPlausibleDate(
   if (receipt.documentType === 'invoice') return evidence.dayDistance <= MAX_INVOICE_DAY_DISTANCE;
   // A till abroad has its own time zone, so its date can differ from the company's.
   const isAbroad = (candidate.originalCurrency ?? candidate.currency) !== candidate.currency;
-  const maxMinuteDistance = isAbroad ? MAX_TIME_ZONE_MINUTES : MAX_SAME_MOMENT_MINUTES;
+  const maxMinuteDistance = isAbroad ? MAX_TIME_ZONE_MINUTES : TIME_TOLERANCE_MINUTES;
   return evidence.dayDistance === 0 || evidence.minuteDistance <= maxMinuteDistance;
 }
 
@@ -48,7 +48,7 @@ function hasPlausibleDate(
 function isCorroborated(receipt: ExtractedReceipt, evidence: MatchEvidence): boolean {
   if (evidence.isMerchantMentioned) return true;
   if (evidence.amount !== 'total' || evidence.dayDistance > 0) return false;
-  if (evidence.minuteDistance <= MAX_SAME_MOMENT_MINUTES) return true;
+  if (evidence.minuteDistance <= TIME_TOLERANCE_MINUTES) return true;
   // Many tills print the merchant only as a logo, which OCR cannot read. Round amounts coincide too often.
   const mayHaveUnreadLogo = receipt.source === 'ocr' || receipt.source === 'fiscal_code';
   return mayHaveUnreadLogo && (receipt.totalMinor ?? 0) % 100 !== 0;
@@ -88,7 +88,7 @@ function scoreDate({ dayDistance, isAlternativeDate }: MatchEvidence): number {
 
 function scoreCandidate(candidate: MatchCandidate, evidence: MatchEvidence): number {
   const merchantScore = evidence.isMerchantMentioned ? 25 : 0;
-  const timeScore = 10 / (1 + evidence.minuteDistance / MAX_SAME_MOMENT_MINUTES);
+  const timeScore = 10 / (1 + evidence.minuteDistance / TIME_TOLERANCE_MINUTES);
   const missingReceiptScore = candidate.receiptCount === 0 ? 4 : 0;
   // The same purchase in another week must not outrank today's payment with a tip.
   const tipScore =
@@ -128,7 +128,7 @@ export function matchReceipt<Candidate extends MatchCandidate>(
       score: scoreCandidate(candidate, evidence),
     }))
     .filter(({ score, signals }) => score >= MIN_SUGGESTION_SCORE && signals.length > 0)
-    .toSorted((first, second) => second.score - first.score)
+    .toSorted((first, second) => second.score - first.score || second.candidate.localDate.localeCompare(first.candidate.localDate))
     .map(({ candidate, signals }) => ({ candidate, signals }));
   return { certainMatch: findCertainMatch(receipt, comparisons), suggestions };
 }

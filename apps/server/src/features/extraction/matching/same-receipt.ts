@@ -4,9 +4,9 @@ const MIN_SHARED_WORD_RATIO = 0.4;
 
 /** The share of the shorter text's words that the other text has too. */
 function getSharedWordRatio(firstText: string, secondText: string): number {
-  const getWords = (text: string) => new Set(text.split(' ').filter((word) => word.length >= 3));
-  const [firstWords, secondWords] = [getWords(firstText), getWords(secondText)];
-  return firstWords.intersection(secondWords).size / Math.max(1, Math.min(firstWords.size, secondWords.size));
+  const getTokens = (text: string) => new Set(text.split(' ').filter((token) => token.length >= 3));
+  const [firstTokens, secondTokens] = [getTokens(firstText), getTokens(secondText)];
+  return firstTokens.intersection(secondTokens).size / Math.max(1, Math.min(firstTokens.size, secondTokens.size));
 }
 
 /** True if two different files show one receipt, such as two photos of it. */

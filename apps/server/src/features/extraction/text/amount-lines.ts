@@ -64,14 +64,24 @@ function parseAmountLine(text: string, exponent: number): AmountLine {
 }
 
 /** An amount that stands alone takes the label of the line above it, if that line has no amount. */
+function inheritsLabel(line: AmountLine, text: string, previous: AmountLine): boolean {
+  return !line.label && line.amounts.length === 1 && !/\p{L}{4}/u.test(text) && previous.amounts.length === 0;
+}
+
+/** Whatever its label, the amount above the change is the cash tendered if their difference is printed too. */
+function isTenderedAmount(lines: AmountLine[], index: number): boolean {
+  const [amount] = lines[index]?.amounts ?? [];
+  const next = lines[index + 1];
+  const change = next?.label === 'change' ? next.amounts[0] : undefined;
+  return !!amount && !!change && lines.slice(0, index).some((line) => line.label !== null && line.amounts.includes(amount - change));
+}
+
 export function parseAmountLines(allTexts: string[], exponent: number): AmountLine[] {
   const texts = allTexts.filter((text) => !SUGGESTED_TIP_PATTERN.test(text));
   const lines = texts.map((text) => parseAmountLine(text, exponent));
   return lines.map((line, index) => {
     const previous = lines[index - 1];
-    const hasWord = /\p{L}{4}/u.test(texts[index] ?? '');
-    const inheritsLabel =
-      !line.label && !hasWord && line.amounts.length === 1 && previous?.amounts.length === 0;
-    return inheritsLabel ? { ...line, label: previous.label } : line;
+    if (isTenderedAmount(lines, index)) return { ...line, label: 'cash' };
+    return previous && inheritsLabel(line, texts[index] ?? '', previous) ? { ...line, label: previous.label } : line;
   });
 }

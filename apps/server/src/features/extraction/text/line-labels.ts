@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@corporate-card/core/search-text';
-import { isSimilarWord } from './similar-words.ts';
+import { isSimilarWord } from './similar-tokens.ts';
 
 // German, English, French, Spanish, Italian, Dutch, Portuguese, Polish, Czech and the Nordic languages.
 // The first matching label wins, so "total savings" is a discount and "total incl. VAT" is not a tax.
@@ -54,23 +54,23 @@ const LABEL_RULES = KEYWORDS_BY_LABEL.map(([label, keywords]) => ({
 }));
 
 // Real words that are one letter away from a keyword.
-const LOOKALIKE_WORDS = new Set(['charge', 'summer', 'pesto', 'ground', 'pound', 'cart', 'mount']);
+const LOOKALIKE_TOKENS = new Set(['charge', 'summer', 'pesto', 'ground', 'pound', 'cart', 'mount']);
 const INCLUSIVE_PATTERN = /\b(in[ck][li]?|including|inclusive|inklusive|inclusief|incluido|with|mit)\b/;
 
-function containsKeyword(words: string[], keyword: string): boolean {
+function containsKeyword(tokens: string[], keyword: string): boolean {
   if (keyword.includes(' '))
-    return ` ${words.join(' ')} `.includes(` ${keyword} `) || words.includes(keyword.replace(' ', ''));
-  return words.some((word) => isSimilarWord(word, keyword));
+    return ` ${tokens.join(' ')} `.includes(` ${keyword} `) || tokens.includes(keyword.replace(' ', ''));
+  return tokens.some((token) => isSimilarWord(token, keyword));
 }
 
 /** Says what the amounts on a line of a receipt are. */
 export function getLineLabel(text: string): LineLabel | null {
-  const allWords: string[] = normalizeSearchText(text).match(/\p{L}+/gu) ?? [];
-  const words = allWords.filter((word) => !LOOKALIKE_WORDS.has(word));
+  const allTokens: string[] = normalizeSearchText(text).match(/\p{L}+/gu) ?? [];
+  const tokens = allTokens.filter((token) => !LOOKALIKE_TOKENS.has(token));
   const labels = LABEL_RULES.filter(({ keywords }) =>
-    keywords.some((keyword) => containsKeyword(words, keyword)),
+    keywords.some((keyword) => containsKeyword(tokens, keyword)),
   ).map(({ label }) => label);
   const totalLabel = labels.find((label) => label === 'final_total' || label === 'total');
-  const isInclusive = (labels[0] === 'tax' || labels[0] === 'tip') && INCLUSIVE_PATTERN.test(words.join(' '));
+  const isInclusive = (labels[0] === 'tax' || labels[0] === 'tip') && INCLUSIVE_PATTERN.test(tokens.join(' '));
   return isInclusive && totalLabel ? totalLabel : (labels[0] ?? null);
 }

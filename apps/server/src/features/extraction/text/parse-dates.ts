@@ -23,6 +23,11 @@ const DOTTED_PATTERN = new RegExp(
   String.raw`(?<!\d[.,]?)(?<day>\d{1,2}) ?[.,] ?(?<month>\d{2}|\d(?=\W+20\d{2})) ?[.,] ?${YEAR}`,
   'g',
 );
+// Faded print loses a dot. The label or the following time still identifies the date.
+const PARTLY_DOTTED_PATTERN = new RegExp(
+  String.raw`(?<=dat(?:um|e)\W*|\s(?=.{8,10} \d{1,2}:\d{2})|^(?=.{8,10} \d{1,2}:\d{2}))(?<day>\d{2})(?= \d{2}\.|\.\d{2} \d)[ .](?<month>\d{2})[ .]${YEAR}`,
+  'gi',
+);
 const SLASHED_PATTERN = new RegExp(
   String.raw`(?<!\d[/-]?)(?<first>\d{1,2}) ?[/-] ?(?<second>\d{1,2}) ?[/-] ?${YEAR}(?![/-]\d{3})`,
   'g',

@@ -25,6 +25,11 @@ export interface ParsedText {
   isTotalConfirmed: boolean;
 }
 
+/** OCR confuses the letter O with zero. */
+function restoreZeros(line: string): string {
+  return line.replace(/(?<=\d[.,/:]?)[Oo](?!\p{L})|(?<!\p{L})[Oo](?=[.,/:]?\d)/gu, '0');
+}
+
 function cleanLines(lines: string[]): string[] {
   return lines
     .map((line) =>
@@ -49,7 +54,7 @@ export function parseReceiptText(
   source: 'pdf_text' | 'ocr',
   latestDate: string,
 ): ParsedText {
-  const readings = rawReadings.map(cleanLines);
+  const readings = rawReadings.map(cleanLines).map((lines) => (source === 'ocr' ? lines.map(restoreZeros) : lines));
   const lines = readings.flat();
   const text = lines.join('\n');
   const currency = findCurrency(text, source === 'ocr' ? 2 : 1);
