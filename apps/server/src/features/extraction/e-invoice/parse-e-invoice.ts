@@ -2,13 +2,7 @@ import { getCurrencyExponent } from '@corporate-card/core/currencies';
 import { z } from 'zod';
 import { UnreadableReceiptError } from '../extracted-receipt.ts';
 import { INVOICE_SYNTAXES, type InvoiceSyntax } from './invoice-syntaxes.ts';
-import {
-  parseXmlDocument,
-  selectElements,
-  selectText,
-  selectTexts,
-  type XmlParent,
-} from './xml-document.ts';
+import { parseXmlDocument, selectElements, selectText, selectTexts, type XmlParent } from './xml-document.ts';
 
 // UNTDID 1001. These documents state positive amounts that the seller pays back.
 const CREDIT_NOTE_TYPE_CODES = new Set([
@@ -69,9 +63,11 @@ function readParty(root: XmlParent, path: string, paths: InvoiceSyntax['party'])
   return {
     name: selectText(root, `${path}/${paths.name}`) ?? tradingName,
     tradingName,
-    addressLines: [...selectTexts(root, `${path}/${paths.street}`), city, ...selectTexts(root, `${path}/${paths.country}`)].filter(
-      Boolean,
-    ),
+    addressLines: [
+      ...selectTexts(root, `${path}/${paths.street}`),
+      city,
+      ...selectTexts(root, `${path}/${paths.country}`),
+    ].filter(Boolean),
     taxIds: selectTexts(root, `${path}/${paths.taxIds}`),
   };
 }

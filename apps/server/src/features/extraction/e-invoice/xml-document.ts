@@ -43,19 +43,29 @@ function getLocalName({ name }: XmlElement): string {
 }
 
 function getChildren(parent: XmlParent, name: string): XmlElement[] {
-  return parent.children.filter((child) => child instanceof XmlElement).filter((child) => getLocalName(child) === name);
+  return parent.children
+    .filter((child) => child instanceof XmlElement)
+    .filter((child) => getLocalName(child) === name);
 }
 
 /** path is a list of local names separated by slashes; `|` separates alternative names of one step. */
 export function selectElements(parent: XmlParent, path: string): XmlElement[] {
   const [step = '', ...laterSteps] = path.split('/');
   const children = step.split('|').flatMap((name) => getChildren(parent, name));
-  return laterSteps.length === 0 ? children : children.flatMap((child) => selectElements(child, laterSteps.join('/')));
+  return laterSteps.length === 0
+    ? children
+    : children.flatMap((child) => selectElements(child, laterSteps.join('/')));
 }
 
 export function selectTexts(parent: XmlParent, path: string): string[] {
   return selectElements(parent, path)
-    .map(({ text }) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim().slice(0, MAX_TEXT_LENGTH).toWellFormed())
+    .map(({ text }) =>
+      text
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .slice(0, MAX_TEXT_LENGTH)
+        .toWellFormed(),
+    )
     .filter((text) => text !== '');
 }
 

@@ -19,10 +19,19 @@ function getSamplingSteps({ glyphHeight, glyphWidth, glyphCount }: TextSegment, 
 }
 
 function getStripWidth(segment: TextSegment, widthScale: number): number {
-  return Math.ceil((segment.right - segment.left) / getSamplingSteps(segment, widthScale).xStep) + 2 * SEGMENT_PADDING;
+  return (
+    Math.ceil((segment.right - segment.left) / getSamplingSteps(segment, widthScale).xStep) +
+    2 * SEGMENT_PADDING
+  );
 }
 
-function drawSegment(source: GrayImage, segment: TextSegment, widthScale: number, target: GrayImage, targetLeft: number): void {
+function drawSegment(
+  source: GrayImage,
+  segment: TextSegment,
+  widthScale: number,
+  target: GrayImage,
+  targetLeft: number,
+): void {
   const { xStep, yStep } = getSamplingSteps(segment, widthScale);
   const stripWidth = Math.min(getStripWidth(segment, widthScale), target.width - targetLeft);
   for (let row = 0; row < STRIP_HEIGHT; row++) {

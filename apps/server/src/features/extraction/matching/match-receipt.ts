@@ -128,7 +128,10 @@ export function matchReceipt<Candidate extends MatchCandidate>(
       score: scoreCandidate(candidate, evidence),
     }))
     .filter(({ score, signals }) => score >= MIN_SUGGESTION_SCORE && signals.length > 0)
-    .toSorted((first, second) => second.score - first.score || second.candidate.localDate.localeCompare(first.candidate.localDate))
+    .toSorted(
+      (first, second) =>
+        second.score - first.score || second.candidate.localDate.localeCompare(first.candidate.localDate),
+    )
     .map(({ candidate, signals }) => ({ candidate, signals }));
   return { certainMatch: findCertainMatch(receipt, comparisons), suggestions };
 }

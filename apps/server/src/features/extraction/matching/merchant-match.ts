@@ -1,5 +1,5 @@
 import { createSearchText } from '../text/search-text.ts';
-import { isSimilarWord } from '../text/similar-tokens.ts';
+import { isSimilarToken } from '../text/similar-tokens.ts';
 
 const MIN_SUBSTRING_LENGTH = 5;
 // Payment facilitators put their name first, as in "SQ *BLUE BOTTLE" or "PAYPAL *FIGMA".
@@ -23,7 +23,7 @@ function getBrandToken(merchantName: string): string | undefined {
 export function mentionsMerchant(searchText: string, merchantName: string): boolean {
   const brandToken = getBrandToken(merchantName);
   if (!brandToken) return false;
-  if (searchText.split(' ').some((token) => isSimilarWord(token, brandToken))) return true;
+  if (searchText.split(' ').some((token) => isSimilarToken(token, brandToken))) return true;
   // Card descriptors drop spaces, and OCR adds them.
   return brandToken.length >= MIN_SUBSTRING_LENGTH && searchText.replaceAll(' ', '').includes(brandToken);
 }

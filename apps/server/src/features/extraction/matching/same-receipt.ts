@@ -6,7 +6,9 @@ const MIN_SHARED_WORD_RATIO = 0.4;
 function getSharedWordRatio(firstText: string, secondText: string): number {
   const getTokens = (text: string) => new Set(text.split(' ').filter((token) => token.length >= 3));
   const [firstTokens, secondTokens] = [getTokens(firstText), getTokens(secondText)];
-  return firstTokens.intersection(secondTokens).size / Math.max(1, Math.min(firstTokens.size, secondTokens.size));
+  return (
+    firstTokens.intersection(secondTokens).size / Math.max(1, Math.min(firstTokens.size, secondTokens.size))
+  );
 }
 
 /** True if two different files show one receipt, such as two photos of it. */

@@ -73,7 +73,11 @@ function isTenderedAmount(lines: AmountLine[], index: number): boolean {
   const [amount] = lines[index]?.amounts ?? [];
   const next = lines[index + 1];
   const change = next?.label === 'change' ? next.amounts[0] : undefined;
-  return !!amount && !!change && lines.slice(0, index).some((line) => line.label !== null && line.amounts.includes(amount - change));
+  return (
+    !!amount &&
+    !!change &&
+    lines.slice(0, index).some((line) => line.label !== null && line.amounts.includes(amount - change))
+  );
 }
 
 export function parseAmountLines(allTexts: string[], exponent: number): AmountLine[] {
@@ -82,6 +86,8 @@ export function parseAmountLines(allTexts: string[], exponent: number): AmountLi
   return lines.map((line, index) => {
     const previous = lines[index - 1];
     if (isTenderedAmount(lines, index)) return { ...line, label: 'cash' };
-    return previous && inheritsLabel(line, texts[index] ?? '', previous) ? { ...line, label: previous.label } : line;
+    return previous && inheritsLabel(line, texts[index] ?? '', previous)
+      ? { ...line, label: previous.label }
+      : line;
   });
 }

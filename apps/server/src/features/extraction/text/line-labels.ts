@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@corporate-card/core/search-text';
-import { isSimilarWord } from './similar-tokens.ts';
+import { isSimilarToken } from './similar-tokens.ts';
 
 // German, English, French, Spanish, Italian, Dutch, Portuguese, Polish, Czech and the Nordic languages.
 // The first matching label wins, so "total savings" is a discount and "total incl. VAT" is not a tax.
@@ -60,7 +60,7 @@ const INCLUSIVE_PATTERN = /\b(in[ck][li]?|including|inclusive|inklusive|inclusie
 function containsKeyword(tokens: string[], keyword: string): boolean {
   if (keyword.includes(' '))
     return ` ${tokens.join(' ')} `.includes(` ${keyword} `) || tokens.includes(keyword.replace(' ', ''));
-  return tokens.some((token) => isSimilarWord(token, keyword));
+  return tokens.some((token) => isSimilarToken(token, keyword));
 }
 
 /** Says what the amounts on a line of a receipt are. */
@@ -71,6 +71,7 @@ export function getLineLabel(text: string): LineLabel | null {
     keywords.some((keyword) => containsKeyword(tokens, keyword)),
   ).map(({ label }) => label);
   const totalLabel = labels.find((label) => label === 'final_total' || label === 'total');
-  const isInclusive = (labels[0] === 'tax' || labels[0] === 'tip') && INCLUSIVE_PATTERN.test(tokens.join(' '));
+  const isInclusive =
+    (labels[0] === 'tax' || labels[0] === 'tip') && INCLUSIVE_PATTERN.test(tokens.join(' '));
   return isInclusive && totalLabel ? totalLabel : (labels[0] ?? null);
 }

@@ -67,7 +67,7 @@ export function parseDates(text: string, order: DateOrder): string[] {
   const namedDates = NAMED_MONTH_PATTERNS.flatMap((pattern) => matchGroups(text, pattern)).map(
     ({ day, month = '', year }) => createDate(year, MONTHS_BY_NAME.get(normalizeSearchText(month)), day),
   );
-  const numericDates = [YEAR_FIRST_PATTERN, DOTTED_PATTERN]
+  const numericDates = [YEAR_FIRST_PATTERN, DOTTED_PATTERN, PARTLY_DOTTED_PATTERN]
     .flatMap((pattern) => matchGroups(text, pattern))
     .map(({ day, month, year }) => createDate(year, month, day));
   return [...numericDates, ...parseSlashedDates(text, order), ...namedDates].filter((date) => date !== null);

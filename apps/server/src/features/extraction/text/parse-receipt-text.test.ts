@@ -21,7 +21,7 @@ describe('total', () => {
     ['the tax payable', 'Total 10.60 | GST payable 0.60', 10_60],
     ['the net invoice amount', 'Rechnungsbetrag netto 100,00 | Rechnungsbetrag 119,00', 119_00],
     ['a tendered amount that is called a total', 'Total 1.50 | Total received 2.00 | Change 0.50', 1_50],
-['the total of tax', 'Total incl. VAT 12.00 | Total VAT 2.00', 12_00],
+    ['the total of tax', 'Total incl. VAT 12.00 | Total VAT 2.00', 12_00],
     [
       'a zero balance after payment',
       'Room 2 nights 240.00 | Total 240.00 | Visa -240.00 | Balance due 0.00',
@@ -97,9 +97,9 @@ describe('date', () => {
     ['Due Apr 4, 2026 | Mar 5, 2026', '2026-03-05'],
     ['Bon K1/05.03.2026/19:17/276', '2026-03-05'],
     ['Datum 05 03.26', '2026-03-05'],
-['05.03 26 14:02', '2026-03-05'],
-['Pils 05 03.26', null],
-['05.03.2062', null],
+    ['05.03 26 14:02', '2026-03-05'],
+    ['Pils 05 03.26', null],
+    ['05.03.2062', null],
     ['31.02.2026', null],
   ])('is read from "%s"', (text, expectedDate) => {
     expect(parseText(text).date).toBe(expectedDate);

@@ -54,7 +54,9 @@ export function parseReceiptText(
   source: 'pdf_text' | 'ocr',
   latestDate: string,
 ): ParsedText {
-  const readings = rawReadings.map(cleanLines).map((lines) => (source === 'ocr' ? lines.map(restoreZeros) : lines));
+  const readings = rawReadings
+    .map(cleanLines)
+    .map((lines) => (source === 'ocr' ? lines.map(restoreZeros) : lines));
   const lines = readings.flat();
   const text = lines.join('\n');
   const currency = findCurrency(text, source === 'ocr' ? 2 : 1);
