@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { markTransactionExported } from '@corporate-card/server/features/receipts/transaction-edits';
+import { markTransactionsExported } from '@corporate-card/server/features/receipts/transaction-edits';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -44,5 +44,5 @@ export async function createTestReceipt(user, upload = {}) {
 }
 
 export function exportTestTransaction({ context }, transaction) {
-  return markTransactionExported(context.database, transaction.id, context.clock.now());
+  return markTransactionsExported(context.database, [transaction.id], context.clock.now());
 }

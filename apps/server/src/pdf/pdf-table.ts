@@ -68,12 +68,12 @@ export async function drawTable(document: PDFKit.PDFDocument, table: PdfTable): 
     const cells = layOutCells(columns, texts, style);
     const height = measureRow(document, cells);
     if (document.y + height > document.page.maxY()) {
-      // Layout is synchronous. Yield after each page so that a long table does not delay requests.
-      await setImmediate();
       document.addPage();
       drawTitles();
     }
     drawRow(document, cells, height);
+    // Layout is synchronous. Yield after each row so that a long table does not delay other requests.
+    await setImmediate();
   }
 
   drawTitles();

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import type { Locale } from '@corporate-card/core/locales';
 import PDFDocument from 'pdfkit';
 import { drawTable, type PdfTable } from './pdf-table.ts';
@@ -116,12 +117,13 @@ async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise
   }
 }
 
-function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): void {
+async function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): Promise<void> {
   const pageCount = document.bufferedPageRange().count;
   const y = PAGE.height - PAGE.margin;
   // An explicit height keeps PDFKit from starting a new page for text inside the bottom margin.
   const line = { width: CONTENT_WIDTH, height: 10, ellipsis: true };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    await setImmediate();
     document.switchToPage(pageIndex);
     applyTextStyle(document, 'caption')
       .text(toPrintableText(title), PAGE.margin, y, { ...line, width: CONTENT_WIDTH * 0.75 })
@@ -148,7 +150,7 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
     if (document.y + minHeight > document.page.maxY()) document.addPage();
     await drawBlock(document, block);
   }
-  drawFooters(document, content);
+  await drawFooters(document, content);
 
   document.end();
   return buffer(document);

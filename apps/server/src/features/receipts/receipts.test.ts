@@ -17,7 +17,7 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { attachReceipt, detachReceipt } from './attach-receipt.ts';
 import { listTransactionReceipts } from './receipt-queries.ts';
 import { storeReceipt } from './store-receipt.ts';
-import { markTransactionExported } from './transaction-edits.ts';
+import { markTransactionsExported } from './transaction-edits.ts';
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -378,7 +378,7 @@ describe('an exported transaction', () => {
   test('cannot be marked as exported twice', async () => {
     await exportTestTransaction(server, transaction);
 
-    expect(await exportTestTransaction(server, transaction)).toBeNull();
+    expect(await exportTestTransaction(server, transaction)).toEqual([]);
   });
 
   test('contains exactly the uploads that succeeded while the export raced them', async () => {
@@ -386,7 +386,7 @@ describe('an exported transaction', () => {
     await Promise.race(uploads);
 
     const exportedReceipts = await server.context.database.transaction().execute(async (database) => {
-      await markTransactionExported(database, transaction.id, server.clock.now());
+      await markTransactionsExported(database, [transaction.id], server.clock.now());
       return listTransactionReceipts(database, transaction.id);
     });
 

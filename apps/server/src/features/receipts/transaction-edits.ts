@@ -88,15 +88,6 @@ export async function markTransactionsExported(
     .execute();
 }
 
-export async function markTransactionExported(
-  database: Database,
-  transactionId: string,
-  exportedAt: Date,
-): Promise<TransactionReference | null> {
-  const [transaction] = await markTransactionsExported(database, [transactionId], exportedAt);
-  return transaction ?? null;
-}
-
 /** Allows edits again after the export target rejected the transactions. */
 export async function unmarkTransactionsExported(
   database: Database,
