@@ -11,13 +11,13 @@ export function useFormatters() {
   const locale = useLocale();
   const { timeZone, today } = useDeviceCalendar();
 
-  const format = (value: string, style: DateStyle) => formatDate(value, style, locale, timeZone);
+  const formatLocalDate = (value: string, style: DateStyle) => formatDate(value, style, locale, timeZone);
 
   function formatRelativeDate(calendarDate: string, thisYearStyle: DateStyle, otherYearStyle: DateStyle) {
     if (calendarDate === today) return t('today');
     if (calendarDate === addDays(today, -1)) return t('yesterday');
     const isThisYear = calendarDate.slice(0, 4) === today.slice(0, 4);
-    return format(calendarDate, isThisYear ? thisYearStyle : otherYearStyle);
+    return formatLocalDate(calendarDate, isThisYear ? thisYearStyle : otherYearStyle);
   }
 
   return {
@@ -26,7 +26,7 @@ export function useFormatters() {
     /** Omits a zero fraction: €3,000. */
     formatLimit: (amountMinor: number, currency: string) =>
       formatMoney(amountMinor, currency, locale, { omitZeroFraction: true }),
-    formatDate: format,
+    formatDate: formatLocalDate,
     /** "Today", "Yesterday" or "Mon, 11 January". */
     formatDay: (calendarDate: string) => formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate'),
     /** "Today, 08:12" or "11 Jan, 20:47". */
@@ -36,7 +36,7 @@ export function useFormatters() {
         'dayMonthShort',
         'dateShort',
       );
-      return `${day}, ${format(instant, 'time')}`;
+      return `${day}, ${formatLocalDate(instant, 'time')}`;
     },
   };
 }

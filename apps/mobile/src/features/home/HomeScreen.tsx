@@ -20,7 +20,7 @@ export function HomeScreen() {
   const { user } = useProfile();
   const { cards, query } = useHolderCards(user.id);
 
-  const refresh = () =>
+  const refreshHome = () =>
     Promise.all([
       query.refetch(),
       queryClient.invalidateQueries({ queryKey: LATEST_KEY }),
@@ -34,7 +34,7 @@ export function HomeScreen() {
 
   return (
     <TabScreen title={t('general:tabs.home')} actions={<SettingsButton />}>
-      <ScrollContent onRefresh={refresh}>
+      <ScrollContent onRefresh={refreshHome}>
         <ConnectionNotice />
         {cards.length === 0 ? (
           renderWithoutCards()

@@ -55,10 +55,10 @@ export function TransactionFeed({
   onSelect,
   onAddReceipt,
 }: TransactionFeedProps) {
-  const { query, transactions, isComplete, refresh } = useTransactionFeed(filter);
+  const { query, transactions, isComplete, refreshFeed } = useTransactionFeed(filter);
   const { timeZone } = useDeviceCalendar();
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(() => Promise.all([refresh(), onRefresh?.()]));
+  const refreshControl = useRefreshControl(() => Promise.all([refreshFeed(), onRefresh?.()]));
   const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   useScrollToTop(listRef);

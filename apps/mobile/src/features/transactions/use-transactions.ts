@@ -61,7 +61,7 @@ export function useTransactionFeed(filter: FeedFilter) {
     query,
     transactions: query.data ? query.data.pages.flatMap((page) => page.items) : getCachedMatches(),
     isComplete: query.data !== undefined && !query.hasNextPage,
-    refresh: () => refetchFeed(queryClient, getFeedKey(filter), 1),
+    refreshFeed: () => refetchFeed(queryClient, getFeedKey(filter), 1),
   };
 }
 
