@@ -72,6 +72,14 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
       const page = await callApi(company.admin, 'GET', `/transactions?scope=company&cardId=${card.id}`);
       return page.items.find((transaction) => transaction.issuerRef === issuerRef);
     },
+    /** Sends the request of the web app's invitation page, with the token from the invitee's email. */
+    async acceptInvitation({ email, password }) {
+      await callConsole('POST', '/jobs/run', {});
+      const emails = await callConsole('GET', `/emails?to=${encodeURIComponent(email)}`);
+      const [, token] = /#([\w-]+)$/m.exec(emails.items[0].text);
+      const person = { firstName: 'Tom', lastName: 'Neumann', phoneNumber: '0171 2345678', locale: 'en' };
+      await requestJson(`${apiUrl}/invitations/accept`, 'POST', { token, password, ...person });
+    },
     async readSignInCode(user) {
       const emails = await callConsole('GET', `/emails?to=${encodeURIComponent(user.email)}`);
       return /\b\d{6}\b/.exec(emails.items[0].text)[0];

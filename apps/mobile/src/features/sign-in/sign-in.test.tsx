@@ -18,6 +18,19 @@ describe('signing in', () => {
     expect(await screen.findByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
   });
 
+  test('admits an employee who accepted an invitation', async () => {
+    const { admin } = await server.createCompany();
+    const invitee = { email: `invited.${admin.email}`, password: 'correct horse battery' };
+    await server.callApi(admin, 'POST', '/invitations', { invitees: [{ email: invitee.email }] });
+    await server.acceptInvitation(invitee);
+    await renderApp();
+
+    await signInUser(invitee);
+    await pressButton('Not now');
+
+    expect(await screen.findByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
+  });
+
   test('accepts an email in upper case with spaces, and a code pasted with a space', async () => {
     const { holder } = await server.createCompany();
     await renderApp();
