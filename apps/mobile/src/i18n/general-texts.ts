@@ -1,4 +1,4 @@
-import { defineTexts } from './define-texts';
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const generalTexts = defineTexts({
   en: {

@@ -1,5 +1,5 @@
 import { categoryTexts } from '@corporate-card/core/texts/category-texts';
-import { defineTexts } from '../i18n/define-texts';
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const uiTexts = defineTexts({
   en: {

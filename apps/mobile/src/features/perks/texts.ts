@@ -1,4 +1,4 @@
-import { defineTexts } from '../../i18n/define-texts';
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const perksTexts = defineTexts({
   en: {

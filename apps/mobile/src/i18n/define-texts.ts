@@ -1,1 +1,0 @@
-export { defineTexts } from '@corporate-card/core/texts/define-texts';
