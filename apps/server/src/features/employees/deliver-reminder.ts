@@ -5,21 +5,20 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { renderEmail } from '../../emails/render-email.ts';
 import { defineJob, defineTopic } from '../../jobs/definitions.ts';
+import { NOTIFICATION_TEXTS } from '../notifications/notification-texts.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 
 const MAX_LISTED_TRANSACTION_COUNT = 10;
 
 const TEXTS = {
   en: {
-    getTitle: (count: number) => (count === 1 ? '1 receipt missing' : `${count} receipts missing`),
-    getBody: (adminName: string) => `${adminName} asks you to add your receipts.`,
-    getRemainder: (count: number) => `And ${count} more.`,
+    formatBody: (adminName: string) => `${adminName} asks you to add your receipts.`,
+    formatRemainder: (count: number) => `And ${count} more.`,
     instruction: 'Open the Corporate Card app and tap the receipts banner on Home.',
   },
   de: {
-    getTitle: (count: number) => (count === 1 ? '1 Beleg fehlt' : `${count} Belege fehlen`),
-    getBody: (adminName: string) => `${adminName} bittet dich, deine Belege nachzureichen.`,
-    getRemainder: (count: number) => `Und ${count} weitere.`,
+    formatBody: (adminName: string) => `${adminName} bittet dich, deine Belege nachzureichen.`,
+    formatRemainder: (count: number) => `Und ${count} weitere.`,
     instruction: 'Öffne die Corporate-Card-App und tippe unter „Start“ auf den Beleg-Hinweis.',
   },
 };
@@ -66,8 +65,8 @@ async function deliverReminder(
   if (!recipient) return;
 
   const texts = TEXTS[recipient.locale];
-  const title = texts.getTitle(recipient.missingCount);
-  const body = texts.getBody(recipient.adminName);
+  const title = NOTIFICATION_TEXTS[recipient.locale].formatMissingReceiptsTitle(recipient.missingCount);
+  const body = texts.formatBody(recipient.adminName);
   const deviceCount = await notifyUser(database, {
     userId,
     kind: 'receipts',
@@ -79,7 +78,7 @@ async function deliverReminder(
   const fields = await describeMissingReceipts(database, userId, recipient.locale);
   const unlistedCount = recipient.missingCount - fields.length;
   const note =
-    unlistedCount > 0 ? `${texts.getRemainder(unlistedCount)} ${texts.instruction}` : texts.instruction;
+    unlistedCount > 0 ? `${texts.formatRemainder(unlistedCount)} ${texts.instruction}` : texts.instruction;
   await mailer.sendEmail(
     renderEmail(recipient, {
       subject: title,
