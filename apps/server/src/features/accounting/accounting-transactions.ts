@@ -16,14 +16,17 @@ export function selectAccountingTransactions(database: Database) {
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
     .select(['codings.account', 'codings.costCentre', 'codings.vatLines', 'codings.vatSource'])
     .select(['exportItems.exportId', 'exportItems.failure'])
-    .select(({ exists, selectFrom }) => {
-      const receipts = selectFrom('receipts')
+    .select((builder) => {
+      const receipts = builder
+        .selectFrom('receipts')
         .select('receipts.id')
         .whereRef('receipts.transactionId', '=', 'transactions.id')
         .where('receipts.deletedAt', 'is', null);
       return [
-        exists(receipts.where('receipts.kind', '=', 'lost_receipt_declaration')).as('hasDeclaration'),
-        exists(receipts.whereRef('receipts.id', '=', 'codings.vatReceiptId')).as('isVatReceiptAttached'),
+        builder.exists(receipts.where('receipts.kind', '=', 'lost_receipt_declaration')).as('hasDeclaration'),
+        builder
+          .exists(receipts.whereRef('receipts.id', '=', 'codings.vatReceiptId'))
+          .as('isVatReceiptAttached'),
       ];
     })
     .where('transactions.settledAt', 'is not', null)

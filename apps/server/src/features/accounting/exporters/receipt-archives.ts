@@ -26,6 +26,42 @@ interface OpenArchive {
   sizeBytes: number;
 }
 
+/** Fills one ZIP file at a time, and starts the next when a limit would be exceeded. */
+function createArchiveSeries(batch: ExportBatch, options: ArchiveOptions) {
+  let current: OpenArchive | null = null;
+  let archiveCount = 0;
+
+  async function close(): Promise<void> {
+    if (!current) return;
+    const index = options.createIndex?.(current.documents);
+    if (index) await current.zipWriter.addFile(index.name, index.bytes);
+    await current.zipWriter.close();
+  }
+
+  function hasCapacity(archive: OpenArchive, sizeBytes: number): boolean {
+    return (
+      archive.documents.length < options.maxDocumentCount &&
+      archive.sizeBytes + sizeBytes <= options.maxArchiveBytes
+    );
+  }
+
+  async function addDocument(document: ArchivedBooking, files: ReceiptFile[]): Promise<void> {
+    const sizeBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
+    if (!current || !hasCapacity(current, sizeBytes)) {
+      await close();
+      archiveCount++;
+      const name = `${options.namePrefix}_${batch.name}_${archiveCount}.zip`;
+      const zipWriter = createZipWriter(batch.createdAt, (content) => batch.saveFile(name, content));
+      current = { zipWriter, documents: [], sizeBytes: 0 };
+    }
+    for (const file of files) await current.zipWriter.addFile(file.name, file.bytes);
+    current.documents.push(document);
+    current.sizeBytes += sizeBytes;
+  }
+
+  return { addDocument, close, abort: async () => current?.zipWriter.abort() };
+}
+
 /** Stores the receipts of a batch in as many ZIP files as the limits require. */
 export async function writeReceiptArchives(
   batch: ExportBatch,
@@ -33,54 +69,22 @@ export async function writeReceiptArchives(
 ): Promise<{ archivedBookings: ArchivedBooking[]; failures: BookingFailures }> {
   const archivedBookings: ArchivedBooking[] = [];
   const failures: BookingFailures = new Map();
-  const archives: OpenArchive[] = [];
-
-  async function closeLastArchive(): Promise<void> {
-    const archive = archives.at(-1);
-    if (!archive) return;
-    const index = options.createIndex?.(archive.documents);
-    if (index) await archive.zipWriter.addFile(index.name, index.bytes);
-    await archive.zipWriter.close();
-  }
-
-  async function getArchiveWithCapacity(sizeBytes: number): Promise<OpenArchive> {
-    const last = archives.at(-1);
-    const hasCapacity =
-      last &&
-      last.documents.length < options.maxDocumentCount &&
-      last.sizeBytes + sizeBytes <= options.maxArchiveBytes;
-    if (hasCapacity) return last;
-
-    await closeLastArchive();
-    const name = `${options.namePrefix}_${batch.name}_${archives.length + 1}.zip`;
-    const zipWriter = createZipWriter(batch.createdAt, (content) => batch.saveFile(name, content));
-    const archive = { zipWriter, documents: [], sizeBytes: 0 };
-    archives.push(archive);
-    return archive;
-  }
-
-  async function addBooking(booking: Booking, files: ReceiptFile[]): Promise<void> {
-    const document = { booking, receiptFileNames: files.map((file) => file.name) };
-    archivedBookings.push(document);
-    if (files.length === 0) return;
-
-    const sizeBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
-    const archive = await getArchiveWithCapacity(sizeBytes);
-    for (const file of files) await archive.zipWriter.addFile(file.name, file.bytes);
-    archive.documents.push(document);
-    archive.sizeBytes += sizeBytes;
-  }
-
+  const archives = createArchiveSeries(batch, options);
   try {
     for (const [index, booking] of batch.bookings.entries()) {
       const files = await createReceiptFiles(batch, booking, options.maxFileBytes);
-      if (files) await addBooking(booking, files);
-      else failures.set(booking.id, { code: 'receipt_unreadable', detail: null });
+      if (files) {
+        const document = { booking, receiptFileNames: files.map((file) => file.name) };
+        if (files.length > 0) await archives.addDocument(document, files);
+        archivedBookings.push(document);
+      } else {
+        failures.set(booking.id, { code: 'receipt_unreadable', detail: null });
+      }
       await batch.reportProgress(index + 1);
     }
-    await closeLastArchive();
+    await archives.close();
   } catch (error) {
-    await archives.at(-1)?.zipWriter.abort();
+    await archives.abort();
     throw error;
   }
   return { archivedBookings, failures };

@@ -11,8 +11,8 @@ export interface ReceiptFile {
 const MAX_TITLE_LENGTH = 30;
 
 function createFileName({ id, postedOn, title, receiptStatus }: Booking, partIndex: number): string {
-  const words = anyAscii(title).match(/[A-Za-z0-9]+/g) ?? [];
-  const segments = [postedOn, words.join('-').slice(0, MAX_TITLE_LENGTH), id];
+  const titleTokens = anyAscii(title).match(/[A-Za-z0-9]+/g) ?? [];
+  const segments = [postedOn, titleTokens.join('-').slice(0, MAX_TITLE_LENGTH), id];
   if (receiptStatus === 'declaration') segments.push('Eigenbeleg');
   if (partIndex > 0) segments.push(String(partIndex + 1));
   return `${segments.join('_')}.pdf`;
