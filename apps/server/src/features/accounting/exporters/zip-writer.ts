@@ -22,11 +22,15 @@ export function createZipWriter(modifiedAt: Date, consume: (content: Readable) =
 
   return {
     async addFile(name, bytes) {
-      consumerFailure.signal.throwIfAborted();
       // yazl's addBuffer would retain every buffer until the archive is complete.
       const input = new PassThrough().end(bytes);
       zipFile.addReadStream(input, name, { mtime: modifiedAt, compressionLevel: COMPRESSION_LEVEL });
-      await finished(input, { signal: consumerFailure.signal, cleanup: true });
+      try {
+        await finished(input, { signal: consumerFailure.signal, cleanup: true });
+      } finally {
+        // Reports the consumer's own error instead of an AbortError.
+        consumerFailure.signal.throwIfAborted();
+      }
     },
     async close() {
       zipFile.end();
