@@ -13,6 +13,8 @@ const MAX_PHONE_WIDTH = 500;
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
+  // A phone draws no focus ring around a text input.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
   const services = createBrowserServices();
   const storeSession = (tokens: VerifiedSession) => startSession(createRuntime(services), tokens);
   // Screenshot scripts control the fake services and skip the sign-in through these properties.
