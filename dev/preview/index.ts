@@ -7,6 +7,7 @@ import { createElement } from 'react';
 import { createBrowserServices } from './browser-services';
 import { PhoneFrame } from './PhoneFrame';
 import { PhoneScreen } from './PhoneScreen';
+import './preview.css';
 
 const MAX_PHONE_WIDTH = 500;
 

@@ -12,6 +12,7 @@ let outputDirectory;
 
 beforeAll(async () => {
   outputDirectory = await mkdtemp(path.join(tmpdir(), 'corporate-card-export-'));
+  // As in a store build, the debug information goes into the source map instead of the bytecode.
   await runExpoCommand(['export', '--source-maps', '--output-dir', outputDirectory]);
 }, EXPORT_TIMEOUT_MS);
 

@@ -19,7 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 Object.assign(globalThis, globalThis.nodeGlobals);
 
 // Hermes lacks these, so the app must work without them.
-for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames']) delete Intl[name];
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'])
+  Reflect.deleteProperty(Intl, name);
 
 // The query cache's garbage collection timers must not keep the worker alive.
 timeoutManager.setTimeoutProvider({

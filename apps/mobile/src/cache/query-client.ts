@@ -24,3 +24,15 @@ export function createQueryClient(hasRefetchedAll: () => boolean = () => true): 
     },
   });
 }
+
+/**
+ * Refetches the active queries and marks the others as stale. `invalidateQueries` joins a query's first
+ * request instead of restarting it, and that response can predate this call, so those run once more.
+ */
+export async function refetchQueries(queryClient: QueryClient): Promise<void> {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}

@@ -9,7 +9,7 @@ import type { LiveEvent } from '@corporate-card/core/live-events';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Runtime } from '../app/runtime';
 import { openCacheStorage } from '../cache/cache-storage';
-import { createQueryClient } from '../cache/query-client';
+import { createQueryClient, refetchQueries } from '../cache/query-client';
 import type { ConnectivityStore } from '../connectivity/connectivity-store';
 import type { Services } from '../services/services';
 import type { KeyValueStorage } from '../services/storage';
@@ -82,7 +82,7 @@ export function createSession(runtime: Runtime, userId: string): Session {
     },
     refetchAll() {
       hasRefetchedAll = true;
-      void queryClient.invalidateQueries();
+      void refetchQueries(queryClient);
     },
     end(reason) {
       if (endController.signal.aborted) return;

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../app/runtime';
 import type { BiometricMethod } from '../../services/biometrics';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { FormScreen } from '../../ui/FormScreen';
-import { Notice } from '../../ui/Notice';
 import { useTokenEnrollment } from '../card-details/use-token-enrollment';
+import { BiometricPromptLayout } from './BiometricPromptLayout';
 import { useAppLockSetting } from './use-app-lock-setting';
 import { useBiometricMethod, usePromptTexts } from './use-biometrics';
 
@@ -35,26 +33,18 @@ function BiometricOptInScreen({ method, onClose }: { method: BiometricMethod; on
   const hasFailed = optIn.isError || optIn.data === 'failure' || optIn.data === 'unavailable';
 
   return (
-    <FormScreen
-      hasTopInset
-      footer={
-        <>
-          <Button
-            label={t('optIn.enable', { method: methodName })}
-            isLoading={optIn.isPending}
-            onPress={optIn.mutate}
-          />
-          <Button label={t('optIn.skip')} variant="plain" isDisabled={optIn.isPending} onPress={onClose} />
-        </>
-      }
+    <BiometricPromptLayout
+      title={t('optIn.title', { method: methodName })}
+      message={t('optIn.message')}
+      hasFailed={hasFailed}
     >
-      <EmptyState
-        illustration="lock"
-        title={t('optIn.title', { method: methodName })}
-        message={t('optIn.message')}
+      <Button
+        label={t('optIn.enable', { method: methodName })}
+        isLoading={optIn.isPending}
+        onPress={optIn.mutate}
       />
-      {hasFailed && <Notice tone="danger" message={t('lock.notRecognized')} />}
-    </FormScreen>
+      <Button label={t('optIn.skip')} variant="plain" isDisabled={optIn.isPending} onPress={onClose} />
+    </BiometricPromptLayout>
   );
 }
 

@@ -2,17 +2,14 @@ import { verifyPassword } from '@corporate-card/core/client/profile';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useAppLifecycleState } from '../../app/use-app-lifecycle-state';
 import { useServices } from '../../services/ServicesContext';
 import { useApi } from '../../session/SessionContext';
-import { useProfile } from '../../session/use-profile';
 import { useSignOut } from '../../session/use-sign-out';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { FormScreen } from '../../ui/FormScreen';
-import { Notice } from '../../ui/Notice';
 import { PasswordConfirmationForm } from '../sign-in/PasswordConfirmationForm';
+import { BiometricPromptLayout } from './BiometricPromptLayout';
 import { usePromptTexts } from './use-biometrics';
 
 const MAX_FAILURE_COUNT = 3;
@@ -49,30 +46,26 @@ function BiometricUnlock({ onUnlock, onFallback }: LockScreenProps & { onFallbac
   }, [isIdle, isActive, showPrompt]);
 
   return (
-    <FormScreen
-      hasTopInset
-      footer={
-        <>
-          <Button label={t('lock.unlock')} isLoading={isPending} onPress={showPrompt} />
-          <Button label={t('usePassword')} variant="plain" onPress={onFallback} />
-        </>
-      }
+    <BiometricPromptLayout
+      title={t('lock.title')}
+      message={t('lock.message')}
+      hasFailed={failureCount > 0 && !isPending}
     >
-      <EmptyState illustration="lock" title={t('lock.title')} message={t('lock.message')} />
-      {failureCount > 0 && !isPending && <Notice tone="danger" message={t('lock.notRecognized')} />}
-    </FormScreen>
+      <Button label={t('lock.unlock')} isLoading={isPending} onPress={showPrompt} />
+      <Button label={t('usePassword')} variant="plain" onPress={onFallback} />
+    </BiometricPromptLayout>
   );
 }
 
 export function LockScreen({ onUnlock }: LockScreenProps) {
   const { t } = useTranslation('appLock');
   const api = useApi();
-  const { email } = useProfile().user;
   const signOut = useSignOut();
   const [isPasswordRequired, setIsPasswordRequired] = useState(false);
 
   // Android's back button would otherwise navigate in the hidden screens.
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
       return true;
@@ -86,7 +79,7 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
     <PasswordConfirmationForm
       hasTopInset
       title={t('lock.passwordTitle')}
-      message={t('lock.passwordMessage', { email })}
+      message={t('lock.passwordMessage')}
       submitLabel={t('lock.unlock')}
       secondaryAction={<Button label={t('lock.signOut')} variant="plain" onPress={signOut} />}
       onSubmit={(password) => verifyPassword(api, password).then(onUnlock)}

@@ -4,8 +4,8 @@ import { signInUser } from '../../../test/sign-in-user';
 import { server } from '../../../test/test-server';
 
 const MINUTE_MS = 60_000;
-const UNLOCK_PROMPT = 'Unlock Corporate Card';
-const LOCK_TITLE = 'Corporate Card is locked';
+const UNLOCK_PROMPT = 'Unlock the app';
+const LOCK_TITLE = 'Welcome back';
 
 async function renderAppWithLock() {
   const company = await server.createCompany();

@@ -2,7 +2,12 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const appLockTexts = defineTexts({
   en: {
-    methods: { faceId: 'Face ID', touchId: 'Touch ID', fingerprint: 'fingerprint', face: 'face recognition' },
+    methods: {
+      faceId: 'Face\u00A0ID',
+      touchId: 'Touch\u00A0ID',
+      fingerprint: 'fingerprint',
+      face: 'face recognition',
+    },
     usePassword: 'Use password',
     optIn: {
       title: 'Protect the app with {{method}}',
@@ -12,20 +17,20 @@ export const appLockTexts = defineTexts({
       prompt: 'Confirm that it’s you',
     },
     lock: {
-      title: 'Corporate Card is locked',
-      message: 'Unlock it to see your cards and spending.',
-      prompt: 'Unlock Corporate Card',
+      title: 'Welcome back',
+      message: 'Unlock the app to see your cards and spending.',
+      prompt: 'Unlock the app',
       unlock: 'Unlock',
       notRecognized: 'We couldn’t recognise you. Try again.',
       passwordTitle: 'Enter your password',
-      passwordMessage: 'Unlock the app with the password of {{email}}.',
+      passwordMessage: 'Use the password that you sign in with.',
       signOut: 'Sign out',
     },
   },
   de: {
     methods: {
-      faceId: 'Face ID',
-      touchId: 'Touch ID',
+      faceId: 'Face\u00A0ID',
+      touchId: 'Touch\u00A0ID',
       fingerprint: 'Fingerabdruck',
       face: 'Gesichtserkennung',
     },
@@ -38,13 +43,13 @@ export const appLockTexts = defineTexts({
       prompt: 'Bestätige, dass du es bist',
     },
     lock: {
-      title: 'Corporate Card ist geschützt',
+      title: 'Willkommen zurück',
       message: 'Entsperre die App, um deine Karten und Umsätze zu sehen.',
-      prompt: 'Corporate Card entsperren',
+      prompt: 'App entsperren',
       unlock: 'Entsperren',
-      notRecognized: 'Wir konnten dich nicht erkennen. Versuche es erneut.',
-      passwordTitle: 'Gib dein Passwort ein',
-      passwordMessage: 'Entsperre die App mit dem Passwort von {{email}}.',
+      notRecognized: 'Nicht erkannt. Versuche es erneut.',
+      passwordTitle: 'Passwort eingeben',
+      passwordMessage: 'Nutze das Passwort, mit dem du dich anmeldest.',
       signOut: 'Abmelden',
     },
   },

@@ -3,14 +3,12 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useApi, useSessionInstance } from '../../session/SessionContext';
-import { useProfile } from '../../session/use-profile';
 import { PasswordConfirmationForm } from '../sign-in/PasswordConfirmationForm';
 import { createPasswordRequests } from './use-device-secret-gate';
 
 export function ConfirmPasswordScreen({ navigation }: RootScreenProps<'ConfirmPassword'>) {
   const { t } = useTranslation(['cardDetails', 'general']);
   const api = useApi();
-  const { email } = useProfile().user;
   const { resolvers } = useSessionInstance(createPasswordRequests);
   const deviceSecretRef = useRef<string | null>(null);
 
@@ -30,7 +28,7 @@ export function ConfirmPasswordScreen({ navigation }: RootScreenProps<'ConfirmPa
   return (
     <PasswordConfirmationForm
       title={t('password.title')}
-      message={t('password.message', { email })}
+      message={t('password.message')}
       submitLabel={t('general:continue')}
       onSubmit={enrollSecret}
     />

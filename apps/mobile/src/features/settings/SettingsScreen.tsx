@@ -25,7 +25,7 @@ function ProfileHeader() {
       <Avatar name={user.fullName} size={64} isCurrentUser />
       <View style={styles.identity}>
         <Text variant="subtitle">{user.fullName}</Text>
-        <Text variant="secondary" color="secondary">
+        <Text variant="secondary" color="secondary" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <Text variant="secondary" color="secondary">

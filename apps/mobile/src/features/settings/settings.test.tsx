@@ -111,7 +111,7 @@ describe('security', () => {
 
     await app.restart();
 
-    await waitFor(() => expect(app.services.biometrics.prompts).toContain('Unlock Corporate Card'));
+    await waitFor(() => expect(app.services.biometrics.prompts).toContain('Unlock the app'));
   });
 
   test('a changed password works for the next sign-in', async () => {

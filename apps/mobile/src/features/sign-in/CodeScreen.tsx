@@ -73,7 +73,9 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
         </Text>
         <View accessible>
           <Text color="secondary">{t('code.sentTo')}</Text>
-          <Text weight={500}>{credentials.email}</Text>
+          <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
+            {credentials.email}
+          </Text>
         </View>
       </View>
       <DigitInput

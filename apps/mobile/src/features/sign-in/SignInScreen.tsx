@@ -5,7 +5,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../app/runtime';
@@ -20,10 +20,14 @@ import { SignInArtwork } from './SignInArtwork';
 import type { SignInScreenProps } from './SignInNavigator';
 import { useSignInErrorText } from './use-sign-in-error-text';
 
+/** In a lower window the artwork would push the password field out of view. */
+const MIN_ARTWORK_WINDOW_HEIGHT = 740;
+
 export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   const { t } = useTranslation('signIn');
   const { publicApi, preferencesStore, sessionStore, services } = useRuntime();
   const hasSessionExpired = useStore(sessionStore, (state) => state.hasExpired);
+  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
   const getErrorText = useSignInErrorText();
 
   const { control, handleSubmit, setError, setFocus } = useForm({
@@ -68,8 +72,8 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
         </View>
       }
     >
-      <SignInArtwork />
-      <View style={styles.heading}>
+      {hasArtwork && <SignInArtwork />}
+      <View style={[styles.heading, !hasArtwork && styles.topHeading]}>
         <Text role="heading" variant="title">
           {t('title')}
         </Text>
@@ -96,4 +100,8 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: 6, marginBottom: 8 }, footer: { gap: 12 } });
+const styles = StyleSheet.create({
+  heading: { gap: 6, marginBottom: 8 },
+  topHeading: { marginTop: 24 },
+  footer: { gap: 12 },
+});

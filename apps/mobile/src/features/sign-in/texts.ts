@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const signInTexts = defineTexts({
   en: {
     title: 'Sign in',
-    subtitle: 'Use the work email that your company registered or invited.',
+    subtitle: 'Your company cards, spending and receipts in one place.',
     email: 'Work email',
     emailInvalid: 'Enter your email, such as name@company.com.',
     password: 'Password',
@@ -25,7 +25,7 @@ export const signInTexts = defineTexts({
   },
   de: {
     title: 'Anmelden',
-    subtitle: 'Nutze die geschäftliche E-Mail-Adresse, mit der du registriert oder eingeladen wurdest.',
+    subtitle: 'Deine Firmenkarten, Umsätze und Belege an einem Ort.',
     email: 'Geschäftliche E-Mail',
     emailInvalid: 'Gib deine E-Mail-Adresse ein, etwa name@firma.de.',
     password: 'Passwort',

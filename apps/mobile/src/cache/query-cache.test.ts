@@ -1,6 +1,7 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { createMemoryStore } from '../../test/fake-storage';
-import { createQueryClient } from './query-client';
+import { createQueryClient, refetchQueries } from './query-client';
 import { createPersistOptions } from './query-persistence';
 
 async function saveAndRestore(queryClient, { restoringVersion = '1.0.0' } = {}) {
@@ -59,4 +60,17 @@ test('discards the queries of another app version', async () => {
   const restoredClient = await saveAndRestore(queryClient, { restoringVersion: '1.1.0' });
 
   expect(restoredClient.getQueryData(['cards'])).toBeUndefined();
+});
+
+test('a refetch repeats a first request that was already under way', async () => {
+  const queryClient = createQueryClient();
+  const queryFn = jest.fn().mockResolvedValueOnce('outdated').mockResolvedValueOnce('current');
+  const unsubscribe = new QueryObserver(queryClient, { queryKey: ['cards'], queryFn }).subscribe(
+    () => undefined,
+  );
+
+  await refetchQueries(queryClient);
+  unsubscribe();
+
+  expect(queryClient.getQueryData(['cards'])).toBe('current');
 });
