@@ -18,13 +18,17 @@ export function useNotificationNavigation(): void {
   function openTarget(target: NotificationTarget) {
     switch (target.type) {
       case 'transaction':
-        return navigation.navigate('TransactionDetail', { transactionId: target.transactionId });
+        navigation.navigate('TransactionDetail', { transactionId: target.transactionId });
+        break;
       case 'missing_receipts':
-        return navigation.navigate('MissingReceipts');
+        navigation.navigate('MissingReceipts');
+        break;
       case 'card':
-        return navigation.navigate('CardDetail', { cardId: target.cardId });
+        navigation.navigate('CardDetail', { cardId: target.cardId });
+        break;
       case 'request':
-        return navigation.navigate('RequestDecision', { requestId: target.requestId });
+        navigation.navigate('RequestDecision', { requestId: target.requestId });
+        break;
     }
   }
 
