@@ -3,6 +3,10 @@ import { closeContext, createContext, type ServerContext } from '@corporate-card
 import { createServer } from '@corporate-card/server/create-server';
 import { createPool } from '@corporate-card/server/database/connection';
 import { migrateDatabase } from '@corporate-card/server/database/migrate';
+import {
+  startSmtpListener,
+  type SmtpListener,
+} from '@corporate-card/server/features/inbound-email/smtp-listener';
 import type { Api } from '@corporate-card/server/http/api';
 import { listenOrFail } from '@corporate-card/server/http/listen';
 import { serveWebApp } from '@corporate-card/server/http/serve-web-app';
@@ -44,6 +48,7 @@ export interface DevServer {
   clock: AdjustableClock;
   stateStore: StateStore;
   smtpSink: SmtpSink;
+  smtpListener: SmtpListener;
   xero: MockXeroServer;
   pushSender: FakePushSender;
   cardIssuer: FakeCardIssuer;
@@ -73,7 +78,15 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const cardIssuer = new FakeCardIssuer(stateStore, clock);
 
   const context = createContext({
-    settings: { databaseUrl, jwtSecret, webUrl, corsOrigins, trustedProxies: [], xero: xero.settings },
+    settings: {
+      databaseUrl,
+      jwtSecret,
+      webUrl,
+      corsOrigins,
+      trustedProxies: [],
+      xero: xero.settings,
+      inboundEmailDomain: 'receipts.corporate-card.example',
+    },
     logger,
     clock,
     cardIssuer,
@@ -88,6 +101,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const api = await createServer(context);
   if (options.servesWebApp) await serveWebApp(api);
   const apiUrl = `http://127.0.0.1:${await listenOrFail(api, host, port)}`;
+  const smtpListener = await startSmtpListener(context, { host: '127.0.0.1', port: 0 });
 
   return {
     apiUrl,
@@ -97,12 +111,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     stateStore,
     smtpSink,
+    smtpListener,
     xero,
     pushSender,
     cardIssuer,
     issuerEventHandlers,
     issuer: new IssuerSimulator(cardIssuer, issuerEventHandlers, stateStore, clock),
     async close() {
+      await smtpListener.close();
       await api.close();
       await jobs.close();
       await closeContext(context);

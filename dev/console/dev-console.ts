@@ -4,6 +4,7 @@ import { listenOrFail } from '@corporate-card/server/http/listen';
 import type { FastifyRequest } from 'fastify';
 import type { DevServer } from '../dev-server.ts';
 import { registerControlRoutes } from './control-routes.ts';
+import { registerInboundEmailRoutes } from './inbound-email-routes.ts';
 import { registerIssuerRoutes } from './issuer-routes.ts';
 import { registerPageRoutes } from './page-routes.ts';
 import { registerPerkRoutes } from './perk-routes.ts';
@@ -28,6 +29,7 @@ export async function startDevConsole(server: DevServer, port: number) {
     done();
   });
   registerControlRoutes(api, server);
+  registerInboundEmailRoutes(api, server);
   registerIssuerRoutes(api, server);
   registerPageRoutes(api, server);
   registerPerkRoutes(api, server);

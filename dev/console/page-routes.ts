@@ -26,7 +26,7 @@ async function getPageState(server: DevServer, cardId: string | undefined) {
   const { context, clock, cardIssuer, smtpSink } = server;
   const users = await context.database
     .selectFrom('users')
-    .select(['fullName', 'email', 'role', 'status'])
+    .select(['id', 'fullName', 'email', 'role', 'status'])
     .orderBy('createdAt')
     .orderBy('role', 'desc')
     .orderBy('fullName')

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { markTransactionsExported } from '@corporate-card/server/features/receipts/transaction-edits';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
+import { extractText } from 'unpdf';
 import { expect } from 'vitest';
 
 export function createTestImage({ width = 300, height = 600, background = 'white' } = {}) {
@@ -45,4 +46,15 @@ export async function createTestReceipt(user, upload = {}) {
 
 export function exportTestTransaction({ context }, transaction) {
   return markTransactionsExported(context.database, [transaction.id], context.clock.now());
+}
+
+/** Returns the text of a stored PDF receipt as one line. */
+export async function readReceiptText({ context }, receiptId: string): Promise<string> {
+  const { storagePath } = await context.database
+    .selectFrom('receipts')
+    .select('storagePath')
+    .where('id', '=', receiptId)
+    .executeTakeFirstOrThrow();
+  const { text } = await extractText(new Uint8Array(await context.fileStorage.readFile(storagePath)));
+  return text.join(' ').replace(/\s+/g, ' ');
 }

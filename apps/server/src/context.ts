@@ -20,6 +20,8 @@ export interface ServerSettings {
   trustedProxies: string[];
   /** Without it, Xero is not offered as an export target. */
   xero?: XeroSettings;
+  /** Lower-case domain of the forwarding addresses. Without it, users have none. */
+  inboundEmailDomain?: string;
 }
 
 /** Everything external. An entry point passes real adapters or fakes. */

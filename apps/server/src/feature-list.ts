@@ -7,7 +7,9 @@ import { cashbackFeature } from './features/cashback/feature.ts';
 import { devicesFeature } from './features/devices/feature.ts';
 import { emailLinksFeature } from './features/email-links/feature.ts';
 import { employeesFeature } from './features/employees/feature.ts';
+import { expenseRecordsFeature } from './features/expense-records/feature.ts';
 import { healthFeature } from './features/health/feature.ts';
+import { inboundEmailFeature } from './features/inbound-email/feature.ts';
 import { inboxFeature } from './features/inbox/feature.ts';
 import { invitationsFeature } from './features/invitations/feature.ts';
 import { liveEventsFeature } from './features/live-events/feature.ts';
@@ -51,4 +53,6 @@ export const FEATURES: Feature[] = [
   employeesFeature,
   cardRequestsFeature,
   inboxFeature,
+  inboundEmailFeature,
+  expenseRecordsFeature,
 ];

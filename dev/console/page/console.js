@@ -1,12 +1,20 @@
 import { showStatus } from './actions.js';
 import { renderAccounts } from './sections/accounts.js';
 import { renderEnvironment } from './sections/environment.js';
+import { renderInboundEmail } from './sections/inbound-email.js';
 import { getSelectedCardId, renderPayments } from './sections/payments.js';
 import { renderPushes } from './sections/pushes.js';
 import { renderReviews } from './sections/reviews.js';
 
 const REFRESH_INTERVAL_MS = 1000;
-const SECTION_RENDERERS = [renderReviews, renderPayments, renderEnvironment, renderPushes, renderAccounts];
+const SECTION_RENDERERS = [
+  renderReviews,
+  renderPayments,
+  renderInboundEmail,
+  renderEnvironment,
+  renderPushes,
+  renderAccounts,
+];
 
 async function refreshPage() {
   const cardId = getSelectedCardId();

@@ -57,6 +57,19 @@
           <ul id="transactions"></ul>
         </section>
         <section>
+          <h2>Email a receipt</h2>
+          <form id="inbound-email-form">
+            <label
+              >To the forwarding address of
+              <select name="userId"></select
+            ></label>
+            <label>Sender <input name="senderName" value="Trattoria Sole" /></label>
+            <label>Text <input name="text" value="Total €142.50" /></label>
+            <label>Attachments <input name="files" type="file" multiple /></label>
+            <div class="wide buttons"><button>Send email</button></div>
+          </form>
+        </section>
+        <section>
           <h2>Environment</h2>
           <form id="clock-form">
             <label>

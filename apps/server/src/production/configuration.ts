@@ -7,10 +7,8 @@ const MIN_SECRET_LENGTH = 32;
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 // Secret stores often keep a PEM key on one line.
-const privateKeySchema = z
-  .string()
-  .overwrite((key) => key.replaceAll('\\n', '\n'))
-  .includes('PRIVATE KEY-----', 'Expected a PEM private key');
+const pemSchema = z.string().overwrite((text) => text.replaceAll('\\n', '\n'));
+const privateKeySchema = pemSchema.includes('PRIVATE KEY-----', 'Expected a PEM private key');
 
 export function isLoopbackUrl(url: string): boolean {
   return ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
@@ -78,6 +76,13 @@ const xeroSchema = z.object({
   XERO_TOKEN_ENCRYPTION_SECRET: secretSchema,
 });
 
+const inboundEmailSchema = z.object({
+  INBOUND_EMAIL_DOMAIN: z.hostname().toLowerCase(),
+  INBOUND_EMAIL_PORT: portSchema.default(2525),
+  INBOUND_EMAIL_CERTIFICATE: pemSchema.includes('CERTIFICATE-----', 'Expected a PEM certificate chain'),
+  INBOUND_EMAIL_PRIVATE_KEY: privateKeySchema,
+});
+
 /** Returns null if no variable of the group is set. Setting one requires the others. */
 function parseOptionalGroup<Shape extends z.ZodRawShape>(
   schema: z.ZodObject<Shape>,
@@ -102,6 +107,7 @@ export function readConfiguration(variables = process.env) {
     apns: parseOptionalGroup(apnsSchema, variables),
     fcm: parseOptionalGroup(fcmSchema, variables),
     xero: parseOptionalGroup(xeroSchema, variables),
+    inboundEmail: parseOptionalGroup(inboundEmailSchema, variables),
   };
 }
 

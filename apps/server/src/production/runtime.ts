@@ -19,6 +19,7 @@ function toServerSettings({ xero, ...configuration }: Configuration): ServerSett
     webUrl: configuration.PUBLIC_URL,
     corsOrigins: [],
     trustedProxies: configuration.TRUSTED_PROXIES,
+    inboundEmailDomain: configuration.inboundEmail?.INBOUND_EMAIL_DOMAIN,
     ...(xero && {
       xero: {
         clientId: xero.XERO_CLIENT_ID,

@@ -67,5 +67,8 @@ export type ListTransactionsQuery = z.infer<typeof listTransactionsQuerySchema>;
 export const transactionPageSchema = createPageSchema(transactionSchema);
 
 /** Response of GET /transactions/summary, for the signed-in user's own cards. */
-export const transactionSummarySchema = z.object({ missingReceiptCount: z.int() });
+export const transactionSummarySchema = z.object({
+  missingReceiptCount: z.int(),
+  inboxItemCount: z.int().describe('Saves Home a request for GET /inbox/summary'),
+});
 export type TransactionSummary = z.infer<typeof transactionSummarySchema>;

@@ -26,3 +26,11 @@ export async function findReceiptWithExtraction(
 ): Promise<ReceiptWithExtraction | undefined> {
   return selectReceiptsWithExtraction(database).where('receipts.id', '=', receiptId).executeTakeFirst();
 }
+
+export async function countInboxReceipts(database: Database, ownerId: string): Promise<number> {
+  const { itemCount } = await selectInboxReceipts(database, ownerId)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('itemCount'))
+    .executeTakeFirstOrThrow();
+  return itemCount;
+}

@@ -2,7 +2,7 @@ import type { AutomaticMatch, InboxSummary } from '@corporate-card/core/schemas/
 import type { ServerContext } from '../../context.ts';
 import type { Actor } from '../access/actor.ts';
 import { selectReceipts, toReceipt } from '../receipts/receipt-queries.ts';
-import { selectInboxReceipts } from './extraction-queries.ts';
+import { countInboxReceipts } from './extraction-queries.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
 
 const RECENT_MATCH_AGE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -37,11 +37,8 @@ async function listRecentMatches(
 }
 
 export async function getInboxSummary(context: ServerContext, actor: Actor): Promise<InboxSummary> {
-  const [{ itemCount }, recentMatches] = await Promise.all([
-    selectInboxReceipts(context.database, actor.userId)
-      .clearSelect()
-      .select(({ fn }) => fn.countAll<number>().as('itemCount'))
-      .executeTakeFirstOrThrow(),
+  const [itemCount, recentMatches] = await Promise.all([
+    countInboxReceipts(context.database, actor.userId),
     listRecentMatches(context, actor),
   ]);
   return { itemCount, recentMatches };

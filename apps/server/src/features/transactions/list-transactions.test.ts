@@ -64,7 +64,10 @@ test('counts only a settled purchase as missing its receipt', async () => {
   await server.issuer.simulateRefund(account.card, { amountMinor: 3_00 });
 
   expect(await listAmounts(account.holder, { missingReceipt: 'true' })).toEqual([2_00]);
-  expect((await account.holder.get('/transactions/summary')).body).toEqual({ missingReceiptCount: 1 });
+  expect((await account.holder.get('/transactions/summary')).body).toEqual({
+    missingReceiptCount: 1,
+    inboxItemCount: 0,
+  });
 });
 
 test.each(['buro', 'buero', 'Büro', 'Bu\u0308ro', '  meister büro ', 'ro'])(

@@ -12,6 +12,7 @@ import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 import { resolveHolderFilter } from '../access/holder-filter.ts';
 import { getCardRow } from '../cards/card-queries.ts';
+import { countInboxReceipts } from '../inbox/extraction-queries.ts';
 import { selectTransactions, toTransaction } from './transaction-queries.ts';
 
 const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
@@ -65,5 +66,8 @@ export async function getTransactionSummary(
     .select('missingCount')
     .where('holderId', '=', actor.userId)
     .executeTakeFirst();
-  return { missingReceiptCount: row?.missingCount ?? 0 };
+  return {
+    missingReceiptCount: row?.missingCount ?? 0,
+    inboxItemCount: await countInboxReceipts(database, actor.userId),
+  };
 }

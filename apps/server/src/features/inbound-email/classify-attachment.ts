@@ -1,0 +1,56 @@
+import type { Attachment } from 'postal-mime';
+import sharp from 'sharp';
+import { detectMimeType } from '../receipts/decoding/detect-mime-type.ts';
+
+const METADATA_TYPE_PATTERN = /calendar|\/ics$|vcard|-signature$|pkpass/;
+const GRAPHIC_TYPE_PATTERN = /^image\/(gif|svg)/;
+const LEGAL_TEXT_NAME_PATTERN = /(?<![a-z])(agb|terms|privacy)(?![a-z])|widerruf|datenschutz|bedingungen/i;
+
+const MIN_ATTACHED_IMAGE_SIZE = { width: 150, height: 150 };
+// Logos and banners in a message's HTML are lower than a legible photo.
+const MIN_EMBEDDED_IMAGE_SIZE = { width: 250, height: 450 };
+
+/**
+ * - `message`: a forwarded email.
+ * - `decoration`: a logo, tracking pixel, calendar entry, contact card or signature. It is ignored.
+ * - `receipt`: the file that the message was sent for.
+ * - `supplement`: any other file. The message's text can still be the receipt.
+ */
+type AttachmentRole = 'message' | 'decoration' | 'receipt' | 'supplement';
+
+async function isSmallImage(content: Uint8Array, minSize: { width: number; height: number }) {
+  try {
+    const { width, height } = (await sharp(content).metadata()).autoOrient;
+    return width < minSize.width || height < minSize.height;
+  } catch {
+    // storeReceipt decodes the file and names its defect.
+    return false;
+  }
+}
+
+function hasReceiptType(content: Uint8Array): Promise<boolean> {
+  return detectMimeType(content).then(
+    () => true,
+    () => false,
+  );
+}
+
+export async function classifyAttachment(
+  attachment: Attachment,
+  content: Uint8Array,
+): Promise<AttachmentRole> {
+  const { mimeType, filename, related, disposition } = attachment;
+  if (mimeType === 'message/rfc822' || filename?.toLowerCase().endsWith('.eml')) return 'message';
+  if (METADATA_TYPE_PATTERN.test(mimeType)) return 'decoration';
+
+  const isImage = mimeType.startsWith('image/');
+  if (isImage && (related || disposition === 'inline')) {
+    const isDecoration =
+      GRAPHIC_TYPE_PATTERN.test(mimeType) || (await isSmallImage(content, MIN_EMBEDDED_IMAGE_SIZE));
+    // A large embedded image is either a photo from a phone's mail app or a product picture.
+    return isDecoration ? 'decoration' : 'supplement';
+  }
+  if (isImage && (await isSmallImage(content, MIN_ATTACHED_IMAGE_SIZE))) return 'decoration';
+  if (LEGAL_TEXT_NAME_PATTERN.test(filename ?? '')) return 'supplement';
+  return (await hasReceiptType(content)) ? 'receipt' : 'supplement';
+}

@@ -1,0 +1,77 @@
+import { hash } from 'node:crypto';
+import type { ServerContext } from '../../context.ts';
+import { DomainError } from '../../errors.ts';
+import { createWorkerPool } from '../../worker-pool.ts';
+import { storeReceipt } from '../receipts/store-receipt.ts';
+import type { Recipient } from './forwarding-addresses.ts';
+import type { EmailFile, ParsedEmail, ParsingTask } from './parsing-worker.ts';
+import { fileErrorCodeSchema, MAX_FILE_COUNT, reportRejections, type Rejection } from './rejections.ts';
+
+const PARSING_TIMEOUT_MS = 60_000;
+
+const parseInWorker = createWorkerPool<ParsingTask, ParsedEmail>({
+  workerUrl: new URL('./parsing-worker.ts', import.meta.url),
+  threadCount: 1,
+  idleTimeoutMs: 5 * 60_000,
+});
+
+async function parseEmail(task: ParsingTask): Promise<ParsedEmail> {
+  try {
+    return await parseInWorker(task, PARSING_TIMEOUT_MS);
+  } catch (cause) {
+    throw new DomainError('file_corrupt', 'Message is malformed or too complex', { cause });
+  }
+}
+
+/** Returns a name-based UUID (RFC 9562, version 8), so that each delivery of a file has the same id. */
+function deriveReceiptId(name: string): string {
+  return hash('sha256', name).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+async function storeFile(
+  context: ServerContext,
+  ownerId: string,
+  email: ParsedEmail,
+  { fileName, content, fingerprint }: EmailFile,
+): Promise<Rejection | null> {
+  const id = deriveReceiptId(`${ownerId} ${email.fingerprint} ${fingerprint}`);
+  try {
+    await storeReceipt(context, { id, ownerId, transactionId: null, content });
+    return null;
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    // An earlier delivery stored the body's PDF, which contains its creation time.
+    if (error.code === 'conflict') return null;
+    const { data: reason } = fileErrorCodeSchema.safeParse(error.code);
+    if (!reason) throw error;
+    return { fileName, reason };
+  }
+}
+
+/** Resolves once each file of the message is in the recipient's inbox or reported as rejected. */
+export async function receiveEmail(
+  context: ServerContext,
+  recipient: Recipient,
+  message: Uint8Array,
+): Promise<void> {
+  const { userId } = recipient;
+  const email = await parseEmail({ message, recipient, receivedAt: context.clock.now() });
+  const rejections = email.rejections.slice(0, MAX_FILE_COUNT);
+  let storedCount = 0;
+
+  for (const file of email.files.slice(0, MAX_FILE_COUNT)) {
+    const rejection = await storeFile(context, userId, email, file);
+    if (rejection) rejections.push(rejection);
+    else storedCount += 1;
+  }
+  const firstExcessFile = email.files[MAX_FILE_COUNT];
+  if (firstExcessFile) rejections.push({ fileName: firstExcessFile.fileName, reason: 'too_many_files' });
+
+  if (rejections.length === 0) return;
+  await reportRejections(context, email.fingerprint, {
+    userId,
+    subject: email.subject,
+    storedCount,
+    rejections,
+  });
+}

@@ -1,0 +1,108 @@
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
+import { errorTexts } from '@corporate-card/core/texts/error-texts';
+import { z } from 'zod';
+import type { ServerContext } from '../../context.ts';
+import { renderEmail } from '../../emails/render-email.ts';
+import { defineTopic } from '../../jobs/definitions.ts';
+import { enqueueMessage } from '../../jobs/outbox.ts';
+
+export const MAX_FILE_COUNT = 20;
+
+export const fileErrorCodeSchema = z.enum([
+  'file_too_large',
+  'file_type_unsupported',
+  'file_corrupt',
+  'file_password_protected',
+  'image_too_large',
+  'too_many_pages',
+]);
+
+const rejectionSchema = z.object({
+  fileName: z.string().nullable(),
+  reason: z.enum([...fileErrorCodeSchema.options, 'too_many_files', 'nested_too_deeply', 'no_content']),
+});
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+const reportSchema = z.object({
+  userId: z.uuid(),
+  subject: z.string(),
+  storedCount: z.int(),
+  rejections: z.array(rejectionSchema),
+});
+type RejectionReport = z.infer<typeof reportSchema>;
+
+export const emailRejectedTopic = defineTopic('email-rejected', reportSchema);
+
+const TEXTS = defineTexts({
+  en: {
+    subject: 'A forwarded receipt wasn’t saved',
+    introduction: 'We couldn’t save everything in an email to your forwarding address.',
+    emailSubject: 'Subject',
+    unnamedFile: 'Email',
+    othersStored: 'The rest of the email was saved. You find it in the app.',
+    reasons: {
+      too_many_files: `An email can bring ${MAX_FILE_COUNT} files. Send this file and those after it again.`,
+      nested_too_deeply: 'This is an email inside several other emails. Forward the original email.',
+      no_content: 'The email has no text and no file that could be a receipt.',
+    },
+  },
+  de: {
+    subject: 'Ein weitergeleiteter Beleg wurde nicht gespeichert',
+    introduction: 'Wir konnten nicht alles aus einer E-Mail an deine Weiterleitungsadresse speichern.',
+    emailSubject: 'Betreff',
+    unnamedFile: 'E-Mail',
+    othersStored: 'Der Rest der E-Mail wurde gespeichert. Du findest ihn in der App.',
+    reasons: {
+      too_many_files: `Eine E-Mail darf ${MAX_FILE_COUNT} Dateien enthalten. Sende diese und die folgenden noch einmal.`,
+      nested_too_deeply: 'Diese E-Mail steckt in mehreren anderen. Leite die ursprüngliche E-Mail weiter.',
+      no_content: 'Die E-Mail enthält keinen Text und keine Datei, die ein Beleg sein könnte.',
+    },
+  },
+});
+
+/** Queues the report once for each `fingerprint`. */
+export async function reportRejections(
+  context: ServerContext,
+  fingerprint: string,
+  report: RejectionReport,
+): Promise<void> {
+  await context.database.transaction().execute(async (database) => {
+    const insertedRow = await database
+      .insertInto('reportedEmails')
+      .values({ userId: report.userId, fingerprint })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('userId')
+      .executeTakeFirst();
+    if (insertedRow) await enqueueMessage(database, emailRejectedTopic, report);
+  });
+}
+
+/** Writes to the account's address and never to the sender's, which can be forged. */
+export async function sendRejectionEmail(
+  { database, mailer }: ServerContext,
+  { userId, subject, storedCount, rejections }: RejectionReport,
+): Promise<void> {
+  const user = await database
+    .selectFrom('users')
+    .select(['email', 'locale'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const texts = TEXTS[user.locale];
+  const reasonTexts = { ...errorTexts[user.locale], ...texts.reasons };
+  const reasons = rejections.map(({ fileName, reason }) => ({
+    type: 'paragraph' as const,
+    text: `${fileName ?? texts.unnamedFile}: ${reasonTexts[reason]}`,
+  }));
+
+  await mailer.sendEmail(
+    renderEmail(user, {
+      subject: texts.subject,
+      blocks: [
+        { type: 'paragraph', text: texts.introduction },
+        { type: 'fields', fields: [[texts.emailSubject, subject || '–']] },
+        ...reasons,
+        ...(storedCount > 0 ? [{ type: 'note' as const, text: texts.othersStored }] : []),
+      ],
+    }),
+  );
+}
