@@ -21,12 +21,14 @@ interface ReceiptUpload {
 export async function uploadReceipt(
   api: ApiClient,
   { id, transactionId, file }: ReceiptUpload,
+  signal?: AbortSignal,
 ): Promise<Receipt> {
   const formData = new FormData();
   formData.append('file', file as Blob);
   const response = await api.putForm<Receipt>(`/receipts/${id}`, formData, {
     params: { transactionId },
     timeout: UPLOAD_TIMEOUT_MS,
+    signal,
     ...NO_RETRIES,
   });
   return response.data;
@@ -46,11 +48,13 @@ export async function downloadReceiptImage(
   api: ApiClient,
   id: string,
   image: 'thumbnail' | number,
+  signal?: AbortSignal,
 ): Promise<ArrayBuffer> {
   const path = image === 'thumbnail' ? 'thumbnail' : `pages/${image}`;
   const response = await api.get<ArrayBuffer>(`/receipts/${id}/${path}`, {
     responseType: 'arraybuffer',
     timeout: DOWNLOAD_TIMEOUT_MS,
+    signal,
   });
   return response.data;
 }

@@ -13,13 +13,14 @@ async function loadStoredImage(
   session: Session,
   receiptId: string,
   image: ReceiptImage,
+  signal: AbortSignal,
 ): Promise<string | null> {
   const { cache } = session.services.files;
   const path = `${CACHE_DIRECTORY}/${receiptId}-${image}.jpg`;
   const cachedUri = await cache.findUri(path);
   if (cachedUri !== null) return cachedUri;
 
-  const content = await downloadReceiptImage(session.api, receiptId, image);
+  const content = await downloadReceiptImage(session.api, receiptId, image, signal);
   if (session.endSignal.aborted) return null;
   await cache.writeFile(path, content);
   return cache.findUri(path);
@@ -29,7 +30,7 @@ async function loadStoredImage(
 export function createStoredImageQuery(session: Session, receiptId: string, image: ReceiptImage) {
   return queryOptions({
     queryKey: ['receipt-file', receiptId, String(image)],
-    queryFn: () => loadStoredImage(session, receiptId, image),
+    queryFn: ({ signal }) => loadStoredImage(session, receiptId, image, signal),
     meta: { persist: false },
   });
 }

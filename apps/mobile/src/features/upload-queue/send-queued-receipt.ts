@@ -9,9 +9,10 @@ export async function sendQueuedReceipt(
   api: ApiClient,
   files: FileService,
   item: QueuedReceipt,
+  signal: AbortSignal,
 ): Promise<Receipt> {
   const uri = await files.documents.findUri(item.path);
   if (uri === null) throw new ApiError('file_corrupt', `Queued file ${item.path} does not exist`);
   const file = await files.createUploadFile(uri, item.mimeType);
-  return uploadReceipt(api, { id: item.id, transactionId: item.transactionId, file });
+  return uploadReceipt(api, { id: item.id, transactionId: item.transactionId, file }, signal);
 }

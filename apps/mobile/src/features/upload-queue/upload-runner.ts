@@ -9,7 +9,7 @@ export interface UploadRunnerOptions {
   store: UploadStore;
   getConnectionStatus: () => ConnectionStatus;
   /** Must be idempotent: an item is sent again when a response is lost or the app is killed. */
-  sendItem: (item: UploadItem) => Promise<void>;
+  sendItem: (item: UploadItem, stopSignal: AbortSignal) => Promise<void>;
   /** Called after the item has left the store. */
   onSent: (item: UploadItem) => void;
   onProblem: (item: UploadItem, problem: UploadProblem) => void;
@@ -25,7 +25,7 @@ interface UploadRunner {
 export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
   const { store, getConnectionStatus, sendItem, onSent, onProblem } = options;
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
-  let isStopped = false;
+  const stopController = new AbortController();
 
   /** An item that waits for a retry holds back the later items of its transaction only. */
   function findNextItem(): UploadItem | undefined {
@@ -83,12 +83,12 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
 
   async function processItem(item: UploadItem): Promise<void> {
     store.setState({ activeItemId: item.id });
-    const errorCode = await sendItem(item).then(
+    const errorCode = await sendItem(item, stopController.signal).then(
       () => null,
       (error: unknown) => (error instanceof ApiError ? error.code : 'internal_error'),
     );
     // The next session's store now owns the storage.
-    if (isStopped) return;
+    if (stopController.signal.aborted) return;
 
     if (errorCode) {
       handleFailure(item.id, errorCode);
@@ -100,7 +100,8 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
   }
 
   function sendNextItem(): void {
-    if (isStopped || store.getState().activeItemId !== null || getConnectionStatus() === 'offline') return;
+    if (stopController.signal.aborted) return;
+    if (store.getState().activeItemId !== null || getConnectionStatus() === 'offline') return;
     const item = findNextItem();
     if (item) void processItem(item);
   }
@@ -123,7 +124,7 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
   return {
     resume,
     stop() {
-      isStopped = true;
+      stopController.abort();
       unsubscribe();
       cancelRetries();
     },

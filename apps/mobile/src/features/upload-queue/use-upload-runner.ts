@@ -12,11 +12,13 @@ import { createUploadQueue } from './upload-queue';
 import { startUploadRunner, type UploadProblem, type UploadRunnerOptions } from './upload-runner';
 import type { UploadItem } from './upload-store';
 
-async function sendItem(session: Session, item: UploadItem): Promise<void> {
+async function sendItem(session: Session, item: UploadItem, signal: AbortSignal): Promise<void> {
   const { api, services, queryClient } = session;
-  if (item.type === 'receipt')
-    addReceiptToCache(queryClient, await sendQueuedReceipt(api, services.files, item));
-  else applyTransaction(session, await updateComment(api, item.transactionId, item.comment));
+  if (item.type === 'receipt') {
+    addReceiptToCache(queryClient, await sendQueuedReceipt(api, services.files, item, signal));
+  } else {
+    applyTransaction(session, await updateComment(api, item.transactionId, item.comment));
+  }
 }
 
 function runUploads(session: Session, onProblem: UploadRunnerOptions['onProblem']): () => void {
@@ -24,7 +26,7 @@ function runUploads(session: Session, onProblem: UploadRunnerOptions['onProblem'
   const runner = startUploadRunner({
     store: session.getInstance(createUploadQueue).store,
     getConnectionStatus: () => selectConnectionStatus(connectivityStore.getState()),
-    sendItem: (item) => sendItem(session, item),
+    sendItem: (item, signal) => sendItem(session, item, signal),
     onSent(item) {
       if (item.type === 'receipt') void services.files.documents.deleteFile(item.path);
     },
