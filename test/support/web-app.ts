@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createFixtureSession } from '@corporate-card/dev/fixtures';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { launchBrowser } from './browser.ts';
-import { findFreePort } from './dev-server-process.ts';
+import { findFreePort } from './free-port.ts';
 import { readSignInCode } from './onboarding.ts';
 import { useTestServer } from './server.ts';
 
