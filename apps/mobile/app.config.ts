@@ -85,6 +85,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/exclude-from-backup.js',
+    './plugins/hide-from-recents.js',
   ],
 };
 

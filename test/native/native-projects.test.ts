@@ -97,6 +97,14 @@ describe('Android', () => {
     ]);
   });
 
+  test('the activity keeps its picture out of the app switcher', async () => {
+    const activity = await readProjectFile(
+      'android/app/src/main/java/com/example/corporatecard/MainActivity.kt',
+    );
+
+    expect(activity).toMatch(/super\.onCreate\(null\)\n.*\n.*setRecentsScreenshotEnabled\(false\)/);
+  });
+
   test('the manifest forbids backups', async () => {
     expect(await readManifest()).toContain('android:allowBackup="false"');
   });

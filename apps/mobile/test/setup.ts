@@ -8,6 +8,12 @@ jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRu
   installUIRuntimeBindings: () => undefined,
 }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+// Testing Library recognizes a switch only by the name of iOS's native component.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  default: (props) => require('react').createElement('RCTSwitch', { ...props, value: props.on }),
+  Commands: { setNativeValue: () => undefined },
+}));
 // Nothing is laid out here, so FlashList gets the sizes of a phone's list and of its rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -39,7 +39,8 @@ export function SwitchRow({
         ) : null}
       </View>
       <Switch
-        aria-label={title}
+        // Switch passes its props to the native view without translating aria-label.
+        accessibilityLabel={title}
         value={value}
         onValueChange={onValueChange}
         disabled={isDisabled || Boolean(disabledReason)}
