@@ -3,11 +3,9 @@ import type { Locale } from '@corporate-card/core/locales';
 import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import sharp, { type Sharp } from 'sharp';
 import { DomainError } from '../../../errors.ts';
-import { renderEInvoicePdf } from '../../extraction/e-invoice/render-e-invoice.ts';
 import { UnreadableReceiptError } from '../../extraction/extracted-receipt.ts';
 import { detectMimeType } from './detect-mime-type.ts';
 import { openImage } from './open-image.ts';
-import { renderPdfPage } from './render-pdf-page.ts';
 
 // Till receipts are long and narrow, so the height limit is far above the width limit.
 const MAX_SIZES = { thumbnail: { width: 360, height: 1080 }, page: { width: 2000, height: 6000 } };
@@ -31,14 +29,20 @@ export interface DecodedPage {
 /** An error loses its class between threads, so it is returned as data. */
 export type DecodingResult = DecodedPage | { errorCode: ErrorCode; message: string };
 
+// The PDF libraries are imported on first use: most receipts are photos, and each thread has its own copy.
+async function renderEInvoice({ content, locale }: DecodingTask): Promise<Uint8Array> {
+  const { renderEInvoicePdf } = await import('../../extraction/e-invoice/render-e-invoice.ts');
+  return renderEInvoicePdf(content, locale);
+}
+
 async function openPage(
   task: DecodingTask,
   mimeType: ReceiptMimeType,
 ): Promise<{ image: Sharp; pageCount: number }> {
   if (mimeType.startsWith('image/')) return { image: await openImage(task.content, mimeType), pageCount: 1 };
 
-  const pdf =
-    mimeType === 'application/xml' ? await renderEInvoicePdf(task.content, task.locale) : task.content;
+  const { renderPdfPage } = await import('./render-pdf-page.ts');
+  const pdf = mimeType === 'application/xml' ? await renderEInvoice(task) : task.content;
   const { image, pageCount } = await renderPdfPage(pdf, task.pageNumber, MAX_SIZES[task.size]);
   return { image: sharp(image), pageCount };
 }
