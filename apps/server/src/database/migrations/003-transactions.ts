@@ -63,7 +63,24 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on transactions (company_id, status, occurred_at, id) where status <> 'settled';
     create index on transactions (company_id, occurred_at, id) where is_receipt_missing;
     create index on transactions (holder_id, occurred_at, id) where is_receipt_missing;
-    create index on transactions using gin (company_id, merchant_search_text gin_trgm_ops);
+    create index on transactions (company_id, merchant_search_text);
+
+    create table company_merchants (
+      company_id uuid not null references companies,
+      search_text text not null,
+      primary key (company_id, search_text)
+    );
+    -- Without a pending list, no payment has to flush one and no search has to scan one.
+    create index on company_merchants using gin (company_id, search_text gin_trgm_ops) with (fastupdate = off);
+
+    create function add_company_merchant() returns trigger language plpgsql as $$
+    begin
+      insert into company_merchants values (new.company_id, new.merchant_search_text) on conflict do nothing;
+      return null;
+    end $$;
+
+    create trigger add_merchant after insert or update of merchant_search_text on transactions for each row
+      execute function add_company_merchant();
 
     create table missing_receipt_counts (
       holder_id uuid primary key references users,

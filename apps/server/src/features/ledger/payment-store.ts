@@ -21,6 +21,9 @@ import {
 } from './statements.ts';
 import { transactionChangedTopic, type TransactionChange } from './topics.ts';
 
+// Normalization can lengthen a name beyond the size of an index entry.
+const MAX_SEARCH_TEXT_LENGTH = 400;
+
 export interface PaymentCard {
   cardId: string;
   rootCardId: string;
@@ -92,7 +95,9 @@ function createSaveValues(
     paymentRef,
     currency,
     merchantCategory: getCategory(next.mcc),
-    merchantSearchText: normalizeSearchText(next.merchantName),
+    merchantSearchText: normalizeSearchText(next.merchantName)
+      .slice(0, MAX_SEARCH_TEXT_LENGTH)
+      .toWellFormed(),
   }));
   const entries = changes.flatMap(({ previous, next }) => {
     const { id: transactionId, holderId, rootCardId } = next;

@@ -4,7 +4,6 @@ import type {
   Transaction,
   TransactionSummary,
 } from '@corporate-card/core/schemas/transactions';
-import { normalizeSearchText } from '@corporate-card/core/search-text';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -13,6 +12,7 @@ import type { Actor } from '../access/actor.ts';
 import { resolveHolderFilter } from '../access/holder-filter.ts';
 import { getCardRow } from '../cards/card-queries.ts';
 import { countInboxReceipts } from '../inbox/extraction-queries.ts';
+import { createSearchCondition } from './merchant-search.ts';
 import { selectTransactions, toTransaction } from './transaction-queries.ts';
 
 const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
@@ -36,13 +36,8 @@ export async function listTransactions(
   }
   if (status) query = query.where('transactions.status', '=', status);
   if (missingReceipt) query = query.where('transactions.isReceiptMissing', '=', true);
-
-  // Normalized text contains no LIKE wildcard.
-  const searchTerms = normalizeSearchText(search).split(' ').filter(Boolean);
-  if (search.trim() && searchTerms.length === 0) {
-    query = query.where(sql`strpos(transactions.merchant_name, ${search.trim()})`, '>', 0);
-  }
-  for (const term of searchTerms) query = query.where('transactions.merchantSearchText', 'like', `%${term}%`);
+  if (search.trim())
+    query = query.where(await createSearchCondition(context.database, actor.companyId, search));
 
   if (cursor) {
     const [occurredAt, id] = decodeCursor(cursor, sortKeySchema);
