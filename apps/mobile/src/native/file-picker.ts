@@ -53,18 +53,25 @@ async function runImagePicker(pickImages: () => Promise<Image[]>): Promise<Picke
 }
 
 /** Cropping is a second step, so that its frame starts around the whole photo, whatever its shape. */
-async function pickAndCropPhoto(options: PhotoOptions): Promise<Image> {
-  const photo = await ImagePicker.openPicker(PHOTO_OPTIONS);
+function cropPhoto(photo: Image, options: PhotoOptions): Promise<Image> {
   return ImagePicker.openCropper({ ...getCropOptions(options, photo), path: toFileUri(photo.path) });
 }
 
+async function takeAndCropPhoto(options: PhotoOptions): Promise<Image> {
+  if (Platform.OS === 'ios') return ImagePicker.openCamera(getCropOptions(options, PORTRAIT_PHOTO_SIZE));
+
+  // Android keeps the uncropped photo, with its location, in a directory that `clean` does not delete.
+  const photo = await ImagePicker.openCamera(PHOTO_OPTIONS);
+  const deletePhoto = () => void ImagePicker.cleanSingle(photo.path).catch(() => undefined);
+  return cropPhoto(photo, options).finally(deletePhoto);
+}
+
 export const filePicker: FilePickerService = {
-  takePhoto: (options) =>
-    runImagePicker(async () => [await ImagePicker.openCamera(getCropOptions(options, PORTRAIT_PHOTO_SIZE))]),
+  takePhoto: (options) => runImagePicker(async () => [await takeAndCropPhoto(options)]),
 
   pickPhotos: ({ maxCount, ...options }) =>
     runImagePicker(async () => {
-      if (maxCount === 1) return [await pickAndCropPhoto(options)];
+      if (maxCount === 1) return [await cropPhoto(await ImagePicker.openPicker(PHOTO_OPTIONS), options)];
       return ImagePicker.openPicker({ ...PHOTO_OPTIONS, multiple: true, maxFiles: maxCount });
     }),
 

@@ -12,34 +12,37 @@ interface SheetContentProps {
   children?: ReactNode;
 }
 
-/** The body of a native form sheet that fits its content. It scrolls when the content exceeds the window. */
+/**
+ * The body of a native form sheet that fits its content. It scrolls when the content exceeds the window.
+ *
+ * The ScrollView must be the root. On iOS, Fabric flattens a wrapping View into its sibling, which
+ * react-native-screens treats as a header: it would move the ScrollView below the sheet's lower edge.
+ */
 export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <View style={styles.sheet}>
-      <ScrollView
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height - insets.top - MIN_TOP_GAP }}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
-      >
-        <View style={styles.header}>
-          <Text role="heading" variant="subtitle" weight={700}>
-            {title}
-          </Text>
-          {message ? <Text color="secondary">{message}</Text> : null}
-        </View>
-        {children}
-      </ScrollView>
-    </View>
+    <ScrollView
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.sheet, { maxHeight: height - insets.top - MIN_TOP_GAP }]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subtitle" weight={700}>
+          {title}
+        </Text>
+        {message ? <Text color="secondary">{message}</Text> : null}
+      </View>
+      {children}
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  sheet: { backgroundColor: colors.surface },
+  sheet: { flexGrow: 0, backgroundColor: colors.surface },
   content: { gap: 16, paddingTop: 28, paddingHorizontal: SCREEN_MARGIN },
   header: { gap: 8 },
 }));

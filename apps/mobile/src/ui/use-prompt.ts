@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 import { useSessionInstance } from '../session/SessionContext';
 import type { RadioOption } from './RadioGroup';
@@ -38,6 +39,7 @@ function usePrompt(): (prompt: Prompt) => Promise<string | null> {
     new Promise((resolve) => {
       store.getState().request?.resolve(null);
       store.setState({ request: { prompt, resolve } });
+      Keyboard.dismiss();
       navigation.navigate('Prompt');
     });
 }
