@@ -1,21 +1,17 @@
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
-// sharp requires the main thread to load it before any worker thread does.
-import sharp from 'sharp';
+import { Tinypool } from 'tinypool';
 
 const MAX_HEAP_SIZE_MB = 512;
-
-sharp.concurrency(1);
-sharp.cache(false);
+const SETUP_URL = new URL('./worker-process-setup.ts', import.meta.url);
 
 interface WorkerPoolOptions {
   /** A module whose default export runs one task. */
   workerUrl: URL;
-  threadCount: number;
+  processCount: number;
   idleTimeoutMs: number;
 }
 
-/** A task exceeded its time or the heap size, and its thread was terminated. */
+/** A task exceeded its time, or its process crashed, which is how it ends when it exceeds the heap size. */
 export class WorkerLimitError extends Error {
   readonly limit: 'time' | 'memory';
 
@@ -25,31 +21,39 @@ export class WorkerLimitError extends Error {
   }
 }
 
-/** Returns a function that runs a task in a worker thread. Threads start on demand. */
+/**
+ * Returns a function that runs a task in a child process, which starts on demand and ends when idle.
+ * Unlike a thread, a process returns all of its memory, and a crash in a native decoder ends only the task.
+ */
 export function createWorkerPool<Task, Result>({
   workerUrl,
-  threadCount,
+  processCount,
   idleTimeoutMs,
 }: WorkerPoolOptions): (task: Task, timeoutMs: number) => Promise<Result> {
-  const pool = new Piscina<Task, Result>({
+  const pool = new Tinypool({
     filename: workerUrl.href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: [`--max-old-space-size=${MAX_HEAP_SIZE_MB}`, `--import=${SETUP_URL.href}`],
+    env: process.env as Record<string, string>,
     minThreads: 0,
-    maxThreads: threadCount,
+    maxThreads: processCount,
     idleTimeout: idleTimeoutMs,
-    atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_SIZE_MB },
   });
+  // The pool reports the exit of an idle process here. The next task starts a new one.
+  pool.on('error', () => undefined);
   // Tasks wait here instead of in the pool, so that the timeout excludes the wait.
-  const limitConcurrency = pLimit(threadCount);
+  const limitConcurrency = pLimit(processCount);
 
   async function runTask(task: Task, timeoutMs: number): Promise<Result> {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
-      return await pool.run(task, { signal });
+      return (await pool.run(task, { signal })) as Result;
     } catch (cause) {
       if (signal.aborted) throw new WorkerLimitError('time', { cause });
-      const isOutOfMemory = (cause as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
-      throw isOutOfMemory ? new WorkerLimitError('memory', { cause }) : cause;
+      // The pool rejects with an Error of its own after a crash, and with a plain copy of an error of the task.
+      if (cause instanceof Error) throw new WorkerLimitError('memory', { cause });
+      throw Object.assign(new Error(), cause);
     }
   }
   return (task, timeoutMs) => limitConcurrency(runTask, task, timeoutMs);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { applyTextStyle, COLORS, CONTENT_WIDTH, PAGE, type TextStyle, toPrintableText } from './pdf-theme.ts';
 
 interface PdfColumn {
@@ -54,7 +53,7 @@ function drawRow(document: PDFKit.PDFDocument, cells: Cells, height: number): vo
 }
 
 /** Repeats the column titles on each page, and omits them if all are empty. */
-export async function drawTable(document: PDFKit.PDFDocument, table: PdfTable): Promise<void> {
+export function drawTable(document: PDFKit.PDFDocument, table: PdfTable): void {
   const { columns, rows, totalRow } = table;
   const titles = columns.map((column) => column.title);
 
@@ -64,7 +63,7 @@ export async function drawTable(document: PDFKit.PDFDocument, table: PdfTable): 
     drawRow(document, cells, measureRow(document, cells));
   }
 
-  async function addRow(texts: string[], style?: TextStyle): Promise<void> {
+  function addRow(texts: string[], style?: TextStyle): void {
     const cells = layOutCells(columns, texts, style);
     const height = measureRow(document, cells);
     if (document.y + height > document.page.maxY()) {
@@ -72,11 +71,9 @@ export async function drawTable(document: PDFKit.PDFDocument, table: PdfTable): 
       drawTitles();
     }
     drawRow(document, cells, height);
-    // Layout is synchronous. Yield after each row so that a long table does not delay other requests.
-    await setImmediate();
   }
 
   drawTitles();
-  for (const row of rows) await addRow(row);
-  if (totalRow) await addRow(totalRow, 'strong');
+  for (const row of rows) addRow(row);
+  if (totalRow) addRow(totalRow, 'strong');
 }

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import type { Locale } from '@corporate-card/core/locales';
 import PDFDocument from 'pdfkit';
 import { drawTable, type PdfTable } from './pdf-table.ts';
@@ -86,7 +85,7 @@ function drawSignatures(document: PDFKit.PDFDocument, labels: string[]): void {
   }
 }
 
-async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise<void> {
+function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): void {
   switch (block.type) {
     case 'highlight':
       drawHighlight(document, block.label, block.value, block.note);
@@ -104,10 +103,10 @@ async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise
       drawSignatures(document, block.labels);
       break;
     case 'table':
-      await drawTable(document, block);
+      drawTable(document, block);
       break;
     case 'fields':
-      await drawTable(document, {
+      drawTable(document, {
         columns: [
           { title: '', weight: 1, style: 'label' },
           { title: '', weight: 2.4 },
@@ -117,13 +116,12 @@ async function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): Promise
   }
 }
 
-async function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): Promise<void> {
+function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): void {
   const pageCount = document.bufferedPageRange().count;
   const y = PAGE.height - PAGE.margin;
   // An explicit height keeps PDFKit from starting a new page for text inside the bottom margin.
   const line = { width: CONTENT_WIDTH, height: 10, ellipsis: true };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    await setImmediate();
     document.switchToPage(pageIndex);
     applyTextStyle(document, 'caption')
       .text(toPrintableText(title), PAGE.margin, y, { ...line, width: CONTENT_WIDTH * 0.75 })
@@ -131,7 +129,10 @@ async function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfC
   }
 }
 
-/** Renders an A4 document in the product's look. Text wraps, and blocks continue across pages. */
+/**
+ * Renders an A4 document in the product's look. Text wraps, and blocks continue across pages.
+ * The layout blocks the event loop, so call it in a worker process.
+ */
 export async function renderPdf(content: PdfContent): Promise<Buffer> {
   const document = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -148,9 +149,9 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
     const minHeight = block.type === 'note' || followsHeading ? 0 : MIN_BLOCK_HEIGHT;
     document.y += followsHeading ? 4 : BLOCK_GAP;
     if (document.y + minHeight > document.page.maxY()) document.addPage();
-    await drawBlock(document, block);
+    drawBlock(document, block);
   }
-  await drawFooters(document, content);
+  drawFooters(document, content);
 
   document.end();
   return buffer(document);

@@ -68,11 +68,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check ((status = 'failed') = (failure is not null))
     );
     create index on export_items (export_id, posted_at, id) where status = 'pending';
-    create index on export_items (company_id, posted_at) where status = 'failed';
+    create index on export_items (company_id, posted_at, id) where status = 'failed';
 
     create index on transactions (company_id, settled_at, id)
       include (amount_minor, exported_at, is_receipt_missing) where settled_at is not null;
-    create index on transactions (company_id, settled_at, id) where settled_at is not null and exported_at is null;
+    -- A page of one status reads only that status, however few of the month's transactions have it.
+    create index on transactions (company_id, is_receipt_missing, settled_at, id)
+      where settled_at is not null and exported_at is null;
+    create index on transactions (company_id, settled_at, id) where exported_at is not null;
 
     -- id is a name-based UUID (version 3), so that credits and transactions share one id space.
     create view cashback_credits as

@@ -22,5 +22,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create trigger update_statement_total after insert on ledger_entries for each row
       when (new.type in ('capture', 'refund', 'cashback_credit', 'repayment'))
       execute function update_statement_total();
+
+    -- The months whose end was announced to the jobs.
+    create table closed_statements (
+      company_id uuid not null references companies,
+      month text not null,
+      primary key (company_id, month)
+    );
   `.execute(database);
 }

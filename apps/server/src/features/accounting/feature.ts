@@ -2,7 +2,6 @@ import type { Feature } from '../../feature.ts';
 import { defineJob } from '../../jobs/definitions.ts';
 import { sendExportEmail } from './exports/export-email.ts';
 import { registerExportRoutes } from './exports/routes.ts';
-import { runExport } from './exports/run-export.ts';
 import { resumeRateLimitedExports, startScheduledExports } from './exports/scheduled-exports.ts';
 import { exportBatchDueTopic, exportEmailDueTopic } from './exports/topics.ts';
 import { registerAccountingRoutes } from './routes.ts';
@@ -23,7 +22,11 @@ export const accountingFeature: Feature = {
       topic: exportBatchDueTopic,
       concurrency: 2,
       queueOptions: { expireInSeconds: MAX_BATCH_DURATION_SECONDS },
-      run: (context, { exportId }) => runExport(context, exportId),
+      async run(context, { exportId }) {
+        // The exporters load PDF and image libraries, which the API process does not need.
+        const { runExport } = await import('./exports/run-export.ts');
+        await runExport(context, exportId);
+      },
     }),
     defineJob({ name: 'send-export-email', topic: exportEmailDueTopic, run: sendExportEmail }),
   ],

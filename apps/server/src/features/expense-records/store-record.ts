@@ -5,7 +5,8 @@ import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import type { ServerContext } from '../../context.ts';
 import { formatLongDate } from '../../date-texts.ts';
 import { DomainError } from '../../errors.ts';
-import { renderPdf, type PdfBlock } from '../../pdf/render-pdf.ts';
+import { renderPdfInWorker } from '../../pdf/render-pdf-in-worker.ts';
+import type { PdfBlock } from '../../pdf/render-pdf.ts';
 import type { Actor } from '../access/actor.ts';
 import { toReceipt } from '../receipts/receipt-queries.ts';
 import { storeReceipt } from '../receipts/store-receipt.ts';
@@ -59,7 +60,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
   const issueDate = getCalendarDate(earlierRecord?.createdAt ?? clock.now(), timeZone);
   const paymentDate = getCalendarDate(new Date(transaction.occurredAt), timeZone);
 
-  const content = await renderPdf({
+  const content = await renderPdfInWorker({
     ...record.createContent({
       transaction,
       locale,

@@ -3,17 +3,17 @@ import { createWorkerPool, WorkerLimitError } from '../../worker-pool.ts';
 import type { ExtractionResult } from './extracted-receipt.ts';
 import type { ExtractionTask } from './extraction-worker.ts';
 
-export const EXTRACTION_THREAD_COUNT = Math.ceil(availableParallelism() / 4);
+export const EXTRACTION_PROCESS_COUNT = Math.ceil(availableParallelism() / 4);
 const EXTRACTION_TIMEOUT_MS = 90_000;
 
 const runInWorker = createWorkerPool<ExtractionTask, ExtractionResult>({
   workerUrl: new URL('./extraction-worker.ts', import.meta.url),
-  threadCount: EXTRACTION_THREAD_COUNT,
-  // A thread holds two OCR models, and WebAssembly memory never shrinks.
+  processCount: EXTRACTION_PROCESS_COUNT,
+  // A process holds two OCR models, and WebAssembly memory never shrinks.
   idleTimeoutMs: 60_000,
 });
 
-/** Reads a receipt file in a worker thread. The thread is terminated after timeoutMs. */
+/** Reads a receipt file in a worker process. The process is terminated after timeoutMs. */
 export async function extractReceipt(
   task: ExtractionTask,
   timeoutMs = EXTRACTION_TIMEOUT_MS,

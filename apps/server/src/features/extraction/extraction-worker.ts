@@ -20,7 +20,7 @@ async function extractFile({ content, mimeType, latestDate }: ExtractionTask): P
   return extractImages([await toGrayImage(await openImage(content, mimeType))], latestDate);
 }
 
-/** The entry point of an extraction thread. */
+/** The entry point of an extraction process. */
 export default async function runExtractionTask(task: ExtractionTask): Promise<ExtractionResult> {
   try {
     const receipt = await extractFile(task);

@@ -11,7 +11,7 @@ const PARSING_TIMEOUT_MS = 60_000;
 
 const parseInWorker = createWorkerPool<ParsingTask, ParsedEmail>({
   workerUrl: new URL('./parsing-worker.ts', import.meta.url),
-  threadCount: 1,
+  processCount: 1,
   idleTimeoutMs: 5 * 60_000,
 });
 

@@ -7,7 +7,7 @@ import {
 import { idParamsSchema, pageQuerySchema } from '@corporate-card/core/schemas/primitives';
 import type { Feature } from '../../feature.ts';
 import { defineJob } from '../../jobs/definitions.ts';
-import { EXTRACTION_THREAD_COUNT } from '../extraction/extract-receipt.ts';
+import { EXTRACTION_PROCESS_COUNT } from '../extraction/extract-receipt.ts';
 import { transactionChangedTopic } from '../ledger/topics.ts';
 import { receiptStoredTopic } from '../receipts/topics.ts';
 import { attachWaitingReceipt } from './attach-automatically.ts';
@@ -53,7 +53,7 @@ export const inboxFeature: Feature = {
     defineJob({
       name: 'process-receipt',
       topic: receiptStoredTopic,
-      concurrency: EXTRACTION_THREAD_COUNT,
+      concurrency: EXTRACTION_PROCESS_COUNT,
       run: (context, { receiptId }) => processReceipt(context, receiptId),
     }),
     defineJob({

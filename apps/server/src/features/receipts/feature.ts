@@ -14,7 +14,7 @@ import type { Api } from '../../http/api.ts';
 import type { Actor } from '../access/actor.ts';
 import { getTransaction } from '../transactions/transaction-queries.ts';
 import { deleteReceipt } from './delete-receipt.ts';
-import { FILE_EXTENSIONS, getThumbnailPath, renderReceiptPage } from './receipt-files.ts';
+import { FILE_EXTENSIONS, getThumbnailPath, getReceiptPage } from './receipt-files.ts';
 import { getAccessibleReceipt, listTransactionReceipts, toReceipt } from './receipt-queries.ts';
 import { receiveUpload } from './receive-upload.ts';
 import { updateComment } from './update-comment.ts';
@@ -110,7 +110,7 @@ function registerFileRoutes(api: Api, context: ServerContext): void {
     },
     async ({ actor, params }, reply) => {
       const receipt = await getAccessibleReceipt(context, actor, params.id);
-      const jpeg = await renderReceiptPage(context, receipt, params.pageNumber);
+      const jpeg = await getReceiptPage(context, receipt, params.pageNumber);
       return reply.type('image/jpeg').send(jpeg);
     },
   );

@@ -2,6 +2,7 @@ import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { createNotFoundError } from '../../errors.ts';
+import { getCachedFile } from '../../integrations/file-storage/cached-file.ts';
 import { decodePage } from './decoding/decode-page.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 
@@ -33,17 +34,22 @@ export function getThumbnailPath(storagePath: string): string {
   return `${storagePath}.thumbnail.jpg`;
 }
 
-/** Returns an upright JPEG without metadata, for every receipt type. pageNumber starts at 1. */
-export async function renderReceiptPage(
-  { fileStorage }: ServerContext,
+/**
+ * Returns an upright JPEG without metadata, for every receipt type. pageNumber starts at 1.
+ * A page is rendered on its first use and stored beside the receipt.
+ */
+export async function getReceiptPage(
+  context: ServerContext,
   receipt: Pick<ReceiptRow, 'id' | 'storagePath' | 'pageCount' | 'locale'>,
   pageNumber: number,
 ): Promise<Uint8Array> {
-  if (pageNumber > receipt.pageCount)
-    throw createNotFoundError('Page', `${pageNumber} of receipt ${receipt.id}`);
-  return limitRenderings(async () => {
-    const content = await fileStorage.readFile(receipt.storagePath);
-    const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale: receipt.locale });
+  const { id, storagePath, pageCount, locale } = receipt;
+  if (pageNumber > pageCount) throw createNotFoundError('Page', `${pageNumber} of receipt ${id}`);
+
+  async function renderPage(): Promise<Uint8Array> {
+    const content = await context.fileStorage.readFile(storagePath);
+    const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale });
     return jpeg;
-  });
+  }
+  return getCachedFile(context, `${storagePath}.page-${pageNumber}.jpg`, () => limitRenderings(renderPage));
 }

@@ -5,7 +5,13 @@ import {
   statementSchema,
 } from '@corporate-card/core/schemas/statements';
 import type { Feature } from '../../feature.ts';
-import { createStatementFile } from './statement-file.ts';
+import { defineJob } from '../../jobs/definitions.ts';
+import {
+  announceClosedStatements,
+  prerenderStatement,
+  statementClosedTopic,
+} from './prerender-statements.ts';
+import { getStatementFile } from './statement-file.ts';
 import { listStatements } from './statement-summaries.ts';
 
 export const statementsFeature: Feature = {
@@ -25,7 +31,7 @@ export const statementsFeature: Feature = {
       '/statements/:month/:format',
       { config, schema: { params: statementFileParamsSchema, querystring: statementFileQuerySchema } },
       async (request, reply) => {
-        const { name, contentType, content } = await createStatementFile(context, request.actor, {
+        const { name, contentType, content } = await getStatementFile(context, request.actor, {
           ...request.params,
           ...request.query,
         });
@@ -36,4 +42,13 @@ export const statementsFeature: Feature = {
       },
     );
   },
+  jobs: [
+    defineJob({
+      name: 'prerender-statement',
+      topic: statementClosedTopic,
+      concurrency: 1,
+      run: prerenderStatement,
+    }),
+  ],
+  schedules: [{ name: 'announce-closed-statements', cron: '10 * * * *', run: announceClosedStatements }],
 };

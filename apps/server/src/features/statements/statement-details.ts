@@ -1,10 +1,8 @@
 import { getFirstDateOfMonth, getLastDateOfMonth } from '@corporate-card/core/periods';
 import type { Address } from '@corporate-card/core/schemas/primitives';
 import type { Statement } from '@corporate-card/core/schemas/statements';
-import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { createNotFoundError } from '../../errors.ts';
-import { calculateStatements } from './statement-summaries.ts';
+import { getStatement } from './statement-summaries.ts';
 
 const ENTRY_TYPES = ['capture', 'refund', 'cashback_credit', 'repayment'] as const;
 
@@ -17,9 +15,17 @@ export interface StatementDetails {
   createdAt: Date;
 }
 
-async function listEntries(database: Database, companyId: string, month: string) {
+export function selectMonthEntries(database: Database, companyId: string, month: string) {
   return database
     .selectFrom('ledgerEntries as entries')
+    .where('entries.companyId', '=', companyId)
+    .where('entries.postedDate', '>=', getFirstDateOfMonth(month))
+    .where('entries.postedDate', '<=', getLastDateOfMonth(month))
+    .where('entries.type', 'in', ENTRY_TYPES);
+}
+
+async function listEntries(database: Database, companyId: string, month: string) {
+  return selectMonthEntries(database, companyId, month)
     .leftJoin('transactions', 'transactions.id', 'entries.transactionId')
     .leftJoin('cards', 'cards.id', 'transactions.cardId')
     .leftJoin('users', 'users.id', 'transactions.holderId')
@@ -32,10 +38,6 @@ async function listEntries(database: Database, companyId: string, month: string)
     ])
     .select(['merchantName', 'originalAmountMinor', 'originalCurrency'])
     .select(['cards.last4 as cardLast4', 'users.fullName as holderName'])
-    .where('entries.companyId', '=', companyId)
-    .where('entries.postedDate', '>=', getFirstDateOfMonth(month))
-    .where('entries.postedDate', '<=', getLastDateOfMonth(month))
-    .where('entries.type', 'in', ENTRY_TYPES)
     .orderBy('entries.postedDate')
     .orderBy('entries.id')
     .$narrowType<{ type: (typeof ENTRY_TYPES)[number] }>()
@@ -43,22 +45,22 @@ async function listEntries(database: Database, companyId: string, month: string)
 }
 
 export async function getStatementDetails(
-  context: ServerContext,
+  database: Database,
   companyId: string,
   month: string,
+  createdAt: Date,
 ): Promise<StatementDetails> {
-  const createdAt = context.clock.now();
   // One snapshot keeps the totals equal to the entries while the current month receives payments.
-  const snapshot = context.database.transaction().setIsolationLevel('repeatable read');
-  return snapshot.execute(async (database) => {
-    const statements = await calculateStatements(database, companyId, createdAt);
-    const statement = statements.find((candidate) => candidate.month === month);
-    if (!statement) throw createNotFoundError('Statement', month);
-    const company = await database
-      .selectFrom('companies')
-      .select(['name', 'address'])
-      .where('id', '=', companyId)
-      .executeTakeFirstOrThrow();
-    return { statement, company, entries: await listEntries(database, companyId, month), createdAt };
-  });
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (snapshot) => {
+      const statement = await getStatement(snapshot, companyId, month, createdAt);
+      const company = await snapshot
+        .selectFrom('companies')
+        .select(['name', 'address'])
+        .where('id', '=', companyId)
+        .executeTakeFirstOrThrow();
+      return { statement, company, entries: await listEntries(snapshot, companyId, month), createdAt };
+    });
 }

@@ -4,6 +4,7 @@ import type { Statement } from '@corporate-card/core/schemas/statements';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { LedgerEntryType } from '../../database/types.ts';
+import { createNotFoundError } from '../../errors.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 
@@ -36,11 +37,7 @@ function summarizeMonth(totals: MonthTotal[], month: string, openingBalanceMinor
 }
 
 /** Returns a statement for each month since the company's registration, newest first. */
-export async function calculateStatements(
-  database: Database,
-  companyId: string,
-  now: Date,
-): Promise<Statement[]> {
+async function calculateStatements(database: Database, companyId: string, now: Date): Promise<Statement[]> {
   const { currency, timeZone, createdAt } = await database
     .selectFrom('companies')
     .select(['currency', 'timeZone', 'createdAt'])
@@ -69,6 +66,18 @@ export async function calculateStatements(
     });
   }
   return statements.reverse();
+}
+
+export async function getStatement(
+  database: Database,
+  companyId: string,
+  month: string,
+  now: Date,
+): Promise<Statement> {
+  const statements = await calculateStatements(database, companyId, now);
+  const statement = statements.find((candidate) => candidate.month === month);
+  if (!statement) throw createNotFoundError('Statement', month);
+  return statement;
 }
 
 export async function listStatements(

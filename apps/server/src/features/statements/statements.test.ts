@@ -5,8 +5,9 @@ import {
 import { readCsv } from '@corporate-card/test/support/accounting/export-readers';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { extractText } from 'unpdf';
-import { expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { getCompanyCredit, postCompanyEntry } from '../ledger/company-balance.ts';
+import { MIN_PRERENDERED_ENTRY_COUNT } from './prerender-statements.ts';
 
 const server = useTestServer();
 
@@ -30,6 +31,16 @@ async function createCompanyWithTwoMonths() {
 
   server.clock.set('2027-03-01T10:00:00Z');
   return company;
+}
+
+async function postRepayment(companyId, reference, postedAt) {
+  await postCompanyEntry(server.context.database, {
+    companyId,
+    type: 'repayment',
+    creditedMinor: 1_00,
+    reference,
+    postedAt,
+  });
 }
 
 async function listStatements({ admin }, query = '') {
@@ -116,4 +127,55 @@ test('has no statement for a future month', async () => {
   const { admin } = await createAccountingCompany(server);
 
   expect(await admin.get('/statements/2027-02/pdf')).toMatchObject({ status: 404 });
+});
+
+describe('stored files', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  function spyOnWrites() {
+    return vi.spyOn(server.context.fileStorage, 'writeFile');
+  }
+
+  test('renders a closed month once for concurrent and later downloads', async () => {
+    const { admin } = await createCompanyWithTwoMonths();
+    const writeFile = spyOnWrites();
+
+    await Promise.all([admin.get('/statements/2027-02/pdf'), admin.get('/statements/2027-02/pdf')]);
+    await admin.get('/statements/2027-02/pdf');
+
+    expect(writeFile).toHaveBeenCalledOnce();
+  });
+
+  test('serves a statement that cannot be stored', async () => {
+    const { admin } = await createCompanyWithTwoMonths();
+    spyOnWrites().mockRejectedValue(new Error('The disk is full'));
+
+    expect(await admin.get('/statements/2027-02/csv')).toMatchObject({ status: 200 });
+  });
+
+  test('includes an entry that committed after the first download', async () => {
+    const { admin, companyId } = await createCompanyWithTwoMonths();
+    await admin.get('/statements/2027-02/csv');
+    await postRepayment(companyId, 'SEPA 2', new Date('2027-02-28T22:59:59.999Z'));
+
+    const { body } = await admin.get('/statements/2027-02/csv');
+
+    expect(readCsv(body).at(-1)).toMatchObject({ Description: 'SEPA 2' });
+  });
+
+  test('stores a long statement when its month has ended', async () => {
+    const company = await createAccountingCompany(server, { settings: null });
+    await createPurchaseWithoutReceipt(company);
+    for (let index = 0; index < MIN_PRERENDERED_ENTRY_COUNT; index++) {
+      await postRepayment(company.companyId, `SEPA ${index}`, server.clock.now());
+    }
+    server.clock.set('2027-02-01T00:10:00+01:00');
+    await server.runJobs();
+    const writeFile = spyOnWrites();
+
+    const { status } = await company.admin.get('/statements/2027-01/pdf');
+
+    expect(status).toBe(200);
+    expect(writeFile).not.toHaveBeenCalled();
+  });
 });

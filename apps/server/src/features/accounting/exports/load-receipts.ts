@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../../context.ts';
 import { FileNotFoundError } from '../../../integrations/file-storage/file-storage.ts';
-import { renderReceiptPage } from '../../receipts/receipt-files.ts';
+import { getReceiptPage } from '../../receipts/receipt-files.ts';
 import { listTransactionReceipts, type ReceiptRow } from '../../receipts/receipt-queries.ts';
 import { type ReceiptDocument, UnreadableReceiptError } from '../exporters/receipt-pdfs.ts';
 
@@ -13,7 +13,7 @@ async function loadDocuments(context: ServerContext, receipt: ReceiptRow): Promi
   // A PDF can hold neither HEIC nor XML as a page, so it gets the pages that the apps show.
   const pages: ReceiptDocument[] = [];
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
-    const jpeg = await renderReceiptPage(context, receipt, pageNumber);
+    const jpeg = await getReceiptPage(context, receipt, pageNumber);
     const hasOriginal = mimeType === 'application/xml' && pageNumber === 1;
     pages.push({
       format: 'image',

@@ -14,7 +14,7 @@ export interface RecognizedText {
 // A single block keeps a label at the left margin on the same line as its amount at the right margin.
 const SEGMENTATION_MODES = { line: Tesseract.PSM.SINGLE_LINE, page: Tesseract.PSM.SINGLE_BLOCK };
 
-// These threads end with the thread that started them.
+// These threads end with the process that started them.
 const ocrWorkers = new Map<OcrLanguage, Promise<Tesseract.Worker>>();
 
 async function createOcrWorker(language: OcrLanguage): Promise<Tesseract.Worker> {

@@ -7,8 +7,8 @@ const DECODING_TIMEOUT_MS = 30_000;
 
 const runInWorker = createWorkerPool<DecodingTask, DecodingResult>({
   workerUrl: new URL('./decoding-worker.ts', import.meta.url),
-  // Half of the cores stay free for authorizations, and half of libuv's four threads for files and passwords.
-  threadCount: availableParallelism() >= 4 ? 2 : 1,
+  // Half of the cores stay free for authorizations.
+  processCount: availableParallelism() >= 4 ? 2 : 1,
   idleTimeoutMs: 5 * 60_000,
 });
 
@@ -21,7 +21,7 @@ async function runTask(task: DecodingTask): Promise<DecodingResult> {
   }
 }
 
-/** Identifies and decodes a file in a worker thread. Rejects with the DomainError that names its defect. */
+/** Identifies and decodes a file in a worker process. Rejects with the DomainError that names its defect. */
 export async function decodePage(task: DecodingTask): Promise<DecodedPage> {
   const result = await runTask(task);
   if ('errorCode' in result) throw new DomainError(result.errorCode, result.message);

@@ -26,7 +26,7 @@ export interface DecodedPage {
   jpeg: Uint8Array;
 }
 
-/** An error loses its class between threads, so it is returned as data. */
+/** An error loses its class between processes, so it is returned as data. */
 export type DecodingResult = DecodedPage | { errorCode: ErrorCode; message: string };
 
 // The PDF libraries are imported on first use: most receipts are photos, and each thread has its own copy.

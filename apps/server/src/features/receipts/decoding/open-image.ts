@@ -3,6 +3,10 @@ import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import sharp, { type Sharp } from 'sharp';
 import { DomainError } from '../../../errors.ts';
 
+// Each image is read once, and the other cores stay free for authorizations.
+sharp.cache(false);
+sharp.concurrency(1);
+
 function assertPixelCount({ width, height }: { width: number; height: number }): void {
   if (width * height > MAX_RECEIPT_PIXEL_COUNT) {
     throw new DomainError(
