@@ -5,7 +5,7 @@ import {
   getStatementDueDate,
 } from '@corporate-card/core/periods';
 import { creditDueCashback } from '@corporate-card/server/features/cashback/credit-cashback';
-import { recordRepayment } from '@corporate-card/server/features/operator/record-repayment';
+import { recordRepayment } from '@corporate-card/server/features/operator/repayments';
 import { calculateStatements } from '@corporate-card/server/features/statements/statement-summaries';
 import type { DevServer } from '../dev-server.ts';
 import type { DemoCompany } from './demo-company.ts';

@@ -8,7 +8,7 @@ import {
   type CardIssuer,
   type IssuerCardRef,
   type NewIssuerCard,
-  type NewIssuerCardholder,
+  type IssuerCardholder,
 } from '@corporate-card/server/integrations/card-issuer';
 import type { StateStore } from '../state-store.ts';
 
@@ -20,6 +20,7 @@ export type AvailabilityMode = 'available' | 'slow' | 'unreachable';
 
 interface FakeCard {
   status: 'active' | 'inactive' | 'terminated';
+  issuerCardholderId: string;
   expiresAt: string;
   replacesIssuerCardId: string | null;
 }
@@ -57,53 +58,66 @@ export class FakeCardIssuer implements CardIssuer {
     this.#clock = clock;
   }
 
-  async checkAvailability(): Promise<void> {
-    if (this.availability === 'unreachable') throw new Error('The fake issuer is set to unreachable');
-    if (this.availability === 'slow') await sleep(SLOW_RESPONSE_MS, undefined, { ref: false });
+  checkAvailability(): Promise<void> {
+    return this.#handleCall(() => Promise.resolve());
   }
 
-  async createCardholder({ idempotencyKey }: NewIssuerCardholder) {
-    await this.checkAvailability();
-    return { issuerCardholderId: `ich_${idempotencyKey}` };
+  async createCardholder(cardholder: IssuerCardholder) {
+    const issuerCardholderId = `ich_${cardholder.userId}_${cardholder.nameOnCard}`;
+    await this.updateCardholder(issuerCardholderId, cardholder);
+    return { issuerCardholderId };
   }
 
-  async createCard({ cardId, type, replacesIssuerCardId }: NewIssuerCard) {
-    await this.checkAvailability();
+  updateCardholder(issuerCardholderId: string, cardholder: IssuerCardholder): Promise<void> {
+    return this.#handleCall(() => this.#store.setValue(issuerCardholderId, cardholder));
+  }
+
+  async createCard({ cardId, issuerCardholderId, type, replacesIssuerCardId }: NewIssuerCard) {
     const issuerCardId = getIssuerCardId(cardId);
     const expiresAt = this.#clock.now();
     expiresAt.setUTCFullYear(expiresAt.getUTCFullYear() + VALIDITY_YEARS);
-    await this.#store.initializeValue<FakeCard>(issuerCardId, {
-      status: type === 'virtual' ? 'active' : 'inactive',
-      expiresAt: expiresAt.toISOString(),
-      replacesIssuerCardId,
-    });
+    await this.#handleCall(() =>
+      this.#store.initializeValue<FakeCard>(issuerCardId, {
+        status: type === 'virtual' ? 'active' : 'inactive',
+        issuerCardholderId,
+        expiresAt: expiresAt.toISOString(),
+        replacesIssuerCardId,
+      }),
+    );
     return { issuerCardId, last4: deriveCardSecrets(issuerCardId).number.slice(-4) };
   }
 
-  async activateCard(card: IssuerCardRef): Promise<void> {
-    await this.setStatus(card, 'active');
+  activateCard(card: IssuerCardRef): Promise<void> {
+    return this.setStatus(card, 'active');
   }
 
-  async setStatus({ issuerCardId }: IssuerCardRef, status: 'active' | 'locked'): Promise<void> {
-    const card = await this.#getOpenCard(issuerCardId);
-    await this.#store.setValue(issuerCardId, {
-      ...card,
-      status: status === 'active' ? 'active' : 'inactive',
+  setStatus({ issuerCardId }: IssuerCardRef, status: 'active' | 'locked'): Promise<void> {
+    return this.#handleCall(async () => {
+      const card = await this.#getOpenCard(issuerCardId);
+      await this.#store.setValue(issuerCardId, {
+        ...card,
+        status: status === 'active' ? 'active' : 'inactive',
+      });
     });
   }
 
   /** The fake enforces no limit of its own. */
   async setMonthlyLimit({ issuerCardId }: IssuerCardRef): Promise<void> {
-    await this.#getOpenCard(issuerCardId);
+    await this.#handleCall(() => this.#getOpenCard(issuerCardId));
   }
 
-  async terminateCard({ issuerCardId }: IssuerCardRef): Promise<void> {
-    await this.checkAvailability();
-    await this.#store.setValue(issuerCardId, { ...(await this.getCard(issuerCardId)), status: 'terminated' });
+  terminateCard({ issuerCardId }: IssuerCardRef): Promise<void> {
+    return this.#handleCall(async () => {
+      await this.#store.setValue(issuerCardId, {
+        ...(await this.getCard(issuerCardId)),
+        status: 'terminated',
+      });
+    });
   }
 
   async revealDetails({ issuerCardId }: IssuerCardRef): Promise<CardDetails> {
-    const expiresAt = new Date((await this.#getOpenCard(issuerCardId)).expiresAt);
+    const card = await this.#handleCall(() => this.#getOpenCard(issuerCardId));
+    const expiresAt = new Date(card.expiresAt);
     return {
       ...deriveCardSecrets(issuerCardId),
       expiryMonth: expiresAt.getUTCMonth() + 1,
@@ -113,7 +127,7 @@ export class FakeCardIssuer implements CardIssuer {
 
   /** No simulated payment asks for a PIN, so the fake does not keep it. */
   async setPin({ issuerCardId }: IssuerCardRef): Promise<void> {
-    await this.#getOpenCard(issuerCardId);
+    await this.#handleCall(() => this.#getOpenCard(issuerCardId));
   }
 
   async createWalletProvisioning(): Promise<WalletProvisioning> {
@@ -127,8 +141,16 @@ export class FakeCardIssuer implements CardIssuer {
     return card;
   }
 
+  /** A slow call takes effect at once and responds late. The fake sends no event that would report a late effect. */
+  async #handleCall<Result>(runOperation: () => Promise<Result>): Promise<Result> {
+    const { availability } = this;
+    if (availability === 'unreachable') throw new Error('The fake issuer is set to unreachable');
+    const result = await runOperation();
+    if (availability === 'slow') await sleep(SLOW_RESPONSE_MS, undefined, { ref: false });
+    return result;
+  }
+
   async #getOpenCard(issuerCardId: string): Promise<FakeCard> {
-    await this.checkAvailability();
     const card = await this.getCard(issuerCardId);
     if (card.status === 'terminated') throw new IssuerRejectedError(`Card ${issuerCardId} is terminated`);
     return card;

@@ -4,6 +4,7 @@ import type { Shipment } from '@corporate-card/core/schemas/cards';
 import type { Clock } from '@corporate-card/server/clock';
 import { createNotFoundError, DomainError } from '@corporate-card/server/errors';
 import { sumAmounts } from '@corporate-card/server/features/ledger/payment';
+import type { IssuerCardholder } from '@corporate-card/server/integrations/card-issuer';
 import type {
   AuthorizationDecision,
   AuthorizationEvent,
@@ -199,6 +200,12 @@ export class IssuerSimulator {
       estimatedDeliveryAt: new Date(this.#clock.now().getTime() + DELIVERY_DURATION_MS).toISOString(),
     };
     await this.#handlers.onCardEvent({ type: 'shipment', issuerCardId: getIssuerCardId(card.id), shipment });
+  }
+
+  /** The issuer's record of the card's holder, to whose phone number it would send 3-D Secure codes. */
+  async getCardholder(card: { id: string }) {
+    const { issuerCardholderId } = await this.#issuer.getCard(getIssuerCardId(card.id));
+    return this.#store.getValue<IssuerCardholder>(issuerCardholderId);
   }
 
   #createSettlement(card: { id: string }, payment: SimulatedPayment) {

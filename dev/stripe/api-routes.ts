@@ -87,6 +87,10 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
   api.get('/pin-keys', () => ({ key_id: 'mock-key', jwk: publicKey.export({ format: 'jwk' }) }));
 
   api.post<ObjectRoute>('/v1/issuing/cardholders', ({ body }) => state.addObject(createCardholder(body)));
+  api.post<ObjectRoute>('/v1/issuing/cardholders/:id', ({ params, body }) => {
+    if ('name' in body) throw new StripeApiError(400, 'Received unknown parameter: name');
+    return Object.assign(state.getObject(params.id), body);
+  });
   api.post<ObjectRoute>('/v1/issuing/cards', ({ body }) => state.addObject(createCard(state, body)));
   api.get<ObjectRoute>('/v1/issuing/cards', ({ query }) =>
     createList('/v1/issuing/cards', state.listObjects('issuing.card'), query),

@@ -125,6 +125,14 @@ export class StripeSimulator {
     );
   }
 
+  getCardholder({ issuerCardId }: CardRef) {
+    const cardholder = this.#state.getCard(issuerCardId).cardholder as {
+      phone_number: string;
+      individual: { last_name: string };
+    };
+    return { phoneNumber: cardholder.phone_number, lastName: cardholder.individual.last_name };
+  }
+
   async emitEvent(type: string, object: StripeObject): Promise<void> {
     const event = this.#state.addEvent(type, object);
     if (!this.isDeliveringEvents) return;

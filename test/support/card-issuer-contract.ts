@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { IssuerRejectedError } from '@corporate-card/server/integrations/card-issuer';
 import { expect, test } from 'vitest';
-import { enrollTestDevice, TEST_ADDRESS } from './fixtures.ts';
+import { createTestCard, enrollTestDevice, TEST_ADDRESS } from './fixtures.ts';
 import { createTestAccount } from './ledger.ts';
 
 /** Declares the tests that every CardIssuer must pass, in both directions, with `server.issuer` as its network. */
 export function testCardIssuerContract(server) {
-  test('createCard with the same cardId returns the same card', async () => {
+  test('createCard with the same arguments returns the same card', async () => {
     const { cardIssuer } = server.context;
     const { issuerCardholderId } = await cardIssuer.createCardholder({
-      idempotencyKey: randomUUID(),
+      userId: randomUUID(),
       issuerAccountId: null,
       nameOnCard: 'Lena Brandt',
       firstName: 'Lena',
@@ -28,6 +28,19 @@ export function testCardIssuerContract(server) {
     };
 
     expect(await cardIssuer.createCard(card)).toEqual(await cardIssuer.createCard(card));
+  });
+
+  test("a changed phone number and name reach each of the user's cardholders", async () => {
+    const account = await createTestAccount(server);
+    const secondCard = await createTestCard(account, { nameOnCard: 'L. Brandt' });
+
+    await account.holder.patch('/me', { phoneNumber: '0171 2345678', lastName: 'Keller' });
+    await server.runJobs();
+
+    const expectedDetails = { phoneNumber: '+491712345678', lastName: 'Keller' };
+    expect(
+      await Promise.all([account.card, secondCard].map((card) => server.issuer.getCardholder(card))),
+    ).toMatchObject([expectedDetails, expectedDetails]);
   });
 
   test('terminateCard can be repeated', async () => {

@@ -5,7 +5,7 @@ import {
   getCompanyCredit,
 } from '@corporate-card/server/features/ledger/company-balance';
 import { findLedgerMismatches } from '@corporate-card/server/features/ledger/verify-ledger';
-import { recordRepayment } from '@corporate-card/server/features/operator/record-repayment';
+import { recordRepayment } from '@corporate-card/server/features/operator/repayments';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
 import { useTestServer } from '../../support/server.ts';

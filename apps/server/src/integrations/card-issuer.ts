@@ -18,8 +18,8 @@ export interface IssuerCardRef extends IssuerAccountRef {
   issuerCardId: string;
 }
 
-export interface NewIssuerCardholder extends IssuerAccountRef {
-  idempotencyKey: string;
+export interface IssuerCardholder extends IssuerAccountRef {
+  userId: string;
   nameOnCard: string;
   firstName: string;
   lastName: string;
@@ -30,7 +30,7 @@ export interface NewIssuerCardholder extends IssuerAccountRef {
 }
 
 export interface NewIssuerCard extends IssuerAccountRef {
-  /** The id of the Card. Repeating it returns the same issuer card. */
+  /** The id of the Card. */
   cardId: string;
   issuerCardholderId: string;
   type: CardType;
@@ -43,12 +43,14 @@ export interface NewIssuerCard extends IssuerAccountRef {
 
 /**
  * Calls from the server to the issuer; issuer-events.ts defines the other direction.
- * Each method is idempotent. It throws IssuerRejectedError for a request that cannot succeed;
- * any other error means that the issuer is unavailable.
+ * Each method is idempotent for equal arguments. It throws IssuerRejectedError for a request that cannot
+ * succeed; any other error means that the issuer is unavailable.
  */
 export interface CardIssuer {
   checkAvailability: () => Promise<void>;
-  createCardholder: (cardholder: NewIssuerCardholder) => Promise<{ issuerCardholderId: string }>;
+  createCardholder: (cardholder: IssuerCardholder) => Promise<{ issuerCardholderId: string }>;
+  /** Updates the legal name, the contact details and the language. The printed name cannot change. */
+  updateCardholder: (issuerCardholderId: string, cardholder: IssuerCardholder) => Promise<void>;
   /** A virtual card is created active, a physical card inactive. */
   createCard: (card: NewIssuerCard) => Promise<{ issuerCardId: string; last4: string }>;
   activateCard: (card: IssuerCardRef) => Promise<void>;

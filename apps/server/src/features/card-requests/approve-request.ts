@@ -6,8 +6,7 @@ import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { getEffectiveLimit } from '../cards/card-limit.ts';
-import type { CardRow } from '../cards/card-queries.ts';
-import { publishCardChange, writeCardChange } from '../cards/change-card.ts';
+import { lockCardRow, publishCardChange, writeCardChange } from '../cards/change-card.ts';
 import { createCard } from '../cards/create-card.ts';
 import { createCardUpdate } from '../cards/update-card.ts';
 import { lockOpenRequest, writeDecision } from './close-request.ts';
@@ -32,33 +31,25 @@ async function approveHigherLimit(
   const now = context.clock.now();
   const limits =
     duration === 'permanent' ? { monthlyLimitMinor: limitMinor } : { temporaryLimitMinor: limitMinor };
-  const update = createCardUpdate(actor, limits, now);
-  function getValues(card: CardRow) {
-    const values = update.getValues(card);
+  const decision = {
+    status: 'approved',
+    approvedLimitMinor: limitMinor,
+    approvedDuration: duration,
+    cardId,
+    decisionNote: note,
+  } as const;
+
+  const card = await context.database.transaction().execute(async (transaction) => {
+    // A termination also locks the card before its request.
+    const oldCard = await lockCardRow(transaction, cardId, now);
+    await writeDecision(transaction, actor, id, decision, now);
     // An approval must not lower a limit that has been raised since the request.
     assertLimitIsHigher(
       'limitMinor',
       limitMinor,
-      getEffectiveLimit(card, getCalendarMonth(now, actor.timeZone)),
+      getEffectiveLimit(oldCard, getCalendarMonth(now, actor.timeZone)),
     );
-    return values;
-  }
-
-  const card = await context.database.transaction().execute(async (transaction) => {
-    await writeDecision(
-      transaction,
-      actor,
-      id,
-      {
-        status: 'approved',
-        approvedLimitMinor: limitMinor,
-        approvedDuration: duration,
-        cardId,
-        decisionNote: note,
-      },
-      now,
-    );
-    return writeCardChange(transaction, cardId, { ...update, getValues }, now);
+    return writeCardChange(transaction, cardId, createCardUpdate(actor, limits, now), now);
   });
   publishCardChange(context, card);
 }

@@ -74,11 +74,17 @@ export async function rejectRequest(
   return loadRequest(database, id);
 }
 
-function updateOpenToWithdrawn(transaction: Database, closedAt: Date) {
-  return transaction
+/** The caller publishes the change. */
+export async function withdrawOpenRequests(
+  transaction: Database,
+  filter: { id: string } | { holderId: string } | { cardId: string },
+  closedAt: Date,
+): Promise<void> {
+  await transaction
     .updateTable('cardRequests')
     .set({ status: 'withdrawn', closedAt })
-    .where('status', '=', 'open');
+    .where((where) => where.and({ ...filter, status: 'open' }))
+    .execute();
 }
 
 export async function withdrawRequest(
@@ -93,12 +99,8 @@ export async function withdrawRequest(
 
   await database.transaction().execute(async (transaction) => {
     await lockOpenRequest(transaction, id, clock.now());
-    await updateOpenToWithdrawn(transaction, clock.now()).where('id', '=', id).execute();
+    await withdrawOpenRequests(transaction, { id }, clock.now());
   });
   publishRequestChange(context, actor.companyId, holderId);
   return loadRequest(database, id);
-}
-
-export async function withdrawOpenRequests(transaction: Database, holderId: string, at: Date): Promise<void> {
-  await updateOpenToWithdrawn(transaction, at).where('holderId', '=', holderId).execute();
 }

@@ -6,6 +6,7 @@ import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { assertHolder, assertNotTerminated } from '../cards/card-guards.ts';
 import { getCard } from '../cards/card-queries.ts';
+import { lockCardRow } from '../cards/change-card.ts';
 import { getTransaction } from '../transactions/transaction-queries.ts';
 import { assertLimitIsHigher } from './request-guards.ts';
 import { notifyAdminsOfRequest, publishRequestChange } from './request-notifications.ts';
@@ -24,7 +25,6 @@ async function getCardColumns(context: ServerContext, actor: Actor, input: Creat
   const { cardId, transactionId } = input;
   const card = await getCard(context, actor, cardId);
   assertHolder(actor, card);
-  assertNotTerminated(card);
   assertLimitIsHigher('requestedLimitMinor', input.requestedLimitMinor, card.effectiveLimitMinor);
   if (transactionId) {
     const { holderId } = await getTransaction(context, actor, transactionId);
@@ -66,6 +66,9 @@ async function insertRequest(
   await context.database.transaction().execute(async (transaction) => {
     // Serializes the holder's requests, so that the quota holds under concurrency.
     await transaction.selectFrom('users').where('id', '=', holderId).forNoKeyUpdate().execute();
+    // The lock makes a concurrent termination wait, and then withdraw this request.
+    if (input.kind === 'higher_limit')
+      assertNotTerminated(await lockCardRow(transaction, input.cardId, createdAt));
     const inserted = await transaction
       .insertInto('cardRequests')
       .values({ id, companyId, holderId, kind, requestedLimitMinor, reason, createdAt, ...cardColumns })

@@ -44,7 +44,9 @@ export async function applyCardEvent(context: ServerContext, event: CardEvent): 
   if (!card) throw createNotFoundError('Issuer card', event.issuerCardId);
 
   if (event.type === 'status' && event.status === 'active') {
-    if (card.status !== 'active') await enqueueMessage(database, cardSyncTopic, { cardId: card.id });
+    if (card.status !== 'active') {
+      await enqueueMessage(database, cardSyncTopic, { cardId: card.id, mustResendStatus: true });
+    }
     return;
   }
   await changeCard(context, card.id, { ...toCardChange(event), actorId: null });

@@ -148,6 +148,15 @@ test('a slow issuer is reported as unavailable', async () => {
   expect((await holder.get('/issuer/status')).body).toEqual({ isAvailable: false });
 });
 
+test('a slow issuer applies a lock before the timeout, so the lock cannot undo a later unlock', async () => {
+  const account = await createAccount();
+  server.cardIssuer.availability = 'slow';
+
+  void server.cardIssuer.setStatus(account.card, 'locked');
+
+  await expect.poll(account.getIssuerStatus, { timeout: 3_000 }).toBe('inactive');
+});
+
 describe('termination', () => {
   test.each(['lock', 'unlock'])('is final: %s is rejected', async (action) => {
     const { admin, holder, path } = await createAccount();
@@ -236,6 +245,16 @@ describe('reconciliation keeps the more restrictive state', () => {
       expect((await account.getCard()).status).toBe(expectedStatus);
     },
   );
+
+  test('a limit change does not activate a card that was just locked at the issuer', async () => {
+    const account = await createAccount();
+    await account.admin.patch(account.path, { monthlyLimitMinor: 200_00 });
+    await server.cardIssuer.setStatus(account.card, 'locked');
+
+    await server.runJobs();
+
+    expect(await account.getIssuerStatus()).toBe('inactive');
+  });
 
   test('a locked card that is active at the issuer is locked there again', async () => {
     const account = await createAccount();

@@ -45,7 +45,7 @@ async function enableCard(
     });
   } catch (error) {
     // The issuer may have enabled the card.
-    await enqueueMessage(context.database, cardSyncTopic, { cardId: card.id });
+    await enqueueMessage(context.database, cardSyncTopic, { cardId: card.id, mustResendStatus: true });
     throw error;
   }
 }

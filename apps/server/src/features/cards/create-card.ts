@@ -1,15 +1,13 @@
-import { createHash } from 'node:crypto';
 import type { Shipment } from '@corporate-card/core/schemas/cards';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
-import { enqueueMessage } from '../../jobs/outbox.ts';
 import type { Actor } from '../access/actor.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { callIssuer } from './call-issuer.ts';
 import type { CardRow } from './card-queries.ts';
 import { publishCardChange } from './change-card.ts';
-import { cardSyncTopic } from './topics.ts';
+import { ensureIssuerCardholder, loadHolderDetails } from './issuer-cardholders.ts';
 
 const PENDING_SHIPMENT: Shipment = {
   status: 'pending',
@@ -31,55 +29,23 @@ interface CreateCardOptions {
   beforeCommit?: (transaction: Database) => Promise<void>;
 }
 
-async function getEligibleHolder({ database }: ServerContext, companyId: string, holderId: string) {
-  const holder = await database
+async function assertCanHoldCard(
+  { database }: ServerContext,
+  companyId: string,
+  holderId: string,
+): Promise<void> {
+  const { status, companyStatus } = await database
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['firstName', 'lastName', 'email', 'phoneNumber', 'locale', 'users.status', 'issuerAccountId'])
-    .select(['companies.status as companyStatus', 'companies.address as billingAddress'])
+    .select(['users.status', 'companies.status as companyStatus'])
     .where('users.id', '=', holderId)
     .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  if (!holder) throw createNotFoundError('holderId: Employee', holderId);
-
-  const { status, companyStatus, ...details } = holder;
+    .executeTakeFirstOrThrow(() => createNotFoundError('holderId: Employee', holderId));
   if (companyStatus !== 'approved') {
     throw new DomainError('company_not_approved', `Company ${companyId} is not approved yet`);
   }
   if (status !== 'active')
     throw new DomainError('holder_not_active', `holderId: Employee ${holderId} is ${status}`);
-  return details;
-}
-
-type Holder = Awaited<ReturnType<typeof getEligibleHolder>>;
-
-async function ensureIssuerCardholder(
-  { database, cardIssuer }: ServerContext,
-  card: NewCard,
-  holder: Holder,
-) {
-  const key = { userId: card.holderId, nameOnCard: card.nameOnCard };
-  const stored = await database
-    .selectFrom('issuerCardholders')
-    .select('issuerCardholderId')
-    .where((expression) => expression.and(key))
-    .executeTakeFirst();
-  if (stored) return stored.issuerCardholderId;
-
-  const cardholder = { ...holder, nameOnCard: card.nameOnCard };
-  // An issuer rejects a key that is reused with other parameters, such as a corrected phone number.
-  const idempotencyKey = createHash('sha256')
-    .update(JSON.stringify([card.holderId, cardholder]))
-    .digest('hex');
-  const { issuerCardholderId } = await callIssuer(
-    cardIssuer.createCardholder({ ...cardholder, idempotencyKey }),
-  );
-  await database
-    .insertInto('issuerCardholders')
-    .values({ ...key, issuerCardholderId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  return issuerCardholderId;
 }
 
 function getInitialStatus(card: NewCard) {
@@ -89,32 +55,39 @@ function getInitialStatus(card: NewCard) {
     : ({ status: 'active' } as const);
 }
 
-/** Creates the card at the issuer, then stores it. Both steps are idempotent for the card's id. */
+async function createIssuerCard(
+  context: ServerContext,
+  { currency }: Actor,
+  card: NewCard,
+  replacedCard?: CardRow,
+) {
+  const { id: cardId, type, monthlyLimitMinor, shippingAddress } = card;
+  const { issuerAccountId, firstName, lastName } = await loadHolderDetails(context.database, card.holderId);
+  const issuerCardholderId = await ensureIssuerCardholder(context, card.holderId, card.nameOnCard);
+  return callIssuer(
+    context.cardIssuer.createCard({
+      cardId,
+      issuerAccountId,
+      issuerCardholderId,
+      type,
+      currency,
+      monthlyLimitMinor,
+      shipping: shippingAddress && { name: `${firstName} ${lastName}`, address: shippingAddress },
+      replacesIssuerCardId: replacedCard?.terminatedReason === 'lost' ? replacedCard.issuerCardId : null,
+    }),
+  );
+}
+
+/** Creates the card at the issuer, then stores it. Both steps are idempotent. */
 export async function createCard(
   context: ServerContext,
   actor: Actor,
   card: NewCard,
   { replacedCard, beforeCommit }: CreateCardOptions = {},
-) {
-  const { companyId, currency, userId: actorId } = actor;
-  const { id: cardId, type, monthlyLimitMinor, shippingAddress } = card;
-  const holder = await getEligibleHolder(context, companyId, card.holderId);
-  const issuerCardholderId = await ensureIssuerCardholder(context, card, holder);
-  const issuerCard = await callIssuer(
-    context.cardIssuer.createCard({
-      cardId,
-      issuerAccountId: holder.issuerAccountId,
-      issuerCardholderId,
-      type,
-      currency,
-      monthlyLimitMinor,
-      shipping: shippingAddress && {
-        name: `${holder.firstName} ${holder.lastName}`,
-        address: shippingAddress,
-      },
-      replacesIssuerCardId: replacedCard?.terminatedReason === 'lost' ? replacedCard.issuerCardId : null,
-    }),
-  );
+): Promise<void> {
+  const { companyId, userId: actorId } = actor;
+  await assertCanHoldCard(context, companyId, card.holderId);
+  const issuerCard = await createIssuerCard(context, actor, card, replacedCard);
 
   const at = context.clock.now();
   await context.database.transaction().execute(async (transaction) => {
@@ -126,26 +99,15 @@ export async function createCard(
       .executeTakeFirst();
     if (!inserted) return;
 
-    await beforeCommit?.(transaction);
-    const auditFields = { companyId, actorId, at };
     await recordAuditEvent(transaction, {
-      ...auditFields,
-      cardId,
+      companyId,
+      actorId,
+      cardId: card.id,
       action: 'card.issued',
       newValues: inserted,
+      at,
     });
-    if (!replacedCard) return;
-
-    const newValues = { replacementCardId: cardId };
-    await recordAuditEvent(transaction, {
-      ...auditFields,
-      cardId: replacedCard.id,
-      action: 'card.replaced',
-      newValues,
-    });
-    // The issuer does not know the inherited lock and temporary limit yet.
-    await enqueueMessage(transaction, cardSyncTopic, { cardId });
+    await beforeCommit?.(transaction);
   });
   publishCardChange(context, { ...card, companyId });
-  if (replacedCard) publishCardChange(context, replacedCard);
 }

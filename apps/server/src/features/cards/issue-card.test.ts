@@ -144,6 +144,21 @@ describe('updating', () => {
     ]);
   });
 
+  test("a temporary limit that equals last month's is audited", async () => {
+    server.clock.set('2027-01-20T12:00:00Z');
+    const { admin, card } = await createTestAccount(server, { monthlyLimitMinor: 100_00 });
+    await admin.patch(`/cards/${card.id}`, { temporaryLimitMinor: 500_00 });
+    server.clock.set('2027-02-20T12:00:00Z');
+
+    await admin.patch(`/cards/${card.id}`, { temporaryLimitMinor: 500_00 });
+
+    expect((await admin.get(`/cards/${card.id}/history`)).body.items[0]).toMatchObject({
+      at: expect.stringContaining('2027-02-20'),
+      oldValues: { temporaryLimitMinor: null },
+      newValues: { temporaryLimitMinor: 500_00 },
+    });
+  });
+
   test('a temporary limit ends with the month', async () => {
     server.clock.set('2027-01-31T12:00:00Z');
     const account = await createTestAccount(server, { monthlyLimitMinor: 100_00 });

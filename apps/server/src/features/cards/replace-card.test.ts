@@ -105,3 +105,14 @@ test.each([
     expect(issuerCard.replacesIssuerCardId).toBe(isLinked ? account.card.issuerCardId : null);
   },
 );
+
+test('the holder is notified of a replacement that an admin orders', async () => {
+  const { admin, holder, card } = await createTestAccount(server);
+  await holder.put('/devices/push-token', { platform: 'ios', token: holder.id });
+  await holder.post(`/cards/${card.id}/terminate`, { reason: 'lost' });
+
+  await admin.post(`/cards/${card.id}/replacement`);
+  await server.runJobs();
+
+  expect(server.pushSender.listPushes(holder.id)).toMatchObject([{ title: 'You have a new card' }]);
+});

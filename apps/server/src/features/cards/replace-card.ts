@@ -2,10 +2,15 @@ import { createHash } from 'node:crypto';
 import type { Card, ReplaceCardInput } from '@corporate-card/core/schemas/cards';
 import type { ServerContext } from '../../context.ts';
 import { DomainError } from '../../errors.ts';
+import { enqueueMessage } from '../../jobs/outbox.ts';
 import { assertAdmin, type Actor } from '../access/actor.ts';
+import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { notifyCardIssued } from '../notifications/card-notifications.ts';
 import { getCard, getCardRow } from './card-queries.ts';
+import { publishCardChange } from './change-card.ts';
 import { createCard } from './create-card.ts';
 import { syncCardStatus } from './sync-card.ts';
+import { cardSyncTopic } from './topics.ts';
 
 /** A name-based UUID (version 8), so that concurrent and repeated requests create the same card. */
 function deriveReplacementId(cardId: string): string {
@@ -50,6 +55,22 @@ export async function replaceCard(
     allowedCategories: card.allowedCategories,
     shippingAddress: card.shippingAddress && (input.shippingAddress ?? card.shippingAddress),
   };
-  await createCard(context, actor, replacement, { replacedCard: card });
+  await createCard(context, actor, replacement, {
+    replacedCard: card,
+    async beforeCommit(transaction) {
+      await recordAuditEvent(transaction, {
+        companyId: actor.companyId,
+        actorId: actor.userId,
+        cardId: id,
+        action: 'card.replaced',
+        newValues: { replacementCardId: replacement.id },
+        at: context.clock.now(),
+      });
+      // The issuer does not know the inherited lock and temporary limit yet.
+      await enqueueMessage(transaction, cardSyncTopic, { cardId: replacement.id, mustResendStatus: false });
+      await notifyCardIssued(transaction, actor.userId, replacement);
+    },
+  });
+  publishCardChange(context, card);
   return getCard(context, actor, replacement.id);
 }

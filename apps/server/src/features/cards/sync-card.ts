@@ -45,9 +45,11 @@ async function syncCardLimit(context: ServerContext, cardId: string): Promise<vo
 export const syncCardJob = defineJob({
   name: 'sync-card',
   topic: cardSyncTopic,
+  // Retries every minute for two days.
   queueOptions: { retryLimit: 3000, retryDelayMax: 60 },
-  async run(context, { cardId }) {
-    await syncCardStatus(context, cardId);
+  async run(context, { cardId, mustResendStatus }) {
+    const { isStatusConfirmed } = await loadCard(context, cardId);
+    if (mustResendStatus || !isStatusConfirmed) await syncCardStatus(context, cardId);
     await syncCardLimit(context, cardId);
   },
 });

@@ -49,7 +49,7 @@ async function writeEmployeeUpdate(
   await assertActiveAdminExists(transaction, companyId);
   if (newValues.status === 'disabled') {
     await revokeUserSessions(transaction, { userId: id, revokedAt: at });
-    await withdrawOpenRequests(transaction, id, at);
+    await withdrawOpenRequests(transaction, { holderId: id }, at);
   }
   await recordAuditEvent(transaction, {
     companyId,

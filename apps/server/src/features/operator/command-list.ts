@@ -1,7 +1,7 @@
 import { approveCompanyCommand } from './commands/approve-company.ts';
 import { importPerksCommand } from './commands/import-perks.ts';
 import { listCompaniesCommand } from './commands/list-companies.ts';
-import { recordRepaymentCommand } from './commands/record-repayment.ts';
+import { correctRepaymentCommand, recordRepaymentCommand } from './commands/repayments.ts';
 import { setCashbackRateCommand } from './commands/set-cashback-rate.ts';
 import { setCreditLimitCommand } from './commands/set-credit-limit.ts';
 import { verifyLedgerCommand } from './commands/verify-ledger.ts';
@@ -13,6 +13,7 @@ export const OPERATOR_COMMANDS: OperatorCommand[] = [
   setCreditLimitCommand,
   setCashbackRateCommand,
   recordRepaymentCommand,
+  correctRepaymentCommand,
   importPerksCommand,
   verifyLedgerCommand,
 ];

@@ -4,6 +4,7 @@ import { createNotFoundError, DomainError } from '../../errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { enqueueApprovalEmails } from './approval-email.ts';
 import type { OperatorContext } from './operator-command.ts';
+import { publishCompanyChange } from './publish-company-change.ts';
 
 interface CompanyTerms extends Pick<Company, 'status' | 'cashbackBasisPoints'> {
   creditLimitMinor: number;
@@ -34,11 +35,6 @@ async function changeTerms(transaction: Database, change: TermsChange): Promise<
   return oldValues;
 }
 
-function publishTermsChange({ liveEvents }: OperatorContext, companyId: string): void {
-  liveEvents.publishChange({ type: 'invalidation', topic: 'profile', audience: 'company', companyId });
-  liveEvents.publishChange({ type: 'invalidation', topic: 'cashback', audience: 'company', companyId });
-}
-
 export async function approveCompany(
   context: OperatorContext,
   companyId: string,
@@ -54,7 +50,7 @@ export async function approveCompany(
     if (status === 'approved') throw new DomainError('conflict', `Company ${companyId} is already approved`);
     await enqueueApprovalEmails(transaction, companyId);
   });
-  publishTermsChange(context, companyId);
+  publishCompanyChange(context, companyId);
 }
 
 /** Returns the previous credit limit. */
@@ -78,7 +74,7 @@ export async function setCreditLimit(
     }
     return terms;
   });
-  publishTermsChange(context, companyId);
+  publishCompanyChange(context, companyId);
   return oldTerms.creditLimitMinor;
 }
 
@@ -96,6 +92,6 @@ export async function setCashbackRate(
       at: context.clock.now(),
     }),
   );
-  publishTermsChange(context, companyId);
+  publishCompanyChange(context, companyId);
   return oldTerms.cashbackBasisPoints;
 }

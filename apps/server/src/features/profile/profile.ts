@@ -4,11 +4,15 @@ import type { NotificationSettings } from '@corporate-card/core/schemas/notifica
 import type { UpdateProfileInput } from '@corporate-card/core/schemas/profile';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import { enqueueMessage } from '../../jobs/outbox.ts';
 import type { Actor } from '../access/actor.ts';
+import { cardholderSyncTopic } from '../cards/topics.ts';
 import { getUserSearchText } from '../companies/user-search-text.ts';
 import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { normalizePhoneNumber } from './phone-number.ts';
 import { publishProfileChange } from './publish-profile-change.ts';
+
+const FIELDS_KNOWN_TO_ISSUER = ['firstName', 'lastName', 'phoneNumber', 'locale'] as const;
 
 function toNotificationSettings(mutedKinds: string[]): NotificationSettings {
   const entries = NOTIFICATION_KINDS.map((kind) => [kind, !mutedKinds.includes(kind)]);
@@ -50,7 +54,12 @@ export async function updateProfile(
       })
       .where('id', '=', actor.userId)
       .execute();
-    return getProfile(transaction, actor);
+
+    const newProfile = await getProfile(transaction, actor);
+    if (FIELDS_KNOWN_TO_ISSUER.some((field) => newProfile.user[field] !== profile.user[field])) {
+      await enqueueMessage(transaction, cardholderSyncTopic, { userId: actor.userId });
+    }
+    return newProfile;
   });
   publishProfileChange(context, actor);
   if (changes.firstName ?? changes.lastName) publishEmployeeChange(context, actor.companyId);

@@ -1,13 +1,13 @@
 import { PRINTED_NAME_PATTERN, transliterateName } from '@corporate-card/core/printed-name';
 import type { Address } from '@corporate-card/core/schemas/primitives';
 import type Stripe from 'stripe';
-import type { NewIssuerCard, NewIssuerCardholder } from '../card-issuer.ts';
+import type { NewIssuerCard, IssuerCardholder } from '../card-issuer.ts';
 
 // Stripe's month starts at midnight UTC, so it can contain spend of two of the company's months.
 const FALLBACK_LIMIT_FACTOR = 2;
 
-function toAddressParams({ postalCode, ...address }: Address) {
-  return { ...address, postal_code: postalCode };
+function toAddressParams({ line1, line2, postalCode, city, country }: Address) {
+  return { line1, line2, postal_code: postalCode, city, country };
 }
 
 /** A card without explicit limits gets Stripe's default of 500 a day. */
@@ -18,22 +18,30 @@ export function toSpendingControls(monthlyLimitMinor: number) {
 }
 
 /** Stripe accepts only Latin names. For another script, the name on the card is their Latin spelling. */
-function toIndividualParams({ firstName, lastName, nameOnCard }: NewIssuerCardholder) {
+function toIndividualParams({ firstName, lastName, nameOnCard }: IssuerCardholder) {
   const names = { first_name: transliterateName(firstName), last_name: transliterateName(lastName) };
   if (Object.values(names).every((name) => PRINTED_NAME_PATTERN.test(name))) return names;
   const [firstPart = nameOnCard, ...otherParts] = nameOnCard.split(' ');
   return { first_name: firstPart, last_name: otherParts.join(' ') || firstPart };
 }
 
-export function toCardholderParams(cardholder: NewIssuerCardholder): Stripe.Issuing.CardholderCreateParams {
+/** The fields that can also be updated. */
+export function toCardholderDetailParams(cardholder: IssuerCardholder) {
   return {
-    type: 'individual',
-    name: cardholder.nameOnCard,
     email: cardholder.email,
     phone_number: cardholder.phoneNumber ?? undefined,
     individual: toIndividualParams(cardholder),
     billing: { address: toAddressParams(cardholder.billingAddress) },
     preferred_locales: [cardholder.locale],
+  };
+}
+
+export function toCardholderParams(cardholder: IssuerCardholder): Stripe.Issuing.CardholderCreateParams {
+  return {
+    ...toCardholderDetailParams(cardholder),
+    type: 'individual',
+    name: cardholder.nameOnCard,
+    metadata: { user_id: cardholder.userId },
   };
 }
 

@@ -1,8 +1,14 @@
+import { createHash } from 'node:crypto';
 import type { WalletProvisioning } from '@corporate-card/core/schemas/cards';
 import Stripe from 'stripe';
 import { IssuerRejectedError, type CardIssuer, type IssuerCardRef } from '../card-issuer.ts';
 import { encryptPin } from './encrypt-pin.ts';
-import { toCardholderParams, toCardParams, toSpendingControls } from './request-params.ts';
+import {
+  toCardholderDetailParams,
+  toCardholderParams,
+  toCardParams,
+  toSpendingControls,
+} from './request-params.ts';
 import type { StripeSettings } from './settings.ts';
 
 // Every open card screen asks for the availability, and Stripe allows 100 reads a second.
@@ -17,6 +23,11 @@ const WALLET_REASONS: Record<string, UnavailableReason> = {
 
 function toRequestOptions({ issuerAccountId }: { issuerAccountId: string | null }): Stripe.RequestOptions {
   return issuerAccountId ? { stripeAccount: issuerAccountId } : {};
+}
+
+/** Stripe rejects a key that is reused with other parameters, such as a corrected limit or address. */
+function deriveIdempotencyKey(params: object): string {
+  return createHash('sha256').update(JSON.stringify(params)).digest('hex');
 }
 
 async function mapRejection<Result>(request: Promise<Result>): Promise<Result> {
@@ -53,17 +64,21 @@ export function createStripeCardIssuer(stripe: Stripe, settings: StripeSettings)
     },
 
     async createCardholder(cardholder) {
-      const options = {
-        ...toRequestOptions(cardholder),
-        idempotencyKey: `cardholder-${cardholder.idempotencyKey}`,
-      };
-      const { id } = await mapRejection(cardholders.create(toCardholderParams(cardholder), options));
+      const params = toCardholderParams(cardholder);
+      const options = { ...toRequestOptions(cardholder), idempotencyKey: deriveIdempotencyKey(params) };
+      const { id } = await mapRejection(cardholders.create(params, options));
       return { issuerCardholderId: id };
     },
 
+    async updateCardholder(issuerCardholderId, cardholder) {
+      const params = toCardholderDetailParams(cardholder);
+      await mapRejection(cardholders.update(issuerCardholderId, params, toRequestOptions(cardholder)));
+    },
+
     async createCard(card) {
-      const options = { ...toRequestOptions(card), idempotencyKey: `card-${card.cardId}` };
-      const { id, last4 } = await mapRejection(cards.create(toCardParams(card), options));
+      const params = toCardParams(card);
+      const options = { ...toRequestOptions(card), idempotencyKey: deriveIdempotencyKey(params) };
+      const { id, last4 } = await mapRejection(cards.create(params, options));
       return { issuerCardId: id, last4 };
     },
 

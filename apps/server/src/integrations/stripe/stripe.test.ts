@@ -49,6 +49,24 @@ describe('requests', () => {
     ).toHaveLength(1);
   });
 
+  test('a card whose response was never stored can be issued again with another limit', async () => {
+    const company = await createTestCompany(server);
+    const { cardIssuer } = server.context;
+    const issuerCardholderId = getStripeCard(await createTestCard(company)).cardholder.id;
+    const id = randomUUID();
+    await cardIssuer.createCard({
+      cardId: id,
+      issuerCardholderId,
+      type: 'virtual',
+      currency: 'EUR',
+      monthlyLimitMinor: 100_00,
+    });
+
+    const card = await createTestCard(company, { id, monthlyLimitMinor: 200_00 });
+
+    expect(getStripeCard(card).spending_controls.spending_limits[0].amount).toBe(400_00);
+  });
+
   test('each name on a card has its own cardholder, which is reused', async () => {
     const company = await createTestCompany(server);
 
