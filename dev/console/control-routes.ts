@@ -1,5 +1,5 @@
 import { COMPANY_CURRENCIES } from '@corporate-card/core/currencies';
-import { idSchema } from '@corporate-card/core/schemas/primitives';
+import { idSchema, timeZoneSchema } from '@corporate-card/core/schemas/primitives';
 import type { Api } from '@corporate-card/server/http/api';
 import pLimit from 'p-limit';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ const companyOptionsSchema = z.object({
   cashbackBasisPoints: z.int().min(0).max(10_000).optional(),
   creditLimitMinor: z.int().min(0).optional(),
   currency: z.enum(COMPANY_CURRENCIES).optional(),
-  timeZone: z.enum(['UTC', ...Intl.supportedValuesOf('timeZone')], 'Expected an IANA time zone').optional(),
+  timeZone: timeZoneSchema.optional(),
   cardholderCount: z.int().min(0).max(10_000).optional(),
 });
 

@@ -58,3 +58,15 @@ test('a payment with an unknown card answers 404', async () => {
 
   expect(response.status).toBe(404);
 });
+
+test('a JSON content type without a body counts as no body', async () => {
+  const response = await client.sendRequest('POST', '/companies', undefined, {
+    'content-type': 'application/json',
+  });
+
+  expect(response.status).toBe(200);
+});
+
+test('a company can be in Asia/Kolkata, which Intl lists under another name', async () => {
+  expect((await client.post('/companies', { timeZone: 'Asia/Kolkata' })).status).toBe(200);
+});

@@ -97,7 +97,7 @@ describe('registration', () => {
     expect(await receiveEmails(server, email)).toMatchObject([{ subject: 'Bestätige deine E-Mail-Adresse' }]);
   });
 
-  test.each(['Mars/Olympus', '+01:00'])('rejects the time zone %s', async (timeZone) => {
+  test.each(['Mars/Olympus', '+01:00', 'BST'])('rejects the time zone %s', async (timeZone) => {
     const response = await submitTestRegistration(server, createUniqueEmail(), { company: { timeZone } });
 
     expect(response.body).toEqual({
@@ -209,6 +209,32 @@ describe('invitations', () => {
     expect((await acceptInvitation(newToken)).status).toBe(204);
   });
 
+  test.each([
+    { ageHours: 7 * 24 - 1, isInvitationExpired: false },
+    { ageHours: 7 * 24 + 1, isInvitationExpired: true },
+  ])(
+    'isInvitationExpired is $isInvitationExpired after $ageHours hours',
+    async ({ ageHours, isInvitationExpired }) => {
+      const company = await createTestCompany(server);
+      const { id } = await inviteTestEmployee(company);
+
+      server.clock.set(new Date(Date.now() + ageHours * HOUR_MS));
+      await server.runJobs();
+
+      expect((await company.admin.get(`/employees/${id}`)).body).toMatchObject({ isInvitationExpired });
+    },
+  );
+
+  test('resending clears isInvitationExpired at once', async () => {
+    const company = await createTestCompany(server);
+    const { id } = await inviteTestEmployee(company);
+    server.clock.set(new Date(Date.now() + 8 * 24 * HOUR_MS));
+
+    await company.admin.post(`/invitations/${id}/resend`);
+
+    expect((await company.admin.get(`/employees/${id}`)).body.isInvitationExpired).toBe(false);
+  });
+
   test('revoking invalidates the link', async () => {
     const company = await createTestCompany(server);
     const { id, token } = await inviteTestEmployee(company);
@@ -271,6 +297,18 @@ describe('password reset', () => {
 
     expect(await collectStatuses(holder.email)).toEqual([204, 204, 204, 204, 204, 429]);
     expect(await collectStatuses(createUniqueEmail())).toEqual([204, 204, 204, 204, 204, 429]);
+  });
+
+  test('a password change invalidates the link', async () => {
+    const { holder } = await createTestCompany(server);
+    await server.anonymous.post('/password-resets', { email: holder.email });
+    const token = await receiveLinkToken(server, holder.email);
+
+    await holder.post('/me/password', { currentPassword: holder.password, newPassword: NEW_PASSWORD });
+
+    expect((await server.anonymous.post('/password-resets/preview', { token })).body.code).toBe(
+      'link_invalid',
+    );
   });
 
   test('sends nothing to an address without an account', async () => {

@@ -28,6 +28,12 @@ export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = 
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
+  // Many clients send Content-Type with every request, and Fastify would reject an empty JSON body.
+  api.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
   // One line a request, without the URL: its query string may hold a search term or an OAuth code.
   api.addHook('onResponse', ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }, done) => {
     log.info(

@@ -143,7 +143,10 @@ export type CardDetails = z.infer<typeof cardDetailsSchema>;
 
 export const walletRequestSchema = z.object({
   wallet: z.enum(['apple_pay', 'google_pay']),
-  sdkApiVersion: z.string().min(1).max(50).describe("The API version that the issuer's mobile SDK requires"),
+  sdkApiVersion: z
+    .string()
+    .regex(/^[\w.-]{1,50}$/, 'Expected a version such as 2020-08-27')
+    .describe("The API version that the issuer's mobile SDK requires"),
 });
 export type WalletRequest = z.infer<typeof walletRequestSchema>;
 

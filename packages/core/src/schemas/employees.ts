@@ -10,6 +10,7 @@ export const employeeSchema = z.object({
   displayName: z.string().describe('fullName, or email while that is empty'),
   role: roleSchema,
   status: userStatusSchema,
+  isInvitationExpired: z.boolean().describe('The invitee needs a resent invitation'),
   cardCount: z.int().describe('Cards that are not terminated'),
   spentThisPeriodMinor: z.int().describe('Settled spend plus holds on all cards'),
   missingReceiptCount: z.int(),

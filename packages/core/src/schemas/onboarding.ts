@@ -3,19 +3,10 @@ import { COMPANY_CURRENCIES } from '../currencies.ts';
 import { MAX_INVITEE_COUNT } from '../email-list.ts';
 import { LOCALES } from '../locales.ts';
 import { emailSchema, roleSchema } from './accounts.ts';
-import { addressSchema, createLineSchema } from './primitives.ts';
+import { addressSchema, createLineSchema, timeZoneSchema } from './primitives.ts';
 import { newPasswordSchema, personNameSchema, phoneNumberInputSchema } from './profile.ts';
 
 const MAX_COMPANY_NAME_LENGTH = 100;
-
-function isTimeZone(name: string): boolean {
-  try {
-    // Intl also accepts offsets such as +01:00, whose sign PostgreSQL reads the other way round.
-    return /^[A-Za-z]/.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
-  } catch {
-    return false;
-  }
-}
 
 const optionalPersonNameSchema = personNameSchema.or(z.literal('')).default('');
 
@@ -37,7 +28,7 @@ export const registrationSchema = z.object({
     name: createLineSchema(MAX_COMPANY_NAME_LENGTH),
     address: addressSchema,
     currency: z.enum(COMPANY_CURRENCIES),
-    timeZone: z.string().max(100).refine(isTimeZone, 'Expected an IANA time zone'),
+    timeZone: timeZoneSchema,
   }),
   admin: personSchema.extend({ email: emailSchema }),
   locale: z.enum(LOCALES),

@@ -12,6 +12,18 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime();
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
 
+function isTimeZone(name: string): boolean {
+  // Intl also accepts offsets and abbreviations, such as +01:00 and BST, which PostgreSQL reads differently.
+  if (name !== 'UTC' && !name.includes('/')) return false;
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(100).refine(isTimeZone, 'Expected an IANA time zone');
+
 /** Trimmed, single-line user text. */
 export function createLineSchema(maxLength: number) {
   return z

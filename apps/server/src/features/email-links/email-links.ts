@@ -71,6 +71,22 @@ export async function consumeEmailLink(transaction: Database, token: string): Pr
     .executeTakeFirstOrThrow(createInvalidLinkError);
 }
 
+export async function deleteEmailLink(
+  database: Database,
+  purpose: EmailLinkPurpose,
+  subjectId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('emailLinks')
+    .where((where) => where.and({ purpose, subjectId }))
+    .execute();
+}
+
+/** Keeps the link of a user who is still invited: it marks their invitation as expired. */
 export async function deleteExpiredLinks({ database, clock }: ServerContext): Promise<void> {
-  await database.deleteFrom('emailLinks').where('expiresAt', '<=', clock.now()).execute();
+  await database
+    .deleteFrom('emailLinks')
+    .where('expiresAt', '<=', clock.now())
+    .where('subjectId', 'not in', database.selectFrom('users').select('id').where('status', '=', 'invited'))
+    .execute();
 }

@@ -41,6 +41,12 @@ function selectEmployees({ database, clock }: ServerContext, { companyId, timeZo
         .select('remindedAt')
         .whereRef('userId', '=', 'users.id')
         .as('remindedAt'),
+      user
+        .selectFrom('emailLinks')
+        .select('expiresAt')
+        .where('purpose', '=', 'invitation')
+        .whereRef('subjectId', '=', 'users.id')
+        .as('invitationExpiresAt'),
     ])
     .where('users.companyId', '=', companyId);
 }
@@ -48,11 +54,13 @@ function selectEmployees({ database, clock }: ServerContext, { companyId, timeZo
 type EmployeeRow = InferResult<ReturnType<typeof selectEmployees>>[number];
 
 function toEmployee(
-  { statusRank, cardCount, spentMinor, missingCount, remindedAt, ...user }: EmployeeRow,
+  { statusRank, cardCount, spentMinor, missingCount, remindedAt, invitationExpiresAt, ...user }: EmployeeRow,
   now: Date,
 ): Employee {
   return {
     ...user,
+    isInvitationExpired:
+      user.status === 'invited' && invitationExpiresAt !== null && invitationExpiresAt <= now,
     cardCount: cardCount ?? 0,
     spentThisPeriodMinor: spentMinor ?? 0,
     missingReceiptCount: missingCount ?? 0,

@@ -6,7 +6,7 @@ import { enqueueMessage } from '../../jobs/outbox.ts';
 import type { Actor } from '../access/actor.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { createUser, type NewUser } from '../companies/create-user.ts';
-import { HOUR_MS } from '../email-links/email-links.ts';
+import { deleteEmailLink, HOUR_MS } from '../email-links/email-links.ts';
 import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { invitationRequestedTopic } from './invitation-email.ts';
@@ -54,13 +54,13 @@ export async function createInvitations(
   await consumeRateLimit(context, COMPANY_REQUEST_LIMIT, companyId);
 
   const results = await context.database.transaction().execute(async (transaction) => {
-    // Without this lock, a request that is sent twice at once would fail with email_taken.
+    // Without this lock, concurrent invitations of one address would fail with email_taken.
     const { locale, companyStatus } = await transaction
       .selectFrom('users')
       .innerJoin('companies', 'companies.id', 'users.companyId')
       .select(['locale', 'companies.status as companyStatus'])
       .where('users.id', '=', inviter.userId)
-      .forNoKeyUpdate('users')
+      .forNoKeyUpdate('companies')
       .executeTakeFirstOrThrow();
     if (companyStatus !== 'approved') {
       throw new DomainError('company_not_approved', `Company ${companyId} is under review and cannot invite`);
@@ -95,7 +95,11 @@ export async function resendInvitation(context: ServerContext, actor: Actor, use
     .where('status', '=', 'invited')
     .executeTakeFirstOrThrow(() => createNotFoundError('Invitation', userId));
   await consumeRateLimit(context, RESEND_LIMIT, userId);
-  await enqueueMessage(context.database, invitationRequestedTopic, { userId, inviterId: actor.userId });
+  await context.database.transaction().execute(async (transaction) => {
+    await deleteEmailLink(transaction, 'invitation', userId);
+    await enqueueMessage(transaction, invitationRequestedTopic, { userId, inviterId: actor.userId });
+  });
+  publishEmployeeChange(context, actor.companyId);
 }
 
 /** Deleting the invited user invalidates the link and frees the address. */

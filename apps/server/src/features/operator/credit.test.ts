@@ -2,7 +2,7 @@ import { createTestCard, createTestCompany, createTestPurchase } from '@corporat
 import { useTestServer } from '@corporate-card/test/support/server';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setCreditLimit } from './company-terms.ts';
-import { recordRepayment } from './record-repayment.ts';
+import { recordRepayment } from './repayments.ts';
 
 const server = useTestServer();
 let company;

@@ -5,6 +5,7 @@ import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { hashPassword, verifyPassword } from '../access/passwords.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { deleteEmailLink } from '../email-links/email-links.ts';
 import { consumeRateLimit, refundRateLimit, resetRateLimits } from '../rate-limits/rate-limit.ts';
 import { revokeUserSessions } from '../sessions/revoke-sessions.ts';
 import { ACCOUNT_LIMITS, WRONG_CURRENT_PASSWORD_LIMIT } from '../sign-in/sign-in-limits.ts';
@@ -34,7 +35,7 @@ export async function verifyCurrentPassword(
   await refundRateLimit(context, WRONG_CURRENT_PASSWORD_LIMIT, actor.userId);
 }
 
-/** Ends the user's sessions and resets their sign-in limits. Call publishProfileChange after the commit. */
+/** Ends the user's sessions and reset link, and clears their sign-in limits. Call publishProfileChange after the commit. */
 export async function replacePassword(
   transaction: Database,
   { userId, passwordHash, changedAt, exceptSessionId }: PasswordReplacement,
@@ -46,6 +47,7 @@ export async function replacePassword(
     .returning('companyId')
     .executeTakeFirstOrThrow();
   await revokeUserSessions(transaction, { userId, revokedAt: changedAt, exceptSessionId });
+  await deleteEmailLink(transaction, 'password_reset', userId);
   await resetRateLimits(transaction, ACCOUNT_LIMITS, userId);
   await recordAuditEvent(transaction, {
     companyId,
