@@ -36,6 +36,16 @@ export default defineConfig({
           ...timeouts,
         },
       },
+      {
+        test: {
+          name: 'screenshots',
+          include: ['test/screenshots/*.test.ts'],
+          globalSetup,
+          maxConcurrency: 3,
+          testTimeout: 300_000,
+          hookTimeout: 600_000,
+        },
+      },
       { test: { name: 'conformance', include: ['test/conformance/**/*.test.ts'], globalSetup, ...timeouts } },
     ],
   },

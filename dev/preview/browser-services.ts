@@ -41,7 +41,8 @@ const network: NetworkService = {
 };
 
 export function createBrowserServices() {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
+  // A static export serves any server: the screenshot tours store its address.
+  const apiUrl = localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
   return {
     appLifecycle: createFakeAppLifecycle(),
     biometrics: createFakeBiometrics(openLocalStorageStore('keychain')),

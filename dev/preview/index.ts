@@ -5,6 +5,7 @@ import { startSession } from '@corporate-card/mobile/src/session/start-session';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createBrowserServices } from './browser-services';
+import { emulateFontScale } from './font-scale';
 import { PhoneFrame } from './PhoneFrame';
 import { PhoneScreen } from './PhoneScreen';
 import './preview.css';
@@ -14,8 +15,8 @@ const MAX_PHONE_WIDTH = 500;
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
-  // A phone draws no focus ring around a text input.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+  const fontScale = new URLSearchParams(window.location.search).get('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
   const services = createBrowserServices();
   const storeSession = (tokens: VerifiedSession) => startSession(createRuntime(services), tokens);
   // Screenshot scripts control the fake services and skip the sign-in through these properties.

@@ -1,0 +1,119 @@
+import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
+import { getDemoUser } from '../demo-data.ts';
+
+async function openAdminTab(startApp, admin) {
+  const phone = await startApp(admin);
+  await phone.openTab('admin');
+  return phone;
+}
+
+async function openEmployee(phone, firstName) {
+  await phone.fill('employees:search', firstName);
+  await phone.waitUntilIdle();
+  await phone.press(new RegExp(`^${firstName}`));
+}
+
+export async function tourAdminTab({ server, startApp }) {
+  const phone = await openAdminTab(startApp, await getDemoUser(server, 'Mara'));
+  await phone.capture('Admin');
+  await phone.press('admin:missingReceipts');
+  await phone.capture('CompanyMissingReceipts');
+  await phone.goBack();
+  await phone.press('admin:requests');
+  await phone.capture('CompanyRequests');
+  await phone.press(/^Priya/);
+  await phone.capture('RequestDecision', 'higher limit');
+  await phone.scroll();
+  await phone.capture('RequestDecision', 'end');
+  await phone.restart();
+  await phone.openTab('admin');
+  await phone.press('admin:requests');
+  await phone.press(/^Sofia/);
+  await phone.capture('RequestDecision', 'new card');
+  await phone.restart();
+  await phone.openTab('admin');
+  await phone.press('admin:companyFeed', 'radio');
+  await phone.scroll(300);
+  await phone.capture('Admin', 'company feed');
+  await phone.press('admin:employees', 'radio');
+  await phone.fill('employees:search', 'Zeppelin');
+  await phone.waitForText('employees:noMatches.title');
+  await phone.scroll();
+  await phone.capture('Admin', 'no results');
+}
+
+export async function tourEmployees({ server, startApp }) {
+  const phone = await openAdminTab(startApp, await getDemoUser(server, 'Mara'));
+  await openEmployee(phone, 'Jonas');
+  await phone.capture('EmployeeDetail');
+  await phone.scroll();
+  await phone.capture('EmployeeDetail', 'end');
+  await phone.press('employees:disable.action');
+  await phone.capture('Prompt', 'disable employee');
+  await phone.press('general:cancel');
+  await phone.press('general:tabs.transactions');
+  await phone.capture('EmployeeTransactions');
+  await phone.goBack();
+  await phone.goBack();
+  await openEmployee(phone, 'Tom');
+  await phone.capture('EmployeeDetail', 'invited');
+  await phone.goBack();
+  await phone.press('employees:invite.title');
+  await phone.capture('InviteEmployees');
+  await phone.fill('employees:invite.addresses', 'Ida Berg <ida@nordlicht.example>, lena@nordlicht');
+  await phone.press('employees:invite.submit');
+  await phone.capture('InviteEmployees', 'field error');
+  await phone.fill('employees:invite.addresses', 'lena@nordlicht.example, tom@nordlicht.example');
+  await phone.press('employees:invite.submit');
+  await phone.capture('InviteEmployees', 'results');
+}
+
+export async function tourIssueCard({ server, startApp }) {
+  const company = await createTestCompany(server, { cardholderCount: 5 });
+  const phone = await openAdminTab(startApp, company.admin);
+  await phone.press('issueCard:title');
+  await phone.press('issueCard:submit.virtual');
+  await phone.capture('IssueCard', 'field errors');
+  await phone.press('issueCard:holder');
+  await phone.capture('ChooseHolder');
+  await phone.press(/^Aylin/);
+  await phone.capture('IssueCard', 'virtual');
+  await phone.fill('issueCard:limit', '1500');
+  await phone.captureWithKeyboard('IssueCard');
+  await phone.press('ui:cardTypes.physical', 'radio');
+  await phone.scroll();
+  await phone.capture('IssueCard', 'physical');
+  await phone.press('issueCard:submit.physical');
+  await phone.capture('Admin', 'card issued');
+}
+
+export async function tourCardAdministration({ server, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company, { label: 'Marketing', monthlyLimitMinor: 2_000_00 });
+  await createTestPurchase(company, card, { merchantName: 'Print Studio', amountMinor: 640_00 });
+  await company.admin.patch(`/cards/${card.id}`, { monthlyLimitMinor: 3_000_00 });
+  const phone = await openAdminTab(startApp, company.admin);
+  await phone.press(/^Lena/);
+  await phone.press(/^Marketing/);
+  await phone.capture('CardDetail', 'as an admin');
+  await phone.press('cardAdmin:limit.title');
+  await phone.capture('EditLimit');
+  await phone.fill('cardAdmin:limit.labels.permanent', '500');
+  await phone.capture('EditLimit', 'below the spend');
+  await phone.close();
+  await phone.press('forms:discard.confirm');
+  await phone.press('cards:rules.title');
+  await phone.press('cardAdmin:rules.hasMaximum', 'switch');
+  await phone.press('cardAdmin:rules.isRestricted', 'switch');
+  await phone.capture('EditRules');
+  await phone.close();
+  await phone.press('forms:discard.confirm');
+  await phone.press('cards:lock.lock');
+  await phone.capture('AdminLock');
+  await phone.press('cardAdmin:lock.confirm');
+  await phone.press('cardAdmin:history.title');
+  await phone.capture('CardHistory');
+  await phone.goBack();
+  await phone.press('cardAdmin:terminate.action');
+  await phone.capture('TerminateCard');
+}

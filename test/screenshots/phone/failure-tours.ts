@@ -1,0 +1,68 @@
+import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
+import { getDemoUser } from '../demo-data.ts';
+
+const DATA_URL_PATTERN = /\/(cards|transactions|cashback|admin|employees)\b/;
+const TABS = { Home: 'home', Transactions: 'transactions', Cashback: 'cashback', Admin: 'admin' };
+
+async function captureTabs(phone, state) {
+  for (const [routeName, tabName] of Object.entries(TABS)) {
+    await phone.openTab(tabName);
+    await phone.capture(routeName, state);
+  }
+}
+
+async function restartWithoutCache(phone) {
+  await phone.waitUntilIdle();
+  await phone.page.addInitScript(() => {
+    const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('cache/'));
+    for (const key of cacheKeys) localStorage.removeItem(key);
+  });
+  await phone.restart();
+}
+
+export async function tourLoadingAndErrors({ server, startApp }) {
+  const phone = await startApp(await getDemoUser(server, 'Mara'));
+  await phone.stallRequests(DATA_URL_PATTERN);
+  await restartWithoutCache(phone);
+  await captureTabs(phone, 'loading');
+  await phone.failRequests(DATA_URL_PATTERN);
+  await phone.restart();
+  await captureTabs(phone, 'error');
+  await phone.restoreRequests();
+  await phone.page.route(/\/cashback$/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await phone.restart();
+  await phone.openTab('cashback');
+  await phone.waitForText('general:crash.title');
+  await phone.capture('Recovery');
+}
+
+export async function tourOffline({ server, startApp }) {
+  const phone = await startApp(await getDemoUser(server, 'Mara'));
+  await phone.waitUntilIdle();
+  await phone.setOffline(true);
+  await phone.capture('Home', 'offline');
+  await phone.press('ui:cardTitles.physical');
+  await phone.capture('CardDetail', 'offline');
+  await phone.goBack();
+  await phone.openTab('cashback');
+  await phone.waitForText('ui:offline.title');
+  await phone.capture('Cashback', 'offline without data');
+  await phone.openTab('admin');
+  await phone.waitForText('ui:offline.title');
+  await phone.capture('Admin', 'offline without data');
+  await phone.press('issueCard:title');
+  await phone.capture('IssueCard', 'disabled offline');
+}
+
+export async function tourIssuerOutage({ server, startApp }) {
+  const company = await createTestCompany(server);
+  await createTestCard(company);
+  const phone = await startApp(company.holder);
+  await phone.press('ui:cardTitles.virtual');
+  await phone.waitUntilIdle();
+  server.cardIssuer.availability = 'unreachable';
+  await phone.press('cards:lock.lock');
+  await phone.capture('CardDetail', 'issuer unavailable');
+}

@@ -1,0 +1,103 @@
+import { setTimeout } from 'node:timers/promises';
+import { vi } from 'vitest';
+import { getTextPattern } from './text-patterns.ts';
+
+const KEYBOARD_HEIGHT = 300;
+const RENDER_DELAY_MS = 350;
+const RESPONSE_TIMEOUT_MS = 20_000;
+const SERVER_ERROR = {
+  status: 500,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { code: 'internal_error', message: '' },
+};
+
+function trackPendingRequests(page) {
+  const requests = new Set();
+  page.on('request', (request) => {
+    if (!request.url().endsWith('/events')) requests.add(request);
+  });
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  page.on('domcontentloaded', () => requests.clear());
+  return requests;
+}
+
+/** Runs in the page. The app has no URLs, so the name comes from the props of the screen at the centre. */
+function findVisibleRouteName() {
+  const { document, innerWidth, innerHeight } = globalThis;
+  const element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+  const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+  let fiber = element[fiberKey];
+  while (fiber && !fiber.memoizedProps?.route) fiber = fiber.return;
+  return fiber?.memoizedProps.route.name ?? null;
+}
+
+/** Operates the preview as a user does. Each `text` is a key of the app's texts, or a RegExp for data. */
+export function createPhoneDriver(page, locale, addScreenshot) {
+  const pendingRequests = trackPendingRequests(page);
+  const toPattern = (text) => getTextPattern(text, locale);
+  // Screens further down the stack stay in the document, before the one on top.
+  const selectTopmost = (locator) => locator.filter({ visible: true }).last();
+  const findByRole = (role, text) => selectTopmost(page.getByRole(role, { name: toPattern(text) }));
+  const findByLabel = (text) => selectTopmost(page.getByLabel(toPattern(text)));
+
+  async function waitUntilIdle() {
+    await vi.waitUntil(() => pendingRequests.size === 0, RESPONSE_TIMEOUT_MS);
+    await setTimeout(RENDER_DELAY_MS);
+    if (pendingRequests.size > 0) await waitUntilIdle();
+  }
+
+  /** `screenName` is the expected route, or any name for a screen outside the navigators. */
+  async function capture(screenName, state = '') {
+    await waitUntilIdle();
+    const routeName = await page.evaluate(findVisibleRouteName);
+    if (routeName !== null && routeName !== screenName) {
+      throw new Error(`Expected route ${screenName}, but ${routeName} is visible`);
+    }
+    addScreenshot({ routeName, name: `${screenName} ${state}`.trim(), image: await page.screenshot() });
+  }
+
+  async function scroll(distance = 10_000) {
+    await waitUntilIdle();
+    const { width, height } = page.viewportSize();
+    await page.mouse.move(width / 2, height / 2);
+    await page.mouse.wheel(0, distance);
+  }
+
+  return {
+    page,
+    capture,
+    scroll,
+    waitUntilIdle,
+    press: (text, role = 'button') => findByRole(role, text).click(),
+    openTab: (name) => findByRole('tab', `general:tabs.${name}`).click(),
+    goBack: () => findByLabel(/back$/i).click(),
+    close: () => findByRole('button', 'general:close').click(),
+    dismissSheet: () => findByLabel(/^Dismiss sheet$/).dispatchEvent('click'),
+    fill: (text, value) =>
+      selectTopmost(page.getByLabel(toPattern(text)).and(page.locator('input, textarea'))).fill(value),
+    waitForText: (text) => selectTopmost(page.getByText(toPattern(text))).waitFor(),
+    restart: () => page.reload(),
+    setOffline: (isOffline) => page.context().setOffline(isOffline),
+    /** The matching requests get no response. */
+    stallRequests: (pattern) => page.route(pattern, (route) => pendingRequests.delete(route.request())),
+    failRequests: (pattern) => page.route(pattern, (route) => route.fulfill(SERVER_ERROR)),
+    restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
+    /** Presses the button that opens a picker, and picks `file`. */
+    async pickFile(text, file) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        findByRole('button', text).click(),
+      ]);
+      await fileChooser.setFiles(file);
+    },
+    async captureWithKeyboard(routeName) {
+      const viewport = page.viewportSize();
+      await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+      await waitUntilIdle();
+      await page.evaluate('document.activeElement.scrollIntoView({ block: "nearest" })');
+      await capture(routeName, 'keyboard');
+      await page.setViewportSize(viewport);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { drawReceipt } from '@corporate-card/dev/demo/draw-receipt';
+import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
+import { createTestPdf } from '../../support/receipts.ts';
+
+const UPLOAD_URL_PATTERN = /\/receipts\/.*transactionId/;
+const DINNER = { merchantName: 'Trattoria Sole', mcc: '5812', amountMinor: 142_50 };
+
+async function createPhoto(variant) {
+  const lines = [{ name: 'Dinner', amountMinor: DINNER.amountMinor }];
+  const receipt = { ...DINNER, date: '12.01.2027', currency: 'EUR', cardLast4: '4821', lines, variant };
+  return { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await drawReceipt(receipt) };
+}
+
+async function createDocument(options) {
+  return { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createTestPdf(options) };
+}
+
+async function addReceipt(phone, source, file) {
+  await phone.press('receipts:addReceipt');
+  await phone.pickFile(`receipts:sources.${source}`, file);
+  await phone.waitUntilIdle();
+}
+
+async function openMissingReceipts({ server, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+  await createTestPurchase(company, card, { merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 });
+  await createTestPurchase(company, card, DINNER);
+  const phone = await startApp(company.holder);
+  await phone.press('receipts:missing.banner');
+  return phone;
+}
+
+export async function tourReceipts(tourContext) {
+  const phone = await openMissingReceipts(tourContext);
+  await phone.capture('MissingReceipts');
+  await phone.press(/^Trattoria/);
+  await phone.press('receipts:addReceipt');
+  await phone.capture('AddReceipt');
+  await phone.pickFile('receipts:sources.camera', await createPhoto(0));
+  await phone.fill('comments:title', 'Dinner after the workshop with the design team.');
+  await phone.captureWithKeyboard('TransactionDetail');
+  await phone.press('comments:save');
+  await addReceipt(phone, 'document', await createDocument({ pageCount: 3 }));
+  await phone.capture('TransactionDetail', 'photo and PDF');
+  await phone.press(/^(Receipt|Beleg) 1,/);
+  await phone.capture('ReceiptViewer', 'photo');
+  await phone.press('receipts:viewer.delete');
+  await phone.capture('Prompt', 'delete receipt');
+  await phone.press('general:cancel');
+  await phone.close();
+  await phone.press(/^(Receipt|Beleg) 2,/);
+  await phone.capture('ReceiptViewer', 'PDF');
+  await phone.close();
+  for (const variant of [1, 2, 3]) await addReceipt(phone, 'camera', await createPhoto(variant));
+  await phone.capture('TransactionDetail', 'five of five');
+  await phone.goBack();
+  await phone.pickFile('transactions:row.photographReceipt', await createPhoto(1));
+  await phone.waitForText('receipts:missing.emptyTitle');
+  await phone.capture('MissingReceipts', 'empty');
+}
+
+export async function tourUploadQueue(tourContext) {
+  const phone = await openMissingReceipts(tourContext);
+  await phone.press(/^Trattoria/);
+  await addReceipt(phone, 'document', await createDocument({ encryption: { userPassword: 'secret' } }));
+  await phone.capture('TransactionDetail', 'not accepted');
+  await phone.press('receipts:failure.remove');
+  await phone.setOffline(true);
+  await addReceipt(phone, 'camera', await createPhoto(0));
+  await phone.capture('TransactionDetail', 'queued');
+  await phone.stallRequests(UPLOAD_URL_PATTERN);
+  await phone.setOffline(false);
+  await phone.waitForText('uploads:states.uploading');
+  await phone.capture('TransactionDetail', 'uploading');
+
+  await phone.failRequests(UPLOAD_URL_PATTERN);
+  await phone.page.clock.install();
+  await phone.restart();
+  await phone.press(/^Trattoria/);
+  while (
+    !(await phone.page
+      .getByText(/retry|wiederholen/)
+      .first()
+      .isVisible())
+  ) {
+    await phone.page.clock.fastForward(30_000);
+    await phone.waitUntilIdle();
+  }
+  await phone.capture('TransactionDetail', 'failed');
+  await phone.page.evaluate('services.filePicker.denyPermission("camera")');
+  await phone.press('receipts:addReceipt');
+  await phone.press('receipts:sources.camera');
+  await phone.capture('AddReceipt', 'permission denied');
+  await phone.restart();
+  await phone.press(/settings|Einstellungen/i);
+  await phone.press('settings:signOut.action');
+  await phone.capture('SignOutWithUploads');
+}
