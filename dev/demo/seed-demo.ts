@@ -5,6 +5,7 @@ import { createAccountingSteps } from './accounting.ts';
 import { createAdminTaskSteps } from './admin-tasks.ts';
 import { createBillingSteps } from './billing.ts';
 import { createDemoCompany } from './demo-company.ts';
+import { addDemoInboxReceipt } from './inbox.ts';
 import { inviteDemoEmployee } from './invitation.ts';
 import { importDemoPerks } from './perks.ts';
 import { createReceiptSteps } from './receipts.ts';
@@ -33,6 +34,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
   ];
   await runTimeline(clock, steps, nowMs);
   clock.reset();
+  await addDemoInboxReceipt(server, demo);
   await importDemoPerks(server);
   await inviteDemoEmployee(server, demo);
 }

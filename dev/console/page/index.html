@@ -60,12 +60,12 @@
           <h2>Email a receipt</h2>
           <form id="inbound-email-form">
             <label
-              >To the forwarding address of
+              >Recipient
               <select name="userId"></select
             ></label>
             <label>Sender <input name="senderName" value="Trattoria Sole" /></label>
             <label>Text <input name="text" value="Total €142.50" /></label>
-            <label>Attachments <input name="files" type="file" multiple /></label>
+            <label class="wide">Attachments <input name="files" type="file" multiple /></label>
             <div class="wide buttons"><button>Send email</button></div>
           </form>
         </section>

@@ -1,3 +1,4 @@
+import type { Receipt } from './schemas/receipts.ts';
 import type { Transaction } from './schemas/transactions.ts';
 
 export const MAX_RECORD_TEXT_LENGTH = 200;
@@ -17,4 +18,9 @@ export function isRestaurantPayment({ kind, status, merchantCategory }: Transact
 
 export function isValidTip(tipMinor: number, { amountMinor }: Transaction): boolean {
   return tipMinor >= 0 && tipMinor < amountMinor;
+}
+
+/** Returns a transaction's `receiptCount`. A business meal record accompanies a receipt and is not counted. */
+export function countReceipts(receipts: Receipt[]): number {
+  return receipts.filter(({ kind }) => kind !== 'business_meal_record').length;
 }

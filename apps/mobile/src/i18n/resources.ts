@@ -7,8 +7,10 @@ import { cardsTexts } from '../features/cards/texts';
 import { cashbackTexts } from '../features/cashback/texts';
 import { commentTexts } from '../features/comments/texts';
 import { employeesTexts } from '../features/employees/texts';
+import { expenseRecordTexts } from '../features/expense-records/texts';
 import { holderRequestsTexts } from '../features/holder-requests/texts';
 import { homeTexts } from '../features/home/texts';
+import { inboxTexts } from '../features/inbox/texts';
 import { issueCardTexts } from '../features/issue-card/texts';
 import { perksTexts } from '../features/perks/texts';
 import { physicalCardsTexts } from '../features/physical-cards/texts';
@@ -33,12 +35,14 @@ export const NAMESPACE_TEXTS = {
   cards: cardsTexts,
   cashback: cashbackTexts,
   employees: employeesTexts,
+  expenseRecords: expenseRecordTexts,
   comments: commentTexts,
   errors: errorTexts,
   forms: formTexts,
   general: generalTexts,
   holderRequests: holderRequestsTexts,
   home: homeTexts,
+  inbox: inboxTexts,
   issueCard: issueCardTexts,
   perks: perksTexts,
   physicalCards: physicalCardsTexts,

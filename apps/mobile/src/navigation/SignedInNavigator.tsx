@@ -29,10 +29,12 @@ import { Stack } from './root-stack';
 import { useScreenOptions } from './screen-options';
 import { TabNavigator } from './TabNavigator';
 import { useAdminScreens } from './use-admin-screens';
+import { useInboxScreens } from './use-inbox-screens';
 
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
   const { sheets } = useServices();
+  const inboxScreens = useInboxScreens();
   const adminScreens = useAdminScreens();
   const { t } = useTranslation([
     'general',
@@ -137,6 +139,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="ReportCard" component={ReportCardSheet} />
       </Stack.Group>
 
+      {inboxScreens}
       {adminScreens}
     </Stack.Navigator>
   );

@@ -1,4 +1,5 @@
 import type { Receipt } from '@corporate-card/core/schemas/receipts';
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AddReceiptProblem } from '../features/receipts/use-add-receipts';
@@ -25,6 +26,11 @@ export type RootStackParamList = {
   /** `receipt` saves a request, so that downloaded pages open offline. A queued receipt has none. */
   ReceiptViewer: { receiptId: string; receipt?: Receipt; isReadOnly?: boolean };
   SignOutWithUploads: { itemCount: number };
+  Inbox: undefined;
+  InboxItem: { receiptId: string };
+  ChooseTransaction: { receiptId: string };
+  LostReceipt: { transaction: Transaction };
+  BusinessMeal: { transaction: Transaction };
   Perks: undefined;
   PerkDetail: { perkId: string };
   ActivateCard: { cardId: string };

@@ -1,6 +1,7 @@
 import { useLiveAdminTotals } from '../features/admin/use-live-admin-totals';
 import { useLiveCards } from '../features/cards/use-cards';
 import { useLiveCashback } from '../features/cashback/use-cashback';
+import { useLiveInbox } from '../features/inbox/use-live-inbox';
 import { useReceiptImageCleanup } from '../features/receipts/use-receipt-image';
 import { useLocaleSync } from '../features/settings/use-locale-sync';
 import { useLiveTransactions } from '../features/transactions/use-live-transactions';
@@ -17,6 +18,7 @@ export function SessionEffects() {
   useLiveTransactions();
   useLiveCashback();
   useLiveAdminTotals();
+  useLiveInbox();
   useUploadRunner();
   useReceiptImageCleanup();
   return null;

@@ -17,7 +17,8 @@ interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   /** Scrolls with the list. */
   header: ReactNode;
-  empty: ReactElement;
+  footer?: ReactNode;
+  empty: ReactElement | null;
   /** Refreshes the header's data together with the list. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -27,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderRow,
   header,
+  footer,
   empty,
   onRefresh,
 }: PagedListProps<Item>) {
@@ -58,7 +60,12 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={<PageFooter query={query} />}
+      ListFooterComponent={
+        <>
+          <PageFooter query={query} />
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </>
+      }
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -70,4 +77,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SECTION_GAP, marginBottom: SECTION_GAP } });
+const styles = StyleSheet.create({
+  header: { gap: SECTION_GAP, marginBottom: SECTION_GAP },
+  footer: { gap: SECTION_GAP, marginTop: SECTION_GAP },
+});

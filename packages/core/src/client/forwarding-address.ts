@@ -7,6 +7,6 @@ export async function getForwardingAddress(api: ApiClient): Promise<ForwardingAd
 }
 
 export async function replaceForwardingAddress(api: ApiClient): Promise<ForwardingAddress> {
-  const response = await api.post<ForwardingAddress>('/me/forwarding-address/replace');
+  const response = await api.post<ForwardingAddress>('/me/forwarding-address/replace', {});
   return response.data;
 }

@@ -6,6 +6,8 @@ import { ErrorState } from '../../ui/ErrorState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabScreen } from '../../ui/TabScreen';
 import { useHolderCards } from '../cards/use-cards';
+import { InboxBanner } from '../inbox/InboxBanner';
+import { ScanButton } from '../inbox/ScanButton';
 import { MissingReceiptsBanner } from '../receipts/MissingReceiptsBanner';
 import { SettingsButton } from '../settings/SettingsButton';
 import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
@@ -19,6 +21,7 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const { user } = useProfile();
   const { cards, query } = useHolderCards(user.id);
+  const hasCards = cards.length > 0;
 
   const refreshHome = () =>
     Promise.all([
@@ -33,18 +36,21 @@ export function HomeScreen() {
   }
 
   return (
-    <TabScreen title={t('general:tabs.home')} actions={<SettingsButton />}>
+    <TabScreen
+      title={t('general:tabs.home')}
+      actions={
+        <>
+          <ScanButton />
+          <SettingsButton />
+        </>
+      }
+    >
       <ScrollContent onRefresh={refreshHome}>
         <ConnectionNotice />
-        {cards.length === 0 ? (
-          renderWithoutCards()
-        ) : (
-          <>
-            <CardCarousel cards={cards} />
-            <MissingReceiptsBanner />
-            <LatestTransactions />
-          </>
-        )}
+        {hasCards && <CardCarousel cards={cards} />}
+        {hasCards && <MissingReceiptsBanner />}
+        <InboxBanner />
+        {hasCards ? <LatestTransactions /> : renderWithoutCards()}
       </ScrollContent>
     </TabScreen>
   );

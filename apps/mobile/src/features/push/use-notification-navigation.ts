@@ -23,6 +23,8 @@ export function useNotificationNavigation(): void {
       case 'missing_receipts':
         navigation.navigate('MissingReceipts');
         break;
+      case 'inbox':
+        return navigation.navigate('Inbox');
       case 'card':
         navigation.navigate('CardDetail', { cardId: target.cardId });
         break;

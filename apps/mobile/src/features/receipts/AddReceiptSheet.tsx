@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -37,7 +38,8 @@ function ProblemNotice({ problem }: { problem: AddReceiptProblem }) {
 }
 
 export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddReceipt'>) {
-  const { t } = useTranslation('receipts');
+  const { t } = useTranslation(['receipts', 'inbox']);
+  const isForInbox = route.params.transactionId === null;
   const { colors } = useTheme();
   const { haptics } = useServices();
   const addReceipts = useAddReceipts();
@@ -58,8 +60,13 @@ export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddRecei
     }
   }
 
+  function openInbox() {
+    navigation.goBack();
+    navigation.navigate('Inbox');
+  }
+
   return (
-    <SheetContent title={t('addReceipt')}>
+    <SheetContent title={t('addReceipt')} message={isForInbox ? t('inbox:scanHint') : undefined}>
       {problem && <ProblemNotice problem={problem} />}
       <View style={styles.sources}>
         <Group>
@@ -73,6 +80,13 @@ export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddRecei
               onPress={() => void addFromSource(source)}
             />
           ))}
+          {isForInbox && (
+            <Row
+              leading={<IconTile icon={Inbox} tint="violet" />}
+              title={t('inbox:title')}
+              onPress={openInbox}
+            />
+          )}
         </Group>
       </View>
     </SheetContent>

@@ -1,3 +1,4 @@
+import { countReceipts } from '@corporate-card/core/expense-records';
 import { MAX_RECEIPT_COUNT } from '@corporate-card/core/limits';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import { useNavigation } from '@react-navigation/native';
@@ -28,7 +29,9 @@ export function ReceiptsSection({ transaction }: { transaction: TransactionDetai
     queuedReceipts.some(({ id }) => id === activeItemId),
   );
   // A list or a live event tells the count before the receipts are loaded, and before an upload's response.
-  const unloadedCount = isUploading ? 0 : Math.max(0, transaction.receiptCount - storedReceipts.length);
+  const unloadedCount = isUploading
+    ? 0
+    : Math.max(0, transaction.receiptCount - countReceipts(storedReceipts));
   const storedCount = storedReceipts.length + unloadedCount;
   const count = storedCount + queuedReceipts.length;
   const isExported = transaction.exportedAt !== null;

@@ -1,3 +1,4 @@
+import { countReceipts } from '@corporate-card/core/expense-records';
 import type { Receipt } from '@corporate-card/core/schemas/receipts';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { QueryClient } from '@tanstack/react-query';
@@ -11,13 +12,14 @@ function updateCachedReceipts(
 ): void {
   if (transactionId === null) {
     void queryClient.invalidateQueries({ queryKey: ['inbox'] });
+    void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });
     return;
   }
   const queryKey = getTransactionDetailKey(transactionId);
   queryClient.setQueryData<TransactionDetail>(queryKey, (detail) => {
     if (!detail) return undefined;
     const receipts = update(detail.receipts);
-    return { ...detail, receipts, receiptCount: receipts.length };
+    return { ...detail, receipts, receiptCount: countReceipts(receipts) };
   });
   void queryClient.invalidateQueries({ queryKey });
   void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });

@@ -13,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { ForwardingAddressSection } from '../inbox/ForwardingAddressSection';
 import { AppLockSwitch } from './AppLockSwitch';
 import { LanguageRow } from './LanguageRow';
 import { SignOutRow } from './SignOutRow';
@@ -62,6 +63,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         />
         <Row icon={Smartphone} title={t('devices.title')} onPress={() => navigation.navigate('Devices')} />
       </Group>
+      <ForwardingAddressSection />
       <Group>
         <SignOutRow />
       </Group>

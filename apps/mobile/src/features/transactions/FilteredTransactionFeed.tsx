@@ -1,3 +1,4 @@
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,6 +16,8 @@ interface FilteredTransactionFeedProps extends Pick<FeedFilter, 'scope' | 'cardI
   /** Shown above the search field. */
   header?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** Replaces opening Transaction detail. */
+  onSelect?: (transaction: Transaction) => void;
 }
 
 /** A TransactionFeed with merchant search and filter chips. */
@@ -26,6 +29,7 @@ export function FilteredTransactionFeed({
   summary,
   header,
   onRefresh,
+  onSelect,
 }: FilteredTransactionFeedProps) {
   const { t } = useTranslation('transactions');
   const [filter, setFilter] = useState<FeedFilter>({ scope, cardId, holderId, missingReceipt });
@@ -66,6 +70,7 @@ export function FilteredTransactionFeed({
       }
       empty={renderEmptyState()}
       onRefresh={onRefresh}
+      onSelect={onSelect}
     />
   );
 }

@@ -9,6 +9,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { CommentSection } from '../comments/CommentSection';
+import { ExpenseRecordsSection } from '../expense-records/ExpenseRecordsSection';
 import { ReceiptsSection } from '../receipts/ReceiptsSection';
 import { DeclineExplanation } from './DeclineExplanation';
 import { getStatusKey } from './status-key';
@@ -39,6 +40,7 @@ function DetailSections({ transaction }: { transaction: TransactionDetail }) {
       {statusKey === 'pending' && <Notice icon={Clock} message={t('detail.pendingExplanation')} />}
       {statusKey === 'reversed' && <Notice message={t('detail.releasedExplanation')} />}
       {statusKey !== 'declined' && <ReceiptsSection transaction={transaction} />}
+      <ExpenseRecordsSection transaction={transaction} />
       <CommentSection transaction={transaction} />
       <TransactionFacts transaction={transaction} />
     </>

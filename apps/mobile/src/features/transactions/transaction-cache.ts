@@ -1,3 +1,4 @@
+import { countReceipts } from '@corporate-card/core/expense-records';
 import type { Transaction, TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Session } from '../../session/session';
@@ -72,7 +73,8 @@ function applyToDetail(queryClient: QueryClient, transaction: Transaction): void
   if (!query) return;
   patchQuery<TransactionDetail>(queryClient, query, (detail) => ({ ...detail, ...transaction }));
   const receipts = queryClient.getQueryData<TransactionDetail>(queryKey)?.receipts;
-  if (receipts?.length !== transaction.receiptCount) void queryClient.invalidateQueries({ queryKey });
+  if (!receipts || countReceipts(receipts) !== transaction.receiptCount)
+    void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Writes a changed transaction into each cached feed and its detail. Other rows keep their identity. */

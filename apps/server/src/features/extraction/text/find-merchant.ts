@@ -5,7 +5,7 @@ const LEGAL_FORM_PATTERN =
   /^.*?\p{L}{4}.*?[ ,](G[mn]bH|GMBH|AG|SE|KG|OHG|UG|e\.K\.|Ltd|LTD|Limited|LLC|Inc|INC|B\.V\.|SARL|SAS|S\.r\.l\.|S\.L\.)(?!\p{L})/u;
 const DOCUMENT_TITLE_PATTERN = /^(tax )?(rechnung|quittung|kassenbon|invoice|receipt|factu(re|ur|ra))\b\W*/i;
 const NON_NAME_PATTERN =
-  /beleg|^corporate card$|willkommen|welcome|danke|thank|^(tel|fax|date|datum|page|seite|from|to|von|an|nr|no|number)\b|\b(qty|amount|total)\b|\d{4}|\d[.,]\d{2}|\D \d+$|[@:]/i;
+  /beleg|corporate card$|willkommen|welcome|danke|thank|^(tel|fax|date|datum|page|seite|from|to|von|an|nr|no|number)\b|\b(qty|amount|total)\b|\d{4}|\d[.,]\d{2}|\D \d+$|[@:]/i;
 
 function trimDecoration(line: string): string {
   return line.replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, '').replace(DOCUMENT_TITLE_PATTERN, '');

@@ -1,0 +1,30 @@
+import type { Transaction } from '@corporate-card/core/schemas/transactions';
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { showToast } from '../../ui/toast-store';
+import { FilteredTransactionFeed } from '../transactions/FilteredTransactionFeed';
+import { InboxItemHeader } from './InboxItemHeader';
+import { useAttachment } from './use-attachment';
+import { useInboxItem } from './use-inbox';
+
+export function ChooseTransactionScreen({ navigation, route }: RootScreenProps<'ChooseTransaction'>) {
+  const { t } = useTranslation('inbox');
+  const { receiptId } = route.params;
+  const item = useInboxItem(receiptId).data;
+  const attachment = useAttachment(receiptId);
+
+  function attachTo(transaction: Transaction) {
+    if (transaction.status === 'declined') return showToast({ tone: 'error', message: t('declined') });
+    if (!attachment.isPending) attachment.mutate(transaction, { onSuccess: () => navigation.popTo('Inbox') });
+  }
+
+  return (
+    <FilteredTransactionFeed
+      scope="own"
+      summary={item && <InboxItemHeader item={item} />}
+      header={<ConnectionNotice />}
+      onSelect={attachTo}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { InboxItem } from '@corporate-card/core/schemas/inbox';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Panel } from '../../ui/Group';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { ReceiptThumbnail } from './ReceiptThumbnail';
+import { useItemTexts } from './use-item-texts';
+
+/** Shows what was read from the receipt, and opens the viewer. */
+export function InboxItemHeader({ item }: { item: InboxItem }) {
+  const { t } = useTranslation('inbox');
+  const navigation = useNavigation();
+  const { title, date, total } = useItemTexts(item);
+  const { receipt } = item;
+
+  return (
+    <Touchable
+      aria-label={[t('viewReceipt'), title, total, date].filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate('ReceiptViewer', { receiptId: receipt.id, receipt, isReadOnly: true })
+      }
+    >
+      <Panel style={styles.panel}>
+        <ReceiptThumbnail receiptId={receipt.id} width={96} />
+        <View style={styles.texts}>
+          <Text weight={600} numberOfLines={2}>
+            {title}
+          </Text>
+          {total && (
+            <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+              {total}
+            </Text>
+          )}
+          <Text variant="secondary" color="secondary">
+            {date}
+          </Text>
+          <Text variant="secondary" weight={600} color="primary" style={styles.link}>
+            {t('viewReceipt')}
+          </Text>
+        </View>
+      </Panel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  texts: { flex: 1, gap: 2 },
+  link: { marginTop: 8 },
+});

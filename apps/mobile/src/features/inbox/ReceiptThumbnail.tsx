@@ -1,0 +1,43 @@
+import { RADII } from '@corporate-card/core/design-tokens';
+import { Image } from 'expo-image';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { createStylesHook, FADE_DURATION_MS } from '../../ui/theme';
+import { useThumbnailUri } from '../receipts/use-receipt-image';
+
+const ASPECT_RATIO = 0.76;
+
+export function ReceiptThumbnail({ receiptId, width }: { receiptId: string; width: number }) {
+  const styles = useStyles();
+  const uri = useThumbnailUri(receiptId, undefined);
+  return (
+    <View aria-hidden style={[styles.frame, { width }]}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          contentFit="cover"
+          contentPosition="top"
+          cachePolicy="none"
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon icon={ReceiptText} color="secondary" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    aspectRatio: ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.small,
+    backgroundColor: colors.muted,
+  },
+}));

@@ -1,0 +1,266 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createCompanyWithCard } from '../../../test/card-steps';
+import { createPdf } from '../../../test/receipt-files';
+import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { server } from '../../../test/test-server';
+
+const PAYMENT = { merchantName: 'Trattoria Luna', amountMinor: 46_00, mcc: '5812' };
+
+async function createAccount({ paymentCount = 0 } = {}) {
+  const { company, card } = await createCompanyWithCard();
+  const transactions = [];
+  for (let index = 0; index < paymentCount; index++) {
+    transactions.push(await server.settlePurchase(company, card, PAYMENT));
+  }
+  return { company, card, user: company.holder, transactions };
+}
+
+function sendEmail(user, email = {}) {
+  return server.callConsole('POST', '/inbound-emails', { userId: user.id, text: 'Total €46.00', ...email });
+}
+
+async function renderInboxItem(user, email = {}) {
+  await sendEmail(user, email);
+  await server.runJobs();
+  await renderApp({ user });
+  await pressButton('1 receipt in your inbox');
+  await pressButton(/^(Trattoria Luna|Receipt), .*(suggestions?|yet|read)$/);
+}
+
+async function countAttachedReceipts(user) {
+  const { items } = await server.callApi(user, 'GET', '/transactions');
+  return items.reduce((count, { receiptCount }) => count + receiptCount, 0);
+}
+
+describe('scanning', () => {
+  async function scanFilesOffline() {
+    const { user } = await createAccount();
+    const app = await renderApp({ user });
+    await screen.findByRole('button', { name: /^Virtual card/ });
+    await app.setNetworkMode('offline');
+    app.services.filePicker.selectFiles(createPdf(), createPdf());
+    await pressButton('Scan a receipt');
+    await pressButton(/PDF/);
+    await pressButton('2 receipts in your inbox');
+    return app;
+  }
+
+  test('queues several files while offline', async () => {
+    await scanFilesOffline();
+
+    expect(await screen.findAllByRole('button', { name: /Queued$/ })).toHaveLength(2);
+  });
+
+  test('uploads the queued files when the connection returns', async () => {
+    const app = await scanFilesOffline();
+
+    await app.setNetworkMode('online');
+
+    await waitFor(() => expect(screen.getAllByText('Reading…')).toHaveLength(2));
+  });
+});
+
+describe('an automatic attachment', () => {
+  test('is undone from its notice', async () => {
+    const { user } = await createAccount({ paymentCount: 1 });
+    await renderApp({ user });
+    await screen.findByText('1 receipt missing');
+    await sendEmail(user);
+    await server.runJobs();
+    await screen.findByText('Receipt attached to Trattoria Luna, €46.00');
+
+    await pressButton('Undo');
+
+    await screen.findByText('The receipt is back in your inbox.');
+    expect(await countAttachedReceipts(user)).toBe(0);
+  });
+
+  test('is listed in the inbox that its notification opens', async () => {
+    const { user } = await createAccount({ paymentCount: 1 });
+    await sendEmail(user);
+    await server.runJobs();
+    const app = await renderApp({ user });
+    await screen.findByRole('button', { name: /^Virtual card/ });
+
+    await act(() => app.services.push.emitResponse({ data: { userId: user.id, target: { type: 'inbox' } } }));
+
+    expect(await screen.findByRole('button', { name: 'Undo for Trattoria Luna, €46.00' })).toBeOnTheScreen();
+  });
+});
+
+describe('a waiting receipt', () => {
+  test('is attached to one of two equal suggestions', async () => {
+    const { user } = await createAccount({ paymentCount: 2 });
+    await renderInboxItem(user);
+
+    const buttons = await screen.findAllByRole('button', { name: 'Attach to Trattoria Luna, €46.00' });
+    await userEvent.press(buttons[1]);
+
+    await screen.findByText('Nothing to sort');
+    expect(await countAttachedReceipts(user)).toBe(1);
+  });
+
+  test('is attached to a transaction found by search', async () => {
+    const { company, card, user } = await createAccount();
+    await server.settlePurchase(company, card, { merchantName: 'Büro Meister', amountMinor: 9_00 });
+    await renderInboxItem(user);
+
+    await pressButton(/^Choose (a|another) transaction/);
+    await enterText('Search merchants', 'meister');
+    await pressButton(/^Büro Meister/);
+
+    expect(await screen.findByText('Receipt attached to Büro Meister, €9.00')).toBeOnTheScreen();
+  });
+
+  test('says why it could not be read', async () => {
+    const { user } = await createAccount();
+
+    await renderInboxItem(user, {
+      text: 'Thank you for visiting us, and see you again soon at the harbour.',
+    });
+
+    expect(await screen.findByText(/We found no total/)).toBeOnTheScreen();
+  });
+
+  test('is marked if it is a duplicate', async () => {
+    const { user } = await createAccount();
+    const attachments = [{ filename: 'bill.pdf', content: createPdf().content.toString('base64') }];
+    await sendEmail(user, { attachments });
+    await sendEmail(user, { attachments, subject: 'Once more' });
+    await server.runJobs();
+    await renderApp({ user });
+
+    await pressButton('2 receipts in your inbox');
+
+    expect(await screen.findByText('Duplicate')).toBeOnTheScreen();
+  });
+
+  test('is deleted after a confirmation', async () => {
+    const { user } = await createAccount();
+    await renderInboxItem(user);
+
+    await pressButton('Delete receipt');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Nothing to sort')).toBeOnTheScreen();
+  });
+});
+
+describe('the forwarding address in Settings', () => {
+  async function renderSettings() {
+    const { user } = await createAccount();
+    const { address } = await server.callApi(user, 'GET', '/me/forwarding-address');
+    const app = await renderApp({ user });
+    await pressButton('Settings');
+    return { app, address };
+  }
+
+  test('is copied', async () => {
+    const { app, address } = await renderSettings();
+
+    await pressButton('Copy address');
+
+    expect(app.services.clipboard.copyText).toHaveBeenCalledWith(address);
+  });
+
+  test('is replaced after a confirmation', async () => {
+    const { address } = await renderSettings();
+
+    await pressButton('Replace address');
+    await pressButton('Replace');
+
+    await screen.findByText('You have a new address.');
+    await waitFor(() => expect(screen.queryByLabelText(address)).toBeNull());
+  });
+});
+
+async function renderTransaction() {
+  const account = await createAccount({ paymentCount: 1 });
+  const app = await renderApp({ user: account.user });
+  await pressButton(/^Trattoria Luna/);
+  const getDetail = () => server.callApi(account.user, 'GET', `/transactions/${account.transactions[0].id}`);
+  return { app, getDetail };
+}
+
+describe('the lost receipt form', () => {
+  async function fillInForm() {
+    const rendered = await renderTransaction();
+    await pressButton(/^Lost receipt/);
+    await enterText('What did you buy, and what for?', 'Lunch at the trade fair');
+    await enterText('Merchant’s address', 'Hafenweg 3, Hamburg');
+    return rendered;
+  }
+
+  test('completes the transaction', async () => {
+    const { getDetail } = await fillInForm();
+
+    await pressButton('Save declaration');
+
+    await screen.findByText('Lost receipt declaration');
+    expect(await getDetail()).toMatchObject({ isReceiptMissing: false });
+  });
+
+  test('keeps the text when saving fails', async () => {
+    const { app } = await fillInForm();
+    await app.setNetworkMode('offline');
+
+    await pressButton('Save declaration');
+
+    await screen.findByRole('alert');
+    expect(screen.getByDisplayValue('Lunch at the trade fair')).toBeOnTheScreen();
+  });
+
+  test('asks before it discards the text', async () => {
+    await fillInForm();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+test('an admin sees that a receipt is a declaration', async () => {
+  const { company, user, transactions } = await createAccount({ paymentCount: 1 });
+  const transactionId = transactions[0].id;
+  const declaration = { transactionId, description: 'Lunch', payeeAddress: 'Kiel', reason: 'lost' };
+  await server.callApi(user, 'PUT', `/lost-receipt-declarations/${crypto.randomUUID()}`, declaration);
+  const app = await renderApp({ user: company.admin });
+  await screen.findByRole('button', { name: 'Scan a receipt' });
+
+  const data = { userId: company.admin.id, target: { type: 'transaction', transactionId } };
+  await act(() => app.services.push.emitResponse({ data }));
+
+  expect(await screen.findByText('Lost receipt declaration')).toBeOnTheScreen();
+});
+
+describe('the business meal form', () => {
+  async function fillInForm(tip) {
+    const rendered = await renderTransaction();
+    await pressButton(/^Business meal/);
+    await enterText('Occasion', 'Contract renewal');
+    await enterText('Restaurant’s address', 'Hafenweg 3, Hamburg');
+    await enterText('Guest 1', 'Jonas Weber, Elbwerk');
+    await enterText(/^Tip in EUR/, tip);
+    return rendered;
+  }
+
+  test('adds a record that does not replace the receipt', async () => {
+    const { getDetail } = await fillInForm('4,50');
+
+    await pressButton('Save meal record');
+
+    await screen.findByText('Meal record attached');
+    expect(await getDetail()).toMatchObject({
+      isReceiptMissing: true,
+      receipts: [{ kind: 'business_meal_record' }],
+    });
+  });
+
+  test('refuses a tip as high as the payment', async () => {
+    await fillInForm('46');
+
+    await pressButton('Save meal record');
+
+    expect(await screen.findByText('Enter only the tip. It’s less than €46.00.')).toBeOnTheScreen();
+  });
+});
