@@ -15,8 +15,8 @@ export function useLiveEvent<Type extends LiveEvent['type']>(
   });
 
   useEffect(() => {
-    const subscriber = (event: LiveEvent) => handleEvent(event);
-    liveEventListeners.add(subscriber);
-    return () => void liveEventListeners.delete(subscriber);
+    const forwardEvent = (event: LiveEvent) => handleEvent(event);
+    liveEventListeners.add(forwardEvent);
+    return () => void liveEventListeners.delete(forwardEvent);
   }, [liveEventListeners]);
 }

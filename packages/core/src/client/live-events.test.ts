@@ -7,7 +7,7 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 /** `respond` may return a response instead of the open stream. */
-async function subscribe({ respond = () => undefined } = {}) {
+async function startSubscription({ respond = () => undefined } = {}) {
   const connections = [];
   const fetch = vi.fn(async (_url, { headers, signal }) => {
     const body = new ReadableStream({
@@ -36,7 +36,7 @@ function failWithoutResponse() {
 }
 
 test('delivers an event that is split inside a character', async () => {
-  const { sendChunk, onEvent } = await subscribe();
+  const { sendChunk, onEvent } = await startSubscription();
   const event = { type: 'transaction', transaction: { merchantName: 'Büro' } };
   const bytes = Buffer.from(`event: transaction\ndata: ${JSON.stringify(event)}\n\n`);
   const splitIndex = bytes.indexOf('ü') + 1;
@@ -48,7 +48,7 @@ test('delivers an event that is split inside a character', async () => {
 });
 
 test('reconnects without reporting a failure when the server closes a working stream', async () => {
-  const { sendChunk, closeConnection, fetch, onConnectFailure } = await subscribe();
+  const { sendChunk, closeConnection, fetch, onConnectFailure } = await startSubscription();
   await sendChunk(READY_EVENT);
 
   closeConnection();
@@ -59,7 +59,7 @@ test('reconnects without reporting a failure when the server closes a working st
 });
 
 test('replaces a connection that was silent for 75 seconds', async () => {
-  const { sendChunk, fetch } = await subscribe();
+  const { sendChunk, fetch } = await startSubscription();
   await sendChunk(READY_EVENT);
 
   await vi.advanceTimersByTimeAsync(75_500);
@@ -68,7 +68,7 @@ test('replaces a connection that was silent for 75 seconds', async () => {
 });
 
 test('keeps a connection that sends heartbeats', async () => {
-  const { sendChunk, fetch } = await subscribe();
+  const { sendChunk, fetch } = await startSubscription();
   await sendChunk(READY_EVENT);
 
   await vi.advanceTimersByTimeAsync(60_000);
@@ -79,7 +79,7 @@ test('keeps a connection that sends heartbeats', async () => {
 });
 
 test('reports a failure when no event arrives within 10 seconds', async () => {
-  const { onConnectFailure } = await subscribe();
+  const { onConnectFailure } = await startSubscription();
 
   await vi.advanceTimersByTimeAsync(10_000);
 
@@ -87,7 +87,7 @@ test('reports a failure when no event arrives within 10 seconds', async () => {
 });
 
 test('backs off to between 4 and 8 attempts a minute', async () => {
-  const { fetch } = await subscribe({ respond: failWithoutResponse });
+  const { fetch } = await startSubscription({ respond: failWithoutResponse });
   await vi.advanceTimersByTimeAsync(60_000);
   fetch.mockClear();
 
@@ -99,7 +99,7 @@ test('backs off to between 4 and 8 attempts a minute', async () => {
 
 test('renews a rejected access token', async () => {
   const rejection = { ok: false, status: 401, json: async () => ({ code: 'unauthenticated', message: '' }) };
-  const { sendChunk, onEvent } = await subscribe({
+  const { sendChunk, onEvent } = await startSubscription({
     respond: (headers) => (headers.Authorization === 'Bearer expired' ? rejection : undefined),
   });
 
@@ -109,7 +109,7 @@ test('renews a rejected access token', async () => {
 });
 
 test('does not reconnect after it was stopped', async () => {
-  const { stop, fetch } = await subscribe();
+  const { stop, fetch } = await startSubscription();
 
   stop();
   await vi.advanceTimersByTimeAsync(60_000);

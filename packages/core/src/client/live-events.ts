@@ -86,16 +86,16 @@ export function subscribeToLiveEvents(options: LiveEventOptions): () => void {
   let connection: AbortController;
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  async function connect(): Promise<void> {
+  async function runConnection(): Promise<void> {
     connection = new AbortController();
     const wasReady = await readConnection(options, connection);
     if (!isSubscribed) return;
     failureCount = wasReady ? 0 : failureCount + 1;
-    reconnectTimeout = setTimeout(() => void connect(), calculateReconnectDelayMs(failureCount));
+    reconnectTimeout = setTimeout(() => void runConnection(), calculateReconnectDelayMs(failureCount));
     if (!wasReady) options.onConnectFailure?.();
   }
 
-  void connect();
+  void runConnection();
   return () => {
     isSubscribed = false;
     clearTimeout(reconnectTimeout);
