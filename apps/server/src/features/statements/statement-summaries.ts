@@ -37,7 +37,11 @@ function summarizeMonth(totals: MonthTotal[], month: string, openingBalanceMinor
 }
 
 /** Returns a statement for each month since the company's registration, newest first. */
-async function calculateStatements(database: Database, companyId: string, now: Date): Promise<Statement[]> {
+export async function calculateStatements(
+  database: Database,
+  companyId: string,
+  now: Date,
+): Promise<Statement[]> {
   const { currency, timeZone, createdAt } = await database
     .selectFrom('companies')
     .select(['currency', 'timeZone', 'createdAt'])
