@@ -18,3 +18,10 @@ export function findListedItem<Item extends { id: string }>(
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
     .find((item) => item.id === id);
 }
+
+export function truncatePages<Data, Cursor>(
+  { pages, pageParams }: InfiniteData<Data, Cursor>,
+  pageCount: number,
+): InfiniteData<Data, Cursor> {
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+}

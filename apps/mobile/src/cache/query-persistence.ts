@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../services/storage';
+import { truncatePages } from './paging';
 
 const MAX_QUERY_COUNT = 40;
 const MAX_PAGE_COUNT = 2;
@@ -12,14 +13,10 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-function truncatePages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
-}
-
 /** A query whose last refetch failed is stored with its data and without the error. */
 function createStoredQuery(query: DehydratedQuery): DehydratedQuery {
-  const data = truncatePages(query.state.data);
+  const loadedData = query.state.data;
+  const data = isInfiniteData(loadedData) ? truncatePages(loadedData, MAX_PAGE_COUNT) : loadedData;
   return {
     ...query,
     state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },

@@ -3,8 +3,9 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from '../ui/FieldError';
 import { RowFrame } from '../ui/RowFrame';
-import { getTextStyle, MAX_FONT_SCALE, Text } from '../ui/Text';
+import { getTextStyle, Text } from '../ui/Text';
 import { MIN_TOUCH_SIZE, useIsLargeText, useTheme } from '../ui/theme';
+import { useTextInputProps } from '../ui/use-text-input-props';
 
 interface FormTextRowProps<Values extends FieldValues> extends ComponentProps<typeof TextInput> {
   control: Control<Values>;
@@ -21,7 +22,8 @@ export function FormTextRow<Values extends FieldValues>({
   hint,
   ...props
 }: FormTextRowProps<Values>) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputProps = useTextInputProps();
   const isLargeText = useIsLargeText();
   const {
     field: { ref, value, onChange, onBlur },
@@ -38,6 +40,7 @@ export function FormTextRow<Values extends FieldValues>({
             {label}
           </Text>
           <TextInput
+            {...inputProps}
             {...props}
             ref={ref}
             aria-label={label}
@@ -45,10 +48,6 @@ export function FormTextRow<Values extends FieldValues>({
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            placeholderTextColor={colors.secondary}
-            cursorColor={colors.primary}
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.input, !isLargeText && styles.inputColumn, font, { color: colors.text }]}
           />
         </View>

@@ -30,9 +30,8 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   });
 
   return function closeSavedForm() {
-    // A double tap can save twice; going back twice would also close the screen below.
-    if (isSaved.current) return;
     isSaved.current = true;
-    navigation.goBack();
+    // After a double tap, or when the user left during the request, going back would close another screen.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }

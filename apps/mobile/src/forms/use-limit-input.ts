@@ -6,6 +6,9 @@ import { useFormatters } from '../i18n/use-formatters';
 import { useLocale } from '../i18n/use-locale';
 import { useProfile } from '../session/use-profile';
 
+/** The limit that the form for a new card starts with. */
+export const DEFAULT_LIMIT_MINOR = 500_00;
+
 /** Validates and converts the text of a LimitField in the app's language and the company's currency. */
 export function useLimitInput() {
   const { t } = useTranslation('forms');

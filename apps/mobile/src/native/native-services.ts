@@ -22,8 +22,8 @@ export function createNativeServices(): Services {
     appLifecycle,
     biometrics,
     clipboard: {
-      async copyText(text) {
-        await Clipboard.setStringAsync(text);
+      async copyText(text, options) {
+        await Clipboard.setStringAsync(text, { android: options });
       },
     },
     configuration: readConfiguration(),

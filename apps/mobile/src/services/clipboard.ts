@@ -1,3 +1,4 @@
 export interface ClipboardService {
-  copyText: (text: string) => Promise<void>;
+  /** `isSensitive` hides the text in Android's clipboard preview and keyboard suggestions. */
+  copyText: (text: string, options?: { isSensitive: boolean }) => Promise<void>;
 }

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE } from './Text';
-import { createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE } from './theme';
+import { useTextInputProps } from './use-text-input-props';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible label. */
@@ -20,17 +20,15 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText, onFocusChange }: SearchFieldProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputProps = useTextInputProps();
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="secondary" />
       <TextInput
+        {...inputProps}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => onFocusChange(true)}
@@ -39,7 +37,6 @@ export function SearchField({ label, value, onChangeText, onFocusChange }: Searc
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -2,8 +2,9 @@ import { RADII } from '@corporate-card/core/design-tokens';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { FieldError } from './FieldError';
-import { MAX_FONT_SCALE, Text } from './Text';
-import { BUTTON_HEIGHT, createStylesHook, FONT_FAMILIES, GROUP_PADDING, useTheme } from './theme';
+import { Text } from './Text';
+import { BUTTON_HEIGHT, createStylesHook, FONT_FAMILIES, GROUP_PADDING } from './theme';
+import { useTextInputProps } from './use-text-input-props';
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -24,7 +25,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputProps = useTextInputProps();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -36,12 +37,9 @@ export function TextField({
         style={[styles.frame, isFocused && styles.focusedFrame, Boolean(errorText) && styles.invalidFrame]}
       >
         <TextInput
+          {...inputProps}
           aria-label={label}
           accessibilityHint={errorText ?? hint}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.secondary}
-          cursorColor={colors.primary}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);

@@ -6,12 +6,15 @@ import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppVisible } from '../app/use-is-app-visible';
 import { useServices } from '../services/ServicesContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { createStylesHook, FADE_DURATION_MS, GROUP_PADDING, SCREEN_MARGIN } from './theme';
-import { dismissToast, useToastStore } from './toast-store';
+import { dismissToast, useToastStore, type Toast } from './toast-store';
+import { useAnnouncement } from './use-announcement';
+import { WindowOverlay } from './WindowOverlay';
 
 const TIMEOUT_MS = 4_000;
 const ACTION_TIMEOUT_MS = 10_000;
@@ -19,25 +22,13 @@ const ACTION_TIMEOUT_MS = 10_000;
 const BOTTOM_OFFSET = 80;
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert };
 
-export function ToastHost() {
+function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { haptics } = useServices();
-  const toast = useToastStore((state) => state.toast);
+  useAnnouncement(message);
 
-  useEffect(() => {
-    if (!toast) return;
-    if (toast.tone) haptics.play(toast.tone);
-    const timer = setTimeout(dismissToast, toast.action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [toast, haptics]);
-  useEffect(() => dismissToast, []);
-
-  if (!toast) return null;
-  const { message, tone, action } = toast;
   return (
     <Animated.View
-      key={message}
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
@@ -59,6 +50,26 @@ export function ToastHost() {
         />
       )}
     </Animated.View>
+  );
+}
+
+/** A toast can name a merchant or an amount, so it is neither shown nor announced while the app is locked. */
+export function ToastHost() {
+  const { haptics } = useServices();
+  const isAppVisible = useIsAppVisible();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    if (toast.tone) haptics.play(toast.tone);
+    const timer = setTimeout(dismissToast, toast.action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast, haptics]);
+  useEffect(() => dismissToast, []);
+
+  if (!isAppVisible) return null;
+  return (
+    <WindowOverlay isModal={false}>{toast && <ToastView key={toast.message} toast={toast} />}</WindowOverlay>
   );
 }
 

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -10,10 +9,9 @@ export interface Toast {
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-/** Replaces the current toast and announces it to screen readers. */
+/** Replaces the current toast. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 export function dismissToast(): void {

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useApi } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
@@ -12,13 +11,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Panel } from '../../ui/Group';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { TransactionFeed } from '../transactions/TransactionFeed';
 import { useAdminOverview } from './use-admin-overview';
 
 function RemindAllPanel({ missingCount }: { missingCount: number }) {
   const { t } = useTranslation('admin');
   const api = useApi();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
 
   function showResult({ remindedCount, skippedCount }: ReminderResult) {
     if (remindedCount > 0)
@@ -29,7 +29,7 @@ function RemindAllPanel({ missingCount }: { missingCount: number }) {
   const mutation = useMutation({
     mutationFn: () => remindAllEmployees(api),
     onSuccess: showResult,
-    onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,19 +1,21 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppLifecycleState } from '../../app/use-app-lifecycle-state';
+import { IsAppVisibleContext } from '../../app/use-is-app-visible';
 import { useServices } from '../../services/ServicesContext';
+import { createStylesHook } from '../../ui/theme';
+import { WindowOverlay } from '../../ui/WindowOverlay';
 import { SignInArtwork } from '../sign-in/SignInArtwork';
-import { IsAppVisibleContext } from './AppLockContext';
 import { LockScreen } from './LockScreen';
 import { useAppLockSetting } from './use-app-lock-setting';
 import { useLockState } from './use-lock-state';
-import { WindowOverlay } from './WindowOverlay';
 
 /**
  * Hides `children` while the app is locked or not in the foreground. After a cold start they are not
  * mounted before the unlock. Later they stay mounted, so that an open form keeps its input.
  */
 export function AppLockGate({ children }: PropsWithChildren) {
+  const styles = useStyles();
   const { screenPrivacy } = useServices();
   const { isEnabled } = useAppLockSetting();
   const { lockState, unlock } = useLockState(isEnabled);
@@ -36,21 +38,24 @@ export function AppLockGate({ children }: PropsWithChildren) {
         {lockState !== 'cold_start' && children}
       </View>
       {!isVisible && (
-        <WindowOverlay>
-          {isLocked ? (
-            <LockScreen onUnlock={unlock} />
-          ) : (
-            <View style={styles.privacyCover}>
-              <SignInArtwork />
-            </View>
-          )}
+        <WindowOverlay isModal>
+          <View aria-modal style={styles.cover}>
+            {isLocked ? (
+              <LockScreen onUnlock={unlock} />
+            ) : (
+              <View style={styles.artwork}>
+                <SignInArtwork />
+              </View>
+            )}
+          </View>
         </WindowOverlay>
       )}
     </IsAppVisibleContext>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   content: { flex: 1 },
-  privacyCover: { flex: 1, justifyContent: 'center' },
-});
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  artwork: { flex: 1, justifyContent: 'center' },
+}));

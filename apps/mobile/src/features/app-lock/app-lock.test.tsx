@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { enterText, pressButton, renderApp } from '../../../test/render-app';
 import { signInUser } from '../../../test/sign-in-user';
 import { server } from '../../../test/test-server';
@@ -9,14 +10,13 @@ const LOCK_TITLE = 'Welcome back';
 
 async function renderAppWithLock() {
   const company = await server.createCompany();
-  const transaction = await server.settlePurchase(company, await server.issueCard(company), {
-    merchantName: 'Café Einstein',
-  });
+  const card = await server.issueCard(company);
+  const transaction = await server.settlePurchase(company, card, { merchantName: 'Café Einstein' });
   const app = await renderApp();
   await signInUser(company.holder);
   await pressButton('Use Face ID');
   await screen.findByText('Café Einstein');
-  return { app, holder: company.holder, transaction, biometrics: app.services.biometrics };
+  return { app, holder: company.holder, card, transaction, biometrics: app.services.biometrics };
 }
 
 /** Keeps the next biometric prompt open. Returns the function that ends it with a result. */
@@ -43,6 +43,22 @@ test('acceptance check 10: prompts before any data shows after 6 minutes in the 
   expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
   await endPrompt('success');
   expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
+});
+
+test('announces no payment to a screen reader while the app is locked', async () => {
+  const { app, card, biometrics } = await renderAppWithLock();
+  holdNextPrompt(biometrics);
+  await returnFromBackground(app, 6 * MINUTE_MS);
+  // Once this row shows, the event stream has reconnected.
+  await server.authorize(card, { merchantName: 'Bäckerei Junge' });
+  await screen.findByText('Bäckerei Junge', { includeHiddenElements: true });
+
+  await server.authorize(card, { merchantName: 'Taxi Hamburg' });
+
+  await screen.findByText('Taxi Hamburg', { includeHiddenElements: true });
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    expect.stringContaining('Taxi Hamburg'),
+  );
 });
 
 test('stays unlocked after 4 minutes in the background', async () => {

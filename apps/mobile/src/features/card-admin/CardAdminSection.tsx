@@ -6,19 +6,18 @@ import History from 'lucide-react-native/icons/history';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useApi } from '../../session/SessionContext';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useCardAction, useIssuerUnavailableReason } from '../cards/use-card-action';
 
 function AdminLockRow({ card, disabledReason }: { card: Card; disabledReason: string | null }) {
   const { t } = useTranslation('cardAdmin');
   const api = useApi();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const mutation = useCardAction((isAdminLock: boolean) => lockCard(api, card.id, { isAdminLock }));
   return (
     <SwitchRow
@@ -27,11 +26,7 @@ function AdminLockRow({ card, disabledReason }: { card: Card; disabledReason: st
       value={mutation.isPending ? mutation.variables : card.isAdminLock}
       isDisabled={mutation.isPending}
       disabledReason={disabledReason}
-      onValueChange={(isAdminLock) =>
-        mutation.mutate(isAdminLock, {
-          onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
-        })
-      }
+      onValueChange={(isAdminLock) => mutation.mutate(isAdminLock, { onError: showErrorToast })}
     />
   );
 }

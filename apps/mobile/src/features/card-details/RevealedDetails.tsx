@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { Text, type TextProps } from '../../ui/Text';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, useIsNarrowScreen } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { Touchable } from '../../ui/Touchable';
 import { useSecondsUntil } from '../../ui/use-seconds-until';
@@ -14,7 +14,6 @@ import type { RevealedCard } from './use-card-reveal';
 import { useScreenCaptureBlock } from './use-screen-capture-block';
 
 const FACE = CARD_FACES.virtual;
-const NARROW_WINDOW_WIDTH = 360;
 
 function FaceText({ style, ...props }: TextProps) {
   return (
@@ -47,7 +46,7 @@ interface RevealedDetailsProps extends RevealedCard {
 export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: RevealedDetailsProps) {
   const { t } = useTranslation('cardDetails');
   const { clipboard } = useServices();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const isCaptureBlocked = useScreenCaptureBlock();
   const seconds = useSecondsUntil(hidesAt);
 
@@ -56,7 +55,7 @@ export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: Re
   }, [seconds, onTimeout]);
 
   async function copyNumber() {
-    await clipboard.copyText(details.number);
+    await clipboard.copyText(details.number, { isSensitive: true });
     showToast({ message: t('copied'), tone: 'success' });
   }
 

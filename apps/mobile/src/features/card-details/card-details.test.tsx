@@ -123,7 +123,7 @@ describe('Show details', () => {
 
     await pressButton('Copy card number');
 
-    expect(app.services.clipboard.copyText).toHaveBeenCalledWith(cardNumber);
+    expect(app.services.clipboard.copyText).toHaveBeenCalledWith(cardNumber, { isSensitive: true });
   });
 
   test('never stores the number', async () => {

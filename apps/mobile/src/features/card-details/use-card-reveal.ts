@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useSession } from '../../session/SessionContext';
-import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useDeviceSecretGate } from './use-device-secret-gate';
 
 const REVEAL_DURATION_MS = 30_000;
@@ -22,7 +21,7 @@ export function useCardReveal(card: Card) {
   const { t } = useTranslation('cardDetails');
   const navigation = useNavigation();
   const { api, services } = useSession();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const runWithDeviceSecret = useDeviceSecretGate();
   const [revealedCard, setRevealedCard] = useState<RevealedCard | null>(null);
   if (revealedCard && card.status === 'terminated') setRevealedCard(null);
@@ -35,7 +34,7 @@ export function useCardReveal(card: Card) {
       if (details && navigation.isFocused())
         setRevealedCard({ details, hidesAt: Date.now() + REVEAL_DURATION_MS });
     },
-    onError: (error) => showToast({ message: getErrorText(error), tone: 'error' }),
+    onError: showErrorToast,
   });
 
   useEffect(() => navigation.addListener('blur', () => setRevealedCard(null)), [navigation]);

@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useApi } from '../../session/SessionContext';
 import { useProfile } from '../../session/use-profile';
 import { RoundAction } from '../../ui/RoundAction';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useCardAction, useIssuerUnavailableReason } from './use-card-action';
 
 /** Stays enabled offline, so that a tap is answered with "Needs connection". */
@@ -17,7 +17,7 @@ export function LockAction({ card }: { card: Card }) {
   const api = useApi();
   const navigation = useNavigation();
   const { user } = useProfile();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const issuerReason = useIssuerUnavailableReason();
   const mutation = useCardAction((shouldLock: boolean) =>
     shouldLock ? lockCard(api, card.id) : unlockCard(api, card.id),
@@ -33,10 +33,9 @@ export function LockAction({ card }: { card: Card }) {
       navigation.navigate('AdminLock', { cardId: card.id });
       return;
     }
-    mutation.mutate(!isLocked, {
-      onSuccess: () => showToast({ tone: 'success', message: t(isLocked ? 'lock.unlocked' : 'lock.locked') }),
-      onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
-    });
+    // The callbacks of `mutate` would not run after the user has left the screen.
+    const message = t(isLocked ? 'lock.unlocked' : 'lock.locked');
+    mutation.mutateAsync(!isLocked).then(() => showToast({ tone: 'success', message }), showErrorToast);
   }
 
   return (

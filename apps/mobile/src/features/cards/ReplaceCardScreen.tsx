@@ -7,15 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { toAddress, toAddressValues, useAddressSchema } from '../../forms/address-input';
 import { AddressFields } from '../../forms/AddressFields';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
-import { useErrorText } from '../../i18n/use-error-text';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useApi } from '../../session/SessionContext';
 import { useProfile } from '../../session/use-profile';
-import { Button } from '../../ui/Button';
 import { CardFace } from '../../ui/CardFace';
 import { FormScreen } from '../../ui/FormScreen';
-import { Notice } from '../../ui/Notice';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
@@ -27,7 +25,7 @@ function ReplaceCardForm({ card }: { card: Card }) {
   const { t } = useTranslation('cards');
   const api = useApi();
   const { company } = useProfile();
-  const getErrorText = useErrorText();
+
   const saveCard = useSaveCard();
   const form = useForm({
     resolver: yupResolver(object({ address: useAddressSchema() })),
@@ -50,14 +48,7 @@ function ReplaceCardForm({ card }: { card: Card }) {
   return (
     <FormScreen
       footer={
-        <>
-          {mutation.error && <Notice tone="danger" message={getErrorText(mutation.error)} />}
-          <Button
-            label={t(`replacement.${type}.submit`)}
-            isLoading={mutation.isPending}
-            onPress={() => void submitForm()}
-          />
-        </>
+        <SubmitFooter label={t(`replacement.${type}.submit`)} mutation={mutation} onSubmit={submitForm} />
       }
     >
       <View style={styles.preview}>

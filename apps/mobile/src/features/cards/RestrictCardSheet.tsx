@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useErrorText } from '../../i18n/use-error-text';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useCardAction } from './use-card-action';
 
 interface RestrictCardSheetProps {
@@ -21,19 +22,24 @@ interface RestrictCardSheetProps {
 export function RestrictCardSheet({ successMessage, restrictCard, ...sheetProps }: RestrictCardSheetProps) {
   const navigation = useNavigation();
   const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const mutation = useCardAction(restrictCard);
 
-  function submitRestriction() {
-    mutation.mutate(undefined, {
-      onSuccess: () => {
-        navigation.goBack();
-        showToast({ tone: 'success', message: successMessage });
-      },
+  function closeSheet() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  // The user can swipe the sheet away during the request, and must still learn the result.
+  async function submitRestriction() {
+    try {
+      await mutation.mutateAsync();
+      closeSheet();
+      showToast({ tone: 'success', message: successMessage });
+    } catch (error) {
       // The change is stored, and Card detail shows that it is not confirmed yet.
-      onError: (error) => {
-        if (hasErrorCode(error, 'issuer_unavailable')) navigation.goBack();
-      },
-    });
+      if (hasErrorCode(error, 'issuer_unavailable')) closeSheet();
+      else if (!navigation.isFocused()) showErrorToast(error);
+    }
   }
 
   return (
@@ -41,8 +47,8 @@ export function RestrictCardSheet({ successMessage, restrictCard, ...sheetProps 
       {...sheetProps}
       isLoading={mutation.isPending}
       errorText={mutation.error && getErrorText(mutation.error)}
-      onConfirm={submitRestriction}
-      onCancel={() => navigation.goBack()}
+      onConfirm={() => void submitRestriction()}
+      onCancel={closeSheet}
     />
   );
 }

@@ -5,7 +5,7 @@ import {
   renderCardDetail,
   SHIPPING_ADDRESS,
 } from '../../../test/card-steps';
-import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { enterText, pressBack, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 
 const PHYSICAL_CARD = { type: 'physical', shippingAddress: SHIPPING_ADDRESS };
@@ -62,6 +62,18 @@ describe('locking', () => {
 
     expect(app.services.network.requests).not.toContain(`POST /cards/${card.id}/lock`);
     expect(await getStoredCard(company, card)).toMatchObject({ status: 'active' });
+  });
+
+  test('reports a lock that fails after the user has left Card detail', async () => {
+    const { company } = await createCompanyWithCard();
+    const app = await renderCardDetail(company);
+    await app.setNetworkMode('stalled');
+    await pressButton('Lock');
+    await pressBack();
+
+    await app.setNetworkMode('unreachable');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
   test('plays the success haptic when the lock is confirmed', async () => {
@@ -128,6 +140,19 @@ describe('reporting', () => {
     expect(await getStoredCard(company, card)).toMatchObject({ status: 'active' });
   });
 
+  test('reports a termination that fails after the user has swiped the sheet away', async () => {
+    const { company } = await createCompanyWithCard();
+    const app = await renderCardDetail(company);
+    await app.setNetworkMode('stalled');
+    await pressButton('Report stolen or lost');
+    await pressButton('Terminate card');
+    await pressBack();
+
+    await app.setNetworkMode('unreachable');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+
   test('only offers a replacement after a locked card is reported', async () => {
     const { company, card } = await createCompanyWithActivatedCard();
     await server.callApi(company.holder, 'POST', `/cards/${card.id}/lock`, {});
@@ -151,6 +176,18 @@ describe('reporting', () => {
     await pressButton('View the new card');
 
     expect(await screen.findByText('Am Sandtorkai 1, 22765 Hamburg')).toBeVisible();
+  });
+
+  test('replaces a virtual card with one that is active at once', async () => {
+    const { company } = await createCompanyWithCard();
+    await renderCardDetail(company);
+    await reportCard();
+
+    await pressButton('Order a replacement');
+    await pressButton('Create new card');
+    await pressButton('View the new card');
+
+    expect(await findCardFace('Active')).toBeVisible();
   });
 
   test('offers the holder no replacement for a card that an admin terminated', async () => {
@@ -183,6 +220,16 @@ describe('a requested physical card', () => {
 
     const { shipment } = await getStoredCard(company, card);
     expect(app.services.links.openUrl).toHaveBeenCalledWith(shipment.trackingUrl);
+  });
+
+  test('names the next step when its delivery fails', async () => {
+    const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
+    await renderCardDetail(company);
+
+    await server.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status: 'failed' });
+
+    expect(await screen.findByText(/^Report the card as lost, then order a replacement/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Report stolen or lost' })).toBeEnabled();
   });
 
   test('becomes active with its last four digits', async () => {

@@ -2,6 +2,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const cardsTexts = defineTexts({
   en: {
+    type: 'Card type',
     ofLimit: 'of {{limit}}',
     lock: {
       lock: 'Lock',
@@ -59,6 +60,7 @@ export const cardsTexts = defineTexts({
     },
   },
   de: {
+    type: 'Kartentyp',
     ofLimit: 'von {{limit}}',
     lock: {
       lock: 'Sperren',

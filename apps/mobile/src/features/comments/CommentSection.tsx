@@ -8,9 +8,10 @@ import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';
 import { Panel } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
-import { getTextStyle, MAX_FONT_SCALE, Text } from '../../ui/Text';
-import { createStylesHook, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { getTextStyle, Text } from '../../ui/Text';
+import { createStylesHook, MIN_TOUCH_SIZE } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
+import { useTextInputProps } from '../../ui/use-text-input-props';
 import { CommentStatus } from './CommentStatus';
 import { useCommentEditor } from './use-comment-editor';
 
@@ -39,7 +40,7 @@ function UnsavedDraft({ text, onDiscard }: { text: string; onDiscard: () => void
 export function CommentSection({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('comments');
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const inputProps = useTextInputProps();
   const editor = useCommentEditor(transaction);
   const [hasSaved, setHasSaved] = useState(false);
   const isExported = transaction.exportedAt !== null;
@@ -72,16 +73,13 @@ export function CommentSection({ transaction }: { transaction: Transaction }) {
       </View>
       {/* No maxLength: it would silently cut pasted text. */}
       <TextInput
+        {...inputProps}
         aria-label={t('title')}
         multiline
         scrollEnabled={false}
         editable={!isExported}
         value={isExported ? (transaction.comment ?? '') : editor.text}
         placeholder={t(isExported ? 'none' : 'placeholder')}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={editor.changeText}
         style={[styles.input, isExported && styles.lockedInput]}
       />

@@ -2,9 +2,9 @@ import { getEmployee, listEmployees } from '@corporate-card/core/client/employee
 import type { Employee, ListEmployeesQuery } from '@corporate-card/core/schemas/employees';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { CURSOR_PAGING, findListedItem } from '../../cache/paging';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useApi, useSession } from '../../session/SessionContext';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 
 export const EMPLOYEES_QUERY_KEY = ['employees'];
 const LIST_QUERY_KEY = [...EMPLOYEES_QUERY_KEY, 'list'];
@@ -38,7 +38,7 @@ export function useEmployeeAction<Input = void>(
   successMessage: string,
 ) {
   const { queryClient } = useSession();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: request,
     onSuccess() {
@@ -47,7 +47,7 @@ export function useEmployeeAction<Input = void>(
     },
     onError(error) {
       void queryClient.invalidateQueries({ queryKey: EMPLOYEES_QUERY_KEY });
-      showToast({ tone: 'error', message: getErrorText(error) });
+      showErrorToast(error);
     },
   });
 }

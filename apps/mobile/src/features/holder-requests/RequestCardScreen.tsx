@@ -9,21 +9,19 @@ import { toAddress, toAddressValues, useAddressSchema, type AddressValues } from
 import { AddressFields } from '../../forms/AddressFields';
 import { FormTextField } from '../../forms/FormTextField';
 import { LimitField } from '../../forms/LimitField';
-import { useLimitInput } from '../../forms/use-limit-input';
+import { SubmitFooter } from '../../forms/SubmitFooter';
+import { DEFAULT_LIMIT_MINOR, useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
 import { useProfile } from '../../session/use-profile';
+import { FormScreen } from '../../ui/FormScreen';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { CardTypeControl } from '../cards/CardTypeControl';
 import { CardRequestStatuses } from './CardRequestStatuses';
-import { RequestFormScreen } from './RequestFormScreen';
 import { useSendRequest } from './use-send-request';
 
-const CARD_TYPES = ['virtual', 'physical'] as const;
-const DEFAULT_LIMIT_MINOR = 500_00;
-
 export function RequestCardScreen() {
-  const { t } = useTranslation(['holderRequests', 'ui']);
+  const { t } = useTranslation('holderRequests');
   const { company } = useProfile();
   const { limitSchema, parseLimit, toLimitText } = useLimitInput();
   const { createOptionalLineSchema } = useTextSchemas();
@@ -62,14 +60,9 @@ export function RequestCardScreen() {
 
   return (
     <FormProvider {...form}>
-      <RequestFormScreen mutation={mutation} onSubmit={submitForm}>
+      <FormScreen footer={<SubmitFooter label={t('send')} mutation={mutation} onSubmit={submitForm} />}>
         {mutation.isIdle && <CardRequestStatuses />}
-        <SegmentedControl
-          label={t('card.type')}
-          options={CARD_TYPES.map((value) => ({ value, label: t(`ui:cardTypes.${value}`) }))}
-          value={cardType}
-          onChange={setCardType}
-        />
+        <CardTypeControl value={cardType} onChange={setCardType} />
         <Text variant="secondary" color="secondary">
           {t(`card.${cardType}`)}
         </Text>
@@ -90,7 +83,7 @@ export function RequestCardScreen() {
             <AddressFields />
           </>
         )}
-      </RequestFormScreen>
+      </FormScreen>
     </FormProvider>
   );
 }

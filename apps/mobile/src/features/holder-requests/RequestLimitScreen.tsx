@@ -6,15 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormTextField } from '../../forms/FormTextField';
 import { LimitField } from '../../forms/LimitField';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
 import { useFormatters } from '../../i18n/use-formatters';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { DetailRow } from '../../ui/DetailRow';
+import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
 import { CardLoader } from '../cards/CardLoader';
 import { formatMaskedNumber, useCardName } from '../cards/use-card-name';
-import { RequestFormScreen } from './RequestFormScreen';
 import { getMissingAmount, listSuggestedLimits } from './required-limit';
 import { useSendRequest } from './use-send-request';
 
@@ -59,7 +60,7 @@ function RequestLimitForm({ card, declinedPayment }: RequestLimitFormProps) {
   );
 
   return (
-    <RequestFormScreen mutation={mutation} onSubmit={submitForm}>
+    <FormScreen footer={<SubmitFooter label={t('send')} mutation={mutation} onSubmit={submitForm} />}>
       <LimitField control={control} name="limit" label={t('limit.newLimit')} presetsMinor={suggestedLimits} />
       <Group>
         <DetailRow label={cardName} value={formatMaskedNumber(card)} />
@@ -78,7 +79,7 @@ function RequestLimitForm({ card, declinedPayment }: RequestLimitFormProps) {
         hint={t('limit.hint')}
         returnKeyType="done"
       />
-    </RequestFormScreen>
+    </FormScreen>
   );
 }
 

@@ -2,12 +2,11 @@ import { withdrawCardRequest } from '@corporate-card/core/client/card-requests';
 import type { CardRequest } from '@corporate-card/core/schemas/card-requests';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { Notice } from '../../ui/Notice';
-import { showToast } from '../../ui/toast-store';
 import { useChangeAnnouncement } from '../../ui/use-announcement';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useRequestMutation } from './use-own-requests';
 
 function useSubject(request: CardRequest): string {
@@ -24,7 +23,7 @@ function useSubject(request: CardRequest): string {
 export function RequestStatus({ request }: { request: CardRequest }) {
   const { t } = useTranslation('holderRequests');
   const api = useApi();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const subject = useSubject(request);
   const withdrawal = useRequestMutation(() => withdrawCardRequest(api, request.id));
 
@@ -33,9 +32,7 @@ export function RequestStatus({ request }: { request: CardRequest }) {
 
   function withdrawRequest() {
     if (withdrawal.isPending) return;
-    withdrawal.mutate(undefined, {
-      onError: (error) => showToast({ tone: 'error', message: getErrorText(error) }),
-    });
+    withdrawal.mutate(undefined, { onError: showErrorToast });
   }
 
   if (request.status === 'open') {

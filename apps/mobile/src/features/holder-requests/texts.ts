@@ -16,7 +16,6 @@ export const holderRequestsTexts = defineTexts({
     },
     card: {
       title: 'Request a card',
-      type: 'Card type',
       virtual: 'For online payments and your phone’s wallet. Ready as soon as it’s approved.',
       physical: 'For shops, restaurants and travel. Sent by post once it’s approved.',
       limit: 'Monthly limit',
@@ -52,7 +51,6 @@ export const holderRequestsTexts = defineTexts({
     },
     card: {
       title: 'Karte anfragen',
-      type: 'Kartentyp',
       virtual: 'Für Onlinezahlungen und dein Wallet. Nach der Genehmigung sofort bereit.',
       physical: 'Für Geschäfte, Restaurants und Reisen. Kommt nach der Genehmigung per Post.',
       limit: 'Monatslimit',

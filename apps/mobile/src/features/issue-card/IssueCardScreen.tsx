@@ -17,17 +17,17 @@ import { FieldError } from '../../ui/FieldError';
 import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
+import { CardTypeControl } from '../cards/CardTypeControl';
 import { useIssuerUnavailableReason } from '../cards/use-card-action';
 import { NameOnCardRow } from './NameOnCardRow';
 import { useIssueCard } from './use-issue-card';
-import { CARD_TYPES, useIssueCardForm } from './use-issue-card-form';
+import { useIssueCardForm } from './use-issue-card-form';
 
 export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCard'>) {
   const { holder } = route.params;
-  const { t } = useTranslation(['issueCard', 'ui']);
+  const { t } = useTranslation('issueCard');
   const { company } = useProfile();
   const { form, submitDraft } = useIssueCardForm(holder);
   const { control, formState } = form;
@@ -63,12 +63,7 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
             companyName={company.name}
           />
         </View>
-        <SegmentedControl
-          label={t('type')}
-          options={CARD_TYPES.map((value) => ({ value, label: t(`ui:cardTypes.${value}`) }))}
-          value={type}
-          onChange={typeField.onChange}
-        />
+        <CardTypeControl value={type} onChange={typeField.onChange} />
         {holderState.error?.message ? <FieldError message={holderState.error.message} /> : null}
         <Group>
           <DetailRow

@@ -3,7 +3,6 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const issueCardTexts = defineTexts({
   en: {
     title: 'Issue card',
-    type: 'Card type',
     holder: 'Holder',
     chooseHolder: 'Choose',
     chooseHolderTitle: 'Choose a holder',
@@ -27,7 +26,6 @@ export const issueCardTexts = defineTexts({
   },
   de: {
     title: 'Neue Karte',
-    type: 'Kartentyp',
     holder: 'Für',
     chooseHolder: 'Auswählen',
     chooseHolderTitle: 'Person auswählen',

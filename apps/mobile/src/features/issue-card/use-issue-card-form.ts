@@ -1,20 +1,17 @@
 import { MAX_CARD_LABEL_LENGTH } from '@corporate-card/core/limits';
 import { transliterateName } from '@corporate-card/core/printed-name';
-import type { CardType } from '@corporate-card/core/schemas/cards';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string, type InferType } from 'yup';
 import { toAddress, toAddressValues, useAddressSchema } from '../../forms/address-input';
-import { useLimitInput } from '../../forms/use-limit-input';
+import { DEFAULT_LIMIT_MINOR, useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
 import { useProfile } from '../../session/use-profile';
+import { CARD_TYPES } from '../cards/CardTypeControl';
 import type { CardDraft } from './use-issue-card';
 import { useNameOnCardSchema } from './use-name-on-card-schema';
-
-export const CARD_TYPES: CardType[] = ['virtual', 'physical'];
-const DEFAULT_LIMIT_MINOR = 500_00;
 
 export function useIssueCardForm(holder: { id: string; name: string } | undefined) {
   const { t } = useTranslation('issueCard');

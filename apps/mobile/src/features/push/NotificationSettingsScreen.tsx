@@ -1,7 +1,6 @@
 import { NOTIFICATION_KINDS, type NotificationKind } from '@corporate-card/core/notifications';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
 import { useProfileUpdate } from '../../session/use-profile-update';
@@ -12,7 +11,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { GROUP_PADDING } from '../../ui/theme';
-import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { usePushPermission } from './use-push-permission';
 
 function PermissionNotice() {
@@ -38,16 +37,13 @@ function PermissionNotice() {
 
 function NotificationSwitch({ kind }: { kind: NotificationKind }) {
   const { t } = useTranslation('push');
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const savedValue = useProfile().notificationSettings[kind];
   const update = useProfileUpdate();
   const pendingValue = update.isPending ? update.variables.notificationSettings?.[kind] : undefined;
 
   function saveValue(value: boolean) {
-    update.mutate(
-      { notificationSettings: { [kind]: value } },
-      { onError: (error) => showToast({ message: getErrorText(error), tone: 'error' }) },
-    );
+    update.mutate({ notificationSettings: { [kind]: value } }, { onError: showErrorToast });
   }
 
   return (

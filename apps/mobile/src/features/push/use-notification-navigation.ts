@@ -1,10 +1,10 @@
 import type { NotificationTarget } from '@corporate-card/core/schemas/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsAppVisible } from '../../app/use-is-app-visible';
 import type { NotificationResponse } from '../../services/push';
 import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
-import { useIsAppVisible } from '../app-lock/AppLockContext';
 import { useCaptureReceipt } from '../receipts/use-capture-receipt';
 
 /** Opens what a tapped notification points to. The response waits in the service until the app is unlocked. */

@@ -2,9 +2,9 @@ import { registerPushToken } from '@corporate-card/core/client/devices';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../../app/runtime';
+import { useIsAppVisible } from '../../app/use-is-app-visible';
 import type { Session } from '../../session/session';
 import { useSession } from '../../session/SessionContext';
-import { useIsAppVisible } from '../app-lock/AppLockContext';
 import { usePushPermission } from './use-push-permission';
 
 const REGISTERED_TOKEN_KEY = 'registered-push-token';

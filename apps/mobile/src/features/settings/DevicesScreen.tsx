@@ -4,7 +4,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
@@ -18,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { GROUP_PADDING } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useConfirmation } from '../../ui/use-prompt';
 
 /** Starts with the live topic that a change of the user's sessions publishes. */
@@ -28,7 +28,7 @@ function DeviceRow({ device }: { device: Device }) {
   const api = useApi();
   const queryClient = useQueryClient();
   const confirm = useConfirmation();
-  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
   const { formatInstant } = useFormatters();
   const name =
     device.deviceName ?? t(device.platform ? `devices.platforms.${device.platform}` : 'devices.unknown');
@@ -36,7 +36,7 @@ function DeviceRow({ device }: { device: Device }) {
   const signOut = useMutation({
     mutationFn: () => signOutDevice(api, device.id),
     onSuccess: () => showToast({ message: t('devices.signedOut', { name }), tone: 'success' }),
-    onError: (error) => showToast({ message: getErrorText(error), tone: 'error' }),
+    onError: showErrorToast,
     onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }),
   });
 

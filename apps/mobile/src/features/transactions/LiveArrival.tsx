@@ -8,6 +8,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsAppVisible } from '../../app/use-is-app-visible';
 import { hasJustArrived } from './live-arrivals';
 
 const SLIDE_DURATION_MS = 320;
@@ -22,6 +23,7 @@ interface LiveArrivalProps {
 /** Slides in and announces a row that a live event added. An entering animation would miss recycled rows. */
 export function LiveArrival({ transaction, announcement, children }: LiveArrivalProps) {
   const navigation = useNavigation();
+  const isAppVisible = useIsAppVisible();
   const progress = useSharedValue(1);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -29,7 +31,7 @@ export function LiveArrival({ transaction, announcement, children }: LiveArrival
   }));
 
   const presentArrival = useEffectEvent(() => {
-    if (!hasJustArrived(transaction) || !navigation.isFocused()) return;
+    if (!hasJustArrived(transaction) || !navigation.isFocused() || !isAppVisible) return;
     progress.set(
       withSequence(withTiming(0, { duration: 0 }), withTiming(1, { duration: SLIDE_DURATION_MS })),
     );

@@ -2,20 +2,17 @@ import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { CategoryIcon } from '../../ui/CategoryIcon';
 import { Icon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { LiveArrival } from './LiveArrival';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
 import { useRowStatus } from './use-row-status';
-
-// Below this width, a row omits details that would cut off its texts.
-const NARROW_WINDOW_WIDTH = 360;
 
 export type RowSubtitle = 'time' | 'category' | 'holder';
 
@@ -31,14 +28,14 @@ interface TransactionRowProps {
 function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): string {
   const { t } = useTranslation('ui');
   const { formatAmount, formatInstant } = useFormatters();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   if (subtitle === 'time') return formatInstant(transaction.occurredAt);
   if (subtitle === 'holder') return transaction.holderName;
   const original = getOriginalAmount(transaction);
   const detail = original
     ? formatAmount(original.amountMinor, original.currency)
     : t(`categories.${transaction.merchantCategory}`);
-  return width < NARROW_WINDOW_WIDTH ? detail : `${detail} · ${transaction.cardLast4}`;
+  return isNarrowScreen ? detail : `${detail} · ${transaction.cardLast4}`;
 }
 
 export const TransactionRow = memo(function TransactionRow({
@@ -50,8 +47,8 @@ export const TransactionRow = memo(function TransactionRow({
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
-  const hasSpaceForIcon = !hasCameraButton || width >= NARROW_WINDOW_WIDTH;
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasSpaceForIcon = !hasCameraButton || !isNarrowScreen;
   const status = useRowStatus(transaction, hasCameraButton);
   const subtitleText = useSubtitleText(transaction, subtitle);
   const { id, merchantName, amountMinor, currency } = transaction;

@@ -38,7 +38,3 @@ export function upsertTransaction(feed: FeedPages, transaction: Transaction): Fe
   });
   return { ...feed, pages };
 }
-
-export function truncatePages(feed: FeedPages, pageCount: number): FeedPages {
-  return { pages: feed.pages.slice(0, pageCount), pageParams: feed.pageParams.slice(0, pageCount) };
-}

@@ -1,15 +1,10 @@
 import { countReceipts } from '@corporate-card/core/expense-records';
 import type { Transaction, TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { Query, QueryClient } from '@tanstack/react-query';
+import { truncatePages } from '../../cache/paging';
 import type { Session } from '../../session/session';
 import { matchesFilter, type FeedFilter } from './feed-filter';
-import {
-  findTransaction,
-  removeTransaction,
-  truncatePages,
-  upsertTransaction,
-  type FeedPages,
-} from './feed-pages';
+import { findTransaction, removeTransaction, upsertTransaction, type FeedPages } from './feed-pages';
 
 export const FEED_PAGE_SIZE = 50;
 // Live events grow a page. A refetch restores its size.

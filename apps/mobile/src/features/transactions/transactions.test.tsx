@@ -177,6 +177,43 @@ describe('days and amounts', () => {
     expect(screen.getByText('+€30.00')).toBeVisible();
   });
 
+  test('explains a decline for the maximum per payment', async () => {
+    const { company, card } = await createCompanyWithCard({ maxTransactionMinor: 50_00 });
+    await server.authorize(card, { amountMinor: 50_01 });
+    await renderApp({ user: company.holder });
+
+    await pressButton(/Declined · maximum/);
+
+    expect(await screen.findByText('Above the maximum per payment')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'See spending rules' })).toBeVisible();
+  });
+
+  test("explains a decline for the company's credit", async () => {
+    const company = await server.createCompany({ creditLimitMinor: 100_00 });
+    await server.authorize(await server.issueCard(company), { amountMinor: 100_01 });
+    await renderApp({ user: company.holder });
+
+    await pressButton(/Declined · credit/);
+
+    expect(await screen.findByText('Company credit used up')).toBeVisible();
+  });
+
+  test('explains a decline by the issuer', async () => {
+    const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 1_00 });
+    await server.authorize(card, { amountMinor: 2_00 });
+    const [decline] = (await server.callApi(company.holder, 'GET', '/transactions')).items;
+    // The fake issuer has no decline reason of its own.
+    const issuerDecline = { ...decline, declineReason: 'issuer', shortfallMinor: null, receipts: [] };
+    const services = createFakeServices();
+    services.network.stubResponse(/^GET \/transactions\?/, { items: [issuerDecline], nextCursor: null });
+    services.network.stubResponse(new RegExp(`^GET /transactions/${decline.id}`), issuerDecline);
+    await renderApp({ user: company.holder, services });
+
+    await pressButton(/Declined · issuer/);
+
+    expect(await screen.findByText('Declined by the card issuer')).toBeVisible();
+  });
+
   test('leads from a decline for the category to the spending rules', async () => {
     const { company, card } = await createCompanyWithCard({ allowedCategories: ['software'] });
     await server.authorize(card, { merchantName: 'Trattoria Sole', mcc: '5812' });
