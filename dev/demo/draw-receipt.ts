@@ -7,7 +7,7 @@ const PHOTO = { width: 480, height: 640 };
 const PAPER = { width: 340, height: 560, margin: 28 };
 const TABLE_COLORS = ['#B8A58A', '#8C9691', '#A9805B', '#5F6B73'];
 
-export interface DemoReceipt {
+interface DemoReceipt {
   merchantName: string;
   date: string;
   currency: string;

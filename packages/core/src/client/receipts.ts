@@ -24,6 +24,7 @@ export async function uploadReceipt(
   signal?: AbortSignal,
 ): Promise<Receipt> {
   const formData = new FormData();
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- The DOM's FormData type needs it.
   formData.append('file', file as Blob);
   const response = await api.putForm<Receipt>(`/receipts/${id}`, formData, {
     params: { transactionId },

@@ -19,7 +19,7 @@ const FILE_ERROR_CODES: ApiErrorCode[] = [
   'too_many_pages',
 ];
 
-export type FailureAction =
+type FailureAction =
   | { type: 'retry'; delayMs: number; retryCount: number }
   | { type: 'fail' }
   /** The transaction accepts no such item: a receipt goes to the inbox, a comment back to the drafts. */

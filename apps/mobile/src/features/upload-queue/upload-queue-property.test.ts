@@ -75,7 +75,7 @@ async function createSimulation(seed) {
 
   function setOnline(nextIsOnline) {
     isOnline = nextIsOnline;
-    runner.resume();
+    runner.resumeUploads();
   }
 
   async function passTime() {

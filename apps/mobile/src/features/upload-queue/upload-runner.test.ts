@@ -75,7 +75,7 @@ test('sends an item that the connection caused to fail when the connection retur
   await jest.advanceTimersByTimeAsync(ONE_HOUR_MS);
   errorCodes.a = null;
 
-  runner.resume();
+  runner.resumeUploads();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(getItems()).toEqual([]);

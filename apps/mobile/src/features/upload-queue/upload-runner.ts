@@ -17,7 +17,7 @@ export interface UploadRunnerOptions {
 
 interface UploadRunner {
   /** Call it when the connection returns. Attempts that the interruption caused to fail no longer count. */
-  resume: () => void;
+  resumeUploads: () => void;
   stop: () => void;
 }
 
@@ -106,7 +106,7 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
     if (item) void processItem(item);
   }
 
-  function resume(): void {
+  function resumeUploads(): void {
     cancelRetries();
     store.setState(({ items }) => ({
       items: items.map((item) =>
@@ -119,10 +119,10 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
 
   store.setState({ activeItemId: null });
   const unsubscribe = store.subscribe(sendNextItem);
-  resume();
+  resumeUploads();
 
   return {
-    resume,
+    resumeUploads,
     stop() {
       stopController.abort();
       unsubscribe();

@@ -34,11 +34,11 @@ function runUploads(session: Session, onProblem: UploadRunnerOptions['onProblem'
   });
 
   const unsubscribeFromConnectivity = connectivityStore.subscribe((state, previousState) => {
-    if (selectConnectionStatus(state) !== selectConnectionStatus(previousState)) runner.resume();
+    if (selectConnectionStatus(state) !== selectConnectionStatus(previousState)) runner.resumeUploads();
   });
   // The system cuts the connections of a suspended app.
   const unsubscribeFromLifecycle = services.appLifecycle.subscribe((state) => {
-    if (state === 'active') runner.resume();
+    if (state === 'active') runner.resumeUploads();
   });
   session.endSignal.addEventListener('abort', runner.stop);
 

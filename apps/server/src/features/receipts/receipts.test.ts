@@ -184,12 +184,20 @@ describe('uploading', () => {
 });
 
 describe('file validation', () => {
-  const truncate = (content) => content.subarray(0, content.length / 2);
+  const truncateContent = (content) => content.subarray(0, content.length / 2);
 
   test.each([
     ['an empty file', 'file_corrupt', () => Buffer.alloc(0)],
-    ['a truncated JPEG', 'file_corrupt', async () => truncate(await createTestImage().jpeg().toBuffer())],
-    ['a truncated PNG', 'file_corrupt', async () => truncate(await createTestImage().png().toBuffer())],
+    [
+      'a truncated JPEG',
+      'file_corrupt',
+      async () => truncateContent(await createTestImage().jpeg().toBuffer()),
+    ],
+    [
+      'a truncated PNG',
+      'file_corrupt',
+      async () => truncateContent(await createTestImage().png().toBuffer()),
+    ],
     ['a PDF header without a document', 'file_corrupt', () => Buffer.from('%PDF-1.7\nnothing')],
     ['plain text', 'file_type_unsupported', () => Buffer.from('Total 12.50')],
     ['a GIF', 'file_type_unsupported', () => createTestImage().gif().toBuffer()],

@@ -30,9 +30,7 @@ export function createFileTooLargeError(): DomainError {
 
 /** Web Crypto hashes in the thread pool; createHash would block the event loop. */
 async function calculateSha256(content: Uint8Array): Promise<string> {
-  return Buffer.from(await crypto.subtle.digest('SHA-256', content as Uint8Array<ArrayBuffer>)).toString(
-    'hex',
-  );
+  return Buffer.from(await crypto.subtle.digest('SHA-256', content)).toString('hex');
 }
 
 async function findEarlierUpload(
