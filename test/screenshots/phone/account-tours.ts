@@ -43,7 +43,10 @@ export async function tourSettings({ server, startApp }) {
   const { holder } = await createTestCompany(server);
   await createFixtureSession(server, holder.id);
   const phone = await startApp(holder);
+  await phone.waitUntilIdle();
   await phone.page.evaluate('services.push.permission = "denied"');
+  await phone.page.evaluate('services.appLifecycle.setState("background")');
+  await phone.page.evaluate('services.appLifecycle.setState("active")');
   await phone.press(/settings|Einstellungen/i);
   await phone.capture('Settings');
   await phone.press('settings:language');

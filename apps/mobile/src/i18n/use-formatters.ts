@@ -26,7 +26,9 @@ export function useFormatters() {
     /** Omits a zero fraction: €3,000. */
     formatLimit: (amountMinor: number, currency: string) =>
       formatMoney(amountMinor, currency, locale, { omitZeroFraction: true }),
-    formatDate: formatLocalDate,
+    /** A no-break space keeps the day on the line of its month. */
+    formatDate: (value: string, style: DateStyle) =>
+      formatLocalDate(value, style).replace(/^(\d+\.?) /, '$1\u00A0'),
     /** "Today", "Yesterday" or "Mon, 11 January". */
     formatDay: (calendarDate: string) => formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate'),
     /** "Today, 08:12" or "11 Jan, 20:47". */

@@ -24,7 +24,11 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
           </Text>
         ) : null}
       </View>
-      {action && <Button size="small" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button size="small" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -39,4 +43,5 @@ const styles = StyleSheet.create({
     paddingBottom: 56,
   },
   texts: { gap: 8, maxWidth: 320 },
+  action: { minWidth: 180 },
 });

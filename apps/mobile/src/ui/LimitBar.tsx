@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useFormatters } from '../i18n/use-formatters';
 import { getLimitUsage } from './limit-usage';
 import { Text } from './Text';
-import { createStylesHook, FILL_DURATION_MS, useTheme } from './theme';
+import { createStylesHook, FILL_DURATION_MS, useIsLargeText, useIsNarrowScreen, useTheme } from './theme';
 
 const LEVEL_COLORS = { normal: 'primary', near: 'warning', reached: 'danger', exceeded: 'danger' } as const;
 
@@ -24,6 +24,9 @@ export function LimitBar({ card }: { card: Card }) {
   const { formatAmount, formatLimit, formatDate } = useFormatters();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isRenewalBelowBar = isLargeText || isNarrowScreen;
   const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
   const color = LEVEL_COLORS[level];
 
@@ -34,6 +37,11 @@ export function LimitBar({ card }: { card: Card }) {
   });
   const limit = formatLimit(card.effectiveLimitMinor, card.currency);
   const renewal = t('limit.renews', { date: formatDate(card.renewsOn, 'dayMonthShort') });
+  const renewalText = (
+    <Text variant="secondary" color="secondary">
+      {renewal}
+    </Text>
+  );
 
   return (
     <View
@@ -49,17 +57,18 @@ export function LimitBar({ card }: { card: Card }) {
             color={level === 'normal' ? 'secondary' : color}
           >{` ${remainingCaption}`}</Text>
         </Text>
-        <Text variant="secondary" color="secondary">
-          {renewal}
-        </Text>
+        {!isRenewalBelowBar && renewalText}
       </View>
       <View style={styles.track}>
         <Fill ratio={spentRatio} color={colors[color]} opacity={0.4} />
         <Fill ratio={settledRatio} color={colors[color]} opacity={1} />
       </View>
-      <Text variant="secondary" color="secondary">
-        {t('limit.usage', { spent, limit })}
-      </Text>
+      <View>
+        <Text variant="secondary" color="secondary">
+          {t('limit.usage', { spent, limit })}
+        </Text>
+        {isRenewalBelowBar && renewalText}
+      </View>
     </View>
   );
 }

@@ -77,5 +77,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   activeCircle: { backgroundColor: colors.primary },
-  disabledCircle: { backgroundColor: colors.muted },
+  disabledCircle: { borderWidth: 1.5, borderColor: colors.border, backgroundColor: colors.background },
 }));

@@ -68,7 +68,7 @@ export function Row({
       )}
       <View style={isStacked ? styles.stackedColumns : styles.columns}>
         <View style={!isStacked && styles.titleColumn}>
-          <Text weight={500} color={color}>
+          <Text weight={500} color={color} numberOfLines={trailing && !isStacked ? 2 : undefined}>
             {title}
           </Text>
           {detail ? (

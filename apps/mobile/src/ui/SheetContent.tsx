@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { createStylesHook, SCREEN_MARGIN } from './theme';
+import { dismissToast } from './toast-store';
 
 const MIN_TOP_GAP = 48;
 
@@ -22,6 +23,9 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // On Android, a toast would cover the sheet's buttons.
+  useEffect(() => dismissToast(), []);
+
   return (
     <ScrollView
       nestedScrollEnabled

@@ -33,6 +33,7 @@ const useStyles = createStylesHook((colors) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 10,
     minHeight: MIN_TOUCH_SIZE,

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsAppVisible } from '../app/use-is-app-visible';
@@ -31,7 +31,7 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, { maxWidth, bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />
       <Pressable role="alert" onPress={dismissToast} style={styles.message}>
@@ -55,6 +55,7 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
 
 /** A toast can name a merchant or an amount, so it is neither shown nor announced while the app is locked. */
 export function ToastHost() {
+  const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const { haptics } = useServices();
   const isAppVisible = useIsAppVisible();
   const toast = useToastStore((state) => state.toast);
@@ -76,15 +77,15 @@ export function ToastHost() {
 const useStyles = createStylesHook((colors) => ({
   toast: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: GROUP_PADDING,
-    borderRadius: RADII.control,
+    paddingLeft: GROUP_PADDING,
+    paddingRight: SCREEN_MARGIN,
+    borderRadius: RADII.sheet,
     backgroundColor: colors.text,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: 15 },
+  message: { flexShrink: 1, paddingVertical: 14 },
 }));

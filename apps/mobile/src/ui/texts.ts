@@ -65,7 +65,7 @@ export const uiTexts = defineTexts({
     },
     limit: {
       levels: { normal: 'verfügbar', near: 'übrig', reached: 'übrig', exceeded: 'über dem Limit' },
-      usage: '{{spent}} / {{limit}} in diesem Monat',
+      usage: '{{spent}} / {{limit}} diesen Monat',
       spoken: '{{spent}} von {{limit}} in diesem Monat ausgegeben',
       renews: 'Neu am {{date}}',
     },

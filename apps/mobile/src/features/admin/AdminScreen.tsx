@@ -15,6 +15,7 @@ import { TabScreen } from '../../ui/TabScreen';
 import { EmployeeList } from '../employees/EmployeeList';
 import { FilteredTransactionFeed } from '../transactions/FilteredTransactionFeed';
 import { CompanyOverview } from './CompanyOverview';
+import { InviteTeamBanner } from './InviteTeamBanner';
 import { OVERVIEW_QUERY_KEY } from './use-admin-overview';
 
 const VIEWS = ['employees', 'companyFeed'] as const;
@@ -29,6 +30,7 @@ function CompanyViews() {
     summary: (
       <>
         <ConnectionNotice />
+        <InviteTeamBanner />
         <CompanyOverview />
       </>
     ),

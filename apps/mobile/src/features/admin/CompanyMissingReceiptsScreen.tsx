@@ -64,7 +64,7 @@ export function CompanyMissingReceiptsScreen() {
           {missingCount > 0 && <RemindAllPanel missingCount={missingCount} />}
         </>
       }
-      empty={<EmptyState illustration="done" title={t('missing.none')} />}
+      empty={<EmptyState illustration="done" title={t('missing.none')} message={t('missing.noneMessage')} />}
       onRefresh={refetch}
     />
   );

@@ -14,7 +14,7 @@ import { useAdminOverview } from './use-admin-overview';
 function OverviewSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={192} borderRadius={RADII.group} />
+      <SkeletonBlock height={200} borderRadius={RADII.group} />
       <View style={styles.tiles}>
         <View style={styles.tile}>
           <SkeletonBlock height={67} borderRadius={RADII.group} />

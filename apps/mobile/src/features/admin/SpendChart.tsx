@@ -16,7 +16,10 @@ export function SpendChart({ overview }: { overview: AdminOverview }) {
   const curves = getSpendCurves(overview, width - DOT_RADIUS - 1, HEIGHT - 2 * DOT_RADIUS);
 
   return (
-    <View style={{ height: HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={{ height: HEIGHT, marginTop: 8 }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <Svg aria-hidden width={width} height={HEIGHT}>
           <G transform={`translate(1 ${DOT_RADIUS})`} fill="none" strokeLinejoin="round">

@@ -5,6 +5,7 @@ export const adminTexts = defineTexts({
     view: 'View',
     employees: 'Employees',
     companyFeed: 'Company feed',
+    inviteTeam: 'Invite your team',
     companySpend: 'Company spend in {{month}}',
     creditAvailable: '{{amount}} credit available',
     creditExceeded: '{{amount}} over the credit limit',
@@ -29,17 +30,19 @@ export const adminTexts = defineTexts({
       alreadyReminded: 'Everyone was already reminded in the last 24 hours.',
       nobodyToRemind: 'No active employee has receipts missing.',
       none: 'All receipts are in',
+      noneMessage: 'Payments without a receipt show up here once they settle.',
     },
   },
   de: {
     view: 'Ansicht',
     employees: 'Team',
     companyFeed: 'Alle Umsätze',
+    inviteTeam: 'Lade dein Team ein',
     companySpend: 'Ausgaben im {{month}}',
     creditAvailable: '{{amount}} verfügbar',
     creditExceeded: '{{amount}} über dem Kreditrahmen',
     comparison: 'Bis zum selben Tag im {{month}} waren es {{amount}}',
-    overviewFailed: 'Die Unternehmenszahlen wurden nicht geladen.',
+    overviewFailed: 'Die Übersicht ließ sich nicht laden.',
     missingReceipts_one: 'Beleg fehlt',
     missingReceipts_other: 'Belege fehlen',
     requests_one: 'Anfrage',
@@ -47,7 +50,7 @@ export const adminTexts = defineTexts({
     underReview: {
       title: 'Dein Unternehmen wird geprüft',
       message:
-        'Nach der Freigabe bekommst du eine E-Mail. Dann kannst du dein Team einladen und Karten ausgeben.',
+        'Nach der Freigabe bekommst du eine E-Mail. Dann kannst du dein Team einladen und Karten ausstellen.',
     },
     missing: {
       title: 'Fehlende Belege',
@@ -60,6 +63,7 @@ export const adminTexts = defineTexts({
       alreadyReminded: 'Alle wurden in den letzten 24 Stunden schon erinnert.',
       nobodyToRemind: 'Bei keiner aktiven Person fehlen Belege.',
       none: 'Alle Belege sind da',
+      noneMessage: 'Gebuchte Zahlungen ohne Beleg erscheinen hier.',
     },
   },
 });

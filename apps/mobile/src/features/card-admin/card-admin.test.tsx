@@ -78,9 +78,9 @@ describe('Issue card', () => {
     const company = await renderGermanIssueForm();
 
     await enterText('Monatslimit', '1.500');
-    await pressButton('Virtuelle Karte ausgeben');
+    await pressButton('Virtuelle Karte ausstellen');
 
-    await screen.findByText('Karte an Lena Brandt ausgegeben');
+    await screen.findByText('Karte für Lena Brandt ausgestellt');
     expect(await listHolderCards(company)).toMatchObject([{ monthlyLimitMinor: 1500_00 }]);
   });
 
@@ -88,7 +88,7 @@ describe('Issue card', () => {
     const company = await renderGermanIssueForm();
 
     await enterText('Monatslimit', '12,50');
-    await pressButton('Virtuelle Karte ausgeben');
+    await pressButton('Virtuelle Karte ausstellen');
 
     expect(await screen.findByText('Gib einen ganzen Betrag ohne Cent ein.')).toBeOnTheScreen();
     expect(await listHolderCards(company)).toEqual([]);

@@ -70,7 +70,7 @@ export const cardAdminTexts = defineTexts({
         label: 'Label',
       },
       shipments: {
-        pending: 'Being produced',
+        pending: 'Being printed',
         shipped: 'Shipped',
         delivered: 'Delivered',
         failed: 'Delivery failed',
@@ -128,7 +128,7 @@ export const cardAdminTexts = defineTexts({
       allCategories: 'Alle',
       actions: {
         card: {
-          issued: 'Karte ausgegeben',
+          issued: 'Karte ausgestellt',
           updated: 'Karte geändert',
           locked: 'Karte gesperrt',
           unlocked: 'Karte entsperrt',
@@ -146,10 +146,10 @@ export const cardAdminTexts = defineTexts({
         temporaryLimitMinor: 'Befristetes Limit',
         maxTransactionMinor: 'Höchstbetrag pro Zahlung',
         allowedCategories: 'Kategorien',
-        label: 'Zweck',
+        label: 'Bezeichnung',
       },
       shipments: {
-        pending: 'In Produktion',
+        pending: 'Wird gedruckt',
         shipped: 'Versandt',
         delivered: 'Zugestellt',
         failed: 'Zustellung fehlgeschlagen',

@@ -14,8 +14,7 @@ export const cardsTexts = defineTexts({
     },
     unconfirmed: {
       title: 'Not confirmed yet',
-      message:
-        'We already decline new payments. The card issuer hasn’t confirmed the change, and we keep trying.',
+      message: 'New payments are already declined. We keep trying until the card issuer confirms the change.',
     },
     issuerUnavailable: {
       title: 'The card issuer isn’t responding',
@@ -74,7 +73,7 @@ export const cardsTexts = defineTexts({
     unconfirmed: {
       title: 'Noch nicht bestätigt',
       message:
-        'Neue Zahlungen lehnen wir bereits ab. Der Kartenherausgeber hat die Änderung noch nicht bestätigt. Wir versuchen es weiter.',
+        'Neue Zahlungen werden bereits abgelehnt. Wir versuchen es weiter, bis der Kartenherausgeber die Änderung bestätigt.',
     },
     issuerUnavailable: {
       title: 'Der Kartenherausgeber antwortet nicht',

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { Row } from '../../ui/Row';
+import { useIsNarrowScreen } from '../../ui/theme';
 
 export function CashbackMonthRow({ entry, currency }: { entry: CashbackMonth; currency: string }) {
   const { t } = useTranslation('cashback');
   const { formatDate, formatAmount } = useFormatters();
+  const dateStyle = useIsNarrowScreen() ? 'dayMonthShort' : 'dayMonth';
   const { amountMinor, status } = entry;
   const title = formatDate(entry.month, 'monthYear');
   const statusKey = status === 'credited' && amountMinor < 0 ? 'debited' : status;
-  const subtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, 'dayMonth') });
+  const subtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, dateStyle) });
 
   return (
     <Row

@@ -26,14 +26,14 @@ function CashbackSections({ cashback }: { cashback: Cashback }) {
   if (months.every((entry) => entry.amountMinor === 0)) {
     return (
       <>
-        <CashbackSummary cashback={cashback} />
+        <CashbackSummary cashback={cashback} hasChart={false} />
         <EmptyState illustration="cashback" title={t('empty.title')} message={t('empty.message')} />
       </>
     );
   }
   return (
     <>
-      <CashbackSummary cashback={cashback} />
+      <CashbackSummary cashback={cashback} hasChart />
       <Group>
         <DetailRow
           label={t(`lifetime.${scope}`)}

@@ -15,7 +15,7 @@ import { CashbackChart } from './CashbackChart';
 const FACE = CARD_FACES.physical;
 const BASIS_POINTS_PER_PERCENT = 100;
 
-export function CashbackSummary({ cashback }: { cashback: Cashback }) {
+export function CashbackSummary({ cashback, hasChart }: { cashback: Cashback; hasChart: boolean }) {
   const { t } = useTranslation('cashback');
   const locale = useLocale();
   const { formatDate, formatAmount } = useFormatters();
@@ -54,7 +54,7 @@ export function CashbackSummary({ cashback }: { cashback: Cashback }) {
             {credit}
           </Text>
         </View>
-        <CashbackChart cashback={cashback} />
+        {hasChart && <CashbackChart cashback={cashback} />}
       </View>
     </View>
   );

@@ -8,13 +8,13 @@ export const cashbackTexts = defineTexts({
     lifetime: { company: 'Earned in total', own: 'Earned by your cards' },
     byMonth: 'By month',
     statuses: { accruing: 'Accruing', credited: 'Credited {{date}}', debited: 'Debited {{date}}' },
-    empty: { title: 'No cashback yet', message: 'Each payment earns cashback once it has settled.' },
+    empty: { title: 'No cashback yet', message: 'Each settled payment earns cashback.' },
   },
   de: {
     monthSoFar: '{{month}} bisher',
     rate: '{{percent}} % zurück',
-    creditNotice: { company: 'Gutschrift am {{date}}', own: 'Gutschrift an deine Firma am {{date}}' },
-    lifetime: { company: 'Insgesamt verdient', own: 'Mit deinen Karten verdient' },
+    creditNotice: { company: 'Gutschrift am {{date}}', own: 'Geht am {{date}} an dein Unternehmen' },
+    lifetime: { company: 'Insgesamt', own: 'Mit deinen Karten' },
     byMonth: 'Nach Monat',
     statuses: {
       accruing: 'Wird gesammelt',

@@ -33,7 +33,7 @@ export const employeesTexts = defineTexts({
       action: 'Disable employee',
       title: 'Disable {{name}}?',
       message:
-        'They’re signed out everywhere and their cards decline at once. Their transactions and receipts stay. You can undo this.',
+        'They’ll be signed out everywhere, and their cards stop working at once. Their transactions and receipts stay. You can undo this.',
       confirm: 'Disable',
       done: 'Employee disabled',
       notice: 'Signed out everywhere. Payments with these cards are declined.',
@@ -93,14 +93,14 @@ export const employeesTexts = defineTexts({
     spentThisMonth: 'Ausgaben in diesem Monat',
     cards: 'Karten',
     noCardsYet: 'Noch keine Karten',
-    cardsFailed: 'Die Karten wurden nicht geladen.',
+    cardsFailed: 'Die Karten ließen sich nicht laden.',
     account: 'Konto',
     reminder: { action: 'Erinnern', sent: 'Erinnerung gesendet', next: 'Erinnert. Wieder möglich: {{time}}' },
     role: {
       title: 'Rolle',
       changed: 'Rolle geändert',
       cardholder: { label: 'Teammitglied', description: 'Nutzt die eigenen Karten' },
-      admin: { label: 'Admin', description: 'Gibt Karten aus, setzt Limits und sieht alle Ausgaben' },
+      admin: { label: 'Admin', description: 'Stellt Karten aus, setzt Limits und sieht alle Ausgaben' },
       resign: {
         title: 'Admin-Rolle abgeben?',
         message: 'Der Admin-Tab verschwindet. Nur ein anderer Admin kann dir die Rolle zurückgeben.',
@@ -124,7 +124,7 @@ export const employeesTexts = defineTexts({
       done: 'Konto aktiviert',
     },
     invitation: {
-      notice: 'Sobald die Einladung angenommen ist, kannst du eine Karte ausgeben.',
+      notice: 'Sobald die Einladung angenommen ist, kannst du eine Karte ausstellen.',
       resend: 'Einladung erneut senden',
       resent: 'Einladung erneut gesendet',
       revoke: 'Einladung zurückziehen',

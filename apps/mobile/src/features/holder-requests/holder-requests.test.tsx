@@ -34,7 +34,7 @@ describe('requesting a higher limit', () => {
     await openFormFromDecline();
 
     expect(await screen.findByLabelText('New monthly limit')).toHaveDisplayValue('111');
-    expect(screen.getByLabelText('Missing for Render Cloud, €10.50')).toBeVisible();
+    expect(screen.getByLabelText('Shortfall for Render Cloud, €10.50')).toBeVisible();
   });
 
   test('shows the approval live and invites the holder to pay again', async () => {

@@ -9,9 +9,9 @@ export const holderRequestsTexts = defineTexts({
       title: 'Request a higher limit',
       newLimit: 'New monthly limit',
       currentLimit: 'Current limit',
-      missing: 'Missing for {{merchant}}',
+      missing: 'Shortfall for {{merchant}}',
       notHigher: 'Enter more than your current limit of {{limit}}.',
-      hint: 'Your admin approves it for this month or for good.',
+      hint: 'Your admin can approve it for this month or for every month.',
       covered: 'Your limit now covers this amount. You can pay again.',
     },
     card: {
@@ -38,7 +38,7 @@ export const holderRequestsTexts = defineTexts({
   },
   de: {
     send: 'Anfrage senden',
-    sent: 'Anfrage an deinen Admin gesendet',
+    sent: 'Anfrage gesendet',
     reason: 'Begründung (optional)',
     limit: {
       title: 'Höheres Limit anfragen',
@@ -46,12 +46,12 @@ export const holderRequestsTexts = defineTexts({
       currentLimit: 'Aktuelles Limit',
       missing: 'Fehlt für {{merchant}}',
       notHigher: 'Gib mehr als dein aktuelles Limit von {{limit}} ein.',
-      hint: 'Dein Admin genehmigt es für diesen Monat oder dauerhaft.',
+      hint: 'Dein Admin kann es für diesen oder für jeden Monat genehmigen.',
       covered: 'Dein Limit reicht jetzt für diesen Betrag. Du kannst erneut zahlen.',
     },
     card: {
       title: 'Karte anfragen',
-      virtual: 'Für Onlinezahlungen und dein Wallet. Nach der Genehmigung sofort bereit.',
+      virtual: 'Für Online-Zahlungen und dein Wallet. Nach der Genehmigung sofort bereit.',
       physical: 'Für Geschäfte, Restaurants und Reisen. Kommt nach der Genehmigung per Post.',
       limit: 'Monatslimit',
       label: 'Bezeichnung (optional)',

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../session/use-profile';
 import { EmptyState } from '../../ui/EmptyState';
 import { CardRequestStatuses } from '../holder-requests/CardRequestStatuses';
+import { useOwnRequests } from '../holder-requests/use-own-requests';
 
 export function NoCards() {
   const { t } = useTranslation(['home', 'holderRequests']);
   const navigation = useNavigation();
   const { user } = useProfile();
+  const hasOpenRequest = useOwnRequests().some(({ status }) => status === 'open');
 
   if (user.role === 'admin') {
     const action = {
@@ -31,7 +33,7 @@ export function NoCards() {
         illustration="cards"
         title={t('empty.title')}
         message={t('empty.message')}
-        action={action}
+        action={hasOpenRequest ? undefined : action}
       />
     </>
   );

@@ -18,10 +18,10 @@ export const homeTexts = defineTexts({
   },
   de: {
     cards: 'Deine Karten',
-    cardStates: { requested: 'Karte verfolgen und aktivieren', terminated: 'Diese Karte gilt nicht mehr' },
+    cardStates: { requested: 'Verfolgen und aktivieren', terminated: 'Diese Karte gilt nicht mehr' },
     emptyAdmin: {
       title: 'Du hast noch keine Karte',
-      message: 'Stelle dir oder deinem Team eine aus.',
+      message: 'Im Admin-Bereich stellst du Karten für dich und dein Team aus.',
       action: 'Zum Admin-Bereich',
     },
     latest: 'Zuletzt',

@@ -34,7 +34,7 @@ export const issueCardTexts = defineTexts({
     nameTooLong: 'Auf eine Karte passen nur {{max}} Zeichen. „{{name}}“ hat {{count}}.',
     nameInvalid: 'Auf einer Karte sind nur lateinische Buchstaben, Leerzeichen und . , - ’ möglich.',
     printedAs: 'Gedruckt als „{{name}}“',
-    label: 'Zweck',
+    label: 'Bezeichnung',
     labelPlaceholder: 'Optional',
     limit: 'Monatslimit',
     address: 'Lieferadresse',
@@ -42,9 +42,9 @@ export const issueCardTexts = defineTexts({
       virtual: 'Sofort einsatzbereit. Das Limit gilt je Kalendermonat.',
       physical: 'Kommt per Post und wird mit den letzten vier Ziffern aktiviert.',
     },
-    submit: { virtual: 'Virtuelle Karte ausgeben', physical: 'Physische Karte bestellen' },
-    done: { virtual: 'Karte an {{name}} ausgegeben', physical: 'Karte für {{name}} bestellt' },
+    submit: { virtual: 'Virtuelle Karte ausstellen', physical: 'Physische Karte bestellen' },
+    done: { virtual: 'Karte für {{name}} ausgestellt', physical: 'Karte für {{name}} bestellt' },
     alreadyIssued:
-      'Dein früherer Versuch hat geklappt, mit den damaligen Angaben. Prüfe diese Karte, bevor du eine weitere ausgibst.',
+      'Dein früherer Versuch hat geklappt, mit den damaligen Angaben. Prüfe diese Karte, bevor du eine weitere ausstellst.',
   },
 });

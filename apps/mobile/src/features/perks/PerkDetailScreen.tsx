@@ -12,7 +12,7 @@ import { CategoryIcon } from '../../ui/CategoryIcon';
 import { DetailRow } from '../../ui/DetailRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/FormScreen';
-import { Group, Panel } from '../../ui/Group';
+import { Group } from '../../ui/Group';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -45,10 +45,10 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
           {title}
         </Text>
         <Badge tone="positive" label={benefit} />
+        <Text color="secondary" isCentered>
+          {description}
+        </Text>
       </View>
-      <Panel>
-        <Text>{description}</Text>
-      </Panel>
       {promoCode ? (
         <Group>
           <Row
@@ -68,4 +68,4 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
   );
 }
 
-const styles = StyleSheet.create({ header: { alignItems: 'center', gap: 12, paddingBottom: 8 } });
+const styles = StyleSheet.create({ header: { alignItems: 'center', gap: 12, paddingBottom: 12 } });

@@ -10,7 +10,7 @@ export const receiptTexts = defineTexts({
     numberedName: 'Receipt {{number}}',
     added: 'Receipt added',
     addedOffline: 'Receipt saved. It uploads when you’re back online.',
-    waitsForConnection: 'Uploads by itself when you’re back online.',
+    waitsForConnection: 'Uploads automatically when you’re back online.',
     limitReached: 'To add another receipt, delete one.',
     exported: 'Exported to accounting. Receipts and the comment can no longer be changed.',
     kinds: {
@@ -95,7 +95,7 @@ export const receiptTexts = defineTexts({
     numberedName: 'Beleg {{number}}',
     added: 'Beleg hinzugefügt',
     addedOffline: 'Beleg gesichert. Er wird hochgeladen, sobald du online bist.',
-    waitsForConnection: 'Wird von selbst hochgeladen, sobald du online bist.',
+    waitsForConnection: 'Wird automatisch hochgeladen, sobald du online bist.',
     limitReached: 'Lösche einen Beleg, um einen weiteren hinzuzufügen.',
     exported: 'An die Buchhaltung übergeben. Belege und Kommentar lassen sich nicht mehr ändern.',
     kinds: { upload: 'Beleg', lost_receipt_declaration: 'Eigenbeleg', business_meal_record: 'Bewirtung' },

@@ -120,7 +120,7 @@ describe('security', () => {
     await enterText('Current password', holder.password);
     await enterText('New password', 'a new long password');
     await pressButton('Change password');
-    await screen.findByText('Your password is changed');
+    await screen.findByText('Password changed');
     await signOut();
 
     await submitCredentials({ ...holder, password: 'a new long password' });

@@ -24,7 +24,7 @@ export const settingsTexts = defineTexts({
       lastName: 'Last name',
       phoneNumber: 'Mobile number',
       phoneHint: 'Used to confirm online payments.',
-      saved: 'Your details are saved',
+      saved: 'Details saved',
     },
     password: {
       title: 'Change password',
@@ -32,7 +32,7 @@ export const settingsTexts = defineTexts({
       new: 'New password',
       rule: 'Use at least {{min}} characters.',
       consequence: 'Your other devices will be signed out.',
-      changed: 'Your password is changed',
+      changed: 'Password changed',
     },
     devices: {
       title: 'Signed-in devices',
@@ -70,7 +70,7 @@ export const settingsTexts = defineTexts({
       lastName: 'Nachname',
       phoneNumber: 'Mobilnummer',
       phoneHint: 'Damit bestätigst du Online-Zahlungen.',
-      saved: 'Deine Daten sind gespeichert',
+      saved: 'Daten gespeichert',
     },
     password: {
       title: 'Passwort ändern',
@@ -78,7 +78,7 @@ export const settingsTexts = defineTexts({
       new: 'Neues Passwort',
       rule: 'Verwende mindestens {{min}} Zeichen.',
       consequence: 'Deine anderen Geräte werden abgemeldet.',
-      changed: 'Dein Passwort ist geändert',
+      changed: 'Passwort geändert',
     },
     devices: {
       title: 'Angemeldete Geräte',

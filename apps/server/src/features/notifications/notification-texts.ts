@@ -42,7 +42,7 @@ export const NOTIFICATION_TEXTS: Record<Locale, NotificationTexts> = {
       limit: 'Dein Monatslimit reicht nicht aus. Du kannst ein höheres anfragen.',
       transaction_limit: 'Der Betrag liegt über dem Höchstbetrag pro Zahlung.',
       category: 'Deine Karte ist für diese Kategorie nicht freigegeben.',
-      credit: 'Der Kreditrahmen deiner Firma reicht nicht aus. Frag deinen Admin.',
+      credit: 'Der Kreditrahmen deines Unternehmens reicht nicht aus. Frag deinen Admin.',
       issuer: 'Der Kartenherausgeber hat abgelehnt. Prüfe die Kartendaten und versuch es noch einmal.',
     },
     formatMissingReceiptsTitle: (count) => (count === 1 ? '1 Beleg fehlt' : `${count} Belege fehlen`),

@@ -15,9 +15,9 @@ const TEXTS = {
     button: 'Open Corporate Card',
   },
   de: {
-    subject: 'Deine Firma ist freigeschaltet',
-    introduction: 'Du kannst jetzt in der App Karten ausgeben und dein Team einladen.',
-    company: 'Firma',
+    subject: 'Dein Unternehmen ist freigeschaltet',
+    introduction: 'Du kannst jetzt in der App Karten ausstellen und dein Team einladen.',
+    company: 'Unternehmen',
     creditLimit: 'Kreditrahmen',
     button: 'Corporate Card öffnen',
   },

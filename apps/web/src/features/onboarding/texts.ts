@@ -80,7 +80,7 @@ export const onboardingTexts = defineTexts({
     password: 'Passwort',
     company: {
       title: 'Unternehmen registrieren',
-      description: 'Schritt 1 von 2: die offiziellen Angaben zur Firma.',
+      description: 'Schritt 1 von 2: die offiziellen Angaben zum Unternehmen.',
       name: 'Firmenname',
       line1: 'Straße und Hausnummer',
       line2: 'Adresszusatz',
