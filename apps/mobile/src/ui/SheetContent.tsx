@@ -23,7 +23,7 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  // On Android, a toast would cover the sheet's buttons.
+  // An earlier toast would cover the sheet's buttons.
   useEffect(() => dismissToast(), []);
 
   return (

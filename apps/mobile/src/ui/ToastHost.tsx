@@ -25,6 +25,7 @@ const TONE_ICONS = { success: CircleCheck, error: CircleAlert };
 function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   useAnnouncement(message);
 
   return (
@@ -55,7 +56,6 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
 
 /** A toast can name a merchant or an amount, so it is neither shown nor announced while the app is locked. */
 export function ToastHost() {
-  const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const { haptics } = useServices();
   const isAppVisible = useIsAppVisible();
   const toast = useToastStore((state) => state.toast);
