@@ -2,7 +2,8 @@ import type { Card } from './schemas/cards.ts';
 import type { Transaction } from './schemas/transactions.ts';
 
 /** Data that changed without being sent in the event. The client refetches it. */
-export type LiveTopic = 'profile' | 'employees' | 'requests' | 'cashback' | 'inbox' | 'exports';
+export type LiveTopic =
+  'profile' | 'employees' | 'requests' | 'cashback' | 'inbox' | 'exports' | 'transactions';
 
 /**
  * The JSON `data` of an event on GET /events; the SSE event name equals `type`.

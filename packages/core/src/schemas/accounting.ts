@@ -181,6 +181,10 @@ export const accountingExportSchema = z.object({
   itemCount: z.int(),
   processedCount: z.int(),
   failedCount: z.int(),
+  firstFailedMonth: z
+    .string()
+    .nullable()
+    .describe('The earliest month in which an item of this export is still failed'),
   failure: exportFailureSchema
     .nullable()
     .describe('Why the export failed, or why a queued export waits for its next attempt'),

@@ -67,8 +67,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       failure jsonb,
       check ((status = 'failed') = (failure is not null))
     );
-    create index on export_items (export_id, posted_at, id) where status = 'pending';
-    create index on export_items (company_id, posted_at, id) where status = 'failed';
+    create index on export_items (export_id, status, posted_at, id) where status <> 'exported';
+    create index on export_items (company_id, posted_at) where status = 'failed';
+
+    -- A failed purchase that loses its last receipt is incomplete again: no retry could export it.
+    create function delete_failed_export_item() returns trigger language plpgsql as $$
+    begin
+      delete from export_items where id = new.id and status = 'failed' and not is_receipt_waived;
+      return null;
+    end $$;
+
+    create trigger delete_failed_export_item after update of receipt_count on transactions for each row
+      when (new.is_receipt_missing) execute function delete_failed_export_item();
 
     create index on transactions (company_id, settled_at, id)
       include (amount_minor, exported_at, is_receipt_missing) where settled_at is not null;

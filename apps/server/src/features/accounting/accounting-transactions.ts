@@ -3,41 +3,40 @@ import type {
   AccountingStatus,
   AccountingTransaction,
   ExportSettings,
-  VatLine,
 } from '@corporate-card/core/schemas/accounting';
-import type { InferResult, NotNull } from 'kysely';
+import { type InferResult, type NotNull, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { selectTransactions, toTransaction } from '../transactions/transaction-queries.ts';
+import { getEffectiveCoding, selectStoredCoding } from './effective-coding.ts';
+
+/** The category's account when the item was exported. The settings may have changed since. */
+const EXPORTED_CATEGORY_ACCOUNT = sql<string | null>`(
+  select settings -> 'categoryAccounts' ->> transactions.merchant_category
+  from accounting_exports where id = export_items.export_id and export_items.status <> 'failed'
+)`;
 
 /** Selects posted transactions with their coding and export state. Holds and declines are never booked. */
 export function selectAccountingTransactions(database: Database) {
   return selectTransactions(database)
-    .leftJoin('transactionCodings as codings', 'codings.transactionId', 'transactions.id')
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
-    .select(['codings.account', 'codings.costCentre', 'codings.vatLines', 'codings.vatSource'])
     .select(['exportItems.exportId', 'exportItems.failure'])
-    .select((builder) => {
-      const receipts = builder
-        .selectFrom('receipts')
-        .select('receipts.id')
-        .whereRef('receipts.transactionId', '=', 'transactions.id')
-        .where('receipts.deletedAt', 'is', null);
-      return [
-        builder.exists(receipts.where('receipts.kind', '=', 'lost_receipt_declaration')).as('hasDeclaration'),
-        builder
-          .exists(receipts.whereRef('receipts.id', '=', 'codings.vatReceiptId'))
-          .as('isVatReceiptAttached'),
-      ];
-    })
+    .select(({ exists, selectFrom }) => [
+      selectStoredCoding('transactions.id').as('coding'),
+      selectStoredCoding('transactions.linkedPurchaseId').as('purchaseCoding'),
+      EXPORTED_CATEGORY_ACCOUNT.as('exportedCategoryAccount'),
+      exists(
+        selectFrom('receipts')
+          .select('receipts.id')
+          .whereRef('receipts.transactionId', '=', 'transactions.id')
+          .where('receipts.deletedAt', 'is', null)
+          .where('receipts.kind', '=', 'lost_receipt_declaration'),
+      ).as('hasDeclaration'),
+    ])
     .where('transactions.settledAt', 'is not', null)
     .$narrowType<{ settledAt: NotNull }>();
 }
 
 type AccountingRow = InferResult<ReturnType<typeof selectAccountingTransactions>>[number];
-
-export function sumVatLines(vatLines: VatLine[]): number {
-  return vatLines.reduce((sum, line) => sum + line.grossMinor, 0);
-}
 
 export function getAccountingStatus(state: {
   isFailed: boolean;
@@ -55,20 +54,19 @@ export function toAccountingTransaction(
   timeZone: string,
 ): AccountingTransaction {
   const {
-    account,
-    costCentre,
-    vatSource,
     exportId,
     failure,
+    coding,
+    purchaseCoding,
+    exportedCategoryAccount,
     hasDeclaration,
-    isVatReceiptAttached,
-    vatLines: storedLines,
     ...transaction
   } = row;
-  const vatLines = storedLines ?? [];
-  // Since the lines were read, the receipt may have been removed or the hold captured for another amount.
-  const isVatOutdated =
-    vatSource === 'receipt' && (!isVatReceiptAttached || sumVatLines(vatLines) !== Math.abs(row.amountMinor));
+  const { account, costCentre, vatLines, vatSource } = getEffectiveCoding(
+    row.amountMinor,
+    coding,
+    purchaseCoding,
+  );
   return {
     transaction: toTransaction(transaction),
     status: getAccountingStatus({
@@ -80,10 +78,10 @@ export function toAccountingTransaction(
     exportId,
     postedOn: getCalendarDate(row.settledAt, timeZone),
     hasLostReceiptDeclaration: Boolean(hasDeclaration),
-    account: account ?? settings.categoryAccounts[row.merchantCategory],
+    account: account ?? exportedCategoryAccount ?? settings.categoryAccounts[row.merchantCategory],
     isDefaultAccount: account === null,
     costCentre,
-    vatLines: isVatOutdated ? [] : vatLines,
-    vatSource: isVatOutdated ? null : vatSource,
+    vatLines,
+    vatSource,
   };
 }

@@ -12,11 +12,8 @@ import type { Database } from '../../database/connection.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { assertNotExported, lockTransaction } from '../receipts/transaction-edits.ts';
-import {
-  selectAccountingTransactions,
-  sumVatLines,
-  toAccountingTransaction,
-} from './accounting-transactions.ts';
+import { selectAccountingTransactions, toAccountingTransaction } from './accounting-transactions.ts';
+import { sumVatLines } from './effective-coding.ts';
 import { getAccountingSettings } from './settings.ts';
 
 interface ReceiptVat {

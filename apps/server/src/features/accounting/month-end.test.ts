@@ -188,6 +188,16 @@ describe('coding', () => {
     expect(response.body.code).toBe('account_invalid');
   });
 
+  test('keeps showing the exported account after the mapping changes', async () => {
+    const company = await createAccountingCompany(server);
+    await createCompletePurchase(company, { mcc: '5943' });
+    await runExport(company);
+
+    await saveSettings(company, { ...DATEV_SETTINGS, chartOfAccounts: 'SKR04' });
+
+    expect(await listMonthItems(company)).toMatchObject([{ account: '4930' }]);
+  });
+
   test('accepts unchanged values after the export', async () => {
     const company = await createAccountingCompany(server);
     const purchase = await createCompletePurchase(company);
@@ -269,5 +279,55 @@ describe('VAT lines from a receipt', () => {
     await server.issuer.simulateCapture(issuerRef, { amountMinor: 140_00 });
 
     expect(await listMonthItems(company)).toMatchObject([{ vatLines: [] }]);
+  });
+});
+
+describe('the coding of a linked refund', () => {
+  const SINGLE_RATE = [{ rateBasisPoints: 19_00, grossMinor: 130_80 }];
+
+  async function refundCodedPurchase(refundedMinor, coding) {
+    const company = await createAccountingCompany(server);
+    const purchase = await createCompletePurchase(company, { amountMinor: 130_80, mcc: '5943' });
+    await updateCoding(company, purchase, coding);
+    const { merchantName, issuerRef: authorizationRef } = purchase;
+    await server.issuer.simulateRefund(company.card, {
+      amountMinor: refundedMinor,
+      merchantName,
+      authorizationRef,
+    });
+    const items = await listMonthItems(company);
+    return { company, refund: items.find(({ transaction }) => transaction.kind === 'refund') };
+  }
+
+  test("takes the purchase's account and cost centre", async () => {
+    const { refund } = await refundCodedPurchase(30_00, { account: '4985', costCentre: 'Sales' });
+
+    expect(refund).toMatchObject({ account: '4985', costCentre: 'Sales' });
+  });
+
+  test('reverses all VAT lines for a full refund', async () => {
+    const { refund } = await refundCodedPurchase(130_80, { vatLines: VAT_LINES });
+
+    expect(refund.vatLines).toEqual(VAT_LINES);
+  });
+
+  test("applies the purchase's only rate to a partial refund", async () => {
+    const { refund } = await refundCodedPurchase(30_00, { vatLines: SINGLE_RATE });
+
+    expect(refund.vatLines).toEqual([{ rateBasisPoints: 19_00, grossMinor: 30_00 }]);
+  });
+
+  test('does not guess the split of a partial refund between two rates', async () => {
+    const { refund } = await refundCodedPurchase(30_00, { vatLines: VAT_LINES });
+
+    expect(refund.vatLines).toEqual([]);
+  });
+
+  test("gives way to an admin's edit", async () => {
+    const { company, refund } = await refundCodedPurchase(30_00, { account: '4985', vatLines: SINGLE_RATE });
+
+    const { body } = await updateCoding(company, refund.transaction, { account: null, vatLines: [] });
+
+    expect(body).toMatchObject({ account: '4930', vatLines: [] });
   });
 });

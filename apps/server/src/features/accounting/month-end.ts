@@ -100,7 +100,9 @@ export async function listAccountingTransactions(
   if (status === 'failed') {
     query = query
       .where('exportItems.companyId', '=', actor.companyId)
-      .where('exportItems.status', '=', 'failed');
+      .where('exportItems.status', '=', 'failed')
+      .where('exportItems.postedAt', '>=', start)
+      .where('exportItems.postedAt', '<', end);
   } else if (status) {
     query = query
       .where('exportItems.failure', 'is', null)

@@ -280,6 +280,15 @@ test('serves as many pages as a PDF has', async () => {
   expect((await holder.get(`/receipts/${receipt.id}/pages/4`)).status).toBe(404);
 });
 
+test('serves a page that was rendered before without reading the receipt again', async () => {
+  const { id } = await createTestReceipt(holder, { transaction });
+  const [{ storagePath }] = await listTransactionReceipts(server.context.database, transaction.id);
+  const { body: firstPage } = await holder.get(`/receipts/${id}/pages/1`);
+  await server.context.fileStorage.deleteFile(storagePath);
+
+  expect(await holder.get(`/receipts/${id}/pages/1`)).toMatchObject({ status: 200, body: firstPage });
+});
+
 describe('deleting', () => {
   test('makes the receipt missing again', async () => {
     const { id } = await createTestReceipt(holder, { transaction });

@@ -4,6 +4,9 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
 
+// Above this count, refetching the visible lists costs less than one event for each transaction.
+const MAX_PUBLISHED_TRANSACTION_COUNT = 50;
+
 export interface TransactionReference {
   id: string;
   companyId: string;
@@ -72,7 +75,7 @@ export async function recordReceiptChange(
 
 /**
  * Locks the comments and the receipts. Read them for the export only after this call.
- * Omits a transaction that was exported before. Call publishTransactionChange after the commit.
+ * Omits a transaction that was exported before. Call publishTransactionChanges after the commit.
  */
 export async function markTransactionsExported(
   database: Database,
@@ -106,4 +109,23 @@ export function publishTransactionChange(
   { id, companyId, holderId }: TransactionReference,
 ): void {
   liveEvents.publishChange({ type: 'transaction', id, companyId, holderId });
+}
+
+/** The transactions belong to one company. */
+export function publishTransactionChanges(
+  context: ServerContext,
+  transactions: TransactionReference[],
+): void {
+  const [first] = transactions;
+  if (first && transactions.length > MAX_PUBLISHED_TRANSACTION_COUNT) {
+    const { companyId } = first;
+    context.liveEvents.publishChange({
+      type: 'invalidation',
+      topic: 'transactions',
+      companyId,
+      audience: 'company',
+    });
+    return;
+  }
+  for (const transaction of transactions) publishTransactionChange(context, transaction);
 }

@@ -44,6 +44,28 @@ function ConnectPrompt({ isExpired }: { isExpired: boolean }) {
   );
 }
 
+function DisconnectButton() {
+  const { t } = useTranslation('accountingSetup');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const disconnection = useMutation({ mutationFn: () => disconnectXero(api), onSuccess: refetchAccounting });
+  return (
+    <>
+      <Button variant="secondary" size="small" onClick={() => setIsConfirming(true)}>
+        {t('xero.disconnect')}
+      </Button>
+      {isConfirming && (
+        <ConfirmationDialog
+          title={t('xero.disconnectTitle')}
+          description={t('xero.disconnectDescription')}
+          confirmLabel={t('xero.disconnect')}
+          mutation={disconnection}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
 function OrganisationPrompt({ organisations }: Pick<XeroConnection, 'organisations'>) {
   const { t } = useTranslation('accountingSetup');
   const selection = useMutation({
@@ -65,33 +87,7 @@ function OrganisationPrompt({ organisations }: Pick<XeroConnection, 'organisatio
     <>
       <Notice action={buttons}>{t('xero.chooseOrganisation')}</Notice>
       <ErrorNotice error={selection.error} />
-    </>
-  );
-}
-
-function ConnectedNotice({ organisationName }: { organisationName: string }) {
-  const { t } = useTranslation('accountingSetup');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const disconnection = useMutation({ mutationFn: () => disconnectXero(api), onSuccess: refetchAccounting });
-  const action = (
-    <Button variant="secondary" size="small" onClick={() => setIsConfirming(true)}>
-      {t('xero.disconnect')}
-    </Button>
-  );
-  return (
-    <>
-      <Notice tone="positive" action={action}>
-        {t('xero.connected', { name: organisationName })}
-      </Notice>
-      {isConfirming && (
-        <ConfirmationDialog
-          title={t('xero.disconnectTitle')}
-          description={t('xero.disconnectDescription')}
-          confirmLabel={t('xero.disconnect')}
-          mutation={disconnection}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <Notice action={<DisconnectButton />}>{t('xero.otherOrganisation')}</Notice>
     </>
   );
 }
@@ -119,6 +115,7 @@ function BankAccountField({ control }: Pick<SetupForm, 'control'>) {
 }
 
 export function XeroFields({ control }: Pick<SetupForm, 'control'>) {
+  const { t } = useTranslation('accountingSetup');
   const query = useXeroConnection();
   function renderConnection({ status, organisations, organisationId }: XeroConnection) {
     if (status !== 'connected') return <ConnectPrompt isExpired={status === 'expired'} />;
@@ -126,7 +123,9 @@ export function XeroFields({ control }: Pick<SetupForm, 'control'>) {
     if (!organisation) return <OrganisationPrompt organisations={organisations} />;
     return (
       <>
-        <ConnectedNotice organisationName={organisation.name} />
+        <Notice tone="positive" action={<DisconnectButton />}>
+          {t('xero.connected', { name: organisation.name })}
+        </Notice>
         <BankAccountField control={control} />
       </>
     );

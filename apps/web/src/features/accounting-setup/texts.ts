@@ -29,6 +29,7 @@ export const accountingSetupTexts = defineTexts({
       disconnected: 'Sign in to Xero and allow access to your organisation.',
       expired: 'The connection to Xero has ended. Connect again to keep exporting.',
       chooseOrganisation: 'Which organisation receives the bookings?',
+      otherOrganisation: 'If yours isn’t listed, disconnect and sign in to Xero with another account.',
       connected: 'Connected to {{name}}',
       disconnect: 'Disconnect',
       disconnectTitle: 'Disconnect Xero?',
@@ -88,6 +89,8 @@ export const accountingSetupTexts = defineTexts({
       disconnected: 'Melde dich bei Xero an und erlaube den Zugriff auf deine Organisation.',
       expired: 'Die Verbindung zu Xero ist beendet. Verbinde erneut, um weiter zu exportieren.',
       chooseOrganisation: 'Welche Organisation erhält die Buchungen?',
+      otherOrganisation:
+        'Ist deine nicht dabei, trenne die Verbindung und melde dich mit einem anderen Konto bei Xero an.',
       connected: 'Verbunden mit {{name}}',
       disconnect: 'Trennen',
       disconnectTitle: 'Xero trennen?',

@@ -1,14 +1,29 @@
 import { getXeroAccounts, getXeroConnection } from '@corporate-card/core/client/xero';
+import { ApiError } from '@corporate-card/core/client/api-error';
 import { useQuery } from '@tanstack/react-query';
+import { queryClient } from '../../app/query-client';
 import { api } from '../../session/session';
 import { ACCOUNTING_QUERY_KEY } from '../exports/queries';
 
 // Xero limits the requests of each organisation.
 const ACCOUNTS_STALE_TIME_MS = 60_000;
+const CONNECTION_QUERY_KEY = [ACCOUNTING_QUERY_KEY, 'xero-connection'];
+
+/** The server learns only from such a request that Xero has ended the connection. */
+async function loadAccounts() {
+  try {
+    return await getXeroAccounts(api);
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'xero_not_connected') {
+      await queryClient.invalidateQueries({ queryKey: CONNECTION_QUERY_KEY });
+    }
+    throw error;
+  }
+}
 
 export function useXeroConnection() {
   return useQuery({
-    queryKey: [ACCOUNTING_QUERY_KEY, 'xero-connection'],
+    queryKey: CONNECTION_QUERY_KEY,
     queryFn: () => getXeroConnection(api),
   });
 }
@@ -19,7 +34,7 @@ export function useXeroAccounts(isNeeded: boolean) {
   const organisationId = isNeeded && connection?.status === 'connected' ? connection.organisationId : null;
   return useQuery({
     queryKey: ['xero-accounts', organisationId],
-    queryFn: () => getXeroAccounts(api),
+    queryFn: loadAccounts,
     enabled: organisationId !== null,
     staleTime: ACCOUNTS_STALE_TIME_MS,
   });

@@ -54,18 +54,19 @@ export function ExportCard({ accountingExport, showsFailedCount = true }: Export
   const { formatDate } = useFormatters();
   const getFailureText = useFailureText();
   const { data, error } = useExportProgress(accountingExport);
-  const { status, month, itemCount, processedCount, failedCount, failure, createdAt } = data;
+  const { status, month, itemCount, processedCount, failedCount, firstFailedMonth, failure, createdAt } =
+    data;
   const target = t(`targets.${data.exportTarget}`);
   const summary = [
     t(`statuses.${status}`, { count: processedCount - failedCount, processedCount, itemCount }),
     `${formatDate(createdAt, 'dateShort')}, ${formatDate(createdAt, 'time')}`,
     data.createdByName ?? t('automatic'),
   ];
-  const reviewLink = (
+  const reviewLink = firstFailedMonth && (
     <LinkButton
       variant="secondary"
       size="small"
-      to={{ pathname: WEB_PATHS.monthEnd, search: month ? `month=${month}&status=failed` : 'status=failed' }}
+      to={{ pathname: WEB_PATHS.monthEnd, search: `month=${firstFailedMonth}&status=failed` }}
     >
       {t('review')}
     </LinkButton>

@@ -31,7 +31,8 @@ export const exportTexts = defineTexts({
       tax_rate_missing: 'Your accounting software has no tax rate for {{detail}}.',
       receipt_unreadable: 'A receipt couldn’t be read. Ask the cardholder to add it again.',
       booking_rejected: 'Xero rejected the booking. {{detail}}',
-      attachment_rejected: 'Xero rejected a receipt. {{detail}}',
+      attachment_rejected:
+        'Xero has the booking but rejected its receipt. Attach the receipt in Xero, then try again. {{detail}}',
       xero_disconnected: 'The connection to Xero has ended. Connect again under Accounting.',
       xero_unavailable: 'Xero didn’t respond. Try again later.',
       export_interrupted: 'The export was interrupted. Try again: nothing is booked twice.',
@@ -67,7 +68,8 @@ export const exportTexts = defineTexts({
       tax_rate_missing: 'Deine Buchhaltungssoftware hat keinen Steuersatz für {{detail}}.',
       receipt_unreadable: 'Ein Beleg ließ sich nicht lesen. Bitte die Person, ihn erneut hinzuzufügen.',
       booking_rejected: 'Xero hat die Buchung abgelehnt. {{detail}}',
-      attachment_rejected: 'Xero hat einen Beleg abgelehnt. {{detail}}',
+      attachment_rejected:
+        'Xero hat die Buchung, aber den Beleg abgelehnt. Hänge ihn in Xero an und versuche es dann erneut. {{detail}}',
       xero_disconnected: 'Die Verbindung zu Xero ist beendet. Verbinde unter Buchhaltung erneut.',
       xero_unavailable: 'Xero hat nicht geantwortet. Versuche es später erneut.',
       export_interrupted: 'Der Export wurde unterbrochen. Versuche es erneut: Nichts wird doppelt gebucht.',

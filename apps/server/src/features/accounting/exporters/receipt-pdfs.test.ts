@@ -86,3 +86,29 @@ test('creates a second PDF when the receipts exceed the size limit', async () =>
 
   expect(await Promise.all(pdfs.map(listPageTexts))).toEqual([['First'], ['Second']]);
 });
+
+test.each([
+  { defect: 'an invalid version', original: '%PDF-1.7', replacement: '%PDF-x.y' },
+  { defect: 'a page without a type', original: '/Type /Page\n', replacement: '/Name /Page\n' },
+])('keeps a PDF with $defect as a file of its own', async ({ original, replacement }) => {
+  const pdf = await PDFDocument.load(await createTextPdf('Damaged'));
+  const source = Buffer.from(await pdf.save({ useObjectStreams: false })).toString('latin1');
+  const damaged = {
+    format: 'pdf',
+    bytes: Buffer.from(source.replace(original, replacement), 'latin1'),
+    pageCount: 1,
+  };
+
+  const pdfs = await createReceiptPdfs([damaged, await createPdfReceipt('Tip')], MAX_SIZE_BYTES);
+
+  expect(await Promise.all(pdfs.map(listPageTexts))).toEqual([['Damaged'], ['Tip']]);
+});
+
+test('encodes a mirrored photo again although its decoder warns', async () => {
+  const jpeg = await createLandscapeImage().jpeg().withMetadata({ orientation: 2 }).toBuffer();
+  const startOfScan = jpeg.lastIndexOf(Buffer.from([0xff, 0xda]));
+  const extraneousBytes = Buffer.from([1, 2, 3]);
+  const bytes = Buffer.concat([jpeg.subarray(0, startOfScan), extraneousBytes, jpeg.subarray(startOfScan)]);
+
+  expect(await listPageTexts(await mergeReceipts({ format: 'image', bytes }))).toEqual(['']);
+});

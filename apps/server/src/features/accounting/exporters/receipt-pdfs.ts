@@ -1,10 +1,12 @@
 import { degrees, PageSizes, PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import sharp from 'sharp';
+import { openJpegOrPng } from '../../receipts/decoding/open-image.ts';
 
 /** A receipt in a format that a PDF can hold. */
 export interface ReceiptDocument {
   format: 'pdf' | 'image';
   bytes: Buffer;
+  /** Of a PDF, as the upload counted them. */
+  pageCount?: number;
   /** The e-invoice that `bytes` depicts. Tax law requires it unchanged, so the PDF gets it as an attachment. */
   original?: { extension: 'xml' | 'pdf'; bytes: Buffer };
 }
@@ -22,14 +24,14 @@ type PreparedDocument = ReceiptDocument & { rotationDegrees?: number };
 
 /** A PDF viewer ignores the EXIF orientation, so either the page is rotated or the image is encoded again. */
 async function prepareImage(receipt: ReceiptDocument): Promise<PreparedDocument> {
-  const image = sharp(receipt.bytes);
+  const image = await openJpegOrPng(receipt.bytes);
   const { format, space, orientation = 1 } = await image.metadata();
   const rotationDegrees = ROTATION_DEGREES[orientation];
   const isEmbeddable = format === 'jpeg' && space !== 'cmyk' && rotationDegrees !== undefined;
   if (isEmbeddable && receipt.bytes.length <= MAX_UNCHANGED_JPEG_BYTES)
     return { ...receipt, rotationDegrees };
 
-  const uprightImage = image.autoOrient().resize(MAX_IMAGE_SIZE).flatten({ background: 'white' });
+  const uprightImage = image.resize(MAX_IMAGE_SIZE).flatten({ background: 'white' });
   return { ...receipt, bytes: await uprightImage.jpeg({ quality: 85 }).toBuffer() };
 }
 
@@ -48,8 +50,12 @@ async function loadPdf(bytes: Buffer): Promise<PDFDocument> {
 
 /** Copying pages leaves embedded files behind, such as a ZUGFeRD invoice's XML, so such a PDF is attached too. */
 async function preparePdf(receipt: ReceiptDocument): Promise<PreparedDocument> {
-  const { catalog } = await loadPdf(receipt.bytes);
-  const hasEmbeddedFiles = catalog
+  const pdf = await loadPdf(receipt.bytes);
+  // pdf-lib skips a malformed page without an error.
+  if (pdf.getPageCount() < (receipt.pageCount ?? 1)) {
+    throw new Error(`pdf-lib reads ${pdf.getPageCount()} of ${receipt.pageCount} pages`);
+  }
+  const hasEmbeddedFiles = pdf.catalog
     .lookupMaybe(PDFName.of('Names'), PDFDict)
     ?.has(PDFName.of('EmbeddedFiles'));
   return hasEmbeddedFiles ? { ...receipt, original: { extension: 'pdf', bytes: receipt.bytes } } : receipt;
@@ -96,21 +102,31 @@ function groupBySize(documents: PreparedDocument[], maxSizeBytes: number): Prepa
   return groups;
 }
 
+async function mergeIntoPdfs(receipts: ReceiptDocument[], maxSizeBytes: number): Promise<Buffer[]> {
+  const singlePdf = findSinglePdf(receipts);
+  if (singlePdf) return [singlePdf];
+  const documents: PreparedDocument[] = [];
+  for (const receipt of receipts) {
+    documents.push(await (receipt.format === 'image' ? prepareImage(receipt) : preparePdf(receipt)));
+  }
+  const groups = groupBySize(documents, maxSizeBytes);
+  return Promise.all(groups.map(async (group) => findSinglePdf(group) ?? mergeDocuments(group)));
+}
+
+/** Viewers, and so the upload, accept damaged PDFs that pdf-lib cannot copy. Each PDF stays a file of its own. */
+async function mergeOnlyImages(receipts: ReceiptDocument[], maxSizeBytes: number): Promise<Buffer[]> {
+  const { pdf: pdfs = [], image: images = [] } = Object.groupBy(receipts, ({ format }) => format);
+  try {
+    return [...pdfs.map(({ bytes }) => bytes), ...(await mergeIntoPdfs(images, maxSizeBytes))];
+  } catch (cause) {
+    throw new UnreadableReceiptError('A receipt image cannot be converted to PDF', { cause });
+  }
+}
+
 /** Merges a transaction's receipts into one PDF, or into several if their content exceeds maxSizeBytes. */
 export async function createReceiptPdfs(
   receipts: ReceiptDocument[],
   maxSizeBytes: number,
 ): Promise<Buffer[]> {
-  const singlePdf = findSinglePdf(receipts);
-  if (singlePdf) return [singlePdf];
-  try {
-    const documents: PreparedDocument[] = [];
-    for (const receipt of receipts) {
-      documents.push(await (receipt.format === 'image' ? prepareImage(receipt) : preparePdf(receipt)));
-    }
-    const groups = groupBySize(documents, maxSizeBytes);
-    return await Promise.all(groups.map(async (group) => findSinglePdf(group) ?? mergeDocuments(group)));
-  } catch (cause) {
-    throw new UnreadableReceiptError('A receipt cannot be converted to PDF', { cause });
-  }
+  return mergeIntoPdfs(receipts, maxSizeBytes).catch(() => mergeOnlyImages(receipts, maxSizeBytes));
 }

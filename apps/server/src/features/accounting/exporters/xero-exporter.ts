@@ -1,3 +1,4 @@
+import { MINOR_UNITS_PER_WHOLE_UNIT } from '@corporate-card/core/limits';
 import type { ExportFailure } from '@corporate-card/core/schemas/accounting';
 import type {
   NewBankTransaction,
@@ -5,7 +6,6 @@ import type {
   XeroTaxRate,
 } from '../../../integrations/xero/accounting-api.ts';
 import { XeroValidationError } from '../../../integrations/xero/errors.ts';
-import { MINOR_UNITS_PER_WHOLE_UNIT } from '@corporate-card/core/limits';
 import { type Booking, describeBooking, getBookingLines } from './booking.ts';
 import type { AccountingExporter, BookingFailures, ExportBatch } from './exporter.ts';
 import { createReceiptFiles } from './receipt-files.ts';
@@ -90,9 +90,13 @@ export function createXeroExporter(xero: XeroAccountingApi): AccountingExporter 
     booking: Booking,
     { id, hasAttachments }: { id: string; hasAttachments: boolean },
   ): Promise<ExportFailure | null> {
+    const attachedNames = hasAttachments ? await xero.listAttachmentNames(id) : [];
+    // Attaching a file by hand is how an admin resolves a receipt that Xero keeps rejecting.
+    const hasManualAttachment = attachedNames.some((name) => !name.includes(booking.id));
+    if (hasManualAttachment) return null;
+
     const files = await createReceiptFiles(batch, booking, MAX_ATTACHMENT_BYTES);
     if (!files) return { code: 'attachment_rejected', detail: null };
-    const attachedNames = hasAttachments ? await xero.listAttachmentNames(id) : [];
     try {
       for (const { name, bytes } of files) {
         if (!attachedNames.includes(name)) await xero.uploadAttachment(id, name, bytes);

@@ -2,7 +2,7 @@ import type { AccountingExport, CreateExportInput } from '@corporate-card/core/s
 import type { ServerContext } from '../../../context.ts';
 import { DomainError } from '../../../errors.ts';
 import type { Actor } from '../../access/actor.ts';
-import { publishTransactionChange } from '../../receipts/transaction-edits.ts';
+import { publishTransactionChanges } from '../../receipts/transaction-edits.ts';
 import { getMonthPeriod } from '../posting-period.ts';
 import { getXeroConnection } from '../xero/connection.ts';
 import { claimItems, lockAccountingSettings } from './claim-items.ts';
@@ -31,6 +31,6 @@ export async function createExport(
   });
   if (!claim) throw new DomainError('nothing_to_export', `Month ${month} has no item to export`);
 
-  for (const transaction of claim.lockedTransactions) publishTransactionChange(context, transaction);
+  publishTransactionChanges(context, claim.lockedTransactions);
   return getExport(context, actor, claim.exportId);
 }

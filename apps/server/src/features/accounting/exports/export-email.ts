@@ -1,9 +1,10 @@
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import type { Locale } from '@corporate-card/core/locales';
+import { getCalendarMonth } from '@corporate-card/core/periods';
 import type { ServerContext } from '../../../context.ts';
 import type { EmailBlock, EmailContent } from '../../../emails/email-content.ts';
 import { renderEmail } from '../../../emails/render-email.ts';
-import type { ExportRow } from './export-queries.ts';
+import { type ExportRow, selectFirstFailureTime } from './export-queries.ts';
 
 const TARGET_NAMES = { datev: 'DATEV', xero: 'Xero', csv: 'CSV' };
 
@@ -40,7 +41,17 @@ const TEXTS = {
   },
 };
 
-type ExportSummary = ExportRow & { companyName: string; missingReceiptCount: number | null };
+type ExportSummary = ExportRow & {
+  companyName: string;
+  timeZone: string;
+  missingReceiptCount: number | null;
+  firstFailedPostedAt: Date | null;
+};
+
+function getReviewPath({ firstFailedPostedAt, timeZone }: ExportSummary): string {
+  if (!firstFailedPostedAt) return WEB_PATHS.monthEnd;
+  return `${WEB_PATHS.monthEnd}?month=${getCalendarMonth(firstFailedPostedAt, timeZone)}&status=failed`;
+}
 
 function createContent(summary: ExportSummary, locale: Locale, webUrl: string): EmailContent {
   const texts = TEXTS[locale];
@@ -69,7 +80,7 @@ function createContent(summary: ExportSummary, locale: Locale, webUrl: string): 
   const blocks =
     summary.failure?.code === 'xero_disconnected'
       ? createBlocks(texts.disconnected, texts.connect, WEB_PATHS.accountingSetup)
-      : createBlocks(texts.failed, texts.review, WEB_PATHS.monthEnd);
+      : createBlocks(texts.failed, texts.review, getReviewPath(summary));
   return { subject: texts.failedSubject(target), blocks };
 }
 
@@ -84,9 +95,10 @@ export async function sendExportEmail(
     .executeTakeFirstOrThrow();
   const summary = await database
     .selectFrom('accountingExports')
+    .select(selectFirstFailureTime)
     .innerJoin('companies', 'companies.id', 'accountingExports.companyId')
     .selectAll('accountingExports')
-    .select('companies.name as companyName')
+    .select(['companies.name as companyName', 'companies.timeZone'])
     .select((builder) =>
       builder
         .selectFrom('missingReceiptCounts')

@@ -1,11 +1,12 @@
 import type { Readable } from 'node:stream';
+import { getCalendarMonth } from '@corporate-card/core/periods';
 import type { AccountingExport } from '@corporate-card/core/schemas/accounting';
 import type { Page, PageQuery } from '@corporate-card/core/schemas/primitives';
-import type { InferResult, Selectable } from 'kysely';
+import type { ExpressionBuilder, InferResult, Selectable } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context.ts';
 import type { Database } from '../../../database/connection.ts';
-import type { AccountingExports } from '../../../database/types.ts';
+import type { AccountingExports, DB } from '../../../database/types.ts';
 import { createNotFoundError } from '../../../errors.ts';
 import { createPage, decodeCursor } from '../../../http/pagination.ts';
 import type { Actor } from '../../access/actor.ts';
@@ -19,16 +20,32 @@ export function getExportFilePath(
   return `${companyId}/exports/${id}/${name}`;
 }
 
+/** When the oldest item was posted that is still failed in this export. */
+export function selectFirstFailureTime(builder: ExpressionBuilder<DB, 'accountingExports'>) {
+  return builder
+    .selectFrom('exportItems')
+    .select('exportItems.postedAt')
+    .whereRef('exportItems.exportId', '=', 'accountingExports.id')
+    .where('exportItems.status', '=', 'failed')
+    .orderBy('exportItems.postedAt')
+    .limit(1)
+    .as('firstFailedPostedAt');
+}
+
 function selectExports(database: Database, companyId: string) {
   return database
     .selectFrom('accountingExports')
+    .select(selectFirstFailureTime)
     .leftJoin('users', 'users.id', 'createdBy')
     .selectAll('accountingExports')
     .select('users.fullName as createdByName')
     .where('accountingExports.companyId', '=', companyId);
 }
 
-function toAccountingExport(row: InferResult<ReturnType<typeof selectExports>>[number]): AccountingExport {
+function toAccountingExport(
+  row: InferResult<ReturnType<typeof selectExports>>[number],
+  timeZone: string,
+): AccountingExport {
   return {
     id: row.id,
     status: row.status,
@@ -38,6 +55,7 @@ function toAccountingExport(row: InferResult<ReturnType<typeof selectExports>>[n
     itemCount: row.itemCount,
     processedCount: row.processedCount,
     failedCount: row.failedCount,
+    firstFailedMonth: row.firstFailedPostedAt && getCalendarMonth(row.firstFailedPostedAt, timeZone),
     failure: row.failure,
     files: row.files.map((file) => ({
       ...file,
@@ -56,7 +74,7 @@ export async function getExport(
   const row = await selectExports(database, actor.companyId)
     .where('accountingExports.id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Export', id));
-  return toAccountingExport(row);
+  return toAccountingExport(row, actor.timeZone);
 }
 
 export async function listExports(
@@ -71,7 +89,7 @@ export async function listExports(
     .limit(pageSize + 1)
     .execute();
   const { items, nextCursor } = createPage(rows, pageSize, (row) => row.sequenceNumber);
-  return { items: items.map(toAccountingExport), nextCursor };
+  return { items: items.map((row) => toAccountingExport(row, actor.timeZone)), nextCursor };
 }
 
 export async function openExportFile(

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../../context.ts';
 import type { Database } from '../../../database/connection.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
-import { publishTransactionChange, unmarkTransactionsExported } from '../../receipts/transaction-edits.ts';
+import { publishTransactionChanges, unmarkTransactionsExported } from '../../receipts/transaction-edits.ts';
 import type { BookingFailures } from '../exporters/exporter.ts';
 import type { ExportRow } from './export-queries.ts';
 import { selectPendingItems } from './load-bookings.ts';
@@ -134,7 +134,7 @@ export async function commitBatch(
     else await enqueueMessage(database, exportBatchDueTopic, { exportId: row.id });
     return unmarkTransactionsExported(database, unbookedIds);
   });
-  for (const transaction of unlockedTransactions) publishTransactionChange(context, transaction);
+  publishTransactionChanges(context, unlockedTransactions);
   publishExportChange(context, row);
 }
 

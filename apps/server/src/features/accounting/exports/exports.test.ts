@@ -16,6 +16,7 @@ import {
   updateCoding,
 } from '@corporate-card/test/support/accounting/accounting-company';
 import { readCsv, readZip } from '@corporate-card/test/support/accounting/export-readers';
+import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { describe, expect, test, vi } from 'vitest';
 
@@ -156,6 +157,19 @@ describe('an export started by an admin', () => {
     expect(await downloadFiles(company, completedExport, '')).toEqual(originalFiles);
   });
 
+  test('announces more than 50 locked transactions with one event', async () => {
+    const company = await createAccountingCompany(server);
+    for (let index = 0; index < 51; index++)
+      await createPurchaseWithoutReceipt(company, { amountMinor: 1_00 });
+    await server.context.liveEvents.flush();
+    const stream = await openEventStream(server, company.holder);
+
+    await startExport(company, { includeIncomplete: true });
+
+    await stream.waitForEvent(({ topic }) => topic === 'transactions');
+    expect(stream.events.filter(({ transaction }) => transaction?.exportedAt)).toEqual([]);
+  });
+
   test('requires saved settings', async () => {
     const { admin } = await createAccountingCompany(server, { settings: null });
 
@@ -222,6 +236,14 @@ describe('a failure', () => {
     expect(await listExportedIds(company)).toEqual([purchase.id]);
   });
 
+  test('of one transaction becomes a missing receipt when its receipt is deleted', async () => {
+    const { company, receipt } = await failWithMissingFile();
+
+    await company.holder.delete(`/receipts/${receipt.id}`);
+
+    expect(await listMonthItems(company)).toMatchObject([{ status: 'missing_receipt', failure: null }]);
+  });
+
   test('of the file storage only delays the export', async () => {
     const company = await createAccountingCompany(server);
     const purchase = await createCompletePurchase(company);
@@ -270,6 +292,19 @@ describe('a scheduled export', () => {
     await runJobsAt('2027-01-17T11:00:00Z');
 
     expect(await listExportedIds(company)).toEqual([unedited.id]);
+  });
+
+  test('links its email to the month of a failed item', async () => {
+    const company = await createScheduledCompany('monthly');
+    const receipt = await addReceipt(company, await createPurchaseWithoutReceipt(company));
+    await server.context.fileStorage.deleteFile(receipt.storagePath);
+
+    await runJobsAt('2027-03-05T10:00:00Z');
+
+    const email = server.smtpSink
+      .listEmails(company.admin.email)
+      .find(({ subject }) => subject.includes('export'));
+    expect(email.text).toContain('/month-end?month=2027-01&status=failed');
   });
 
   test('sends the admin one email with a link to the download', async () => {

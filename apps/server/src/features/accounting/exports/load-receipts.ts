@@ -7,7 +7,7 @@ import { type ReceiptDocument, UnreadableReceiptError } from '../exporters/recei
 async function loadDocuments(context: ServerContext, receipt: ReceiptRow): Promise<ReceiptDocument[]> {
   const { mimeType, storagePath, pageCount } = receipt;
   const bytes = await context.fileStorage.readFile(storagePath);
-  if (mimeType === 'application/pdf') return [{ format: 'pdf', bytes }];
+  if (mimeType === 'application/pdf') return [{ format: 'pdf', bytes, pageCount }];
   if (mimeType === 'image/jpeg' || mimeType === 'image/png') return [{ format: 'image', bytes }];
 
   // A PDF can hold neither HEIC nor XML as a page, so it gets the pages that the apps show.

@@ -1,7 +1,7 @@
 import { addDays, getCalendarDate, getMonthOfDate } from '@corporate-card/core/periods';
 import type { ServerContext } from '../../../context.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
-import { publishTransactionChange } from '../../receipts/transaction-edits.ts';
+import { publishTransactionChanges } from '../../receipts/transaction-edits.ts';
 import { getNextExportDate } from '../export-schedule.ts';
 import { getMonthStart } from '../posting-period.ts';
 import { getXeroConnection } from '../xero/connection.ts';
@@ -35,7 +35,7 @@ async function startExportIfDue(context: ServerContext, companyId: string, timeZ
     };
     return claimItems(database, row, selection, { createdBy: null, month: null, createdAt: now });
   });
-  for (const transaction of claim?.lockedTransactions ?? []) publishTransactionChange(context, transaction);
+  publishTransactionChanges(context, claim?.lockedTransactions ?? []);
 }
 
 export async function startScheduledExports(context: ServerContext): Promise<void> {

@@ -267,6 +267,25 @@ describe('a fault at Xero', () => {
     });
   });
 
+  test('completes an item whose rejected receipt the admin attached in Xero', async () => {
+    const company = await createCompanyWithPurchase();
+    server.xero.faults.push({
+      type: 'error',
+      pattern: UPLOAD_REQUEST,
+      status: 400,
+      body: { Message: 'Rejected' },
+    });
+    await runExport(company);
+    const { bankTransactions, attachments } = company.organisation;
+    bankTransactions[0].HasAttachments = true;
+    attachments.push({ bankTransactionId: bankTransactions[0].BankTransactionID, fileName: 'scan.pdf' });
+
+    const retry = await runExport(company);
+
+    expect(retry.failedCount).toBe(0);
+    expect(attachments).toHaveLength(1);
+  });
+
   test('repeats a request after a short rate limit', async () => {
     const company = await createCompanyWithPurchase();
     server.xero.faults.push({

@@ -33,8 +33,10 @@ async function openHeicImage(content: Uint8Array): Promise<Sharp> {
 
 /** Returns the upright image. The pixel count is checked before any pixel is decoded. */
 export async function openImage(content: Uint8Array, mimeType: ReceiptMimeType): Promise<Sharp> {
-  if (mimeType === 'image/heic') return openHeicImage(content);
+  return mimeType === 'image/heic' ? openHeicImage(content) : openJpegOrPng(content);
+}
 
+export async function openJpegOrPng(content: Uint8Array): Promise<Sharp> {
   // failOn 'error' rejects truncated data but accepts the harmless JPEG warnings that some cameras cause.
   const image = sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   assertPixelCount(await image.metadata());
