@@ -12,12 +12,15 @@ import { type ParsedText, parseReceiptText } from './text/parse-receipt-text.ts'
 
 const HEADER_LINE_COUNT = 8;
 const MIN_LEGIBLE_CONFIDENCE = 60;
+const MAX_ILLEGIBLE_LINE_COUNT = 25;
 // Another model and other proportions make other mistakes than the first pass, so agreement is evidence.
 const REREADING_PASSES = [
   { language: 'deu', blurSigma: 1.3, widthScale: 1 },
   { language: 'eng', blurSigma: 1.1, widthScale: 1.35 },
 ] as const;
 const DATE_LIKE_PATTERN = /\d\W{1,2}\w{1,3}\W{1,2}\d{2}|20[12]\d|dat(e|um)/i;
+const MAX_VAT_TABLE_LINE_COUNT = 6;
+const VAT_ROW_PATTERN = /\d[.,]\d{2}\s.*\d[.,]\d{2}/;
 const AMOUNT_LIKE_PATTERN = /\d ?[.,] ?\d/;
 
 type ParseReadings = (readings: string[][]) => ParsedText;
@@ -43,7 +46,8 @@ async function readLines(
     const { text, confidence } = await recognizeText(drawTextLine(page.enhancedImage, line), 'eng', 'line');
     texts.push(text);
     if (confidence >= MIN_LEGIBLE_CONFIDENCE) legibleTexts.push(text);
-    if (isComplete(texts)) break;
+    const isPicture = texts.length >= MAX_ILLEGIBLE_LINE_COUNT && legibleTexts.length === 0;
+    if (isPicture || isComplete(texts)) break;
   }
   return { texts, merchantName: findMerchantName(legibleTexts) };
 }
@@ -75,10 +79,18 @@ async function readWholePages(pages: PreparedPage[]): Promise<string[]> {
   return lines;
 }
 
+function hasPassedVatTable(lines: string[]): boolean {
+  const earlierLines = lines.slice(0, -MAX_VAT_TABLE_LINE_COUNT);
+  return earlierLines.some(
+    (text, index) => getLineLabel(text) === 'tax' && VAT_ROW_PATTERN.test(`${text} ${lines[index + 1]}`),
+  );
+}
+
 async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): Promise<ExtractedReceipt> {
   const { texts: firstReading, merchantName } = await readLines(pages, (lines) => {
     const { receipt, isTotalConfirmed } = parse([lines]);
-    return isTotalConfirmed && receipt.vatLines.length > 0 && receipt.time !== null;
+    const hasVat = receipt.vatLines.length > 0 || hasPassedVatTable(lines);
+    return isTotalConfirmed && hasVat && receipt.time !== null;
   });
   const readings = [firstReading];
   for (const pass of REREADING_PASSES)

@@ -1,5 +1,11 @@
 import sharp from 'sharp';
-import { extractAttachments, extractTextItems, inspectPages, type StructuredTextItem } from 'unpdf';
+import {
+  extractAttachments,
+  extractTextItems,
+  inspectPages,
+  type PageInspection,
+  type StructuredTextItem,
+} from 'unpdf';
 import { openPdf, renderPdfPage } from '../receipts/decoding/render-pdf-page.ts';
 import { extractEInvoice } from './e-invoice/extract-e-invoice.ts';
 import { extractImages } from './extract-images.ts';
@@ -50,11 +56,13 @@ function arrangeLines(items: StructuredTextItem[]): string[] {
 }
 
 /** Scanners add a hidden text layer from their own OCR, which misreads digits without any sign of it. */
-async function isScan(pdf: PdfDocument): Promise<boolean> {
-  const [page] = (await inspectPages(pdf, { pages: [1] })).pages;
-  return (
-    !!page && page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE && page.invisibleTextLength >= page.textLength / 2
-  );
+function isScan(page: PageInspection): boolean {
+  return page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE && page.invisibleTextLength >= page.textLength / 2;
+}
+
+/** False for the text of a font without a Unicode mapping, which only OCR can read. */
+function isLegibleText(text: string): boolean {
+  return (text.match(/\p{Ll}{3,}/gu) ?? []).join('').length > text.length / 2;
 }
 
 /** Renders the first pages and the last, which has the total of a long invoice. */
@@ -84,10 +92,12 @@ async function extractDocument(
       `PDF must have at most ${MAX_PAGE_COUNT} pages, has ${pdf.numPages}`,
     );
   }
-  if (!(await isScan(pdf))) {
+  const [firstPage] = (await inspectPages(pdf, { pages: [1] })).pages;
+  if (firstPage && !isScan(firstPage)) {
     const lines = (await extractTextItems(pdf)).items.flatMap(arrangeLines);
     const { receipt } = parseReceiptText([lines], 'pdf_text', latestDate);
-    if (receipt.totalMinor !== null) return receipt;
+    const hasNothingElse = firstPage.imageCount === 0 && isLegibleText(lines.join(' '));
+    if (receipt.totalMinor !== null || hasNothingElse) return receipt;
   }
   return extractImages(await renderPages(content, pdf.numPages), latestDate);
 }

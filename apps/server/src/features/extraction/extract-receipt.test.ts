@@ -108,6 +108,12 @@ test('reports text without a total or a date', async () => {
   expect(await extractFile(image, 'image/png')).toMatchObject({ status: 'unreadable', reason: 'no_total' });
 });
 
+test('reports an image that is too small for text', async () => {
+  const image = await sharp(createReceiptImage()).resize(4).toBuffer();
+
+  expect(await extractFile(image, 'image/png')).toMatchObject({ reason: 'no_text' });
+});
+
 test('reports a PDF with more than 30 pages', async () => {
   const pdf = await createPdf((document) => Array.from({ length: 31 }, () => document.addPage()));
 

@@ -8,6 +8,7 @@ import { recognizeText } from './recognize-text.ts';
 import { rectifyText } from './rectify-text.ts';
 import { measureTextGeometry } from './text-geometry.ts';
 
+const MIN_IMAGE_SIZE = 50;
 const GLYPH_SIZE = 26;
 const BLUR_SIGMA = 0.8;
 const MAX_LINE_COUNT = 200;
@@ -53,6 +54,7 @@ function rotateHalfTurn(image: GrayImage): GrayImage {
 }
 
 async function prepareDarkText(source: GrayImage): Promise<PreparedPage | null> {
+  if (Math.min(source.width, source.height) < MIN_IMAGE_SIZE) return null;
   const flattened = await flattenBackground(source);
   const geometry = measureTextGeometry(flattened);
   if (!geometry) return null;
