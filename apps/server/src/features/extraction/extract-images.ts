@@ -45,8 +45,8 @@ async function readLines(
   for (const { page, line } of listLines(pages)) {
     const { text, confidence } = await recognizeText(drawTextLine(page.enhancedImage, line), 'eng', 'line');
     texts.push(text);
-    if (confidence >= MIN_LEGIBLE_CONFIDENCE) legibleTexts.push(text);
-    const isPicture = texts.length >= MAX_ILLEGIBLE_LINE_COUNT && legibleTexts.length === 0;
+    legibleTexts.push(confidence >= MIN_LEGIBLE_CONFIDENCE ? text : '');
+    const isPicture = texts.length >= MAX_ILLEGIBLE_LINE_COUNT && !legibleTexts.some(Boolean);
     if (isPicture || isComplete(texts)) break;
   }
   return { texts, merchantName: findMerchantName(legibleTexts) };

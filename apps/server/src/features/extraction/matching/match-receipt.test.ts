@@ -42,6 +42,11 @@ const IN_DOLLARS = { amountMinor: 42_17, originalAmountMinor: 46_00, originalCur
 describe('attaches', () => {
   test.each([
     ['an equal total, date and merchant', {}, {}],
+    [
+      'a misread brand if the rest of the name is there',
+      { searchText: 'xv feinkost import' },
+      { merchantName: 'KV FEINKOST IMPORT' },
+    ],
     ['a merchant behind a payment facilitator', {}, { merchantName: 'SumUp *Trattoria Lu' }],
     ['an unknown merchant name at the same minute', {}, { merchantName: 'ROSSI', localTime: '12:41' }],
     [
@@ -92,6 +97,11 @@ describe('only suggests', () => {
     ["an invoice's amount a week earlier", INVOICE, { localDate: '2026-03-05' }],
     ['a charge with a tip', {}, { amountMinor: 50_00 }],
     ['a round amount at another merchant', {}, { merchantName: 'BUCHLADEN' }],
+    [
+      'a multiple of ten cents at another merchant',
+      { totalMinor: 46_20 },
+      { merchantName: 'BUCHLADEN', amountMinor: 46_20 },
+    ],
     ['another merchant in the same town', {}, { merchantName: 'BUCHLADEN HAMBURG' }],
     [
       "a merchant that an invoice's text does not name",

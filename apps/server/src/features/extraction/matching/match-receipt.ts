@@ -49,9 +49,9 @@ function isCorroborated(receipt: ExtractedReceipt, evidence: MatchEvidence): boo
   if (evidence.isMerchantMentioned) return true;
   if (evidence.amount !== 'total' || evidence.dayDistance > 0) return false;
   if (evidence.minuteDistance <= TIME_TOLERANCE_MINUTES) return true;
-  // Many tills print the merchant only as a logo, which OCR cannot read. Round amounts coincide too often.
+  // Many tills print the merchant only as a logo, which OCR cannot read. Multiples of ten coincide too often.
   const mayHaveUnreadLogo = receipt.source === 'ocr' || receipt.source === 'fiscal_code';
-  return mayHaveUnreadLogo && (receipt.totalMinor ?? 0) % 100 !== 0;
+  return mayHaveUnreadLogo && (receipt.totalMinor ?? 0) % 10 !== 0;
 }
 
 function findCertainMatch<Candidate extends MatchCandidate>(

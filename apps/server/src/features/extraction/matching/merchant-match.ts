@@ -12,18 +12,29 @@ const GENERIC_TOKENS = new Set(
   ).split(' '),
 );
 
-/** The first distinctive word is the brand. Later ones are often the town, which every shop's receipt there has. */
-function getBrandToken(merchantName: string): string | undefined {
-  const tokens = createSearchText(merchantName.replace(FACILITATOR_PATTERN, '')).split(' ');
-  const longTokens = tokens.filter((token) => token.length >= 2);
-  return longTokens.find((token) => !GENERIC_TOKENS.has(token)) ?? longTokens[0];
+function containsToken(searchText: string, expectedToken: string): boolean {
+  if (searchText.split(' ').some((token) => isSimilarToken(token, expectedToken))) return true;
+  // Card descriptors drop spaces, and OCR adds them.
+  return (
+    expectedToken.length >= MIN_SUBSTRING_LENGTH && searchText.replaceAll(' ', '').includes(expectedToken)
+  );
 }
 
-/** True if a receipt's searchText names the merchant of a card transaction. */
+/**
+ * True if a receipt's searchText names the merchant of a card transaction: by the first distinctive word, which is
+ * the brand, or by all of the words after it. One later word is often the town, which every receipt there has.
+ */
 export function mentionsMerchant(searchText: string, merchantName: string): boolean {
-  const brandToken = getBrandToken(merchantName);
+  const tokens = createSearchText(merchantName.replace(FACILITATOR_PATTERN, ''))
+    .split(' ')
+    .filter((token) => token.length >= 2);
+  const brandIndex = Math.max(
+    0,
+    tokens.findIndex((token) => !GENERIC_TOKENS.has(token)),
+  );
+  const [brandToken, ...laterTokens] = tokens.slice(brandIndex);
   if (!brandToken) return false;
-  if (searchText.split(' ').some((token) => isSimilarToken(token, brandToken))) return true;
-  // Card descriptors drop spaces, and OCR adds them.
-  return brandToken.length >= MIN_SUBSTRING_LENGTH && searchText.replaceAll(' ', '').includes(brandToken);
+  if (containsToken(searchText, brandToken)) return true;
+  const longTokens = laterTokens.filter((token) => token.length >= MIN_SUBSTRING_LENGTH);
+  return longTokens.length >= 2 && longTokens.every((token) => containsToken(searchText, token));
 }
