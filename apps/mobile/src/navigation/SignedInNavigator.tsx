@@ -24,6 +24,7 @@ import { TransactionDetailScreen } from '../features/transactions/TransactionDet
 import { SignOutWithUploadsSheet } from '../features/upload-queue/SignOutWithUploadsSheet';
 import { AddToWalletSheet } from '../features/wallet/AddToWalletSheet';
 import { useServices } from '../services/ServicesContext';
+import { useProfile } from '../session/use-profile';
 import { PromptSheet } from '../ui/PromptSheet';
 import { Stack } from './root-stack';
 import { useScreenOptions } from './screen-options';
@@ -34,6 +35,7 @@ import { useInboxScreens } from './use-inbox-screens';
 export function SignedInNavigator() {
   const { stackOptions, modalOptions, sheetOptions } = useScreenOptions();
   const { sheets } = useServices();
+  const { role } = useProfile().user;
   const inboxScreens = useInboxScreens();
   const adminScreens = useAdminScreens();
   const { t } = useTranslation([
@@ -51,23 +53,26 @@ export function SignedInNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-      <Stack.Screen name="CardDetail" component={CardDetailScreen} />
-      <Stack.Screen
-        name="SpendingRules"
-        component={SpendingRulesScreen}
-        options={{ title: t('cards:rules.title') }}
-      />
-      <Stack.Screen
-        name="CardTransactions"
-        component={CardTransactionsScreen}
-        options={{ title: t('general:tabs.transactions') }}
-      />
-      <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
-      <Stack.Screen
-        name="RequestDecision"
-        component={RequestDecisionScreen}
-        options={{ title: t('requestDecisions:title') }}
-      />
+      {/* These can show another employee's data, so a change of the role closes them. */}
+      <Stack.Group navigationKey={role}>
+        <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+        <Stack.Screen
+          name="SpendingRules"
+          component={SpendingRulesScreen}
+          options={{ title: t('cards:rules.title') }}
+        />
+        <Stack.Screen
+          name="CardTransactions"
+          component={CardTransactionsScreen}
+          options={{ title: t('general:tabs.transactions') }}
+        />
+        <Stack.Screen name="TransactionDetail" component={TransactionDetailScreen} />
+        <Stack.Screen
+          name="RequestDecision"
+          component={RequestDecisionScreen}
+          options={{ title: t('requestDecisions:title') }}
+        />
+      </Stack.Group>
       <Stack.Screen
         name="MissingReceipts"
         component={MissingReceiptsScreen}
@@ -95,6 +100,7 @@ export function SignedInNavigator() {
         />
         <Stack.Screen
           name="ReceiptViewer"
+          navigationKey={role}
           component={ReceiptViewerScreen}
           options={{ presentation: 'fullScreenModal' }}
         />

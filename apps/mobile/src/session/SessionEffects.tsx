@@ -1,4 +1,5 @@
 import { useLiveAdminTotals } from '../features/admin/use-live-admin-totals';
+import { useRoleChangeCleanup } from '../features/admin/use-role-change-cleanup';
 import { useLiveCards } from '../features/cards/use-cards';
 import { useLiveCashback } from '../features/cashback/use-cashback';
 import { useLiveInbox } from '../features/inbox/use-live-inbox';
@@ -18,6 +19,7 @@ export function SessionEffects() {
   useLiveTransactions();
   useLiveCashback();
   useLiveAdminTotals();
+  useRoleChangeCleanup();
   useLiveInbox();
   useUploadRunner();
   useReceiptImageCleanup();

@@ -45,6 +45,23 @@ describe('access', () => {
     await waitFor(() => expect(screen.queryByText('Spent this month')).toBeNull());
     expect(screen.queryByLabelText('Admin')).toBeNull();
   });
+
+  test("the phone keeps no other employee's data when the user loses the role", async () => {
+    const { company, card } = await createCompanyWithCard();
+    await server.authorize(card, { merchantName: 'Colleague Hotel' });
+    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { role: 'admin' });
+    const app = await renderEmployeeDetail(company);
+    await pressButton('Transactions');
+    await pressButton(/^Colleague Hotel/);
+    await app.waitUntilStored('Colleague Hotel');
+
+    await server.callApi(company.holder, 'PATCH', `/employees/${company.admin.id}`, { role: 'cardholder' });
+
+    await waitFor(() =>
+      expect(app.services.storage.readAllValues()).not.toMatch(/Colleague Hotel|Lena Brandt/),
+    );
+    expect(screen.queryByText('Colleague Hotel', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 describe('the Admin tab', () => {

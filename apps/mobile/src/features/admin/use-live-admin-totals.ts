@@ -9,7 +9,7 @@ import { OVERVIEW_QUERY_KEY } from './use-admin-overview';
 const REFETCH_DELAY_MS = 1_000;
 const TOTALS_QUERY_KEYS = [OVERVIEW_QUERY_KEY, EMPLOYEES_QUERY_KEY];
 
-/** Keeps the overview and the employees' totals current, and drops them when the user loses the admin role. */
+/** Keeps the overview and the employees' totals current. */
 export function useLiveAdminTotals(): void {
   const queryClient = useQueryClient();
   const isAdmin = useProfile().user.role === 'admin';
@@ -31,8 +31,4 @@ export function useLiveAdminTotals(): void {
   });
 
   useEffect(() => () => clearTimeout(timerRef.current), []);
-  useEffect(() => {
-    if (isAdmin) return;
-    for (const queryKey of TOTALS_QUERY_KEYS) queryClient.removeQueries({ queryKey });
-  }, [isAdmin, queryClient]);
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createCompanyWithCard, renderCardDetail, SHIPPING_ADDRESS } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { enterText, openTab, pressBack, pressButton, renderApp } from '../../../test/render-app';
@@ -14,7 +14,7 @@ async function openCardAfterOptIn() {
   await signInUser(company.holder);
   await pressButton('Use Face ID');
   await pressButton(CARD_BUTTON_NAME);
-  return { app, card, holder: company.holder };
+  return { app, company, card, holder: company.holder };
 }
 
 async function openCard(services = createFakeServices()) {
@@ -87,6 +87,18 @@ describe('Show details', () => {
     await pressButton(/^Spending rules/);
 
     await waitFor(() => expect(queryCardNumber()).toBeNull(), { timeout: 3_000 });
+  });
+
+  test('is cleared when a notification opens another card', async () => {
+    const { app, company, holder } = await openCardAfterOptIn();
+    await revealNumber();
+    const otherCard = await server.issueCard(company, { label: 'Travel' });
+    const data = { userId: holder.id, target: { type: 'card', cardId: otherCard.id } };
+
+    await act(() => app.services.push.emitResponse({ action: 'open', data }));
+
+    await screen.findByRole('img', { name: /Travel/ });
+    expect(queryCardNumber()).toBeNull();
   });
 
   test('is cleared when the user leaves the app', async () => {

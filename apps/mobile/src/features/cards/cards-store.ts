@@ -42,5 +42,12 @@ export function createCardsStore({ userId, cacheStorage }: Session) {
     return cards.map((card) => card.id);
   }
 
-  return { store, saveCards, loadCards };
+  function removeOtherHoldersCards(): void {
+    const ownEntries = Object.entries(store.getState().cardsById).filter(
+      ([, card]) => card.holderId === userId,
+    );
+    store.setState({ cardsById: Object.fromEntries(ownEntries) });
+  }
+
+  return { store, saveCards, loadCards, removeOtherHoldersCards };
 }

@@ -17,8 +17,8 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useConfirmation } from '../../ui/use-prompt';
-import { useErrorToast } from './use-attachment';
 import { INBOX_KEY } from './use-inbox';
 
 const ADDRESS_KEY = [...INBOX_KEY, 'forwarding-address'];

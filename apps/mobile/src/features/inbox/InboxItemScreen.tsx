@@ -16,12 +16,13 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { useConfirmation } from '../../ui/use-prompt';
 import { removeReceiptFromCache } from '../receipts/receipt-cache';
 import { InboxItemHeader } from './InboxItemHeader';
 import { InboxItemNotice } from './InboxItemNotice';
 import { Suggestion } from './Suggestion';
-import { useAttachment, useErrorToast } from './use-attachment';
+import { useAttachment } from './use-attachment';
 import { useInboxItem } from './use-inbox';
 
 function DeleteRow({ item: { receipt } }: { item: InboxItem }) {

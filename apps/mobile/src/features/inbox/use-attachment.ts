@@ -2,10 +2,10 @@ import { attachInboxItem, detachInboxItem } from '@corporate-card/core/client/in
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useSession } from '../../session/SessionContext';
 import { showToast } from '../../ui/toast-store';
+import { useErrorToast } from '../../ui/use-error-toast';
 import { INBOX_KEY } from './use-inbox';
 
 /** Returns the values of the texts that name a transaction. */
@@ -15,11 +15,6 @@ export function useTransactionTextValues() {
     merchant: merchantName,
     amount: formatAmount(Math.abs(amountMinor), currency),
   });
-}
-
-export function useErrorToast(): (error: unknown) => void {
-  const getErrorText = useErrorText();
-  return (error) => showToast({ tone: 'error', message: getErrorText(error) });
 }
 
 /** The mutation takes the receipt's id. */

@@ -7,7 +7,7 @@ import { showToast } from '../../ui/toast-store';
 import { useAddReceipts } from './use-add-receipts';
 
 /** Returns a function that opens the camera at once. If that fails, the source sheet opens and says why. */
-export function useCaptureReceipt(): (transactionId: string | null) => Promise<void> {
+export function useCaptureReceipt(): (transactionId: string | null) => Promise<{ hasProblem: boolean }> {
   const { t } = useTranslation('receipts');
   const navigation = useNavigation();
   const { connectivityStore } = useSession();
@@ -16,7 +16,7 @@ export function useCaptureReceipt(): (transactionId: string | null) => Promise<v
 
   return async function captureReceipt(transactionId) {
     // The native picker keeps one pending request, which a double tap would overwrite.
-    if (isCapturing.current) return;
+    if (isCapturing.current) return { hasProblem: false };
     isCapturing.current = true;
     const { addedCount, problem } = await addReceipts(transactionId, 'camera');
     isCapturing.current = false;
@@ -27,5 +27,6 @@ export function useCaptureReceipt(): (transactionId: string | null) => Promise<v
       const isOnline = selectConnectionStatus(connectivityStore.getState()) === 'online';
       showToast({ tone: 'success', message: t(isOnline ? 'added' : 'addedOffline') });
     }
+    return { hasProblem: problem !== null };
   };
 }

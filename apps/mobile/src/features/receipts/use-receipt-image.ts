@@ -56,12 +56,16 @@ export function useThumbnailUri(receiptId: string, queuedReceipt: QueuedReceipt 
   return data ?? null;
 }
 
+export function deleteDownloadedImages({ services }: Session): void {
+  void services.files.cache.deleteDirectory(CACHE_DIRECTORY);
+}
+
 /** Deletes the downloaded receipt images when the session ends. */
 export function useReceiptImageCleanup(): void {
-  const { endSignal, services } = useSession();
+  const session = useSession();
   useEffect(() => {
-    const deleteImages = () => void services.files.cache.deleteDirectory(CACHE_DIRECTORY);
-    endSignal.addEventListener('abort', deleteImages);
-    return () => endSignal.removeEventListener('abort', deleteImages);
-  }, [endSignal, services]);
+    const deleteImages = () => deleteDownloadedImages(session);
+    session.endSignal.addEventListener('abort', deleteImages);
+    return () => session.endSignal.removeEventListener('abort', deleteImages);
+  }, [session]);
 }

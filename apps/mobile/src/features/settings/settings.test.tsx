@@ -267,6 +267,33 @@ describe('notifications', () => {
     await waitFor(() => expect(app.services.filePicker.takePhoto).toHaveBeenCalledTimes(1));
   });
 
+  test('the Add receipt action explains a denied camera', async () => {
+    const { app, holder, transaction } = await renderHome();
+    app.services.filePicker.denyPermission('camera');
+
+    await tapNotification(
+      app,
+      holder.id,
+      { type: 'transaction', transactionId: transaction.id },
+      'add_receipt',
+    );
+
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+  });
+
+  test('a tap asks before it closes a form with typed text', async () => {
+    const { app, holder, transaction } = await renderHome();
+    await pressButton('Settings');
+    await pressButton('Personal details');
+    await enterText('First name', 'Magdalena');
+
+    await tapNotification(app, holder.id, { type: 'transaction', transactionId: transaction.id });
+    await pressButton('Discard');
+
+    expect(await screen.findByLabelText('Comment')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('First name', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a tap on a reminder opens the missing receipts', async () => {
     const { app, holder } = await renderHome();
 
