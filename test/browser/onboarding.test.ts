@@ -122,6 +122,18 @@ describe('registration', () => {
     expect(await page.getByLabel('Mobile number').getAttribute('aria-invalid')).toBe('true');
   });
 
+  test('asks a US company for its state', async () => {
+    const page = await openPage('/register');
+    await page.getByLabel('Country').selectOption('United States');
+    await fillCompanyStep(page);
+    await page.locator('[aria-invalid=true]').waitFor();
+
+    await page.getByLabel('State', { exact: true }).selectOption('Texas');
+    await clickButton(page, 'Continue');
+
+    await expect.poll(() => page.getByLabel('Mobile number').isVisible()).toBe(true);
+  });
+
   test('keeps the entries when going back a step', async () => {
     const page = await openPage('/register');
     await fillCompanyStep(page);
@@ -254,6 +266,19 @@ describe('team', () => {
 
     await waitForText(page, 'Correct or remove what isn’t an address: lena@a');
     expect(await page.getByLabel('Email addresses').inputValue()).toBe('tom@a.example; lena@a');
+  });
+
+  test('marks an expired invitation until it is resent', async () => {
+    const company = await createTestCompany(server);
+    server.clock.set(new Date(Date.now() - 8 * 24 * 3_600_000));
+    const { email } = await inviteTestEmployee(company);
+    server.clock.reset();
+    const page = await openPage('/team', { user: company.admin });
+    await waitForText(page, 'Invitation expired');
+
+    await clickButton(page, 'Resend');
+
+    await expect.poll(() => page.getByRole('row', { name: email }).innerText()).toContain('Invited');
   });
 
   test('resends an invitation', async () => {

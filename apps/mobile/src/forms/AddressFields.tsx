@@ -1,4 +1,5 @@
 import { getCountryName, listCountries } from '@corporate-card/core/countries';
+import { requiresState } from '@corporate-card/core/us-states';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,8 +16,9 @@ export function AddressFields() {
   const { t } = useTranslation('forms');
   const locale = useLocale();
   const choose = useChoice();
-  const { control, setFocus } = useFormContext<{ address: AddressValues }>();
+  const { control, setFocus, setValue } = useFormContext<{ address: AddressValues }>();
   const { field: countryField } = useController({ control, name: 'address.country' });
+  const hasState = requiresState(countryField.value);
   const lineProps = { control, returnKeyType: 'next', submitBehavior: 'submit', autoCorrect: false } as const;
 
   async function chooseCountry() {
@@ -25,7 +27,9 @@ export function AddressFields() {
       options: listCountries(locale).map(({ code, name }) => ({ value: code, label: name })),
       value: countryField.value,
     });
-    if (country) countryField.onChange(country);
+    if (!country) return;
+    countryField.onChange(country);
+    if (!requiresState(country)) setValue('address.state', '');
   }
 
   return (
@@ -65,10 +69,24 @@ export function AddressFields() {
             autoComplete="postal-address-locality"
             textContentType="addressCity"
             autoCapitalize="words"
-            returnKeyType="done"
+            returnKeyType={hasState ? 'next' : 'done'}
+            submitBehavior={hasState ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={hasState ? () => setFocus('address.state') : undefined}
           />
         </View>
       </View>
+      {hasState && (
+        <FormTextField
+          control={control}
+          name="address.state"
+          label={t('address.state')}
+          autoComplete="postal-address-region"
+          textContentType="addressState"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      )}
       <Group>
         <DetailRow
           label={t('address.country')}

@@ -5,6 +5,7 @@ import {
   MAX_PAGE_SIZE,
   MAX_POSTAL_CODE_LENGTH,
 } from '../limits.ts';
+import { findStateCode, requiresState } from '../us-states.ts';
 
 /** UUIDs compare case-insensitively; iOS generates them in upper case. */
 export const idSchema = z.uuid().toLowerCase();
@@ -34,17 +35,28 @@ export function createLineSchema(maxLength: number) {
     .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Must not contain control characters');
 }
 
-export const addressSchema = z.object({
-  line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
-  line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH).optional(),
-  postalCode: createLineSchema(MAX_POSTAL_CODE_LENGTH),
-  city: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
-  country: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{2}$/, 'Expected an ISO 3166 alpha-2 code'),
-});
+export const addressSchema = z
+  .object({
+    line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
+    line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH).optional(),
+    postalCode: createLineSchema(MAX_POSTAL_CODE_LENGTH),
+    city: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
+    state: createLineSchema(MAX_ADDRESS_LINE_LENGTH)
+      .optional()
+      .describe('Required in the US: its name or abbreviation'),
+    country: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{2}$/, 'Expected an ISO 3166 alpha-2 code'),
+  })
+  .overwrite((address) =>
+    requiresState(address.country) ? { ...address, state: findStateCode(address.state) } : address,
+  )
+  .refine(({ country, state }) => !requiresState(country) || state !== undefined, {
+    path: ['state'],
+    message: 'Expected a US state such as NY or New York',
+  });
 export type Address = z.infer<typeof addressSchema>;
 
 export const pageQuerySchema = z.object({

@@ -238,6 +238,23 @@ describe('invitations', () => {
     expect(await listEmails(address)).toHaveLength(2);
   });
 
+  test('an expired invitation is marked until it is sent again', async () => {
+    const email = createAddress();
+    const company = await server.createCompany();
+    await server.setClock(Date.now() - 8 * 24 * 3_600_000);
+    await server.callApi(company.admin, 'POST', '/invitations', { invitees: [{ email }] });
+    await server.runJobs();
+    await server.setClock(Date.now());
+    await renderAdminTab(company);
+    await pressButton(`${email}, Invitation expired`);
+
+    await pressButton('Resend invitation');
+
+    expect(
+      await screen.findByText('You can issue a card as soon as the invitation is accepted.'),
+    ).toBeOnTheScreen();
+  });
+
   test('a revoked invitation leaves the list', async () => {
     const address = createAddress();
     await renderInvitee(address);

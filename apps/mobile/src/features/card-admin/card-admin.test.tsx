@@ -137,6 +137,37 @@ describe('Issue card', () => {
     ]);
   });
 
+  describe('to a US address', () => {
+    async function renderUsAddressForm() {
+      const { company } = await renderIssueForm();
+      await chooseOption('Physical');
+      await pressButton('Country, Germany');
+      await chooseOption('United States');
+      return company;
+    }
+
+    test('requires the state', async () => {
+      await renderUsAddressForm();
+      await screen.findByLabelText('State');
+
+      await pressButton('Order physical card');
+
+      expect(await screen.findByText('Enter a US state, like NY or New York.')).toBeOnTheScreen();
+    });
+
+    test('sends the typed state as its abbreviation', async () => {
+      const company = await renderUsAddressForm();
+
+      await enterText('State', 'texas');
+      await pressButton('Order physical card');
+
+      await screen.findByText('Card ordered for Lena Brandt');
+      expect(await listHolderCards(company)).toMatchObject([
+        { shippingAddress: { state: 'TX', country: 'US' } },
+      ]);
+    });
+  });
+
   test('a double tap issues one card', async () => {
     const { company, app } = await renderIssueForm();
     const button = screen.getByRole('button', { name: 'Issue virtual card' });

@@ -16,17 +16,20 @@ import { useEmployee } from './use-employees';
 
 function EmployeeDetail({ employee }: { employee: Employee }) {
   const { t } = useTranslation('employees');
-  const { displayName, fullName, email, status } = employee;
+  const { displayName, fullName, email, status, isInvitationExpired } = employee;
   return (
     <>
       <PersonHeader name={displayName} subtitle={fullName ? email : undefined}>
         {status !== 'active' && (
-          <Badge label={t(`statuses.${status}`)} tone={status === 'disabled' ? 'danger' : 'warning'} />
+          <Badge
+            label={t(`statuses.${isInvitationExpired ? 'expired' : status}`)}
+            tone={status === 'disabled' ? 'danger' : 'warning'}
+          />
         )}
       </PersonHeader>
       {status === 'disabled' && <Notice message={t('disable.notice')} />}
       {status === 'invited' ? (
-        <Notice message={t('invitation.notice')} />
+        <Notice message={t(isInvitationExpired ? 'invitation.expiredNotice' : 'invitation.notice')} />
       ) : (
         <>
           <EmployeeSpend employee={employee} />

@@ -7,8 +7,9 @@ import { Avatar } from '../../ui/Avatar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-function useSubtitle({ status, role, cardCount }: Employee): string {
+function useSubtitle({ status, isInvitationExpired, role, cardCount }: Employee): string {
   const { t } = useTranslation('employees');
+  if (isInvitationExpired) return t('statuses.expired');
   if (status !== 'active') return t(`statuses.${status}`);
   const cards = cardCount === 0 ? t('noCards') : t('cardCount', { count: cardCount });
   return role === 'admin' ? `${cards} · ${t('role.admin.label')}` : cards;

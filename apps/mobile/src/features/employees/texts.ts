@@ -4,7 +4,7 @@ export const employeesTexts = defineTexts({
   en: {
     search: 'Search employees',
     noMatches: { title: 'Nobody found', message: 'Check the spelling, or try their email.' },
-    statuses: { invited: 'Invited', disabled: 'Disabled' },
+    statuses: { invited: 'Invited', expired: 'Invitation expired', disabled: 'Disabled' },
     noCards: 'No cards',
     cardCount_one: '{{count}} card',
     cardCount_other: '{{count}} cards',
@@ -47,6 +47,7 @@ export const employeesTexts = defineTexts({
     },
     invitation: {
       notice: 'You can issue a card as soon as the invitation is accepted.',
+      expiredNotice: 'The link in the invitation no longer works. Resend the invitation.',
       resend: 'Resend invitation',
       resent: 'Invitation sent again',
       revoke: 'Revoke invitation',
@@ -82,7 +83,7 @@ export const employeesTexts = defineTexts({
       title: 'Niemand gefunden',
       message: 'Prüfe die Schreibweise oder suche nach der E-Mail-Adresse.',
     },
-    statuses: { invited: 'Eingeladen', disabled: 'Deaktiviert' },
+    statuses: { invited: 'Eingeladen', expired: 'Einladung abgelaufen', disabled: 'Deaktiviert' },
     noCards: 'Keine Karten',
     cardCount_one: '{{count}} Karte',
     cardCount_other: '{{count}} Karten',
@@ -125,6 +126,7 @@ export const employeesTexts = defineTexts({
     },
     invitation: {
       notice: 'Sobald die Einladung angenommen ist, kannst du eine Karte ausstellen.',
+      expiredNotice: 'Der Link in der Einladung gilt nicht mehr. Sende sie erneut.',
       resend: 'Einladung erneut senden',
       resent: 'Einladung erneut gesendet',
       revoke: 'Einladung zurückziehen',

@@ -8,7 +8,7 @@ import { useCardAction } from '../cards/use-card-action';
 export type CardDraft = Omit<IssueCardInput, 'id'>;
 
 function matchesDraft(card: Card, { label, monthlyLimitMinor, shippingAddress }: CardDraft): boolean {
-  const addressFields = ['line1', 'line2', 'postalCode', 'city', 'country'] as const;
+  const addressFields = ['line1', 'line2', 'postalCode', 'city', 'state', 'country'] as const;
   return (
     card.label === label &&
     card.monthlyLimitMinor === monthlyLimitMinor &&

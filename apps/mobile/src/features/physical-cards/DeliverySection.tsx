@@ -1,3 +1,4 @@
+import { formatLocality } from '@corporate-card/core/format-address';
 import type { Card } from '@corporate-card/core/schemas/cards';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -29,7 +30,7 @@ function useSteps(card: Card) {
       : { title: t('delivery.printing'), detail: t('delivery.trackingFollows'), isDone: false },
     {
       title: isDelivered ? t('delivery.delivered') : deliveryTitle,
-      detail: address ? `${address.line1}, ${address.postalCode} ${address.city}` : '',
+      detail: address ? `${address.line1}, ${formatLocality(address)}` : '',
       isDone: isDelivered,
     },
   ];

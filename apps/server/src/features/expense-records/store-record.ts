@@ -1,3 +1,4 @@
+import { formatLocality } from '@corporate-card/core/format-address';
 import type { Locale } from '@corporate-card/core/locales';
 import { getCalendarDate } from '@corporate-card/core/periods';
 import type { Receipt, ReceiptKind } from '@corporate-card/core/schemas/receipts';
@@ -68,7 +69,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
       issueDate: formatLongDate(issueDate, locale),
     }),
     subtitle: `${NUMBER_LABELS[locale]} ${issueDate}-${id.slice(0, 8).toUpperCase()}`,
-    letterhead: [name, address.line1, `${address.postalCode} ${address.city}`],
+    letterhead: [name, address.line1, formatLocality(address)],
     locale,
     createdAt: new Date(issueDate),
   });

@@ -1,4 +1,4 @@
-import { getCountryName } from '@corporate-card/core/countries';
+import { formatAddressLines } from '@corporate-card/core/format-address';
 import type { Locale } from '@corporate-card/core/locales';
 import { formatMoney } from '@corporate-card/core/money';
 import { getFirstDateOfMonth, getLastDateOfMonth } from '@corporate-card/core/periods';
@@ -75,14 +75,13 @@ function createEntryTable({ statement, entries }: StatementDetails, locale: Loca
 
 export async function renderStatementPdf(details: StatementDetails, locale: Locale): Promise<Buffer> {
   const { statement, company, createdAt } = details;
-  const { line1, line2, postalCode, city, country } = company.address;
   const texts = STATEMENT_TEXTS[locale];
   const dates = [getFirstDateOfMonth(statement.month), getLastDateOfMonth(statement.month)];
-  const letterhead = [company.name, line1, line2, `${postalCode} ${city}`, getCountryName(country, locale)];
+  const letterhead = [company.name, ...formatAddressLines(company.address, locale)];
   return renderPdf({
     title: `${texts.title} ${formatMonth(statement.month, locale)}`,
     subtitle: dates.map((date) => formatLongDate(date, locale)).join(' – '),
-    letterhead: letterhead.filter((line) => line !== undefined),
+    letterhead,
     locale,
     createdAt,
     blocks: [

@@ -6,8 +6,8 @@ import type { NewIssuerCard, IssuerCardholder } from '../card-issuer.ts';
 // Stripe's month starts at midnight UTC, so it can contain spend of two of the company's months.
 const FALLBACK_LIMIT_FACTOR = 2;
 
-function toAddressParams({ line1, line2, postalCode, city, country }: Address) {
-  return { line1, line2, postal_code: postalCode, city, country };
+function toAddressParams({ line1, line2, postalCode, city, state, country }: Address) {
+  return { line1, line2, postal_code: postalCode, city, state, country };
 }
 
 /** A card without explicit limits gets Stripe's default of 500 a day. */

@@ -67,6 +67,20 @@ describe('requests', () => {
     expect(getStripeCard(card).spending_controls.spending_limits[0].amount).toBe(400_00);
   });
 
+  test('a US shipping address has its state', async () => {
+    const shippingAddress = {
+      line1: '1 Main St',
+      postalCode: '78701',
+      city: 'Austin',
+      state: 'Texas',
+      country: 'US',
+    };
+
+    const { card } = await createTestAccount(server, { type: 'physical', shippingAddress });
+
+    expect(getStripeCard(card).shipping.address).toMatchObject({ state: 'TX', postal_code: '78701' });
+  });
+
   test('each name on a card has its own cardholder, which is reused', async () => {
     const company = await createTestCompany(server);
 

@@ -1,4 +1,5 @@
 import type { RegistrationInput } from '@corporate-card/core/schemas/onboarding';
+import { requiresState } from '@corporate-card/core/us-states';
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,12 @@ import { FieldRow, Form } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { StandalonePage } from '../../ui/StandalonePage';
-import { listCountryOptions, listCurrencyOptions, listTimeZoneOptions } from './company-options';
+import {
+  listCountryOptions,
+  listCurrencyOptions,
+  listStateOptions,
+  listTimeZoneOptions,
+} from './company-options';
 import type { useCompanyForm } from './registration-forms';
 
 interface CompanyStepProps {
@@ -17,10 +23,10 @@ interface CompanyStepProps {
   onSubmit: (company: RegistrationInput['company']) => void;
 }
 
-export function CompanyStep({ form: { control, handleSubmit }, onSubmit }: CompanyStepProps) {
+export function CompanyStep({ form: { control, handleSubmit, setValue }, onSubmit }: CompanyStepProps) {
   const { t } = useTranslation(['onboarding', 'general']);
   const locale = useLocale();
-  const companyName = useWatch({ control, name: 'name' });
+  const [companyName, country] = useWatch({ control, name: ['name', 'address.country'] });
   return (
     <StandalonePage
       title={t('company.title')}
@@ -74,7 +80,16 @@ export function CompanyStep({ form: { control, handleSubmit }, onSubmit }: Compa
           name="address.country"
           label={t('company.country')}
           options={listCountryOptions(locale)}
+          onChange={() => setValue('address.state', undefined)}
         />
+        {requiresState(country) && (
+          <SelectField
+            control={control}
+            name="address.state"
+            label={t('company.state')}
+            options={listStateOptions()}
+          />
+        )}
         <FieldRow>
           <SelectField
             control={control}

@@ -1,10 +1,15 @@
 import { listCountries } from '@corporate-card/core/countries';
 import { COMPANY_CURRENCIES } from '@corporate-card/core/currencies';
 import type { Locale } from '@corporate-card/core/locales';
+import { US_STATE_NAMES } from '@corporate-card/core/us-states';
 import type { SelectOption } from '../../ui/form/SelectField';
 
 export function listCountryOptions(locale: Locale): SelectOption[] {
   return listCountries(locale).map(({ code, name }) => ({ value: code, label: name }));
+}
+
+export function listStateOptions(): SelectOption[] {
+  return Object.entries(US_STATE_NAMES).map(([code, name]) => ({ value: code, label: name }));
 }
 
 export function listCurrencyOptions(locale: Locale): SelectOption[] {

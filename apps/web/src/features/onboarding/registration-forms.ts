@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 const companyFormSchema = registrationSchema.shape.company.extend({
-  address: addressSchema.extend({
+  address: addressSchema.safeExtend({
     line2: z
       .string()
       .transform((text): string | undefined => text.trim() || undefined)

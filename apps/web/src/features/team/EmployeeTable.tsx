@@ -7,15 +7,21 @@ import { Badge } from '../../ui/Badge';
 import { NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { InvitationActions } from './InvitationActions';
 
-const STATUS_TONES = { active: 'positive', invited: 'warning', disabled: 'neutral' } as const;
+const STATUS_TONES = {
+  active: 'positive',
+  invited: 'warning',
+  expired: 'danger',
+  disabled: 'neutral',
+} as const;
 
 export function EmployeeTable({ employees }: { employees: Employee[] }) {
   const { t } = useTranslation(['team', 'general']);
   const { formatAmount } = useFormatters();
   const { user } = useProfile();
-  const renderStatus = ({ status }: Employee) => (
-    <Badge tone={STATUS_TONES[status]}>{t(`statuses.${status}`)}</Badge>
-  );
+  const renderStatus = (employee: Employee) => {
+    const status = employee.isInvitationExpired ? 'expired' : employee.status;
+    return <Badge tone={STATUS_TONES[status]}>{t(`statuses.${status}`)}</Badge>;
+  };
 
   const columns: Column<Employee>[] = [
     {

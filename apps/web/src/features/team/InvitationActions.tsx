@@ -13,7 +13,10 @@ import { refetchEmployees } from './queries';
 export function InvitationActions({ invitee }: { invitee: Employee }) {
   const { t } = useTranslation('team');
   const [isRevoking, setIsRevoking] = useState(false);
-  const resend = useMutation({ mutationFn: () => resendInvitation(api, invitee.id) });
+  const resend = useMutation({
+    mutationFn: () => resendInvitation(api, invitee.id),
+    onSuccess: refetchEmployees,
+  });
   const revocation = useMutation({
     mutationFn: () => revokeInvitation(api, invitee.id),
     onSettled: refetchEmployees,

@@ -11,7 +11,7 @@ export const teamTexts = defineTexts({
     cardCount_zero: 'No card',
     cardCount_one: '1 card',
     cardCount_other: '{{count}} cards',
-    statuses: { active: 'Active', invited: 'Invited', disabled: 'Disabled' },
+    statuses: { active: 'Active', invited: 'Invited', expired: 'Invitation expired', disabled: 'Disabled' },
     roles: {
       cardholder: { label: 'Cardholder', description: 'Uses their own cards' },
       admin: { label: 'Admin', description: 'Manages everything' },
@@ -58,7 +58,12 @@ export const teamTexts = defineTexts({
     cardCount_zero: 'Keine Karte',
     cardCount_one: '1 Karte',
     cardCount_other: '{{count}} Karten',
-    statuses: { active: 'Aktiv', invited: 'Eingeladen', disabled: 'Deaktiviert' },
+    statuses: {
+      active: 'Aktiv',
+      invited: 'Eingeladen',
+      expired: 'Einladung abgelaufen',
+      disabled: 'Deaktiviert',
+    },
     roles: {
       cardholder: { label: 'Teammitglied', description: 'Nutzt die eigenen Karten' },
       admin: { label: 'Admin', description: 'Verwaltet alles' },
