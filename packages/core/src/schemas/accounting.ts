@@ -123,6 +123,7 @@ export const accountingTransactionSchema = z.object({
   exportId: z.uuid().nullable(),
   postedOn: z.iso.date().describe("Booking date in the company's time zone"),
   hasLostReceiptDeclaration: z.boolean(),
+  hasBusinessMealRecord: z.boolean(),
   account: z.string(),
   isDefaultAccount: z.boolean(),
   costCentre: z.string().nullable(),

@@ -1,6 +1,5 @@
 import type { InboxItem } from '@corporate-card/core/schemas/inbox';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
@@ -9,7 +8,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { getDisplayState } from './display-state';
@@ -59,7 +57,6 @@ export function InboxRow({ item }: { item: InboxItem }) {
           <Badge {...STATE_BADGES[state]} label={label} />
         </View>
       </View>
-      <Icon icon={ChevronRight} size={18} color="secondary" />
     </RowFrame>
   );
 }

@@ -31,6 +31,7 @@ export function selectAccountingTransactions(database: Database) {
           .where('receipts.deletedAt', 'is', null)
           .where('receipts.kind', '=', 'lost_receipt_declaration'),
       ).as('hasDeclaration'),
+      builder.exists(receipts.where('receipts.kind', '=', 'business_meal_record')).as('hasMealRecord'),
     ])
     .where('transactions.settledAt', 'is not', null)
     .$narrowType<{ settledAt: NotNull }>();
@@ -60,6 +61,7 @@ export function toAccountingTransaction(
     purchaseCoding,
     exportedCategoryAccount,
     hasDeclaration,
+    hasMealRecord,
     ...transaction
   } = row;
   const { account, costCentre, vatLines, vatSource } = getEffectiveCoding(
@@ -78,6 +80,7 @@ export function toAccountingTransaction(
     exportId,
     postedOn: getCalendarDate(row.settledAt, timeZone),
     hasLostReceiptDeclaration: Boolean(hasDeclaration),
+    hasBusinessMealRecord: Boolean(hasMealRecord),
     account: account ?? exportedCategoryAccount ?? settings.categoryAccounts[row.merchantCategory],
     isDefaultAccount: account === null,
     costCentre,

@@ -147,6 +147,13 @@ describe('month end', () => {
     expect(body.items).toMatchObject([{ postedOn: '2027-02-01' }]);
   });
 
+  test('marks a business meal record', async () => {
+    const company = await createAccountingCompany(server);
+    await addReceipt(company, await createPurchaseWithoutReceipt(company), { kind: 'business_meal_record' });
+
+    expect(await listMonthItems(company)).toMatchObject([{ hasBusinessMealRecord: true }]);
+  });
+
   test('marks a lost receipt declaration', async () => {
     const company = await createAccountingCompany(server);
     await addReceipt(company, await createPurchaseWithoutReceipt(company), {

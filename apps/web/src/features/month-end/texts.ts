@@ -12,6 +12,7 @@ export const monthEndTexts = defineTexts({
     rate: '{{rate}}%',
     refund: 'Refund',
     declaration: 'Lost receipt declared',
+    businessMeal: 'Business meal',
     cashback: { title: 'Cashback', subtitle: 'Credited to your balance' },
     empty: {
       title: 'No transactions in {{month}}',
@@ -105,6 +106,7 @@ export const monthEndTexts = defineTexts({
     rate: '{{rate}} %',
     refund: 'Erstattung',
     declaration: 'Eigenbeleg',
+    businessMeal: 'Bewirtung',
     cashback: { title: 'Cashback', subtitle: 'Dem Saldo gutgeschrieben' },
     empty: {
       title: 'Keine Umsätze im {{month}}',
