@@ -15,7 +15,9 @@ export function PhoneScreen({ services }: { services: Services }) {
       <SafeAreaInsetsContext value={INSETS}>
         <App services={services} />
         <View aria-hidden style={styles.systemBars}>
-          <Text style={[styles.clock, { color }]}>9:41</Text>
+          <Text allowFontScaling={false} style={[styles.clock, { color }]}>
+            9:41
+          </Text>
           <View style={[styles.homeIndicator, { backgroundColor: color }]} />
         </View>
       </SafeAreaInsetsContext>

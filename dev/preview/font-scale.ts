@@ -6,7 +6,8 @@ interface ForwardRefComponent {
 }
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
-  if (props.allowFontScaling === false) return props;
+  // A browser cannot shrink text to fit, so such text keeps its regular size.
+  if (props.allowFontScaling === false || props.adjustsFontSizeToFit) return props;
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
   const metrics = { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };

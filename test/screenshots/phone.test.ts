@@ -7,6 +7,7 @@ import * as accountTours from './phone/account-tours.ts';
 import * as adminTours from './phone/admin-tours.ts';
 import * as cardTours from './phone/card-tours.ts';
 import * as failureTours from './phone/failure-tours.ts';
+import * as inboxTours from './phone/inbox-tours.ts';
 import { usePhonePreview } from './phone/phone-preview.ts';
 import * as receiptTours from './phone/receipt-tours.ts';
 import * as spendingTours from './phone/spending-tours.ts';
@@ -21,9 +22,15 @@ const VARIANTS = {
 };
 // These tours change the issuer's availability, which all companies share.
 const SEQUENTIAL_TOURS = [failureTours.tourIssuerOutage];
-const TOURS = [accountTours, spendingTours, cardTours, receiptTours, adminTours, failureTours].flatMap(
-  Object.values,
-);
+const TOURS = [
+  inboxTours,
+  accountTours,
+  spendingTours,
+  cardTours,
+  receiptTours,
+  adminTours,
+  failureTours,
+].flatMap(Object.values);
 
 const { server, openPhone } = await usePhonePreview();
 const capturedRouteNames = new Set();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
 import { getDemoUser } from '../demo-data.ts';
 
@@ -58,6 +59,7 @@ export async function tourEmployees({ server, startApp }) {
   await openEmployee(phone, 'Tom');
   await phone.capture('EmployeeDetail', 'invited');
   await phone.goBack();
+  await phone.waitUntilIdle();
   await phone.press('employees:invite.title');
   await phone.capture('InviteEmployees');
   await phone.fill('employees:invite.addresses', 'Ida Berg <ida@nordlicht.example>, lena@nordlicht');
@@ -85,6 +87,34 @@ export async function tourIssueCard({ server, startApp }) {
   await phone.capture('IssueCard', 'physical');
   await phone.press('issueCard:submit.physical');
   await phone.capture('Admin', 'card issued');
+}
+
+export async function tourDecidedRequest({ server, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company, { monthlyLimitMinor: 1_000_00 });
+  await company.holder.post('/requests', {
+    id: randomUUID(),
+    kind: 'higher_limit',
+    cardId: card.id,
+    requestedLimitMinor: 1_500_00,
+  });
+  let phone = await openAdminTab(startApp, company.admin);
+  await phone.press('admin:requests');
+  await phone.press(/^Lena/);
+  await phone.fill('requestDecisions:note', 'Please book the hotel through the travel desk.');
+  await phone.press('requestDecisions:reject');
+  await phone.waitUntilIdle();
+  await phone.restart();
+  await phone.openTab('admin');
+  await phone.press('admin:requests');
+  await phone.press('requestDecisions:states.closed', 'radio');
+  await phone.capture('CompanyRequests', 'decided');
+  await phone.press(/^Lena/);
+  await phone.capture('RequestDecision', 'rejected');
+
+  phone = await startApp(company.holder);
+  await phone.press('ui:cardTitles.virtual');
+  await phone.capture('CardDetail', 'request rejected');
 }
 
 export async function tourCardAdministration({ server, startApp }) {

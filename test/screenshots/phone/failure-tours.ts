@@ -40,29 +40,35 @@ export async function tourLoadingAndErrors({ server, startApp }) {
 
 export async function tourOffline({ server, startApp }) {
   const phone = await startApp(await getDemoUser(server, 'Mara'));
+  await phone.press('ui:cardTitles.physical');
   await phone.waitUntilIdle();
   await phone.setOffline(true);
-  await phone.capture('Home', 'offline');
-  await phone.press('ui:cardTitles.physical');
   await phone.capture('CardDetail', 'offline');
   await phone.goBack();
+  await phone.capture('Home', 'offline');
+  await phone.openTab('transactions');
+  await phone.waitForHeading('ui:offline.title');
+  await phone.capture('Transactions', 'offline without data');
   await phone.openTab('cashback');
-  await phone.waitForText('ui:offline.title');
+  await phone.waitForHeading('ui:offline.title');
   await phone.capture('Cashback', 'offline without data');
   await phone.openTab('admin');
-  await phone.waitForText('ui:offline.title');
+  await phone.waitForHeading('ui:offline.title');
   await phone.capture('Admin', 'offline without data');
-  await phone.press('issueCard:title');
-  await phone.capture('IssueCard', 'disabled offline');
 }
 
 export async function tourIssuerOutage({ server, startApp }) {
   const company = await createTestCompany(server);
   await createTestCard(company);
-  const phone = await startApp(company.holder);
+  let phone = await startApp(company.holder);
   await phone.press('ui:cardTitles.virtual');
   await phone.waitUntilIdle();
   server.cardIssuer.availability = 'unreachable';
   await phone.press('cards:lock.lock');
   await phone.capture('CardDetail', 'issuer unavailable');
+
+  phone = await startApp(company.admin);
+  await phone.openTab('admin');
+  await phone.press('issueCard:title');
+  await phone.capture('IssueCard', 'disabled with its reason');
 }

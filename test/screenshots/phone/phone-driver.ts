@@ -79,6 +79,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     fill: (text, value) =>
       selectTopmost(page.getByLabel(toPattern(text)).and(page.locator('input, textarea'))).fill(value),
     waitForText: (text) => selectTopmost(page.getByText(toPattern(text))).waitFor(),
+    waitForHeading: (text) => findByRole('heading', text).waitFor(),
     restart: () => page.reload(),
     setOffline: (isOffline) => page.context().setOffline(isOffline),
     /** The matching requests get no response. */

@@ -27,6 +27,7 @@ async function openMissingReceipts({ server, startApp }) {
   await createTestPurchase(company, card, { merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 });
   await createTestPurchase(company, card, DINNER);
   const phone = await startApp(company.holder);
+  await phone.waitUntilIdle();
   await phone.press('receipts:missing.banner');
   return phone;
 }

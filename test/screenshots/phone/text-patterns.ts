@@ -19,7 +19,7 @@ export function getTextPattern(key, locale) {
     template
       .split(/{{\w+}}/)
       .map(RegExp.escape)
-      .join('.+'),
+      .join('[^,]+'),
   );
   return new RegExp(`^(\\d+ )?(${sources.join('|')})(,|$)`);
 }

@@ -41,6 +41,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed, and four labels share its width.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES[500], fontSize: 11, lineHeight: 14 },
         tabBarStyle: {

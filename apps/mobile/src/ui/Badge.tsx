@@ -1,7 +1,7 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { TONE_COLORS, type Tone } from './tones';
@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon icon={icon} size={13} color={foreground} />}
+      {icon && <InlineIcon icon={icon} size={13} color={foreground} />}
       <Text variant="label" weight={600} color={foreground} style={styles.label}>
         {label}
       </Text>

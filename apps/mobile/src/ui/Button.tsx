@@ -2,7 +2,7 @@ import { RADII, type Colors } from '@corporate-card/core/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -15,6 +15,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: keyof Colors; backgrou
   plain: { foreground: 'text' },
   plainDanger: { foreground: 'danger' },
 };
+
+// A small button shares a line with a title.
+const MAX_SMALL_FONT_SCALE = 1.4;
 
 interface ButtonProps {
   label: string;
@@ -60,6 +63,7 @@ export function Button({
         {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} />}
         <Text
           variant={size === 'small' ? 'secondary' : 'body'}
+          maxFontSizeMultiplier={size === 'small' ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
           weight={600}
           color={foreground}
           isCentered

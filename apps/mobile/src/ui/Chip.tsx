@@ -1,6 +1,6 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
@@ -37,7 +37,7 @@ export function Chip({
       <Text variant="secondary" weight={500} color={color} numberOfLines={1}>
         {label}
       </Text>
-      {hasMenu && <Icon icon={ChevronDown} size={15} color={color} />}
+      {hasMenu && <InlineIcon icon={ChevronDown} size={15} color={color} />}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
 
@@ -9,7 +9,7 @@ export function FieldError({ message }: { message: string }) {
   return (
     <View accessible role="alert" style={styles.error}>
       <View style={styles.icon}>
-        <Icon icon={CircleAlert} size={15} color="danger" />
+        <InlineIcon icon={CircleAlert} size={15} color="danger" />
       </View>
       <Text variant="secondary" color="danger" style={styles.message}>
         {message}

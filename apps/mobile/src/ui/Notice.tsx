@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useTheme } from './theme';
@@ -39,7 +39,7 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.icon}>
-        <Icon icon={icon} size={17} color={messageColor} />
+        <InlineIcon icon={icon} size={17} color={messageColor} />
       </View>
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.texts}>

@@ -25,10 +25,17 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function renderField([label, value]: [string, string]): string {
+/** Gives the wider column to the side with the longer texts. */
+function getLabelWidth(fields: [string, string][]): string {
+  const labelLength = Math.max(...fields.map(([label]) => label.length));
+  const valueLength = Math.max(...fields.map(([, value]) => value.length));
+  return labelLength > 1.5 * valueLength ? '62%' : '42%';
+}
+
+function renderField([label, value]: [string, string], labelWidth: string): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
   return `<tr>
-    <td class="field secondary" width="40%" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field secondary" width="${labelWidth}" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
     <td class="field" align="right" style="${cellStyle};font-weight:600">${escapeHtml(value)}</td>
   </tr>`;
 }
@@ -44,7 +51,7 @@ function renderBlock(block: EmailBlock): string {
     case 'button':
       return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.control}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
     case 'fields':
-      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;table-layout:fixed;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map(renderField).join('')}</table>`;
+      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;table-layout:fixed;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map((field) => renderField(field, getLabelWidth(block.fields))).join('')}</table>`;
   }
 }
 

@@ -9,8 +9,8 @@ export interface EmailRecipient {
 }
 
 const FOOTERS: Record<Locale, string> = {
-  en: 'Corporate Card sent this email automatically. Replies are not read.',
-  de: 'Corporate Card hat diese E-Mail automatisch gesendet. Antworten werden nicht gelesen.',
+  en: 'This is an automatic email. Please don’t reply.',
+  de: 'Diese E-Mail wurde automatisch gesendet. Bitte antworte nicht darauf.',
 };
 
 function renderBlockText(block: EmailBlock): string {

@@ -5,12 +5,14 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { Panel } from '../../ui/Group';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/theme';
 import { getComparableSpend } from './spend-curves';
 import { PreviousMonthSwatch, SpendChart } from './SpendChart';
 
 export function SpendPanel({ overview }: { overview: AdminOverview }) {
   const { t } = useTranslation('admin');
   const { formatAmount, formatDate } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { currency, currentMonth, previousMonth, availableCreditMinor } = overview;
   const isCreditExceeded = availableCreditMinor < 0;
 
@@ -42,7 +44,7 @@ export function SpendPanel({ overview }: { overview: AdminOverview }) {
           <View style={styles.legend}>
             <PreviousMonthSwatch />
             <Text variant="secondary" color="secondary">
-              {previousMonthName}
+              {isNarrowScreen ? formatDate(previousMonth.month, 'monthShort') : previousMonthName}
             </Text>
           </View>
         </View>

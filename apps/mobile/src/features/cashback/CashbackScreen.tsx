@@ -79,7 +79,7 @@ export function CashbackScreen() {
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        <ConnectionNotice />
+        {query.data && <ConnectionNotice />}
         {query.data ? <CashbackSections cashback={query.data} /> : placeholder}
       </ScrollContent>
     </TabScreen>

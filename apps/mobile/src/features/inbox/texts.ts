@@ -4,7 +4,7 @@ export const inboxTexts = defineTexts({
   en: {
     title: 'Receipt inbox',
     scan: 'Scan a receipt',
-    scanHint: 'We read it and attach it to your payment, also if that arrives later.',
+    scanHint: 'We read it and attach it to your payment, even if that arrives later.',
     banner_one: '{{count}} receipt in your inbox',
     banner_other: '{{count}} receipts in your inbox',
     empty: {
@@ -25,7 +25,7 @@ export const inboxTexts = defineTexts({
     },
     explanations: {
       processing: 'We’re reading this receipt. That takes a few seconds, and you don’t need to wait.',
-      unmatched: 'None of your payments fits. When the right one arrives, we attach the receipt.',
+      unmatched: 'None of your payments matches. When the right one arrives, we attach the receipt.',
       duplicate:
         'You already added this receipt. Delete this copy, or attach it if it’s a different purchase.',
       attached: 'This receipt is now on its transaction.',
@@ -43,7 +43,12 @@ export const inboxTexts = defineTexts({
     viewOriginal: 'View the earlier copy',
     viewTransaction: 'View transaction',
     suggestions: 'Suggested transactions',
-    signals: { amount: 'Same amount', tip: 'Amount plus tip', date: 'Date fits', merchant: 'Same merchant' },
+    signals: {
+      amount: 'Same amount',
+      tip: 'Amount plus tip',
+      date: 'Date matches',
+      merchant: 'Same merchant',
+    },
     attach: 'Attach',
     attachTo: 'Attach to {{merchant}}, {{amount}}',
     attached: 'Receipt attached to {{merchant}}, {{amount}}',
@@ -72,8 +77,8 @@ export const inboxTexts = defineTexts({
     title: 'Belegeingang',
     scan: 'Beleg scannen',
     scanHint: 'Wir lesen ihn und ordnen ihn deiner Zahlung zu, auch wenn sie erst später eingeht.',
-    banner_one: '{{count}} Beleg im Belegeingang',
-    banner_other: '{{count}} Belege im Belegeingang',
+    banner_one: '{{count}} Beleg im Eingang',
+    banner_other: '{{count}} Belege im Eingang',
     empty: {
       title: 'Nichts zuzuordnen',
       message:
@@ -85,7 +90,7 @@ export const inboxTexts = defineTexts({
     suggestionCount_one: '{{count}} Vorschlag',
     suggestionCount_other: '{{count}} Vorschläge',
     states: {
-      processing: 'Wird gelesen…',
+      processing: 'Wird gelesen …',
       unmatched: 'Noch keine Zahlung',
       unreadable: 'Nicht lesbar',
       duplicate: 'Doppelt',

@@ -13,7 +13,6 @@ import { DetailRow } from '../../ui/DetailRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
@@ -55,7 +54,8 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
             title={promoCode}
             subtitle={t('code')}
             accessibilityLabel={t('copyCode', { code: promoCode })}
-            trailing={<Icon icon={Copy} color="primary" />}
+            icon={Copy}
+            hasChevron={false}
             onPress={() => void copyCode(promoCode)}
           />
         </Group>

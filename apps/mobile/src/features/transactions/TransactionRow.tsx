@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { CategoryIcon } from '../../ui/CategoryIcon';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
@@ -86,7 +86,7 @@ export const TransactionRow = memo(function TransactionRow({
               {subtitleText}
             </Text>
             <View style={styles.status}>
-              {status.icon && <Icon icon={status.icon} size={13} color={status.color} />}
+              {status.icon && <InlineIcon icon={status.icon} size={13} color={status.color} />}
               <Text variant="label" color={status.color} style={styles.statusText}>
                 {status.text}
               </Text>

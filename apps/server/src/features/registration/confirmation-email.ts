@@ -27,7 +27,7 @@ const TEXTS = {
       subject: 'Bestätige deine E-Mail-Adresse',
       introduction:
         'Nur noch ein Schritt bis zur Registrierung deines Unternehmens: Bestätige diese Adresse und wähle dein Passwort.',
-      button: 'E-Mail-Adresse bestätigen',
+      button: 'Adresse bestätigen',
       note: `Der Link gilt einmal und für ${LINK_LIFETIME_HOURS.registration} Stunden. Falls du dich nicht registriert hast, ignoriere diese E-Mail: Es wird kein Konto angelegt.`,
     },
     existingAccount: {

@@ -5,9 +5,9 @@ import { CODE_LIFETIME_MINUTES } from './challenges.ts';
 const TEXTS = {
   en: {
     subject: 'Your sign-in code',
-    instruction: `Enter this code to finish signing in. It is valid for ${CODE_LIFETIME_MINUTES} minutes.`,
+    instruction: `Enter this code to finish signing in. It’s valid for ${CODE_LIFETIME_MINUTES} minutes.`,
     warning:
-      'Never share this code. If you did not try to sign in, someone else knows your password: please change it now.',
+      'Never share this code. If you didn’t try to sign in, someone else knows your password. Change it now.',
   },
   de: {
     subject: 'Dein Anmeldecode',

@@ -1,0 +1,60 @@
+import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
+import { createReceiptPdf, storeInboxReceipt } from '../../support/generated-receipts.ts';
+import { createTestPdf } from '../../support/receipts.ts';
+
+const LUNCH = { merchantName: 'Trattoria Luna', mcc: '5812', amountMinor: 46_00 };
+const TAXI = { merchantName: 'Taxi Hamburg', mcc: '4121', amountMinor: 24_00 };
+
+export async function tourInbox({ server, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+  for (const payment of [LUNCH, LUNCH, TAXI]) await createTestPurchase(company, card, payment);
+  const date = server.clock.now().toISOString().slice(0, 10);
+  const storeReceipt = async (content) => storeInboxReceipt(server, company.holder, await content);
+  await storeReceipt(createTestPdf());
+  await storeReceipt(createReceiptPdf({ date, merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }));
+  await storeReceipt(createReceiptPdf({ date, merchantName: 'Taxi Hamburg', totalMinor: 24_00 }));
+  await storeReceipt(createReceiptPdf({ date }));
+
+  const phone = await startApp(company.holder);
+  await phone.capture('Home', 'receipts in the inbox');
+  await phone.press('inbox:banner');
+  await phone.capture('Inbox', 'reading');
+  await server.runJobs();
+  await phone.capture('Inbox', 'attached automatically');
+  await phone.scroll();
+  await phone.capture('Inbox', 'end');
+  await phone.press(/^Trattoria Luna/);
+  await phone.capture('InboxItem', 'suggestions');
+  await phone.goBack();
+  await phone.press('inbox:receipt');
+  await phone.capture('InboxItem', 'unreadable');
+  await phone.goBack();
+  await phone.press(/^Bäckerei/);
+  await phone.capture('InboxItem', 'no payment yet');
+  await phone.press('inbox:choose');
+  await phone.capture('ChooseTransaction');
+}
+
+export async function tourExpenseRecords({ server, startApp }) {
+  const company = await createTestCompany(server);
+  await createTestPurchase(company, await createTestCard(company), LUNCH);
+  const phone = await startApp(company.holder);
+  await phone.press(/^Trattoria Luna/);
+  await phone.press('expenseRecords:meal.title');
+  await phone.capture('BusinessMeal');
+  await phone.press('expenseRecords:meal.save');
+  await phone.capture('BusinessMeal', 'field errors');
+  await phone.close();
+  await phone.press('expenseRecords:declaration.title');
+  await phone.capture('LostReceipt');
+  await phone.fill('expenseRecords:declaration.description', 'Lunch at the trade fair');
+  await phone.fill('expenseRecords:declaration.address', 'Hafenweg 3, Hamburg');
+  await phone.captureWithKeyboard('LostReceipt');
+  await phone.press('expenseRecords:declaration.save');
+  await phone.capture('TransactionDetail', 'declaration');
+  await phone.page.evaluate((userId) => {
+    globalThis.services.push.emitResponse({ data: { userId, target: { type: 'inbox' } } });
+  }, company.holder.id);
+  await phone.capture('Inbox', 'empty');
+}
