@@ -15,8 +15,9 @@ export function ChooseTransactionScreen({ navigation, route }: RootScreenProps<'
   const attachment = useAttachment(receiptId);
 
   function attachTo(transaction: Transaction) {
-    if (transaction.status === 'declined') return showToast({ tone: 'error', message: t('declined') });
-    if (!attachment.isPending) attachment.mutate(transaction, { onSuccess: () => navigation.popTo('Inbox') });
+    if (transaction.status === 'declined') showToast({ tone: 'error', message: t('declined') });
+    else if (!attachment.isPending)
+      attachment.mutate(transaction, { onSuccess: () => navigation.popTo('Inbox') });
   }
 
   return (

@@ -20,19 +20,19 @@ export function selectAccountingTransactions(database: Database) {
   return selectTransactions(database)
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
     .select(['exportItems.exportId', 'exportItems.failure'])
-    .select(({ exists, selectFrom }) => [
-      selectStoredCoding('transactions.id').as('coding'),
-      selectStoredCoding('transactions.linkedPurchaseId').as('purchaseCoding'),
-      EXPORTED_CATEGORY_ACCOUNT.as('exportedCategoryAccount'),
-      exists(
-        selectFrom('receipts')
-          .select('receipts.id')
-          .whereRef('receipts.transactionId', '=', 'transactions.id')
-          .where('receipts.deletedAt', 'is', null)
-          .where('receipts.kind', '=', 'lost_receipt_declaration'),
-      ).as('hasDeclaration'),
-      builder.exists(receipts.where('receipts.kind', '=', 'business_meal_record')).as('hasMealRecord'),
-    ])
+    .select(({ exists, selectFrom }) => {
+      const receipts = selectFrom('receipts')
+        .select('receipts.id')
+        .whereRef('receipts.transactionId', '=', 'transactions.id')
+        .where('receipts.deletedAt', 'is', null);
+      return [
+        selectStoredCoding('transactions.id').as('coding'),
+        selectStoredCoding('transactions.linkedPurchaseId').as('purchaseCoding'),
+        EXPORTED_CATEGORY_ACCOUNT.as('exportedCategoryAccount'),
+        exists(receipts.where('receipts.kind', '=', 'lost_receipt_declaration')).as('hasDeclaration'),
+        exists(receipts.where('receipts.kind', '=', 'business_meal_record')).as('hasMealRecord'),
+      ];
+    })
     .where('transactions.settledAt', 'is not', null)
     .$narrowType<{ settledAt: NotNull }>();
 }

@@ -47,7 +47,7 @@ export async function replaceForwardingAddress(
 ): Promise<ForwardingAddress> {
   await insertAddress(context.database, userId)
     .onConflict((conflict) =>
-      conflict.column('userId').doUpdateSet(({ ref }) => ({ localPart: ref('excluded.localPart') })),
+      conflict.column('userId').doUpdateSet((row) => ({ localPart: row.ref('excluded.localPart') })),
     )
     .execute();
   publishInboxChange(context, { companyId, ownerId: userId });
