@@ -1,5 +1,5 @@
-import type { Page } from '@corporate-card/core/schemas/primitives';
-import type { z } from 'zod';
+import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
+import { z } from 'zod';
 import { DomainError } from '../errors.ts';
 
 /** Returns the sort key that createPage stored in the cursor. */
@@ -11,6 +11,14 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
       cause,
     });
   }
+}
+
+// PostgreSQL rejects the year 0000, which is a valid ISO instant.
+const timeSortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
+
+/** For a list that is sorted by a time, then by id. */
+export function decodeTimeCursor(cursor: string): [instant: string, id: string] {
+  return decodeCursor(cursor, timeSortKeySchema);
 }
 
 /** `rows` is the result of a keyset query with LIMIT pageSize + 1; the extra row indicates a next page. */

@@ -4,12 +4,11 @@ import type {
   AccountingTransaction,
   ListAccountingTransactionsQuery,
 } from '@corporate-card/core/schemas/accounting';
-import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
+import type { Page } from '@corporate-card/core/schemas/primitives';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeTimeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 import {
   getAccountingStatus,
@@ -19,8 +18,6 @@ import {
 import { listCashbackCredits } from './cashback-credits.ts';
 import { getMonthPeriod, type PostingPeriod } from './posting-period.ts';
 import { getAccountingSettings } from './settings.ts';
-
-const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
 
 async function calculateTotals(
   database: Database,
@@ -110,7 +107,7 @@ export async function listAccountingTransactions(
       .where('transactions.isReceiptMissing', '=', status === 'missing_receipt');
   }
   if (cursor) {
-    const [settledAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [settledAt, id] = decodeTimeCursor(cursor);
     query = query.where(sql`(transactions.settled_at, transactions.id)`, '<', sql`(${settledAt}, ${id})`);
   }
 

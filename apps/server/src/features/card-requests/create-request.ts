@@ -2,6 +2,7 @@ import type { CardRequest, CreateCardRequestInput } from '@corporate-card/core/s
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
+import { DAY_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { assertHolder, assertNotTerminated } from '../cards/card-guards.ts';
@@ -13,7 +14,6 @@ import { notifyAdminsOfRequest, publishRequestChange } from './request-notificat
 import { findRequest, loadRequest } from './request-queries.ts';
 
 const MAX_REQUESTS_PER_DAY = 20;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Validates what the request refers to, and returns the columns that depend on its kind. */
 async function getCardColumns(context: ServerContext, actor: Actor, input: CreateCardRequestInput) {

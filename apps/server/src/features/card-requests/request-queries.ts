@@ -1,13 +1,10 @@
 import type { CardRequest, ListCardRequestsQuery } from '@corporate-card/core/schemas/card-requests';
-import { instantSchema, type Address, type Page } from '@corporate-card/core/schemas/primitives';
+import type { Page } from '@corporate-card/core/schemas/primitives';
 import type { InferResult } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeTimeCursor } from '../../http/pagination.ts';
 import { assertAdmin, canAccess, type Actor } from '../access/actor.ts';
-
-const sortKeySchema = z.tuple([instantSchema, z.uuid()]);
 
 function selectRequests(database: Database) {
   return database
@@ -36,7 +33,7 @@ function toCardRequest({
 }: RequestRow): CardRequest {
   return {
     ...row,
-    shippingAddress: row.shippingAddress as Address | null,
+
     closedAt: row.closedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
@@ -78,7 +75,7 @@ export async function listRequests(
   if (state) query = query.where('requests.status', state === 'open' ? '=' : '<>', 'open');
   if (cardId) query = query.where('requests.cardId', '=', cardId);
   if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [createdAt, id] = decodeTimeCursor(cursor);
     query = query.where((where) =>
       where(where.refTuple('requests.createdAt', 'requests.id'), '<', where.tuple(new Date(createdAt), id)),
     );

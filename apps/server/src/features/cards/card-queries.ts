@@ -1,17 +1,14 @@
 import { addMonths, getFirstDateOfMonth } from '@corporate-card/core/periods';
 import type { Card, ListCardsQuery } from '@corporate-card/core/schemas/cards';
-import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
+import type { Page } from '@corporate-card/core/schemas/primitives';
 import { sql, type InferResult } from 'kysely';
-import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeTimeCursor } from '../../http/pagination.ts';
 import { canAccess, type Actor } from '../access/actor.ts';
 import { resolveHolderFilter } from '../access/holder-filter.ts';
 import { getEffectiveLimit, getTemporaryLimit } from './card-limit.ts';
-
-const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
 
 /** Selects the stored card and the issuer account, which is all that a card action needs. */
 export function selectCardRows(database: Database) {
@@ -88,7 +85,7 @@ export async function listCards(
   let query = selectCards(context).where('cards.companyId', '=', actor.companyId);
   if (holderId) query = query.where('cards.holderId', '=', holderId);
   if (filter.cursor) {
-    const [createdAt, id] = decodeCursor(filter.cursor, sortKeySchema);
+    const [createdAt, id] = decodeTimeCursor(filter.cursor);
     query = query.where(sql`(cards.created_at, cards.id)`, '>', sql`(${createdAt}, ${id})`);
   }
   const rows = await query

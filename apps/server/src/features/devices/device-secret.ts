@@ -1,11 +1,12 @@
 import type { EnrollDeviceSecretInput, EnrolledDeviceSecret } from '@corporate-card/core/schemas/devices';
 import type { ServerContext } from '../../context.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { verifyCurrentPassword } from '../profile/password.ts';
 import { createSecretToken, hashSecretToken } from '../sessions/secret-tokens.ts';
 
-const ENROLLMENT_TOKEN_LIFETIME_MS = 15 * 60_000;
+const ENROLLMENT_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 async function consumeEnrollmentToken(
   { database, clock }: ServerContext,

@@ -2,10 +2,9 @@ import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { EmailLinkPurpose } from '../../database/types.ts';
+import { HOUR_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import { createSecretToken, hashSecretToken } from '../sessions/secret-tokens.ts';
-
-export const HOUR_MS = 3_600_000;
 
 export const LINK_LIFETIME_HOURS: Record<EmailLinkPurpose, number> = {
   registration: 24,

@@ -1,5 +1,7 @@
+import { DAY_MS } from '../../durations.ts';
+
 /** The admins of a company can remind each employee once in this interval. */
-export const REMINDER_INTERVAL_MS = 24 * 60 * 60 * 1000;
+export const REMINDER_INTERVAL_MS = DAY_MS;
 
 /** Returns null if a reminder can be sent now. */
 export function getNextReminderTime(remindedAt: Date | null, now: Date): Date | null {

@@ -1,10 +1,9 @@
 import type { InboxItem, ReceiptFields } from '@corporate-card/core/schemas/inbox';
-import { instantSchema, type Page, type PageQuery } from '@corporate-card/core/schemas/primitives';
-import { z } from 'zod';
+import type { Page, PageQuery } from '@corporate-card/core/schemas/primitives';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeTimeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 import type { ExtractedReceipt } from '../extraction/extracted-receipt.ts';
 import { getAccessibleReceipt, toReceipt } from '../receipts/receipt-queries.ts';
@@ -18,7 +17,6 @@ import { matchTransactions } from './match-transactions.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
-const sortKeySchema = z.tuple([instantSchema, z.uuid()]);
 
 function getState(receipt: ReceiptWithExtraction, isDuplicate: boolean): InboxItem['state'] {
   if (receipt.transactionId) return 'attached';
@@ -94,7 +92,7 @@ export async function listInboxItems(
     .orderBy('receipts.id', 'desc')
     .limit(pageSize + 1);
   if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [createdAt, id] = decodeTimeCursor(cursor);
     query = query.where((row) =>
       row(row.refTuple('receipts.createdAt', 'receipts.id'), '<', row.tuple(new Date(createdAt), id)),
     );

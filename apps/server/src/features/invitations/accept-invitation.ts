@@ -1,5 +1,4 @@
 import type { AcceptInvitationInput } from '@corporate-card/core/schemas/onboarding';
-import { addressSchema } from '@corporate-card/core/schemas/primitives';
 import type { ServerContext } from '../../context.ts';
 import { hashPassword } from '../access/passwords.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
@@ -19,7 +18,7 @@ export async function getInvitee(context: ServerContext, token: string) {
 export async function acceptInvitation(context: ServerContext, input: AcceptInvitationInput): Promise<void> {
   const { token, firstName, lastName, locale } = input;
   const { id, email, companyId, companyAddress } = await getInvitee(context, token);
-  const phoneNumber = normalizePhoneNumber(input.phoneNumber, addressSchema.parse(companyAddress).country);
+  const phoneNumber = normalizePhoneNumber(input.phoneNumber, companyAddress.country);
   const passwordHash = await hashPassword(input.password);
   const searchText = getUserSearchText({ firstName, lastName, email });
 

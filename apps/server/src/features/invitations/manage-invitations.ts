@@ -1,12 +1,13 @@
 import type { InvitationResult, NewInvitations } from '@corporate-card/core/schemas/onboarding';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import { HOUR_MS } from '../../durations.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import type { Actor } from '../access/actor.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { createUser, type NewUser } from '../companies/create-user.ts';
-import { deleteEmailLink, HOUR_MS } from '../email-links/email-links.ts';
+import { deleteEmailLink } from '../email-links/email-links.ts';
 import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { invitationRequestedTopic } from './invitation-email.ts';

@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection.ts';
 import type { AuthorizationEvent } from '../../integrations/issuer-events.ts';
 import type { AuthorizationFacts } from './payment.ts';
 
-interface UnconfirmedAuthorization {
+export interface UnconfirmedAuthorization {
   issuerAccountId: string | null;
   /** Declines every request. Apply it if the issuer does not know the authorization. */
   releaseEvent: AuthorizationEvent;

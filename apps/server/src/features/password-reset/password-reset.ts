@@ -1,6 +1,7 @@
 import type { LinkPreview, PasswordLinkInput } from '@corporate-card/core/schemas/onboarding';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
+import { HOUR_MS } from '../../durations.ts';
 import { defineJob, defineTopic } from '../../jobs/definitions.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { hashPassword } from '../access/passwords.ts';
@@ -9,7 +10,6 @@ import {
   createEmailLink,
   createInvalidLinkError,
   getLinkSubjectId,
-  HOUR_MS,
 } from '../email-links/email-links.ts';
 import { selectRecipients } from '../email-links/link-recipient.ts';
 import { replacePassword } from '../profile/password.ts';

@@ -1,17 +1,12 @@
 import type { PasswordLinkInput, RegistrationInput } from '@corporate-card/core/schemas/onboarding';
-import { addressSchema } from '@corporate-card/core/schemas/primitives';
 import type { ServerContext } from '../../context.ts';
+import { DAY_MS, HOUR_MS } from '../../durations.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { hashPassword } from '../access/passwords.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { createCompany } from '../companies/create-company.ts';
 import { createUser } from '../companies/create-user.ts';
-import {
-  consumeEmailLink,
-  createInvalidLinkError,
-  getLinkSubjectId,
-  HOUR_MS,
-} from '../email-links/email-links.ts';
+import { consumeEmailLink, createInvalidLinkError, getLinkSubjectId } from '../email-links/email-links.ts';
 import { discardInvitation } from '../invitations/manage-invitations.ts';
 import { normalizePhoneNumber } from '../profile/phone-number.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
@@ -20,7 +15,7 @@ import { registrationSubmittedTopic } from './confirmation-email.ts';
 const EMAIL_LIMIT = { name: 'registration', maxCount: 5, windowMs: HOUR_MS };
 const DEFAULT_CASHBACK_BASIS_POINTS = 100;
 // Longer than a link's lifetime, which starts only when the email is sent.
-const UNCONFIRMED_RETENTION_MS = 7 * 24 * HOUR_MS;
+const UNCONFIRMED_RETENTION_MS = 7 * DAY_MS;
 
 /** Creates no company or user, and responds the same whether or not the address has an account. */
 export async function submitRegistration(
@@ -76,7 +71,7 @@ export async function confirmRegistration(
 
     const companyId = await createCompany(transaction, {
       name: registration.companyName,
-      address: addressSchema.parse(registration.address),
+      address: registration.address,
       currency: registration.currency,
       timeZone: registration.timeZone,
       status: 'under_review',

@@ -1,12 +1,13 @@
 import type { VerifiedSession, VerifyInput } from '@corporate-card/core/schemas/sign-in';
 import type { JWT } from '@fastify/jwt';
 import type { Database } from '../../database/connection.ts';
+import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import { signAccessToken } from '../access/access-token.ts';
 import { createSecretToken, hashSecretToken } from './secret-tokens.ts';
 
-export const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60_000;
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+export const SESSION_LIFETIME_MS = 30 * DAY_MS;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 interface NewSession extends Pick<VerifyInput, 'deviceName' | 'platform'> {
   userId: string;

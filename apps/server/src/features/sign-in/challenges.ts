@@ -3,6 +3,7 @@ import { SIGN_IN_CODE_LENGTH } from '@corporate-card/core/limits';
 import type { VerifiedSession, VerifyInput } from '@corporate-card/core/schemas/sign-in';
 import type { JWT } from '@fastify/jwt';
 import type { ServerContext } from '../../context.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import { consumeRateLimit, refundRateLimit } from '../rate-limits/rate-limit.ts';
 import { createSession } from '../sessions/create-session.ts';
@@ -27,7 +28,7 @@ export async function createChallenge(
 ): Promise<{ challengeId: string; code: string }> {
   const challengeId = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const expiresAt = new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000);
+  const expiresAt = new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
   await context.database
     .insertInto('signInChallenges')
     .values({ id: challengeId, userId, codeHash: hashCode(context, challengeId, code), expiresAt })

@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 import type { RateLimit } from '../rate-limits/rate-limit.ts';
 
-const QUARTER_HOUR_MS = 15 * 60_000;
-const DAY_MS = 24 * 60 * 60_000;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 export const ADDRESS_FAILURE_LIMIT: RateLimit = {
   name: 'sign-in-failures',

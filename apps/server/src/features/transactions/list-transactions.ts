@@ -1,21 +1,18 @@
-import { idSchema, instantSchema, type Page } from '@corporate-card/core/schemas/primitives';
+import type { Page } from '@corporate-card/core/schemas/primitives';
 import type {
   ListTransactionsQuery,
   Transaction,
   TransactionSummary,
 } from '@corporate-card/core/schemas/transactions';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeTimeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
 import { resolveHolderFilter } from '../access/holder-filter.ts';
 import { getCardRow } from '../cards/card-queries.ts';
 import { countInboxReceipts } from '../inbox/extraction-queries.ts';
 import { createSearchCondition } from './merchant-search.ts';
 import { selectTransactions, toTransaction } from './transaction-queries.ts';
-
-const sortKeySchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
 
 export async function listTransactions(
   context: ServerContext,
@@ -40,7 +37,7 @@ export async function listTransactions(
     query = query.where(await createSearchCondition(context.database, actor.companyId, search));
 
   if (cursor) {
-    const [occurredAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [occurredAt, id] = decodeTimeCursor(cursor);
     query = query.where(sql`(transactions.occurred_at, transactions.id)`, '<', sql`(${occurredAt}, ${id})`);
   }
 

@@ -1,6 +1,9 @@
 import Stripe from 'stripe';
 import type { ServerContext } from '../../context.ts';
-import { listUnconfirmedAuthorizations } from '../../features/ledger/unconfirmed-authorizations.ts';
+import {
+  listUnconfirmedAuthorizations,
+  type UnconfirmedAuthorization,
+} from '../../features/ledger/unconfirmed-authorizations.ts';
 import {
   PROCESSED_EVENT_TYPES,
   processAuthorization,
@@ -13,6 +16,22 @@ const OVERLAP_MS = 5 * 60_000;
 const CONFIRMATION_TIMEOUT_MS = 15 * 60_000;
 const PLATFORM_ACCOUNT = 'platform';
 
+/** Logs a failure instead of throwing it, so that it does not stop the other steps. Returns false if it failed. */
+async function attemptStep(
+  { logger }: StripeIntegration,
+  subjectId: string,
+  runStep: () => Promise<void>,
+): Promise<boolean> {
+  try {
+    await runStep();
+    return true;
+  } catch (error) {
+    logger.error({ err: error, subjectId }, 'Reconciling with Stripe failed');
+    return false;
+  }
+}
+
+/** The cursor advances only if every event was applied, so the next run retries a failed one. */
 async function replayEvents(
   { database, clock }: ServerContext,
   integration: StripeIntegration,
@@ -31,7 +50,14 @@ async function replayEvents(
     { types: PROCESSED_EVENT_TYPES, created, limit: 100 },
     { stripeAccount },
   );
-  for await (const event of events) await processEvent(integration, { ...event, account: stripeAccount });
+  let isComplete = true;
+  for await (const event of events) {
+    const isApplied = await attemptStep(integration, event.id, () =>
+      processEvent(integration, { ...event, account: stripeAccount }),
+    );
+    if (!isApplied) isComplete = false;
+  }
+  if (!isComplete) return;
 
   await database
     .insertInto('stripeEventCursors')
@@ -53,47 +79,38 @@ async function findAuthorization(stripe: Stripe, id: string, issuerAccountId: st
   }
 }
 
-/** Releases amounts that the server approved but Stripe never recorded. */
-async function resolveUnconfirmedHolds(
-  context: ServerContext,
+/** Releases an amount that the server approved but Stripe never recorded. */
+async function resolveUnconfirmedHold(
   integration: StripeIntegration,
+  { issuerAccountId, releaseEvent }: UnconfirmedAuthorization,
 ): Promise<void> {
-  const authorizedBefore = new Date(context.clock.now().getTime() - CONFIRMATION_TIMEOUT_MS);
-  for (const { issuerAccountId, releaseEvent } of await listUnconfirmedAuthorizations(
-    context.database,
-    authorizedBefore,
-  )) {
-    const authorization = await findAuthorization(
-      integration.stripe,
-      releaseEvent.authorizationRef,
-      issuerAccountId,
-    );
-    if (authorization) await processAuthorization(integration, authorization);
-    else await integration.handlers.onPaymentEvent(releaseEvent);
-  }
+  const authorization = await findAuthorization(
+    integration.stripe,
+    releaseEvent.authorizationRef,
+    issuerAccountId,
+  );
+  if (authorization) await processAuthorization(integration, authorization);
+  else await integration.handlers.onPaymentEvent(releaseEvent);
 }
 
-/** Applies the events that no webhook delivered. A failing account does not stop the others. */
+async function listAccountIds({ database }: ServerContext): Promise<string[]> {
+  const companies = await database.selectFrom('companies').select('issuerAccountId').distinct().execute();
+  return [PLATFORM_ACCOUNT, ...companies.flatMap((company) => company.issuerAccountId ?? [])];
+}
+
+/** Applies the events that no webhook delivered, then checks the holds that no event confirmed. */
 export async function reconcileWithStripe(
   context: ServerContext,
   integration: StripeIntegration,
 ): Promise<void> {
-  const companies = await context.database
-    .selectFrom('companies')
-    .select('issuerAccountId')
-    .distinct()
-    .where('issuerAccountId', 'is not', null)
-    .execute();
-
-  for (const accountId of [
-    PLATFORM_ACCOUNT,
-    ...companies.flatMap((company) => company.issuerAccountId ?? []),
-  ]) {
-    try {
-      await replayEvents(context, integration, accountId);
-    } catch (error) {
-      context.logger.error({ err: error, accountId }, 'Replaying Stripe events failed');
-    }
+  for (const accountId of await listAccountIds(context)) {
+    await attemptStep(integration, accountId, () => replayEvents(context, integration, accountId));
   }
-  await resolveUnconfirmedHolds(context, integration);
+
+  const authorizedBefore = new Date(context.clock.now().getTime() - CONFIRMATION_TIMEOUT_MS);
+  for (const hold of await listUnconfirmedAuthorizations(context.database, authorizedBefore)) {
+    await attemptStep(integration, hold.releaseEvent.authorizationRef, () =>
+      resolveUnconfirmedHold(integration, hold),
+    );
+  }
 }

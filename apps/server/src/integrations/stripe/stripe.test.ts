@@ -6,7 +6,8 @@ import { testCardIssuerContract } from '@corporate-card/test/support/card-issuer
 import { createTestCard, createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useProductionServer } from '@corporate-card/test/support/production';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../../logger.ts';
 
 const server = useProductionServer();
 
@@ -19,11 +20,11 @@ function createRequestEvent(card, amountMinor) {
   return createEvent('issuing_authorization.request', addPendingRequest(authorization, { amountMinor }));
 }
 
-function runReconciliation(offsetMs = 0) {
+function runReconciliation(offsetMs = 0, logger = server.context.logger) {
   const schedule = server.features
     .flatMap(({ schedules = [] }) => schedules)
     .find(({ name }) => name === 'reconcile-stripe');
-  return schedule.run({ ...server.context, clock: { now: () => new Date(Date.now() + offsetMs) } });
+  return schedule.run({ ...server.context, logger, clock: { now: () => new Date(Date.now() + offsetMs) } });
 }
 
 describe('contract', () => testCardIssuerContract(server));
@@ -267,6 +268,19 @@ describe('reconciliation', () => {
     expect(await account.listTransactions()).toMatchObject([
       { status: 'settled', amountMinor: 487_30, heldMinor: 0 },
     ]);
+  });
+
+  test('applies the other events when one fails', async () => {
+    const account = await createTestAccount(server);
+    server.issuer.isDeliveringEvents = false;
+    await server.issuer.simulateForcedCapture(account.card, { amountMinor: 12_00 });
+    const dispute = { ...createObject('issuing.dispute', 'idp'), amount: 1, transaction: 'ipi_unknown' };
+    server.stripe.state.addEvent('issuing_dispute.funds_reinstated', dispute);
+    onTestFinished(() => void server.stripe.state.events.pop());
+
+    await runReconciliation(0, createLogger('silent'));
+
+    expect(await account.getSpentMinor()).toBe(12_00);
   });
 
   test('locks a card that was frozen at Stripe', async () => {
