@@ -68,7 +68,7 @@ async function tourPasswordReset({ server, openPage }, inspectState) {
   await inspectState(page, 'new-password-error');
   await fillFields(page, { 'New password': NEW_PASSWORD });
   await clickButton(page, 'Save password');
-  await waitForHeading(page, 'Your password is changed');
+  await waitForHeading(page, 'Password changed');
   await inspectState(page, 'new-password-done');
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 
 const AVATAR_SIZE = 56;
 
@@ -16,9 +17,10 @@ interface PersonHeaderProps {
 
 /** Opens a screen that is about one person. */
 export function PersonHeader({ name, subtitle, children }: PersonHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      <Avatar name={name} size={AVATAR_SIZE} />
+      {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} />}
       <View style={styles.texts}>
         <Text role="heading" variant="subtitle">
           {name}

@@ -4,6 +4,9 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Text } from './Text';
 import { createStylesHook, FADE_DURATION_MS } from './theme';
 
+// The segments share one line, and a longer word would break.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers; not shown. */
   label: string;
@@ -43,6 +46,7 @@ export function SegmentedControl<Value extends string>({
               weight={option.value === value ? 600 : 500}
               color={option.value === value ? 'text' : 'secondary'}
               isCentered
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {option.label}
             </Text>

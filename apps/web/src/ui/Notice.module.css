@@ -25,3 +25,26 @@
     --background: var(--color-surface);
   }
 }
+.list {
+  overflow: hidden;
+  border-radius: var(--radius-group);
+  background: var(--color-surface);
+  &:empty {
+    display: none;
+  }
+  > .notice {
+    min-height: 56px;
+    padding: 8px clamp(12px, 2vw, 20px);
+    border-radius: 0;
+    background: none;
+    + .notice {
+      border-top: 1px solid var(--color-border);
+    }
+    > p span {
+      color: var(--color-text);
+    }
+    > :is(button, a)[data-variant='secondary'] {
+      --background: var(--color-muted);
+    }
+  }
+}

@@ -25,6 +25,11 @@ export function Notice({ tone = 'neutral', action, children }: NoticeProps) {
   );
 }
 
+/** Shows several notices as the rows of one panel. Only their icons keep the tone's colour. */
+export function NoticeList({ children }: { children: ReactNode }) {
+  return <div className={styles.list}>{children}</div>;
+}
+
 export function ErrorNotice({ error }: { error: Error | null }) {
   const getErrorText = useErrorText();
   return error && <Notice tone="danger">{getErrorText(error)}</Notice>;

@@ -102,6 +102,10 @@
 .narrowDetail {
   display: block;
   margin-top: 4px;
+  strong {
+    color: var(--color-text);
+    font-size: 0.9375rem;
+  }
   @container (width >= 38rem) {
     display: none;
   }

@@ -27,8 +27,8 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
       <table aria-label={label}>
         <thead>
           <tr>
-            {columns.map((column) => (
-              <th key={column.title} scope="col" {...getCellAttributes(column)}>
+            {columns.map((column, index) => (
+              <th key={index} scope="col" {...getCellAttributes(column)}>
                 <span className={column.isTitleHidden ? 'visually-hidden' : undefined}>{column.title}</span>
               </th>
             ))}
@@ -37,8 +37,8 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
         <tbody>
           {rows.map((row) => (
             <tr key={getRowKey(row)}>
-              {columns.map((column) => (
-                <td key={column.title} {...getCellAttributes(column)}>
+              {columns.map((column, index) => (
+                <td key={index} {...getCellAttributes(column)}>
                   {column.renderCell(row)}
                 </td>
               ))}

@@ -3,6 +3,7 @@ import { FolderDown } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
+import { NoticeList } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
 import { ErrorState } from '../../ui/QueryContent';
 import { ExportCard } from '../exports/ExportCard';
@@ -52,14 +53,16 @@ export function MonthEndPage() {
   return (
     <Page {...header}>
       <StatusFilter summary={summary} selectedStatus={status} onChange={setStatus} />
-      {settings?.isConfigured === false && <SetupTask />}
-      {settings?.isConfigured && month === currentMonth && (
-        <PreviousMonthTask month={month} onOpen={setMonth} />
-      )}
-      {summary && !isExporting && (
-        <FailedItemsTask summary={summary} onRetry={() => setIsExportDialogOpen(true)} />
-      )}
-      {summary && <MissingReceiptsTask count={summary.totals.missing_receipt.count} />}
+      <NoticeList>
+        {settings?.isConfigured === false && <SetupTask />}
+        {summary && !isExporting && (
+          <FailedItemsTask summary={summary} onRetry={() => setIsExportDialogOpen(true)} />
+        )}
+        {summary && <MissingReceiptsTask count={summary.totals.missing_receipt.count} />}
+        {settings?.isConfigured && month === currentMonth && (
+          <PreviousMonthTask month={month} onOpen={setMonth} />
+        )}
+      </NoticeList>
       {latestExport && (
         <ExportCard key={latestExport.id} accountingExport={latestExport} showsFailedCount={false} />
       )}

@@ -96,7 +96,7 @@ export const monthEndTexts = defineTexts({
     },
   },
   de: {
-    description: 'Buchungen prüfen und an die Buchhaltung übergeben.',
+    description: 'Buchungen prüfen und exportieren.',
     previousMonth: 'Voriger Monat',
     nextMonth: 'Nächster Monat',
     filterLabel: 'Nach Status filtern',

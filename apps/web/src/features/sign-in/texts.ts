@@ -30,7 +30,7 @@ export const signInTexts = defineTexts({
       description: 'For {{email}}. You’ll be signed out on all your devices.',
       label: 'New password',
       submit: 'Save password',
-      doneTitle: 'Your password is changed',
+      doneTitle: 'Password changed',
       doneDescription: 'Use it to sign in again in the phone app, or here.',
       invalidLink: 'A reset link works once and for one hour, and a newer link replaces it.',
       requestLink: 'Get a new link',

@@ -8,7 +8,7 @@ import { api } from '../../session/session';
 import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
 import { PagedList } from '../../ui/QueryContent';
-import { ActionsCell, Table, TitleCell, type Column } from '../../ui/Table';
+import { ActionsCell, NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { StatementDownloads } from './StatementDownloads';
 import { StatementSummary } from './StatementSummary';
 
@@ -18,10 +18,17 @@ function StatementTable({ statements }: { statements: Statement[] }) {
   const columns: Column<Statement>[] = [
     {
       title: t('month'),
-      renderCell: ({ month, isFinal, dueOn }) => (
+      renderCell: ({ month, isFinal, dueOn, amountDueMinor }) => (
         <TitleCell
           title={formatDate(month, 'monthYear')}
-          subtitle={isFinal ? t('dueOn', { date: formatDate(dueOn, 'dateShort') }) : t('provisional')}
+          subtitle={
+            <>
+              {isFinal ? t('dueOn', { date: formatDate(dueOn, 'dateShort') }) : t('provisional')}
+              <NarrowTableDetail>
+                <strong>{formatAmount(amountDueMinor)}</strong>
+              </NarrowTableDetail>
+            </>
+          }
         />
       ),
     },
@@ -46,6 +53,7 @@ function StatementTable({ statements }: { statements: Statement[] }) {
     {
       title: t('amountDue'),
       isAlignedRight: true,
+      minTableWidth: 'medium',
       renderCell: (row) => <strong>{formatAmount(row.amountDueMinor)}</strong>,
     },
     {

@@ -20,7 +20,7 @@ export const teamTexts = defineTexts({
       open: 'Invite people',
       description: 'Everyone gets an email with a link to set up their account.',
       label: 'Email addresses',
-      hint: 'Type or paste them, also from an email or a spreadsheet.',
+      hint: 'Type them, or paste a list from an email or a spreadsheet.',
       recognized: 'Recognised addresses',
       noEntries: 'Enter at least one address.',
       invalidEntries: 'Correct or remove what isn’t an address: {{entries}}',
@@ -49,7 +49,7 @@ export const teamTexts = defineTexts({
     },
   },
   de: {
-    description: 'Hier lädst du Personen ein. Karten, Limits und Rollen findest du in der App unter Admin.',
+    description: 'Karten, Limits und Rollen findest du in der App unter „Admin“.',
     empty: {
       title: 'Bisher bist du allein',
       description: 'Lade dein Team ein. Wer beigetreten ist, kann in der App eine Karte von dir bekommen.',
