@@ -49,7 +49,7 @@ describe.runIf(process.env.README_IMAGES)('the phone app', async () => {
     await phone.capture('Home');
     await phone.openTab('transactions');
     await phone.capture('Transactions');
-    await phone.press(/^Deutsche Bahn.*89\.90/);
+    await phone.press(/^Taxi Hamburg/);
     await phone.capture('TransactionDetail');
     const adminPhone = await openPhone(PHONE, await getDemoUser(server, 'Mara'), addScreenshot);
     await adminPhone.openTab('cashback');

@@ -1,9 +1,10 @@
+import { processReceipt } from '@corporate-card/server/features/inbox/process-receipt';
 import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
 import { createReceiptPdf, storeInboxReceipt } from '../../support/generated-receipts.ts';
 import { createTestPdf } from '../../support/receipts.ts';
 
 const LUNCH = { merchantName: 'Trattoria Luna', mcc: '5812', amountMinor: 46_00 };
-const TAXI = { merchantName: 'Taxi Hamburg', mcc: '4121', amountMinor: 24_00 };
+const TAXI = { merchantName: 'Funktaxi Nord', mcc: '4121', amountMinor: 24_00 };
 
 export async function tourInbox({ server, startApp }) {
   const company = await createTestCompany(server);
@@ -13,14 +14,16 @@ export async function tourInbox({ server, startApp }) {
   const storeReceipt = async (content) => storeInboxReceipt(server, company.holder, await content);
   await storeReceipt(createTestPdf());
   await storeReceipt(createReceiptPdf({ date, merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }));
-  await storeReceipt(createReceiptPdf({ date, merchantName: 'Taxi Hamburg', totalMinor: 24_00 }));
+  await storeReceipt(createReceiptPdf({ date, merchantName: 'Funktaxi Nord', totalMinor: 24_00 }));
   await storeReceipt(createReceiptPdf({ date }));
 
   const phone = await startApp(company.holder);
   await phone.capture('Home', 'receipts in the inbox');
   await phone.press('inbox:banner');
   await phone.capture('Inbox', 'reading');
-  await server.runJobs();
+  // Running all jobs would also read the receipts of the other tours.
+  for (const receiptId of receiptIds) await processReceipt(server.context, receiptId);
+  await phone.waitForHeading('inbox:recentMatches');
   await phone.capture('Inbox', 'attached automatically');
   await phone.scroll();
   await phone.capture('Inbox', 'end');

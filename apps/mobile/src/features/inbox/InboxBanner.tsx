@@ -14,7 +14,7 @@ export function InboxBanner() {
   return (
     <Banner
       icon={Inbox}
-      tone="positive"
+      tone="neutral"
       label={t('banner', { count })}
       onPress={() => navigation.navigate('Inbox')}
     />
