@@ -36,8 +36,17 @@ export function useLimitInput() {
     return amountMinor;
   }
 
+  function createHigherLimitSchema(currentLimitMinor: number, message: string) {
+    return limitSchema.test(
+      'higher',
+      message,
+      (text) => (tryParseLimit(text) ?? Infinity) > currentLimitMinor,
+    );
+  }
+
   return {
     limitSchema,
+    createHigherLimitSchema,
     parseLimit,
     tryParseLimit,
     toLimitText: (amountMinor: number) => formatLimitInput(amountMinor, locale),

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { createStylesHook, SCREEN_MARGIN } from './theme';
@@ -23,16 +23,19 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // iOS adds the home indicator's height to the sheet, and insets the content by it.
+  const bottomInset = Platform.OS === 'ios' ? 0 : insets.bottom;
   // An earlier toast would cover the sheet's buttons.
   useEffect(() => dismissToast(), []);
 
   return (
     <ScrollView
       nestedScrollEnabled
+      contentInsetAdjustmentBehavior="automatic"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.sheet, { maxHeight: height - insets.top - MIN_TOP_GAP }]}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + 12 }]}
     >
       <View style={styles.header}>
         <Text role="heading" variant="subtitle" weight={700}>

@@ -3,9 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppLifecycleState } from '../../app/use-app-lifecycle-state';
 import { IsAppVisibleContext } from '../../app/use-is-app-visible';
 import { useServices } from '../../services/ServicesContext';
+import { CardsIllustration } from '../../ui/CardsIllustration';
 import { createStylesHook } from '../../ui/theme';
 import { WindowOverlay } from '../../ui/WindowOverlay';
-import { SignInArtwork } from '../sign-in/SignInArtwork';
 import { LockScreen } from './LockScreen';
 import { useAppLockSetting } from './use-app-lock-setting';
 import { useLockState } from './use-lock-state';
@@ -44,7 +44,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
               <LockScreen onUnlock={unlock} />
             ) : (
               <View style={styles.artwork}>
-                <SignInArtwork />
+                <CardsIllustration />
               </View>
             )}
           </View>
@@ -57,5 +57,5 @@ export function AppLockGate({ children }: PropsWithChildren) {
 const useStyles = createStylesHook((colors) => ({
   content: { flex: 1 },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
-  artwork: { flex: 1, justifyContent: 'center' },
+  artwork: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -27,7 +27,7 @@ interface RequestLimitFormProps {
 function RequestLimitForm({ card, declinedPayment }: RequestLimitFormProps) {
   const { t } = useTranslation('holderRequests');
   const { formatAmount, formatLimit } = useFormatters();
-  const { limitSchema, parseLimit, tryParseLimit, toLimitText } = useLimitInput();
+  const { createHigherLimitSchema, parseLimit, toLimitText } = useLimitInput();
   const { createOptionalLineSchema } = useTextSchemas();
   const cardName = useCardName()(card);
   const currentLimit = formatLimit(card.effectiveLimitMinor, card.currency);
@@ -35,11 +35,7 @@ function RequestLimitForm({ card, declinedPayment }: RequestLimitFormProps) {
   const suggestedLimits = listSuggestedLimits(card, missingMinor);
 
   const schema = object({
-    limit: limitSchema.test(
-      'higher',
-      t('limit.notHigher', { limit: currentLimit }),
-      (text) => (tryParseLimit(text) ?? Infinity) > card.effectiveLimitMinor,
-    ),
+    limit: createHigherLimitSchema(card.effectiveLimitMinor, t('limit.notHigher', { limit: currentLimit })),
     reason: createOptionalLineSchema(MAX_REQUEST_NOTE_LENGTH),
   });
   const { control, formState, handleSubmit } = useForm({

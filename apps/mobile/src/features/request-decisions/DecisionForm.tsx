@@ -37,7 +37,7 @@ interface DecisionFormProps {
 function useDecisionForm({ request, card }: DecisionFormProps) {
   const { t } = useTranslation('requestDecisions');
   const { formatLimit } = useFormatters();
-  const { limitSchema, tryParseLimit, toLimitText } = useLimitInput();
+  const { createHigherLimitSchema, toLimitText } = useLimitInput();
   const nameOnCardSchema = useNameOnCardSchema();
   const { createOptionalLineSchema } = useTextSchemas();
   const currentLimitMinor = card?.effectiveLimitMinor ?? 0;
@@ -52,11 +52,7 @@ function useDecisionForm({ request, card }: DecisionFormProps) {
     },
     resolver: yupResolver(
       object({
-        limit: limitSchema.test(
-          'higher',
-          notHigherText,
-          (text) => (tryParseLimit(text) ?? Infinity) > currentLimitMinor,
-        ),
+        limit: createHigherLimitSchema(currentLimitMinor, notHigherText),
         nameOnCard: card ? string().defined() : nameOnCardSchema,
         note: noteSchema,
       }),
