@@ -69,7 +69,7 @@ describe("the traffic of the contract tests against Stripe's OpenAPI file", () =
   });
 
   test('every request of the adapter is valid', () => {
-    expect(new Set(listApiExchanges().map(({ method, route }) => `${method} ${route}`)).size).toBe(8);
+    expect(new Set(listApiExchanges().map(({ method, route }) => `${method} ${route}`)).size).toBe(9);
     expect(listApiExchanges().flatMap(listRequestErrors)).toEqual([]);
   });
 

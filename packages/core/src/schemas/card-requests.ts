@@ -58,7 +58,7 @@ export const createCardRequestSchema = z.discriminatedUnion('kind', [
     })
     .refine((request) => request.cardType === 'virtual' || Boolean(request.shippingAddress), {
       path: ['shippingAddress'],
-      message: 'Required for a physical card',
+      error: 'Required for a physical card',
     }),
 ]);
 export type CreateCardRequestInput = z.infer<typeof createCardRequestSchema>;

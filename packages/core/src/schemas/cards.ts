@@ -99,7 +99,7 @@ export const issueCardSchema = z
   })
   .refine((card) => card.type === 'virtual' || Boolean(card.shippingAddress), {
     path: ['shippingAddress'],
-    message: 'Required for a physical card',
+    error: 'Required for a physical card',
   });
 export type IssueCardInput = z.infer<typeof issueCardSchema>;
 

@@ -55,7 +55,7 @@ export const addressSchema = z
   )
   .refine(({ country, state }) => !requiresState(country) || state !== undefined, {
     path: ['state'],
-    message: 'Expected a US state such as NY or New York',
+    error: 'Expected a US state such as NY or New York',
   });
 export type Address = z.infer<typeof addressSchema>;
 
