@@ -12,6 +12,8 @@ import { deriveStates } from './derive-states.ts';
 import { detectChange } from './detect-change.ts';
 import type { TransactionFacts, TransactionState } from './payment.ts';
 import {
+  BEGIN,
+  COMMIT,
   FIND_CARD,
   LOCK_CARD_AND_BALANCE,
   SAVE_PAYMENT,
@@ -71,7 +73,7 @@ export async function findPaymentCard(
 async function beginAndLoad(client: PoolClient, { card, paymentRef, month }: PaymentKey) {
   // The client pipelines these statements: one round trip, executed in order.
   const [, accounts, transactions, spend] = await Promise.all([
-    client.query('begin'),
+    client.query(BEGIN),
     client.query<LockedAccount>({ ...LOCK_CARD_AND_BALANCE, values: [card.cardId] }),
     client.query<TransactionState>({ ...SELECT_PAYMENT, values: [card.companyId, paymentRef] }),
     client.query<{ spentMinor: number }>({ ...SELECT_SPEND, values: [card.rootCardId, month] }),
@@ -152,7 +154,7 @@ export async function updatePayment<Result>(
     await Promise.all([
       changes.length > 0 &&
         client.query({ ...SAVE_PAYMENT, values: createSaveValues(key, changes, postedAt) }),
-      client.query('commit'),
+      client.query(COMMIT),
     ]);
     isCommitted = true;
     // A redelivery publishes too: the instance that committed the first delivery may have died before it did.

@@ -69,6 +69,9 @@ export function serializeRows(rows: object[]): string {
   return JSON.stringify(snakeCaseRows);
 }
 
+export const BEGIN = { name: 'begin', text: 'begin' };
+export const COMMIT = { name: 'commit', text: 'commit' };
+
 export const FIND_CARD = {
   name: 'find-card',
   text: `
