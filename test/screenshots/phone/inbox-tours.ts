@@ -11,11 +11,14 @@ export async function tourInbox({ server, startApp }) {
   const card = await createTestCard(company);
   for (const payment of [LUNCH, LUNCH, TAXI]) await createTestPurchase(company, card, payment);
   const date = server.clock.now().toISOString().slice(0, 10);
-  const storeReceipt = async (content) => storeInboxReceipt(server, company.holder, await content);
-  await storeReceipt(createTestPdf());
-  await storeReceipt(createReceiptPdf({ date, merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }));
-  await storeReceipt(createReceiptPdf({ date, merchantName: 'Funktaxi Nord', totalMinor: 24_00 }));
-  await storeReceipt(createReceiptPdf({ date }));
+  const contents = [
+    await createTestPdf(),
+    await createReceiptPdf({ date: '2026-03-12', merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }),
+    await createReceiptPdf({ date, merchantName: TAXI.merchantName, totalMinor: TAXI.amountMinor }),
+    await createReceiptPdf({ date, merchantName: LUNCH.merchantName, totalMinor: LUNCH.amountMinor }),
+  ];
+  const receiptIds = [];
+  for (const content of contents) receiptIds.push(await storeInboxReceipt(server, company.holder, content));
 
   const phone = await startApp(company.holder);
   await phone.capture('Home', 'receipts in the inbox');
