@@ -85,6 +85,13 @@ export async function tourIssueCard({ server, startApp }) {
   await phone.press('ui:cardTypes.physical', 'radio');
   await phone.scroll();
   await phone.capture('IssueCard', 'physical');
+  await phone.press('forms:address.country');
+  await phone.press(/^(United States|Vereinigte Staaten)/, 'radio');
+  await phone.waitUntilIdle();
+  await phone.press('issueCard:submit.physical');
+  await phone.scroll();
+  await phone.capture('IssueCard', 'US address without state');
+  await phone.fill('forms:address.state', 'New York');
   await phone.press('issueCard:submit.physical');
   await phone.capture('Admin', 'card issued');
 }
