@@ -5,14 +5,20 @@ import { ACCOUNT_TOURS } from './account-states.ts';
 import { ACCOUNTING_TOURS } from './accounting-states.ts';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+// The colour scheme changes only colours, so the other rules run once, in light mode.
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 const webApp = await useWebApp();
 
-async function listViolations(page, colorScheme) {
+async function listViolations(page, colorScheme, axeOptions = {}) {
   await page.emulateMedia({ colorScheme });
   // The policy forbids a script element, but not the debugging protocol.
   if (await page.evaluate('window.axe === undefined')) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
+  // Transferring only the violations saves serializing every rule's result.
+  const violations = await page.evaluate(async (options) => (await globalThis.axe.run(options)).violations, {
+    ...axeOptions,
+    resultTypes: ['violations'],
+  });
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -25,7 +31,9 @@ async function measureNarrowOverflow(page) {
 }
 
 async function expectAccessibleState(page, name) {
-  expect.soft(await listViolations(page, 'dark'), `${name} in dark mode`).toEqual([]);
+  expect
+    .soft(await listViolations(page, 'dark', { runOnly: COLOR_RULES }), `${name} in dark mode`)
+    .toEqual([]);
   expect.soft(await listViolations(page, 'light'), `${name} in light mode`).toEqual([]);
   expect.soft(await measureNarrowOverflow(page), `${name} at 320 pixels`).toBe(0);
 }

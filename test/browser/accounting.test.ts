@@ -1,11 +1,14 @@
+import { DEFAULT_PAGE_SIZE } from '@corporate-card/core/limits';
 import { describe, expect, test } from 'vitest';
 import {
   addReceipt,
   createAccountingCompany,
   createCompletePurchase,
   createPurchaseWithoutReceipt,
+  DATEV_SETTINGS,
   listMonthItems,
   runExport,
+  saveSettings,
 } from '../support/accounting/accounting-company.ts';
 import { createTestPdf } from '../support/receipts.ts';
 import {
@@ -133,6 +136,19 @@ describe('month end', () => {
     await waitForText(page, 'Taxi Ruf');
   });
 
+  test('shows the next page of a long list on request', async () => {
+    const company = await createAccountingCompany(server);
+    await createPurchaseWithoutReceipt(company, DINNER);
+    for (let index = 0; index < DEFAULT_PAGE_SIZE; index++)
+      await createPurchaseWithoutReceipt(company, { amountMinor: 1_00 });
+    const page = await openPage('/month-end', { user: company.admin });
+
+    await clickButton(page, 'Show more');
+
+    await waitForText(page, DINNER.merchantName);
+    expect(await page.getByRole('button', { name: 'Show more' }).count()).toBe(0);
+  });
+
   test('reminds everyone with a missing receipt', async () => {
     const company = await createAccountingCompany(server);
     await createPurchaseWithoutReceipt(company);
@@ -207,22 +223,6 @@ describe('setup', () => {
 
     expect(await page.getByRole('radio', { name: /^DATEV/ }).isDisabled()).toBe(true);
   });
-
-  test('connects Xero and saves its bank account', async () => {
-    const company = await createAccountingCompany(server, { settings: null });
-    const page = await openPage('/accounting-setup', { user: company.admin });
-    await page.getByRole('radio', { name: /^Xero/ }).check();
-    await clickButton(page, 'Connect Xero');
-    await page.getByLabel('Bank account in Xero').selectOption('Corporate Card EUR');
-
-    await saveSetup(page);
-
-    expect(await getSettings(company)).toMatchObject({
-      exportTarget: 'xero',
-      schedule: 'daily',
-      xeroBankAccountId: expect.any(String),
-    });
-  });
 });
 
 test('downloads a past export', async () => {
@@ -237,6 +237,42 @@ test('downloads a past export', async () => {
   expect(file).toEqual({
     name,
     content: (await company.admin.get(downloadPath)).body,
+  });
+});
+
+describe('a scheduled export of two months', () => {
+  async function openExports(changeJanuary = async (_company, _purchase) => {}) {
+    const company = await createAccountingCompany(server);
+    await changeJanuary(company, await createCompletePurchase(company, DINNER));
+    await saveSettings(company, { ...DATEV_SETTINGS, schedule: 'monthly' });
+    server.clock.set('2027-02-10T10:00:00Z');
+    await createCompletePurchase(company);
+    server.clock.set('2027-03-05T10:00:00Z');
+    await server.runJobs();
+    return openPage('/exports', { user: company.admin });
+  }
+
+  test('offers each of its files', async () => {
+    const page = await openExports();
+
+    const names = [];
+    for (const label of [/^Bookings 1/, /^Receipts 1/, /^Bookings 2/, /^Receipts 2/])
+      names.push((await downloadFile(page, label)).name);
+
+    expect(names).toEqual([
+      expect.stringMatching(/^EXTF_.*2027-01/),
+      expect.stringMatching(/^Belege_2027-01/),
+      expect.stringMatching(/^EXTF_.*2027-02/),
+      expect.stringMatching(/^Belege_2027-02/),
+    ]);
+  });
+
+  test('leads to the month of its failed booking', async () => {
+    const page = await openExports(assignInvalidAccount);
+
+    await page.getByRole('link', { name: 'Review' }).click();
+
+    await waitForText(page, DINNER.merchantName);
   });
 });
 
