@@ -1,3 +1,4 @@
+import { flushPages, type PdfFooter } from './pdf-pages.ts';
 import { applyTextStyle, COLORS, CONTENT_WIDTH, PAGE, type TextStyle, toPrintableText } from './pdf-theme.ts';
 
 interface PdfColumn {
@@ -53,7 +54,7 @@ function drawRow(document: PDFKit.PDFDocument, cells: Cells, height: number): vo
 }
 
 /** Repeats the column titles on each page, and omits them if all are empty. */
-export function drawTable(document: PDFKit.PDFDocument, table: PdfTable): void {
+export function drawTable(document: PDFKit.PDFDocument, table: PdfTable, footer: PdfFooter): void {
   const { columns, rows, totalRow } = table;
   const titles = columns.map((column) => column.title);
 
@@ -67,6 +68,7 @@ export function drawTable(document: PDFKit.PDFDocument, table: PdfTable): void {
     const cells = layOutCells(columns, texts, style);
     const height = measureRow(document, cells);
     if (document.y + height > document.page.maxY()) {
+      flushPages(document, footer);
       document.addPage();
       drawTitles();
     }

@@ -37,3 +37,11 @@ test('continues a field that is taller than a page', async () => {
 
   expect(pageTexts.at(-1)).toContain('last line');
 });
+
+test('numbers each page of a table', async () => {
+  const rows = Array.from({ length: 60 }, (_, index) => [`Row ${index}`]);
+
+  const pageTexts = await renderPageTexts([{ type: 'table', columns: [{ title: '', weight: 1 }], rows }]);
+
+  expect(pageTexts.map((text) => text.match(/Page \d+/g))).toEqual([['Page 1'], ['Page 2'], ['Page 3']]);
+});

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { Locale } from '@corporate-card/core/locales';
 import PDFDocument from 'pdfkit';
+import { flushPages, type PdfFooter } from './pdf-pages.ts';
 import { drawTable, type PdfTable } from './pdf-table.ts';
 import {
   applyTextStyle,
@@ -35,10 +36,10 @@ const PRODUCT_NAME = 'Corporate Card';
 const BLOCK_GAP = 20;
 /** A block that starts lower on the page would leave its heading or first line alone there. */
 const MIN_BLOCK_HEIGHT = 100;
-const PAGE_LABELS: Record<Locale, (pageNumber: number, pageCount: number) => string> = {
-  en: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
-  de: (pageNumber, pageCount) => `Seite ${pageNumber} von ${pageCount}`,
-};
+const FIELD_COLUMNS: PdfTable['columns'] = [
+  { title: '', weight: 1, style: 'label' },
+  { title: '', weight: 2.4 },
+];
 
 function drawText(document: PDFKit.PDFDocument, style: TextStyle, text: string): void {
   const options = { width: CONTENT_WIDTH, lineGap: 3 };
@@ -85,7 +86,7 @@ function drawSignatures(document: PDFKit.PDFDocument, labels: string[]): void {
   }
 }
 
-function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): void {
+function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock, footer: PdfFooter): void {
   switch (block.type) {
     case 'highlight':
       drawHighlight(document, block.label, block.value, block.note);
@@ -103,29 +104,10 @@ function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock): void {
       drawSignatures(document, block.labels);
       break;
     case 'table':
-      drawTable(document, block);
+      drawTable(document, block, footer);
       break;
     case 'fields':
-      drawTable(document, {
-        columns: [
-          { title: '', weight: 1, style: 'label' },
-          { title: '', weight: 2.4 },
-        ],
-        rows: block.fields,
-      });
-  }
-}
-
-function drawFooters(document: PDFKit.PDFDocument, { title, locale }: PdfContent): void {
-  const pageCount = document.bufferedPageRange().count;
-  const y = PAGE.height - PAGE.margin;
-  // An explicit height keeps PDFKit from starting a new page for text inside the bottom margin.
-  const line = { width: CONTENT_WIDTH, height: 10, ellipsis: true };
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    document.switchToPage(pageIndex);
-    applyTextStyle(document, 'caption')
-      .text(toPrintableText(title), PAGE.margin, y, { ...line, width: CONTENT_WIDTH * 0.75 })
-      .text(PAGE_LABELS[locale](pageIndex + 1, pageCount), PAGE.margin, y, { ...line, align: 'right' });
+      drawTable(document, { columns: FIELD_COLUMNS, rows: block.fields }, footer);
   }
 }
 
@@ -149,9 +131,9 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
     const minHeight = block.type === 'note' || followsHeading ? 0 : MIN_BLOCK_HEIGHT;
     document.y += followsHeading ? 4 : BLOCK_GAP;
     if (document.y + minHeight > document.page.maxY()) document.addPage();
-    drawBlock(document, block);
+    drawBlock(document, block, content);
   }
-  drawFooters(document, content);
+  flushPages(document, content);
 
   document.end();
   return buffer(document);
