@@ -1,14 +1,9 @@
 import axe from 'axe-core';
-import { expect, test } from 'vitest';
-import { useWebApp } from '../support/web-app.ts';
-import { ACCOUNT_TOURS } from './account-states.ts';
-import { ACCOUNTING_TOURS } from './accounting-states.ts';
+import { expect } from 'vitest';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 // The colour scheme changes only colours, so the other rules run once, in light mode.
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
-
-const webApp = await useWebApp();
 
 async function listViolations(page, colorScheme, axeOptions = {}) {
   await page.emulateMedia({ colorScheme });
@@ -30,15 +25,10 @@ async function measureNarrowOverflow(page) {
   return pageWidth - NARROW_VIEWPORT.width;
 }
 
-async function expectAccessibleState(page, name) {
+export async function expectAccessibleState(page, name) {
   expect
     .soft(await listViolations(page, 'dark', { runOnly: COLOR_RULES }), `${name} in dark mode`)
     .toEqual([]);
   expect.soft(await listViolations(page, 'light'), `${name} in light mode`).toEqual([]);
   expect.soft(await measureNarrowOverflow(page), `${name} at 320 pixels`).toBe(0);
 }
-
-test.each([...ACCOUNT_TOURS, ...ACCOUNTING_TOURS].map((tour) => [tour.name, tour]))(
-  'each state of %s passes axe and fits a narrow window',
-  (_name, tour) => tour(webApp, expectAccessibleState),
-);
