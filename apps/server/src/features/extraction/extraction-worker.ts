@@ -20,10 +20,15 @@ async function extractFile({ content, mimeType, latestDate }: ExtractionTask): P
   return extractImages([await toGrayImage(await openImage(content, mimeType))], latestDate);
 }
 
+/** Invoicing software and tills write 0001-01-01, 1970-01-01 or 9999-12-31 when they have no date. */
+function removePlaceholderDate(receipt: ExtractedReceipt): ExtractedReceipt {
+  return receipt.date?.startsWith('20') ? receipt : { ...receipt, date: null };
+}
+
 /** The entry point of an extraction process. */
 export default async function runExtractionTask(task: ExtractionTask): Promise<ExtractionResult> {
   try {
-    const receipt = await extractFile(task);
+    const receipt = removePlaceholderDate(await extractFile(task));
     const hasFields = receipt.totalMinor !== null || receipt.date !== null;
     return hasFields
       ? { status: 'extracted', receipt }

@@ -27,7 +27,7 @@ async function findCertainMatch(
   return certainMatch && !(await findOriginal(database, receipt)) ? certainMatch : null;
 }
 
-/** Runs under the transaction's row lock, and rejects a match that a concurrent change has overtaken. */
+/** Runs under the transaction's row lock, and rejects a match that a concurrent change made obsolete. */
 async function recordMatch(
   database: Database,
   receipt: ReceiptWithExtraction,
@@ -83,20 +83,30 @@ async function listReceiptsNearPayment(database: Database, { holderId, transacti
   const receiptDate = sql<string>`(receipt_extractions.result ->> 'date')::date`;
   return selectInboxReceipts(database, holderId)
     .innerJoin('transactions', (join) => join.on('transactions.id', '=', transactionId))
+    .select(['transactions.amountMinor', 'transactions.originalAmountMinor'])
     .where(sql<number>`abs(${receiptDate} - transactions.spend_date)`, '<=', MAX_INVOICE_DAY_DISTANCE)
     .execute();
+}
+
+function statesPaymentAmount({
+  extraction,
+  amountMinor,
+  originalAmountMinor,
+}: ReceiptWithExtraction & Pick<CandidateTransaction, 'amountMinor' | 'originalAmountMinor'>): boolean {
+  const totals = extraction ? [extraction.totalMinor, ...extraction.alternativeTotalsMinor] : [];
+  return totals.includes(amountMinor) || totals.includes(originalAmountMinor ?? amountMinor);
 }
 
 /** Attaches the receipt that was waiting for a payment. If two different receipts fit it, the user decides. */
 export async function attachWaitingReceipt(context: ServerContext, change: TransactionChange): Promise<void> {
   const receipts = await listReceiptsNearPayment(context.database, change);
   const matches: { receipt: ReceiptWithExtraction; transaction: CandidateTransaction }[] = [];
-  for (const receipt of receipts) {
+  for (const receipt of receipts.filter(statesPaymentAmount)) {
     const transaction = await findCertainMatch(context.database, receipt);
     if (transaction?.id === change.transactionId) matches.push({ receipt, transaction });
   }
-  const [match, rival] = matches;
-  if (match && !rival) await attachMatch(context, match.receipt, match.transaction);
+  const [match, secondMatch] = matches;
+  if (match && !secondMatch) await attachMatch(context, match.receipt, match.transaction);
   // The payment may be a new suggestion.
   else if (receipts[0]) publishInboxChange(context, receipts[0]);
 }

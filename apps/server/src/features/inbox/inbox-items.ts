@@ -1,5 +1,6 @@
 import type { InboxItem, ReceiptFields } from '@corporate-card/core/schemas/inbox';
 import type { Page, PageQuery } from '@corporate-card/core/schemas/primitives';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
@@ -17,6 +18,8 @@ import { matchTransactions } from './match-transactions.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
+// A page of receipts must leave database connections for other requests.
+const ANALYSIS_CONCURRENCY = 2;
 
 function getState(receipt: ReceiptWithExtraction, isDuplicate: boolean): InboxItem['state'] {
   if (receipt.transactionId) return 'attached';
@@ -45,7 +48,9 @@ async function toInboxItems(
   actor: Actor,
   receipts: ReceiptWithExtraction[],
 ): Promise<InboxItem[]> {
-  const analyses = await Promise.all(receipts.map((receipt) => analyzeReceipt(database, receipt)));
+  const analyses = await pLimit(ANALYSIS_CONCURRENCY).map(receipts, (receipt) =>
+    analyzeReceipt(database, receipt),
+  );
   const transactionIds = analyses.flatMap(({ suggestions }) =>
     suggestions.map(({ candidate }) => candidate.id),
   );

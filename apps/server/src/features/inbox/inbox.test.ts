@@ -339,6 +339,15 @@ describe('duplicates', () => {
 });
 
 describe('listing', () => {
+  test.each(['0000-01-01', '9999-12-31'])(
+    'shows an invoice with the placeholder date %s as undated',
+    async (date) => {
+      const item = await processReceipt(createUblInvoice({ date }));
+
+      expect(item).toMatchObject({ state: 'unmatched', fields: { date: null } });
+    },
+  );
+
   test('shows a receipt as processing until its job has run', async () => {
     await storeInboxReceipt(server, company.holder, await createReceiptPdf());
 

@@ -64,12 +64,16 @@ function compareAmounts(receipt: ExtractedReceipt, candidate: MatchCandidate): A
   return isMisread || Math.abs(totalMinor) === Math.abs(chargedMinor) ? 'similar' : 'none';
 }
 
+export function getDayDistance(firstDate: string, secondDate: string): number {
+  return Math.abs(Date.parse(firstDate) - Date.parse(secondDate)) / DAY_MS;
+}
+
 export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandidate): MatchEvidence {
   const { date, time } = receipt;
   const paymentTimeMs = Date.parse(`${candidate.localDate}T${candidate.localTime}Z`);
   return {
     amount: compareAmounts(receipt, candidate),
-    dayDistance: date ? Math.abs(Date.parse(date) - Date.parse(candidate.localDate)) / DAY_MS : Infinity,
+    dayDistance: date ? getDayDistance(date, candidate.localDate) : Infinity,
     minuteDistance:
       date && time ? Math.abs(Date.parse(`${date}T${time}Z`) - paymentTimeMs) / MINUTE_MS : Infinity,
     isAlternativeDate:

@@ -95,6 +95,11 @@ describe('only suggests', () => {
     ['the same purchase a week earlier', {}, { localDate: '2026-03-05' }],
     ['the same purchase a day earlier', {}, { localDate: '2026-03-11', localTime: '12:40' }],
     ["an invoice's amount a week earlier", INVOICE, { localDate: '2026-03-05' }],
+    [
+      'the same purchase abroad a day earlier, which has the same date at home',
+      { currency: 'USD', time: '20:00' },
+      { ...IN_DOLLARS, localTime: '02:01' },
+    ],
     ['a charge with a tip', {}, { amountMinor: 50_00 }],
     ['a round amount at another merchant', {}, { merchantName: 'BUCHLADEN' }],
     [
@@ -135,6 +140,24 @@ describe('only suggests', () => {
     const payments = [createPayment(), createPayment({ localDate: '2026-03-13' })];
 
     expect(matchReceipt(createReceipt({ isDateConfirmed: false }), payments).certainMatch).toBeNull();
+  });
+
+  test("an invoice's amount two days earlier if today's charge can include a tip", () => {
+    const payments = [createPayment({ localDate: '2026-03-10' }), createPayment({ amountMinor: 50_00 })];
+
+    expect(matchReceipt(createReceipt(INVOICE), payments).certainMatch).toBeNull();
+  });
+
+  test('the exact amount if a charge that can include a tip is nearer in time', () => {
+    const payments = [createPayment(), createPayment({ amountMinor: 50_00, localTime: '12:42' })];
+
+    expect(matchReceipt(createReceipt(), payments).certainMatch).toBeNull();
+  });
+
+  test("an invoice's amount two days earlier if that purchase recurs every two days", () => {
+    const payments = [createPayment({ localDate: '2026-03-08' }), createPayment({ localDate: '2026-03-10' })];
+
+    expect(matchReceipt(createReceipt(INVOICE), payments).certainMatch).toBeNull();
   });
 
   test("today's charge with a tip before the exact amount of a week earlier", () => {

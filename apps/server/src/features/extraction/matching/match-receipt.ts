@@ -3,6 +3,7 @@ import type { ExtractedReceipt } from '../extracted-receipt.ts';
 import {
   type AmountEvidence,
   collectEvidence,
+  getDayDistance,
   type MatchCandidate,
   type MatchEvidence,
 } from './match-evidence.ts';
@@ -28,6 +29,11 @@ export interface MatchResult<Candidate> {
   suggestions: { candidate: Candidate; signals: MatchSignal[] }[];
 }
 
+interface Comparison<Candidate = MatchCandidate> {
+  candidate: Candidate;
+  evidence: MatchEvidence;
+}
+
 function hasEqualAmount({ amount }: MatchEvidence): boolean {
   return amount === 'total' || amount === 'alternative_total';
 }
@@ -40,8 +46,8 @@ function hasPlausibleDate(
   if (receipt.documentType === 'invoice') return evidence.dayDistance <= MAX_INVOICE_DAY_DISTANCE;
   // A till abroad has its own time zone, so its date can differ from the company's.
   const isAbroad = (candidate.originalCurrency ?? candidate.currency) !== candidate.currency;
-  const maxMinuteDistance = isAbroad ? MAX_TIME_ZONE_MINUTES : TIME_TOLERANCE_MINUTES;
-  return evidence.dayDistance === 0 || evidence.minuteDistance <= maxMinuteDistance;
+  if (isAbroad && receipt.time !== null) return evidence.minuteDistance <= MAX_TIME_ZONE_MINUTES;
+  return evidence.dayDistance === 0 || evidence.minuteDistance <= TIME_TOLERANCE_MINUTES;
 }
 
 /** An equal amount on a plausible date can be a coincidence. This is what rules one out. */
@@ -54,28 +60,45 @@ function isCorroborated(receipt: ExtractedReceipt, evidence: MatchEvidence): boo
   return mayHaveUnreadLogo && (receipt.totalMinor ?? 0) % 10 !== 0;
 }
 
+/** True if another payment can be the receipt's total plus a tip, and fits at least as well otherwise. */
+function hasTippedAlternative({ evidence }: Comparison, comparisons: Comparison[]): boolean {
+  return comparisons.some(({ evidence: other }) => {
+    if (other.amount !== 'tip' || other.dayDistance > 0 || !other.isMerchantMentioned) return false;
+    return (
+      !evidence.isMerchantMentioned ||
+      evidence.dayDistance > 0 ||
+      other.minuteDistance < evidence.minuteDistance
+    );
+  });
+}
+
+/** An invoice for a purchase that recurs within a week can belong to a charge that has not arrived yet. */
+function isFrequentPurchase({ candidate }: Comparison, comparisons: Comparison[]): boolean {
+  return comparisons.some(
+    (other) =>
+      other.candidate !== candidate &&
+      hasEqualAmount(other.evidence) &&
+      other.evidence.isMerchantMentioned &&
+      getDayDistance(other.candidate.localDate, candidate.localDate) <= 2 * MAX_INVOICE_DAY_DISTANCE,
+  );
+}
+
 function findCertainMatch<Candidate extends MatchCandidate>(
   receipt: ExtractedReceipt,
-  comparisons: { candidate: Candidate; evidence: MatchEvidence }[],
+  comparisons: Comparison<Candidate>[],
 ): Candidate | null {
-  const contenders = comparisons.filter(
+  const matches = comparisons.filter(
     ({ candidate, evidence }) =>
       hasEqualAmount(evidence) &&
       (hasPlausibleDate(receipt, candidate, evidence) || evidence.isAlternativeDate),
   );
-  const namedContenders = contenders.filter(({ evidence }) => evidence.isMerchantMentioned);
-  const [contender, rival] = namedContenders.length > 0 ? namedContenders : contenders;
-  if (!contender || rival) return null;
+  const namedMatches = matches.filter(({ evidence }) => evidence.isMerchantMentioned);
+  const [match, secondMatch] = namedMatches.length > 0 ? namedMatches : matches;
+  if (!match || secondMatch || hasTippedAlternative(match, comparisons)) return null;
 
-  const { candidate, evidence } = contender;
-  // The merchant's own payment of that day with a tip on top is as likely as an equal amount elsewhere.
-  const hasTippedRival = comparisons.some(
-    (other) =>
-      other.evidence.amount === 'tip' &&
-      other.evidence.dayDistance === 0 &&
-      other.evidence.isMerchantMentioned,
-  );
-  if (hasTippedRival && !evidence.isMerchantMentioned) return null;
+  const { candidate, evidence } = match;
+  const isInvoiceOfOtherDay = receipt.documentType === 'invoice' && evidence.dayDistance > 0;
+  if (isInvoiceOfOtherDay && isFrequentPurchase(match, comparisons)) return null;
   const isCertain = hasPlausibleDate(receipt, candidate, evidence) && isCorroborated(receipt, evidence);
   return isCertain && candidate.receiptCount === 0 ? candidate : null;
 }
