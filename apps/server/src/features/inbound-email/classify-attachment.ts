@@ -6,17 +6,18 @@ const METADATA_TYPE_PATTERN = /calendar|\/ics$|vcard|-signature$|pkpass/;
 const GRAPHIC_TYPE_PATTERN = /^image\/(gif|svg)/;
 const LEGAL_TEXT_NAME_PATTERN = /(?<![a-z])(agb|terms|privacy)(?![a-z])|widerruf|datenschutz|bedingungen/i;
 
-const MIN_ATTACHED_IMAGE_SIZE = { width: 150, height: 150 };
+const MIN_IMAGE_SIZE = { width: 150, height: 150 };
 // Logos and banners in a message's HTML are lower than a legible photo.
-const MIN_EMBEDDED_IMAGE_SIZE = { width: 250, height: 450 };
+const MIN_EMBEDDED_PHOTO_SIZE = { width: 250, height: 450 };
 
 /**
  * - `message`: a forwarded email.
- * - `decoration`: a logo, tracking pixel, calendar entry, contact card or signature. It is ignored.
+ * - `decoration`: an icon, tracking pixel, calendar entry, contact card or signature. It is ignored.
+ * - `small_image`: an embedded logo, banner or screenshot. It is stored only if nothing else can be the receipt.
  * - `receipt`: the file that the message was sent for.
  * - `supplement`: any other file. The message's text can still be the receipt.
  */
-type AttachmentRole = 'message' | 'decoration' | 'receipt' | 'supplement';
+type AttachmentRole = 'message' | 'decoration' | 'small_image' | 'receipt' | 'supplement';
 
 async function isSmallImage(content: Uint8Array, minSize: { width: number; height: number }) {
   try {
@@ -44,13 +45,12 @@ export async function classifyAttachment(
   if (METADATA_TYPE_PATTERN.test(mimeType)) return 'decoration';
 
   const isImage = mimeType.startsWith('image/');
+  if (isImage && (await isSmallImage(content, MIN_IMAGE_SIZE))) return 'decoration';
   if (isImage && (related || disposition === 'inline')) {
-    const isDecoration =
-      GRAPHIC_TYPE_PATTERN.test(mimeType) || (await isSmallImage(content, MIN_EMBEDDED_IMAGE_SIZE));
+    if (GRAPHIC_TYPE_PATTERN.test(mimeType)) return 'decoration';
     // A large embedded image is either a photo from a phone's mail app or a product picture.
-    return isDecoration ? 'decoration' : 'supplement';
+    return (await isSmallImage(content, MIN_EMBEDDED_PHOTO_SIZE)) ? 'small_image' : 'supplement';
   }
-  if (isImage && (await isSmallImage(content, MIN_ATTACHED_IMAGE_SIZE))) return 'decoration';
   if (LEGAL_TEXT_NAME_PATTERN.test(filename ?? '')) return 'supplement';
   return (await hasReceiptType(content)) ? 'receipt' : 'supplement';
 }

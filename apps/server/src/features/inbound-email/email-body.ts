@@ -9,8 +9,10 @@ import type { Recipient } from './forwarding-addresses.ts';
 const MAX_BODY_LENGTH = 40_000;
 const MAX_HEADER_LENGTH = 200;
 
-const AMOUNT_PATTERN = /\d[.,]\d{2}(?![.,]?\d)|\p{Sc} ?\d|\d ?\p{Sc}/u;
+const CURRENCY = String.raw`(\p{Sc}|(?<!\p{L})(${Intl.supportedValuesOf('currency').join('|')})(?!\p{L}))`;
+const AMOUNT_PATTERN = new RegExp(String.raw`\d[.,]\d{2}(?![.,]?\d)|${CURRENCY} ?\d|\d ?${CURRENCY}`, 'u');
 const FORWARD_SUBJECT_PATTERN = /^(fwd?|wg):/i;
+const QUOTED_ADDRESS_PATTERN = /^[> *]*(?:From|Von):.*@/m;
 const QUOTED_SENDER_PATTERN = /^[> *]*(?:From|Von):[ *"]*([^"<[\n]+)/m;
 
 const TEXTS = defineTexts({
@@ -66,7 +68,7 @@ export function truncateHeader(text: string): string {
 
 /** The headers of a message that was forwarded as text name the employee and the day of forwarding. */
 function getOrigin({ from, subject = '', date = '' }: Email, text: string) {
-  if (FORWARD_SUBJECT_PATTERN.test(subject)) {
+  if (FORWARD_SUBJECT_PATTERN.test(subject) || QUOTED_ADDRESS_PATTERN.test(text)) {
     return { senderName: QUOTED_SENDER_PATTERN.exec(text)?.[1], sentAt: null };
   }
   return { senderName: from?.name, sentAt: Number.isNaN(Date.parse(date)) ? null : new Date(date) };

@@ -3,8 +3,8 @@ import { deliverEmail, getAddress, listInboxItems } from '@corporate-card/test/s
 import { createTestImage, createTestPdf, readReceiptText } from '@corporate-card/test/support/receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import nodemailer from 'nodemailer';
-import { describe, expect, test, vi } from 'vitest';
-import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { consumeRateLimit, resetRateLimits } from '../rate-limits/rate-limit.ts';
 
 const server = useTestServer();
 const SENDER = 'Nordbahn Tickets <tickets@nordbahn.example>';
@@ -38,6 +38,15 @@ async function createForwardedAttachment(message, depth = 1) {
   const { message: content } = await transport.sendMail({ from: SENDER, to: 'lena@example.com', ...message });
   const attachment = { filename: 'forwarded.eml', contentType: 'message/rfc822', content };
   return depth === 1 ? attachment : createForwardedAttachment({ attachments: [attachment] }, depth - 1);
+}
+
+function createOversizedMessage(to) {
+  const raw = Buffer.alloc(36 * 1024 * 1024, `${'x'.repeat(900)}\r\n`);
+  return { envelope: { from: 'tickets@nordbahn.example', to }, raw };
+}
+
+function createMessageWithPartCount(partCount) {
+  return { attachments: Array(partCount).fill({ filename: 'part.txt', content: 'text' }) };
 }
 
 describe('the forwarding address', () => {
@@ -90,6 +99,15 @@ describe('attachments', () => {
     expect(await listMimeTypes()).toEqual(['image/png']);
   });
 
+  test('include a low screenshot that is embedded in a text without an amount', async () => {
+    const { deliver, listMimeTypes } = await createMailbox();
+    const screenshot = await createImageAttachment({ width: 800, height: 400 }, { cid: 'screenshot' });
+
+    await deliver({ html: '<img src="cid:screenshot"> Regards, Lena', attachments: [screenshot] });
+
+    expect(await listMimeTypes()).toContain('image/png');
+  });
+
   test('exclude a logo and a tracking pixel', async () => {
     const { deliver, listMimeTypes } = await createMailbox();
     const logo = await createImageAttachment({ width: 600, height: 200 }, { cid: 'logo' });
@@ -122,25 +140,31 @@ describe('a receipt in the body', () => {
     expect((await mailbox.holder.get(`/transactions/${transaction.id}`)).body.receiptCount).toBe(1);
   });
 
-  test('has the original sender and date when it is forwarded as text', async () => {
-    const { holder, deliver } = await createMailbox();
-    const text = `Begin forwarded message:\nFrom: ${SENDER}\nDate: 12 March 2026\n\nTotal €46.00`;
+  test.each(['Fwd: Ticket', 'My receipt'])(
+    'has the original sender and date when it is forwarded as text with the subject %s',
+    async (subject) => {
+      const { holder, deliver } = await createMailbox();
+      const text = `Begin forwarded message:\nFrom: ${SENDER}\nDate: 12 March 2026\n\nTotal €46.00`;
 
-    await deliver({ from: 'Lena Brandt <lena@example.com>', subject: 'Fwd: Ticket', text });
-    await server.runJobs();
+      await deliver({ from: 'Lena Brandt <lena@example.com>', subject, text });
+      await server.runJobs();
 
-    expect(await listInboxItems(holder)).toMatchObject([
-      { fields: { merchantName: 'Nordbahn Tickets', date: '2026-03-12', totalMinor: 46_00 } },
-    ]);
-  });
+      expect(await listInboxItems(holder)).toMatchObject([
+        { fields: { merchantName: 'Nordbahn Tickets', date: '2026-03-12', totalMinor: 46_00 } },
+      ]);
+    },
+  );
 
-  test('is stored beside attached terms and conditions', async () => {
-    const { deliver, listMimeTypes } = await createMailbox();
+  test.each([RECEIPT_HTML, 'Total JPY 1,500'])(
+    'is stored beside attached terms and conditions: %s',
+    async (html) => {
+      const { deliver, listMimeTypes } = await createMailbox();
 
-    await deliver({ html: RECEIPT_HTML, attachments: [await createPdfAttachment('AGB_2026.pdf')] });
+      await deliver({ html, attachments: [await createPdfAttachment('AGB_2026.pdf')] });
 
-    expect(await listMimeTypes()).toHaveLength(2);
-  });
+      expect(await listMimeTypes()).toHaveLength(2);
+    },
+  );
 
   test('contains no address of a remote image or link', async () => {
     const { holder, deliver } = await createMailbox();
@@ -179,6 +203,22 @@ describe('the user is told', () => {
     await deliver({ text: ' ' });
 
     expect(await listReports()).toEqual([expect.stringContaining('no text and no file')]);
+  });
+
+  test('about a message that was refused for its size', async () => {
+    const { address, deliver, listReports } = await createMailbox();
+
+    await expect(deliver(createOversizedMessage(address))).rejects.toThrow();
+
+    expect(await listReports()).toEqual([expect.stringContaining('The email is too large')]);
+  });
+
+  test('about a message that could not be parsed', async () => {
+    const { deliver, listReports } = await createMailbox();
+
+    await expect(deliver(createMessageWithPartCount(201))).rejects.toThrow();
+
+    expect(await listReports()).toEqual([expect.stringContaining('We couldn’t read the email')]);
   });
 
   test('about the 21st file', async () => {
@@ -224,11 +264,39 @@ describe('delivery', () => {
 
   test('is refused above 35 MB', async () => {
     const { address, deliver } = await createMailbox();
-    const raw = Buffer.alloc(36 * 1024 * 1024, `${'x'.repeat(900)}\r\n`);
 
-    const delivery = deliver({ envelope: { from: 'tickets@nordbahn.example', to: address }, raw });
+    await expect(deliver(createOversizedMessage(address))).rejects.toMatchObject({ responseCode: 552 });
+  });
 
-    await expect(delivery).rejects.toMatchObject({ responseCode: 552 });
+  test('is refused above 200 MIME parts', async () => {
+    const { deliver } = await createMailbox();
+
+    await expect(deliver(createMessageWithPartCount(201))).rejects.toMatchObject({ responseCode: 554 });
+  });
+
+  test('is deferred for a second recipient', async () => {
+    const { admin, address, deliver } = await createMailbox();
+    const secondAddress = await getAddress(admin);
+
+    const result = await deliver({ to: [address, secondAddress], html: RECEIPT_HTML });
+
+    expect(result).toMatchObject({
+      accepted: [address],
+      rejectedErrors: [{ recipient: secondAddress, responseCode: 452 }],
+    });
+  });
+
+  test('is deferred after 120 recipients from one client in a minute', async () => {
+    const { deliver } = await createMailbox();
+    const limit = { name: 'inbound-email-client', maxCount: 120, windowMs: 60_000 };
+    const resetLimit = () => resetRateLimits(server.context.database, [limit], '127.0.0.1');
+    await resetLimit();
+    onTestFinished(resetLimit);
+    await Promise.all(
+      Array.from({ length: 120 }, () => consumeRateLimit(server.context, limit, '127.0.0.1')),
+    );
+
+    await expect(deliver({ html: RECEIPT_HTML })).rejects.toMatchObject({ responseCode: 450 });
   });
 
   test('is deferred after 60 messages to one user in an hour', async () => {

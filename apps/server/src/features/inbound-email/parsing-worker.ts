@@ -35,6 +35,7 @@ export interface ParsedEmail extends EmailContent {
 async function collectContent(email: Email, task: ParsingTask, depth: number): Promise<EmailContent> {
   const files: EmailFile[] = [];
   const rejections: Rejection[] = [];
+  const smallImages: EmailFile[] = [];
   let hasReceipt = false;
 
   for (const attachment of email.attachments) {
@@ -43,8 +44,11 @@ async function collectContent(email: Email, task: ParsingTask, depth: number): P
     const role = await classifyAttachment(attachment, content);
     if (role === 'decoration') continue;
 
-    if (role !== 'message') {
-      files.push({ fileName, content, fingerprint: hash('sha256', content) });
+    const file = { fileName, content, fingerprint: hash('sha256', content) };
+    if (role === 'small_image') {
+      smallImages.push(file);
+    } else if (role !== 'message') {
+      files.push(file);
       hasReceipt ||= role === 'receipt';
     } else if (depth === MAX_FORWARDING_DEPTH) {
       rejections.push({ fileName, reason: 'nested_too_deeply' });
@@ -61,8 +65,10 @@ async function collectContent(email: Email, task: ParsingTask, depth: number): P
   }
 
   const text = hasReceipt ? '' : getBodyText(email);
-  const isOnlyContent = text !== '' && files.length === 0 && rejections.length === 0;
-  if (isOnlyContent || containsAmount(text)) {
+  const hasAmount = containsAmount(text);
+  const hasOnlyBody = files.length === 0 && rejections.length === 0;
+  if (hasOnlyBody && !hasAmount) files.push(...smallImages);
+  if (hasAmount || (hasOnlyBody && text !== '')) {
     const content = await renderBodyPdf(email, text, task.recipient, task.receivedAt);
     files.unshift({ fileName: null, content, fingerprint: hash('sha256', `${email.date} ${text}`) });
   }

@@ -5,7 +5,13 @@ import { createWorkerPool } from '../../worker-pool.ts';
 import { storeReceipt } from '../receipts/store-receipt.ts';
 import type { Recipient } from './forwarding-addresses.ts';
 import type { EmailFile, ParsedEmail, ParsingTask } from './parsing-worker.ts';
-import { fileErrorCodeSchema, MAX_FILE_COUNT, reportRejections, type Rejection } from './rejections.ts';
+import {
+  fileErrorCodeSchema,
+  MAX_FILE_COUNT,
+  reportRefusedMessage,
+  reportRejections,
+  type Rejection,
+} from './rejections.ts';
 
 const PARSING_TIMEOUT_MS = 60_000;
 
@@ -15,10 +21,11 @@ const parseInWorker = createWorkerPool<ParsingTask, ParsedEmail>({
   idleTimeoutMs: 5 * 60_000,
 });
 
-async function parseEmail(task: ParsingTask): Promise<ParsedEmail> {
+async function parseEmail(context: ServerContext, task: ParsingTask): Promise<ParsedEmail> {
   try {
     return await parseInWorker(task, PARSING_TIMEOUT_MS);
   } catch (cause) {
+    await reportRefusedMessage(context, task.recipient.userId, 'message_unreadable');
     throw new DomainError('file_corrupt', 'Message is malformed or too complex', { cause });
   }
 }
@@ -55,7 +62,7 @@ export async function receiveEmail(
   message: Uint8Array,
 ): Promise<void> {
   const { userId } = recipient;
-  const email = await parseEmail({ message, recipient, receivedAt: context.clock.now() });
+  const email = await parseEmail(context, { message, recipient, receivedAt: context.clock.now() });
   const rejections = email.rejections.slice(0, MAX_FILE_COUNT);
   let storedCount = 0;
 

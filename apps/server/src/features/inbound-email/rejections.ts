@@ -19,7 +19,14 @@ export const fileErrorCodeSchema = z.enum([
 
 const rejectionSchema = z.object({
   fileName: z.string().nullable(),
-  reason: z.enum([...fileErrorCodeSchema.options, 'too_many_files', 'nested_too_deeply', 'no_content']),
+  reason: z.enum([
+    ...fileErrorCodeSchema.options,
+    'too_many_files',
+    'nested_too_deeply',
+    'no_content',
+    'message_too_large',
+    'message_unreadable',
+  ]),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 
@@ -44,6 +51,8 @@ const TEXTS = defineTexts({
       too_many_files: `An email can bring ${MAX_FILE_COUNT} files. Send this file and those after it again.`,
       nested_too_deeply: 'This is an email inside several other emails. Forward the original email.',
       no_content: 'The email has no text and no file that could be a receipt.',
+      message_too_large: 'The email is too large. Send its files in several emails.',
+      message_unreadable: 'We couldn’t read the email. Add the receipt in the app instead.',
     },
   },
   de: {
@@ -56,6 +65,8 @@ const TEXTS = defineTexts({
       too_many_files: `Eine E-Mail darf ${MAX_FILE_COUNT} Dateien enthalten. Sende diese und die folgenden noch einmal.`,
       nested_too_deeply: 'Diese E-Mail steckt in mehreren anderen. Leite die ursprüngliche E-Mail weiter.',
       no_content: 'Die E-Mail enthält keinen Text und keine Datei, die ein Beleg sein könnte.',
+      message_too_large: 'Die E-Mail ist zu groß. Verteile die Dateien auf mehrere E-Mails.',
+      message_unreadable: 'Wir konnten die E-Mail nicht lesen. Füge den Beleg stattdessen in der App hinzu.',
     },
   },
 });
@@ -75,6 +86,16 @@ export async function reportRejections(
       .executeTakeFirst();
     if (insertedRow) await enqueueMessage(database, emailRejectedTopic, report);
   });
+}
+
+/** The sending server's bounce goes to the sender, which after automatic forwarding is the merchant. */
+export async function reportRefusedMessage(
+  { database }: ServerContext,
+  userId: string,
+  reason: 'message_too_large' | 'message_unreadable',
+): Promise<void> {
+  const report = { userId, subject: '', storedCount: 0, rejections: [{ fileName: null, reason }] };
+  await enqueueMessage(database, emailRejectedTopic, report);
 }
 
 /** Writes to the account's address and never to the sender's, which can be forged. */

@@ -7,6 +7,7 @@ import { DomainError, StartupError } from '../../errors.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { findRecipient, type Recipient } from './forwarding-addresses.ts';
 import { receiveEmail } from './receive-email.ts';
+import { reportRefusedMessage } from './rejections.ts';
 
 // Holds 25 MB of attachments in base64, the limit of the large mail providers.
 const MAX_MESSAGE_SIZE_BYTES = 35 * 1024 * 1024;
@@ -60,10 +61,11 @@ async function receiveMessage(
   const chunks: Buffer[] = [];
   // SMTP allows a reply only after the whole message, so the excess is read and discarded.
   for await (const chunk of stream) if (!stream.sizeExceeded) chunks.push(chunk as Buffer);
+  const recipient = await getRecipient(context, session.envelope.rcptTo[0]?.address);
   if (stream.sizeExceeded) {
+    await reportRefusedMessage(context, recipient.userId, 'message_too_large');
     throw new DomainError('file_too_large', `Message must have at most ${MAX_MESSAGE_SIZE_BYTES} bytes`);
   }
-  const recipient = await getRecipient(context, session.envelope.rcptTo[0]?.address);
   await receiveEmail(context, recipient, Buffer.concat(chunks));
 }
 
