@@ -154,3 +154,16 @@ export async function tourCardAdministration({ server, startApp }) {
   await phone.press('cardAdmin:terminate.action');
   await phone.capture('TerminateCard');
 }
+
+export async function tourInactiveAccounts({ server, startApp }) {
+  const company = await createTestCompany(server);
+  await createTestCard(company);
+  await company.admin.patch(`/employees/${company.holder.id}`, { status: 'disabled' });
+  let phone = await openAdminTab(startApp, company.admin);
+  await phone.press(/^Lena/);
+  await phone.capture('EmployeeDetail', 'disabled');
+
+  const { admin } = await createTestCompany(server, { status: 'under_review', cardholderCount: 0 });
+  phone = await openAdminTab(startApp, admin);
+  await phone.capture('Admin', 'under review');
+}
