@@ -192,6 +192,14 @@ describe('invitations', () => {
     await pressButton(`${email}, Invited`);
   }
 
+  test('an admin without colleagues is asked to invite them', async () => {
+    await renderAdminTab(await server.createCompany({ cardholderCount: 0 }));
+
+    await pressButton('Invite your team');
+
+    expect(await screen.findByLabelText('Email addresses')).toBeOnTheScreen();
+  });
+
   test('a pasted list invites each address', async () => {
     const addresses = [createAddress(), createAddress()];
     await renderInviteForm(await server.createCompany());
