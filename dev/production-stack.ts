@@ -15,6 +15,8 @@ export interface ProductionProcess {
   /** Empty for a worker. */
   apiUrl: string;
   monitoringUrl: string;
+  /** Set for a worker that receives email. */
+  smtpPort: number | undefined;
   pid: number;
   /** The first lines of the log. */
   logLines: string[];
@@ -29,18 +31,21 @@ async function startProcess(fileName: string, environment: NodeJS.ProcessEnv): P
   const errorLines: string[] = [];
   createInterface(child.stderr).on('line', (line) => errorLines.push(line));
 
-  const ports = await new Promise<{ port?: number; monitoringPort: number }>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      if (logLines.length >= MAX_LOG_LINE_COUNT) return;
-      logLines.push(line);
-      if (line.includes('"msg":"Started"')) resolve(JSON.parse(line) as { monitoringPort: number });
-    });
-    child.once('close', () => reject(new Error(errorLines.join('\n'))));
-  });
+  const ports = await new Promise<{ port?: number; smtpPort?: number; monitoringPort: number }>(
+    (resolve, reject) => {
+      createInterface(child.stdout).on('line', (line) => {
+        if (logLines.length >= MAX_LOG_LINE_COUNT) return;
+        logLines.push(line);
+        if (line.includes('"msg":"Started"')) resolve(JSON.parse(line) as { monitoringPort: number });
+      });
+      child.once('close', () => reject(new Error(errorLines.join('\n'))));
+    },
+  );
 
   return {
     apiUrl: ports.port ? `http://127.0.0.1:${ports.port}` : '',
     monitoringUrl: `http://127.0.0.1:${ports.monitoringPort}`,
+    smtpPort: ports.smtpPort,
     pid: child.pid ?? 0,
     logLines,
     async stop(signal = 'SIGTERM') {

@@ -1,27 +1,9 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import http2 from 'node:http2';
 import { json } from 'node:stream/consumers';
-import forge from 'node-forge';
 import { onTestFinished } from 'vitest';
-
-function createLoopbackCertificate() {
-  const { privateKey, publicKey } = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
-  const certificate = forge.pki.createCertificate();
-  const name = [{ name: 'commonName', value: 'APNs mock' }];
-  certificate.publicKey = forge.pki.publicKeyFromPem(publicKey);
-  certificate.validity.notAfter = new Date(Date.now() + 60 * 60_000);
-  certificate.setSubject(name);
-  certificate.setIssuer(name);
-  certificate.setExtensions([{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }]);
-  certificate.sign(forge.pki.privateKeyFromPem(privateKey), forge.md.sha256.create());
-  return { key: privateKey, cert: forge.pki.certificateToPem(certificate) };
-}
+import { createLoopbackCertificate } from '../loopback-certificate.ts';
 
 /** Records each request and answers it with `status` and `body`, until the test ends. */
 async function listenOnLoopback(server, { status, body }) {

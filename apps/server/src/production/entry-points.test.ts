@@ -2,8 +2,11 @@ import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from '@c
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { enrollTestDevice } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
+import { getAddress, listInboxItems } from '@corporate-card/test/support/inbound-email';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
+import { createLoopbackCertificate } from '@corporate-card/test/support/loopback-certificate';
 import { useProductionServer } from '@corporate-card/test/support/production';
+import nodemailer from 'nodemailer';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { readConfiguration } from './configuration.ts';
 
@@ -122,4 +125,26 @@ test('the worker sends a changed limit to Stripe and reports its queues', async 
   expect(await readText(`${worker.monitoringUrl}/metrics`)).toContain(
     'job_queue_jobs{queue="sync-card",state="queued"}',
   );
+});
+
+test('the worker receives email for a forwarding address over STARTTLS', async () => {
+  const { cert, key } = createLoopbackCertificate();
+  const settings = {
+    INBOUND_EMAIL_DOMAIN: 'receipts.cards.example',
+    INBOUND_EMAIL_PORT: '0',
+    INBOUND_EMAIL_CERTIFICATE: cert,
+    INBOUND_EMAIL_PRIVATE_KEY: key,
+  };
+  const [api, worker] = await Promise.all([
+    server.stack.startApi(settings),
+    server.stack.startWorker(settings),
+  ]);
+  const { holder } = await createTestAccount(server);
+  const client = createHttpClient(api.apiUrl, holder.accessToken);
+
+  await nodemailer
+    .createTransport({ host: '127.0.0.1', port: worker.smtpPort, requireTLS: true, tls: { ca: cert } })
+    .sendMail({ from: 'tickets@nordbahn.example', to: await getAddress(client), text: 'Total €46.00' });
+
+  expect(await listInboxItems(client)).toMatchObject([{ receipt: { mimeType: 'application/pdf' } }]);
 });
