@@ -122,7 +122,6 @@ export const accountingTransactionSchema = z.object({
   failure: exportFailureSchema.nullable(),
   exportId: z.uuid().nullable(),
   postedOn: z.iso.date().describe("Booking date in the company's time zone"),
-  hasLostReceiptDeclaration: z.boolean(),
   hasBusinessMealRecord: z.boolean(),
   account: z.string(),
   isDefaultAccount: z.boolean(),

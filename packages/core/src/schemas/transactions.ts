@@ -39,6 +39,7 @@ export const transactionSchema = z.object({
   cashbackMinor: z.int(),
   comment: z.string().nullable(),
   receiptCount: z.int(),
+  hasLostReceiptDeclaration: z.boolean(),
   receiptRequired: z.boolean(),
   isReceiptMissing: z.boolean(),
   occurredAt: instantSchema,

@@ -200,6 +200,15 @@ describe('the lost receipt form', () => {
     expect(await getDetail()).toMatchObject({ isReceiptMissing: false });
   });
 
+  test('marks the row of the transaction', async () => {
+    await fillInForm();
+
+    await pressButton('Save declaration');
+
+    const rowLabel = /^Trattoria Luna, €46.00, Declaration/;
+    expect(await screen.findByLabelText(rowLabel, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('keeps the text when saving fails', async () => {
     const { app } = await fillInForm();
     await app.setNetworkMode('offline');

@@ -26,6 +26,7 @@ export const transactionsTexts = defineTexts({
       addReceipt: 'Add receipt',
       noReceipt: 'No receipt',
       hasReceipt: 'Receipt',
+      hasDeclaration: 'Declaration',
       photographReceipt: 'Photograph the receipt for {{merchant}}',
     },
     detail: {
@@ -107,6 +108,7 @@ export const transactionsTexts = defineTexts({
       addReceipt: 'Beleg fehlt',
       noReceipt: 'Beleg fehlt',
       hasReceipt: 'Beleg',
+      hasDeclaration: 'Eigenbeleg',
       photographReceipt: 'Beleg für {{merchant}} fotografieren',
     },
     detail: {

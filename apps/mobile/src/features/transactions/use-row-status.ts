@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/SessionContext';
@@ -36,6 +37,9 @@ export function useRowStatus(transaction: Transaction, hasCameraButton: boolean)
   if (transaction.isReceiptMissing && !hasCameraButton) {
     const isOwn = transaction.holderId === userId;
     return { text: t(isOwn ? 'row.addReceipt' : 'row.noReceipt'), color: 'warning', icon: ReceiptText };
+  }
+  if (statusKey === 'settled' && transaction.hasLostReceiptDeclaration) {
+    return { text: t('row.hasDeclaration'), color: 'secondary', icon: FilePenLine };
   }
   if (statusKey === 'settled' && transaction.receiptCount > 0) {
     return { text: t('row.hasReceipt'), color: 'secondary', icon: Check };

@@ -21,16 +21,16 @@ export function selectAccountingTransactions(database: Database) {
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
     .select(['exportItems.exportId', 'exportItems.failure'])
     .select(({ exists, selectFrom }) => {
-      const receipts = selectFrom('receipts')
+      const mealRecords = selectFrom('receipts')
         .select('receipts.id')
         .whereRef('receipts.transactionId', '=', 'transactions.id')
+        .where('receipts.kind', '=', 'business_meal_record')
         .where('receipts.deletedAt', 'is', null);
       return [
         selectStoredCoding('transactions.id').as('coding'),
         selectStoredCoding('transactions.linkedPurchaseId').as('purchaseCoding'),
         EXPORTED_CATEGORY_ACCOUNT.as('exportedCategoryAccount'),
-        exists(receipts.where('receipts.kind', '=', 'lost_receipt_declaration')).as('hasDeclaration'),
-        exists(receipts.where('receipts.kind', '=', 'business_meal_record')).as('hasMealRecord'),
+        exists(mealRecords).as('hasMealRecord'),
       ];
     })
     .where('transactions.settledAt', 'is not', null)
@@ -60,7 +60,6 @@ export function toAccountingTransaction(
     coding,
     purchaseCoding,
     exportedCategoryAccount,
-    hasDeclaration,
     hasMealRecord,
     ...transaction
   } = row;
@@ -79,7 +78,6 @@ export function toAccountingTransaction(
     failure,
     exportId,
     postedOn: getCalendarDate(row.settledAt, timeZone),
-    hasLostReceiptDeclaration: Boolean(hasDeclaration),
     hasBusinessMealRecord: Boolean(hasMealRecord),
     account: account ?? exportedCategoryAccount ?? settings.categoryAccounts[row.merchantCategory],
     isDefaultAccount: account === null,

@@ -161,7 +161,7 @@ describe('month end', () => {
     });
 
     expect(await listMonthItems(company)).toMatchObject([
-      { status: 'ready', hasLostReceiptDeclaration: true },
+      { status: 'ready', transaction: { hasLostReceiptDeclaration: true } },
     ]);
   });
 });

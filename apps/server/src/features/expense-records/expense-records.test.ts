@@ -55,6 +55,15 @@ describe('a lost receipt declaration', () => {
     });
   });
 
+  test("is marked in the admin's list of transactions", async () => {
+    const { admin, holder, transaction } = await createPayment();
+
+    await putDeclaration(holder, transaction);
+
+    const { items } = (await admin.get('/transactions?scope=company')).body;
+    expect(items).toMatchObject([{ hasLostReceiptDeclaration: true }]);
+  });
+
   test("states the payee, amount, purpose and reason in the user's language", async () => {
     const { holder, transaction } = await createPayment();
     await holder.patch('/me', { locale: 'de' });

@@ -1,9 +1,15 @@
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { canAccess, type Actor } from '../access/actor.ts';
+
+// Not `exists`, which the planner may evaluate by hashing the whole receipts table.
+const HAS_LOST_RECEIPT_DECLARATION = sql<boolean>`(transactions.receipt_count > 0 and (
+  select count(*) > 0 from receipts
+  where transaction_id = transactions.id and kind = 'lost_receipt_declaration' and deleted_at is null
+))`;
 
 /** Selects the columns that toTransaction needs. */
 export function selectTransactions(database: Database) {
@@ -37,6 +43,7 @@ export function selectTransactions(database: Database) {
       'transactions.cashbackMinor',
       'transactions.comment',
       'transactions.receiptCount',
+      HAS_LOST_RECEIPT_DECLARATION.as('hasLostReceiptDeclaration'),
       'transactions.isReceiptMissing',
       'transactions.occurredAt',
       'transactions.settledAt',

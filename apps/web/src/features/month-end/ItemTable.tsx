@@ -39,14 +39,10 @@ function useRows({ items, credits, cashbackAccount, onOpen }: ItemTableProps): R
     const rates = vatLines.map((line) => t('rate', { rate: formatRateInput(line.rateBasisPoints, locale) }));
     return [rates.join(' + '), costCentre].filter(Boolean).join(' · ');
   }
-  function describeTransaction({
-    transaction,
-    hasLostReceiptDeclaration,
-    hasBusinessMealRecord,
-  }: AccountingTransaction): string {
+  function describeTransaction({ transaction, hasBusinessMealRecord }: AccountingTransaction): string {
     const labels = [transaction.holderName];
     if (transaction.kind === 'refund') labels.push(t('refund'));
-    if (hasLostReceiptDeclaration) labels.push(t('declaration'));
+    if (transaction.hasLostReceiptDeclaration) labels.push(t('declaration'));
     if (hasBusinessMealRecord) labels.push(t('businessMeal'));
     return labels.join(' · ');
   }

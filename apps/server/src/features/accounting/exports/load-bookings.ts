@@ -12,11 +12,8 @@ export function selectPendingItems(database: Database, exportId: string) {
   return database.selectFrom('exportItems').where('exportId', '=', exportId).where('status', '=', 'pending');
 }
 
-function getReceiptStatus({
-  transaction,
-  hasLostReceiptDeclaration,
-}: AccountingTransaction): Booking['receiptStatus'] {
-  if (hasLostReceiptDeclaration) return 'declaration';
+function getReceiptStatus({ transaction }: AccountingTransaction): Booking['receiptStatus'] {
+  if (transaction.hasLostReceiptDeclaration) return 'declaration';
   if (transaction.receiptCount > 0) return 'attached';
   return transaction.receiptRequired ? 'missing' : 'not_required';
 }
