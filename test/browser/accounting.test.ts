@@ -241,9 +241,10 @@ test('downloads a past export', async () => {
 });
 
 describe('a scheduled export of two months', () => {
-  async function openExports(changeJanuary = async (_company, _purchase) => {}) {
+  async function openExports({ hasInvalidAccount = false } = {}) {
     const company = await createAccountingCompany(server);
-    await changeJanuary(company, await createCompletePurchase(company, DINNER));
+    const januaryPurchase = await createCompletePurchase(company, DINNER);
+    if (hasInvalidAccount) await assignInvalidAccount(company, januaryPurchase);
     await saveSettings(company, { ...DATEV_SETTINGS, schedule: 'monthly' });
     server.clock.set('2027-02-10T10:00:00Z');
     await createCompletePurchase(company);
@@ -268,7 +269,7 @@ describe('a scheduled export of two months', () => {
   });
 
   test('leads to the month of its failed booking', async () => {
-    const page = await openExports(assignInvalidAccount);
+    const page = await openExports({ hasInvalidAccount: true });
 
     await page.getByRole('link', { name: 'Review' }).click();
 

@@ -1,5 +1,5 @@
 import { getXeroAccounts, getXeroConnection } from '@corporate-card/core/client/xero';
-import { ApiError } from '@corporate-card/core/client/api-error';
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../app/query-client';
 import { api } from '../../session/session';
@@ -14,7 +14,7 @@ async function loadAccounts() {
   try {
     return await getXeroAccounts(api);
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'xero_not_connected') {
+    if (hasErrorCode(error, 'xero_not_connected')) {
       await queryClient.invalidateQueries({ queryKey: CONNECTION_QUERY_KEY });
     }
     throw error;
