@@ -8,6 +8,7 @@ export type LiveTopic =
 /**
  * The JSON `data` of an event on GET /events; the SSE event name equals `type`.
  * `ready` is the first event. Events are not replayed, so a client refetches when it receives `ready`.
+ * It is repeated when the company's month changes.
  */
 export type LiveEvent =
   | { type: 'ready' }

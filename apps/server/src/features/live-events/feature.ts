@@ -5,10 +5,12 @@ import type { Feature } from '../../feature.ts';
 import type { Actor } from '../access/actor.ts';
 import { createDispatcher, refreshAccess } from './dispatcher.ts';
 import { startChangeListener } from './listener.ts';
+import { announceMonthChange } from './month-change.ts';
 import { StreamRegistry, type EventStream } from './stream-registry.ts';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const ACCESS_CHECK_INTERVAL_MS = 30_000;
+const MONTH_CHECK_INTERVAL_MS = 5_000;
 const MAX_STREAMS_PER_USER = 20;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
@@ -47,9 +49,16 @@ export const liveEventsFeature: Feature = {
         context.logger.warn(error, 'Checking the access of event streams failed');
       });
     }, ACCESS_CHECK_INTERVAL_MS);
+    let monthCheckTime = context.clock.now();
+    const monthCheckTimer = setInterval(() => {
+      const now = context.clock.now();
+      announceMonthChange(registry.listStreams(), monthCheckTime, now);
+      monthCheckTime = now;
+    }, MONTH_CHECK_INTERVAL_MS);
 
     api.addHook('preClose', async () => {
       clearInterval(accessCheckTimer);
+      clearInterval(monthCheckTimer);
       await listener.close();
     });
 
