@@ -1,4 +1,5 @@
 import { formatMoney } from '@corporate-card/core/money';
+import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
@@ -12,14 +13,14 @@ const TEXTS = {
     introduction: 'You can now issue cards in the app and invite your team.',
     company: 'Company',
     creditLimit: 'Credit limit',
-    button: 'Open Corporate Card',
+    button: 'Invite your team',
   },
   de: {
     subject: 'Dein Unternehmen ist freigeschaltet',
     introduction: 'Du kannst jetzt in der App Karten ausstellen und dein Team einladen.',
     company: 'Unternehmen',
     creditLimit: 'Kreditrahmen',
-    button: 'Corporate Card öffnen',
+    button: 'Team einladen',
   },
 };
 
@@ -61,7 +62,7 @@ export async function sendApprovalEmail(
             [texts.creditLimit, creditLimit],
           ],
         },
-        { type: 'button', label: texts.button, url: settings.webUrl },
+        { type: 'button', label: texts.button, url: new URL(WEB_PATHS.team, settings.webUrl).href },
       ],
     }),
   );

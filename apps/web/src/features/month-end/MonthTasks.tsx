@@ -62,6 +62,7 @@ export function MissingReceiptsTask({ count }: { count: number }) {
 
   if (reminder.isSuccess) {
     const { remindedCount, skippedCount } = reminder.data;
+    if (remindedCount + skippedCount === 0) return <Notice>{t('tasks.nobodyToRemind')}</Notice>;
     return (
       <Notice tone={remindedCount > 0 ? 'positive' : 'neutral'}>
         {t('tasks.reminded', { count: remindedCount })}{' '}
