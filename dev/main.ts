@@ -4,6 +4,7 @@ import { startDevConsole } from './console/dev-console.ts';
 import { getDemoEmail } from './demo/employees.ts';
 import { startDemoServer } from './demo/start-demo-server.ts';
 import { FIXTURE_PASSWORD } from './fixtures.ts';
+import { startPushRelay } from './push/push-relay.ts';
 import { startPreview } from './start-preview.ts';
 import { startWebApp } from './start-web.ts';
 
@@ -13,11 +14,13 @@ await runProcess(async () => {
   await server.jobs.startWorkers();
   const devConsole = await startDevConsole(server, configuration.consolePort);
   const webApp = await startWebApp(server, configuration.webPort);
+  const pushRelay = await startPushRelay(server.pushSender, configuration.corsOrigins);
   const { apiUrl } = server;
   const preview = await startPreview({
     port: configuration.previewPort,
     apiUrl,
     webUrl: configuration.webUrl,
+    pushRelayUrl: pushRelay.url,
   });
 
   console.log(`
@@ -34,7 +37,7 @@ Corporate Card is running. Ctrl-C stops it.
 `);
 
   return async () => {
-    await Promise.all([preview.stop(), webApp.close(), devConsole.close()]);
+    await Promise.all([preview.stop(), pushRelay.close(), webApp.close(), devConsole.close()]);
     await server.close();
   };
 });

@@ -11,8 +11,8 @@ const POLL_INTERVAL_MS = 200;
 interface PreviewOptions {
   port: number;
   apiUrl: string;
-  /** Defaults to `apiUrl`. */
-  webUrl?: string;
+  webUrl: string;
+  pushRelayUrl: string;
 }
 
 export interface Preview {
@@ -26,7 +26,7 @@ async function isMetroRunning(url: string): Promise<boolean> {
 }
 
 /** Starts Metro for the browser preview, on loopback. It bundles the app on the first page load. */
-export async function startPreview({ port, apiUrl, webUrl = apiUrl }: PreviewOptions): Promise<Preview> {
+export async function startPreview({ port, apiUrl, webUrl, pushRelayUrl }: PreviewOptions): Promise<Preview> {
   const url = `http://localhost:${port}`;
   const metro = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port)], {
     cwd: PREVIEW_DIRECTORY,
@@ -38,6 +38,7 @@ export async function startPreview({ port, apiUrl, webUrl = apiUrl }: PreviewOpt
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_WEB_URL: webUrl,
+      EXPO_PUBLIC_PUSH_RELAY_URL: pushRelayUrl,
     },
   });
   const exit = once(metro, 'exit');

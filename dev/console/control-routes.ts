@@ -3,6 +3,7 @@ import { idSchema, timeZoneSchema } from '@corporate-card/core/schemas/primitive
 import type { Api } from '@corporate-card/server/http/api';
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import { saveClockOffset } from '../adjustable-clock.ts';
 import type { DevServer } from '../dev-server.ts';
 import { createFixtureCompany, createFixtureSession } from '../fixtures.ts';
 
@@ -15,7 +16,7 @@ const companyOptionsSchema = z.object({
 });
 
 export function registerControlRoutes(api: Api, server: DevServer): void {
-  const { context, clock, jobs, smtpSink } = server;
+  const { context, clock, jobs, smtpSink, stateStore } = server;
   const runExclusively = pLimit(1);
 
   api.post('/companies', { schema: { body: companyOptionsSchema.nullish() } }, ({ body }) =>
@@ -32,10 +33,15 @@ export function registerControlRoutes(api: Api, server: DevServer): void {
     nextCursor: null,
   }));
 
-  api.put('/clock', { schema: { body: z.object({ now: z.iso.datetime({ offset: true }) }) } }, ({ body }) => {
-    clock.set(body.now);
-    return { now: clock.now() };
-  });
+  api.put(
+    '/clock',
+    { schema: { body: z.object({ now: z.iso.datetime({ offset: true }) }) } },
+    async ({ body }) => {
+      clock.set(body.now);
+      await saveClockOffset(clock, stateStore);
+      return { now: clock.now() };
+    },
+  );
 
   api.post('/jobs/run', () =>
     runExclusively(async () => {

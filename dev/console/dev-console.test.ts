@@ -4,6 +4,7 @@ import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createAdjustableClock, restoreClockOffset } from '../adjustable-clock.ts';
 import { startDevConsole } from './dev-console.ts';
 
 const server = useTestServer();
@@ -69,4 +70,13 @@ test('a JSON content type without a body counts as no body', async () => {
 
 test('a company can be in Asia/Kolkata, which Intl lists under another name', async () => {
   expect((await client.post('/companies', { timeZone: 'Asia/Kolkata' })).status).toBe(200);
+});
+
+test('a new clock continues from the time that PUT /clock set', async () => {
+  await client.sendRequest('PUT', '/clock', { now: '2031-03-05T12:00:00Z' });
+  const clock = createAdjustableClock();
+
+  await restoreClockOffset(clock, server.stateStore);
+
+  expect(clock.now().toISOString()).toMatch(/^2031-03-05/);
 });

@@ -41,7 +41,7 @@ async function getPageState(server: DevServer, cardId: string | undefined) {
     transactions: cardId ? await listCardTransactions(server, cardId) : [],
     emails: smtpSink
       .listEmails()
-      .slice(0, 6)
+      .slice(0, MAX_LISTED_COUNT)
       .map(({ html, ...email }) => email),
   };
 }
@@ -52,6 +52,8 @@ export function registerPageRoutes(api: Api, server: DevServer): void {
     setHeaders: (reply) =>
       void reply.header('content-security-policy', "default-src 'self'; frame-ancestors 'none'"),
   });
+
+  api.get('/favicon.ico', (_request, reply) => reply.code(204).send());
 
   api.get('/state', { schema: { querystring: z.object({ cardId: idSchema.optional() }) } }, ({ query }) =>
     getPageState(server, query.cardId),

@@ -1,3 +1,4 @@
+import { restoreClockOffset } from '../adjustable-clock.ts';
 import { dropDatabase } from '../database.ts';
 import { startDevServer, type DevServer, type DevServerOptions } from '../dev-server.ts';
 import { seedDemo } from './seed-demo.ts';
@@ -20,5 +21,6 @@ export async function startDemoServer(options: DevServerOptions): Promise<DevSer
     await seedDemo(server);
     await server.stateStore.setValue('demo', 'complete');
   }
+  await restoreClockOffset(server.clock, server.stateStore);
   return server;
 }

@@ -8,6 +8,7 @@ import { createBrowserServices } from './browser-services';
 import { emulateFontScale } from './font-scale';
 import { PhoneFrame } from './PhoneFrame';
 import { PhoneScreen } from './PhoneScreen';
+import { subscribeToPushRelay } from './push-banner';
 import './preview.css';
 
 const MAX_PHONE_WIDTH = 500;
@@ -18,6 +19,8 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
   const fontScale = new URLSearchParams(window.location.search).get('fontScale');
   if (fontScale) emulateFontScale(Number(fontScale));
   const services = createBrowserServices();
+  const pushRelayUrl = process.env.EXPO_PUBLIC_PUSH_RELAY_URL;
+  if (pushRelayUrl) subscribeToPushRelay(services.push, pushRelayUrl);
   const storeSession = (tokens: VerifiedSession) => startSession(createRuntime(services), tokens);
   // Screenshot scripts control the fake services and skip the sign-in through these properties.
   Object.assign(window, { services, storeSession });

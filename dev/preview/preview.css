@@ -12,3 +12,32 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+#push-banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  padding: 14px 16px;
+  border-radius: 22px;
+  background: light-dark(#fff, #2b322e);
+  box-shadow: 0 8px 32px rgb(0 0 0 / 25%);
+  color: light-dark(#111714, #f1f4f0);
+  color-scheme: light dark;
+  font:
+    15px/1.3 Inter_400Regular,
+    system-ui;
+
+  p {
+    margin: 2px 0 10px;
+  }
+
+  button {
+    margin-right: 6px;
+    padding: 8px 14px;
+    border: 0;
+    border-radius: 18px;
+    background: light-dark(#ecede7, #414a45);
+    font: inherit;
+    cursor: pointer;
+  }
+}

@@ -3,19 +3,22 @@ import type { PushMessage, PushResult, PushSender } from '@corporate-card/server
 
 const MAX_STORED_PUSH_COUNT = 1_000;
 
-type SentPush = PushMessage & Pick<PushToken, 'platform' | 'token'>;
+export type SentPush = PushMessage & Pick<PushToken, 'platform' | 'token'>;
 
 /** Keeps the latest pushes in memory. */
 export class FakePushSender implements PushSender {
   isAvailable = true;
   readonly unregisteredTokens = new Set<string>();
+  readonly listeners = new Set<(push: SentPush) => void>();
   private readonly pushes: SentPush[] = [];
 
   sendPush({ platform, token }: PushToken, message: PushMessage): Promise<PushResult> {
     if (!this.isAvailable) return Promise.reject(new Error('The push service is unavailable'));
     if (this.unregisteredTokens.has(token)) return Promise.resolve({ status: 'unregistered' });
-    this.pushes.unshift({ ...message, platform, token });
+    const push = { ...message, platform, token };
+    this.pushes.unshift(push);
     this.pushes.splice(MAX_STORED_PUSH_COUNT);
+    for (const listener of this.listeners) listener(push);
     return Promise.resolve({ status: 'sent' });
   }
 

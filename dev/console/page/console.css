@@ -96,6 +96,11 @@ ul:empty::after {
   color: var(--secondary);
   content: 'Nothing yet.';
 }
+#emails {
+  max-height: 420px;
+  overflow-y: auto;
+}
+
 li {
   display: flex;
   flex-wrap: wrap;

@@ -39,7 +39,10 @@
               </select>
             </label>
             <label>Foreign currency <input name="originalCurrency" placeholder="USD" maxlength="3" /></label>
-            <label>Foreign minor units <input name="originalAmountMinor" type="number" min="1" /></label>
+            <label
+              >Foreign minor units
+              <input name="originalAmountMinor" type="number" min="1" placeholder="5000 for $50"
+            /></label>
             <div class="wide buttons">
               <button class="primary" value="/issuer/authorizations">Pay</button>
               <button value="/issuer/captures">Capture without authorization</button>
@@ -86,6 +89,10 @@
               <button type="button" id="run-jobs">Run due jobs</button>
               <small id="now"></small>
             </div>
+            <small class="wide">
+              The offset outlasts a restart. The apps keep this computer's date for labels such as “Today”;
+              open a later month in the web app with <samp>/month-end?month=YYYY-MM</samp>.
+            </small>
           </form>
         </section>
       </div>
