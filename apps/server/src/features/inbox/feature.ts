@@ -15,6 +15,7 @@ import { attachManually, undoAttachment } from './change-attachment.ts';
 import { getInboxItem, listInboxItems } from './inbox-items.ts';
 import { getInboxSummary } from './inbox-summary.ts';
 import { processReceipt } from './process-receipt.ts';
+import { returnReceiptToInbox } from './return-receipt.ts';
 
 const ITEM_SCHEMA = { params: idParamsSchema, response: { 200: inboxItemSchema } };
 
@@ -59,8 +60,14 @@ export const inboxFeature: Feature = {
     defineJob({
       name: 'attach-waiting-receipt',
       topic: transactionChangedTopic,
-      filter: ({ change }) => change !== 'declined' && change !== 'increment_declined',
+      filter: ({ change }) => change === 'authorized' || change === 'settled' || change === 'refunded',
       run: attachWaitingReceipt,
+    }),
+    defineJob({
+      name: 'return-receipt-to-inbox',
+      topic: transactionChangedTopic,
+      filter: ({ change }) => change === 'released',
+      run: returnReceiptToInbox,
     }),
   ],
 };

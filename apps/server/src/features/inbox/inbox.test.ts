@@ -186,6 +186,46 @@ describe('automatic attachment', () => {
   });
 });
 
+describe('a receipt whose hold is released', () => {
+  async function attachToHold() {
+    const payment = { amountMinor: 46_00, merchantName: 'TRATTORIA LUNA' };
+    const { issuerRef } = await server.issuer.simulateAuthorization(card, payment);
+    const { receipt } = await processReceipt();
+    return { issuerRef, receipt };
+  }
+
+  test('returns to the inbox', async () => {
+    const { issuerRef, receipt } = await attachToHold();
+
+    await server.issuer.simulateReversal(issuerRef);
+    await server.runJobs();
+
+    expect((await getItem(receipt.id)).state).toBe('unmatched');
+  });
+
+  test('moves to the payment that replaces the hold', async () => {
+    const { issuerRef, receipt } = await attachToHold();
+    const purchase = await createPurchase();
+    await server.runJobs();
+
+    await server.issuer.simulateReversal(issuerRef);
+    await server.runJobs();
+
+    expect((await getItem(receipt.id)).receipt.transactionId).toBe(purchase.id);
+  });
+
+  test('attaches again after a late capture', async () => {
+    const { issuerRef, receipt } = await attachToHold();
+    await server.issuer.simulateExpiry(issuerRef);
+    await server.runJobs();
+
+    await server.issuer.simulateCapture(issuerRef, { amountMinor: 46_00 });
+    await server.runJobs();
+
+    expect((await getItem(receipt.id)).state).toBe('attached');
+  });
+});
+
 describe('undo', () => {
   test('returns the receipt to the inbox and makes it missing again', async () => {
     const purchase = await createPurchase();

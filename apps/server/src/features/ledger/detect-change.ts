@@ -15,6 +15,7 @@ export function detectChange(
     return next.kind === 'refund' ? 'refunded' : 'settled';
   }
   if (next.status === 'declined' && previous?.status !== 'declined') return 'declined';
+  if (next.status === 'reversed' && previous?.status === 'pending') return 'released';
   if (next.status !== 'pending') return null;
   if (previous?.status !== 'pending') return 'authorized';
   return countDeclinedRequests(next) > countDeclinedRequests(previous) ? 'increment_declined' : null;

@@ -5,7 +5,7 @@ const transactionChangeSchema = z.object({
   transactionId: z.uuid(),
   holderId: z.uuid(),
   /** The state that the transaction entered. `settled` with isNew is a capture without a prior hold. */
-  change: z.enum(['authorized', 'declined', 'increment_declined', 'settled', 'refunded']),
+  change: z.enum(['authorized', 'declined', 'increment_declined', 'released', 'settled', 'refunded']),
   isNew: z.boolean(),
 });
 export type TransactionChange = z.infer<typeof transactionChangeSchema>;

@@ -82,6 +82,8 @@ function describeChange(
     case 'authorized':
     case 'settled':
       return transaction.declineReason ? null : describePayment(transaction);
+    case 'released':
+      return null;
     case 'refunded':
       return describeRefund(transaction);
     case 'declined':
@@ -96,6 +98,7 @@ function describeChange(
 
 /** The holder already knows of a settled payment whose authorization was announced. */
 export function requiresNotification({ change, isNew }: TransactionChange): boolean {
+  if (change === 'released') return false;
   return change !== 'settled' || isNew;
 }
 
