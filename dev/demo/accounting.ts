@@ -1,10 +1,11 @@
 import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
 import { updateAccountingSettingsSchema } from '@corporate-card/core/schemas/accounting';
+import { DAY_MS, HOUR_MS } from '@corporate-card/server/durations';
 import { createExport } from '@corporate-card/server/features/accounting/exports/create-export';
 import { updateAccountingSettings } from '@corporate-card/server/features/accounting/settings';
 import type { DevServer } from '../dev-server.ts';
 import type { DemoCompany } from './demo-company.ts';
-import { DAY_MS, HOUR_MS, type TimelineStep } from './timeline.ts';
+import type { TimelineStep } from './timeline.ts';
 
 const DATEV_SETTINGS = { exportTarget: 'datev', consultantNumber: 29098, clientNumber: 55003 };
 const EXPORT_DELAY_MS = 6 * DAY_MS + 9 * HOUR_MS;

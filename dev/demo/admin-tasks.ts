@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@corporate-card/server/durations';
 import { createRequest } from '@corporate-card/server/features/card-requests/create-request';
 import { getCard } from '@corporate-card/server/features/cards/card-queries';
 import { listTransactions } from '@corporate-card/server/features/transactions/list-transactions';
 import type { DevServer } from '../dev-server.ts';
 import { getDemoEmployee, type DemoCompany } from './demo-company.ts';
-import { HOUR_MS, type TimelineStep } from './timeline.ts';
+import type { TimelineStep } from './timeline.ts';
 
 const SHORTFALL_MINOR = 386_40;
 const REQUESTED_INCREASE_MINOR = 1_000_00;

@@ -4,12 +4,13 @@ import {
   getCashbackCreditDate,
   getStatementDueDate,
 } from '@corporate-card/core/periods';
+import { DAY_MS } from '@corporate-card/server/durations';
 import { creditDueCashback } from '@corporate-card/server/features/cashback/credit-cashback';
 import { recordRepayment } from '@corporate-card/server/features/operator/repayments';
 import { calculateStatements } from '@corporate-card/server/features/statements/statement-summaries';
 import type { DevServer } from '../dev-server.ts';
 import type { DemoCompany } from './demo-company.ts';
-import { DAY_MS, type TimelineStep } from './timeline.ts';
+import type { TimelineStep } from './timeline.ts';
 
 async function repayStatement(
   { context }: DevServer,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@corporate-card/server/durations';
 import { storeReceipt } from '@corporate-card/server/features/receipts/store-receipt';
 import type { DevServer } from '../dev-server.ts';
 import { getDemoEmployee, type DemoCompany } from './demo-company.ts';
 import { drawReceipt } from './draw-receipt.ts';
-import { DAY_MS } from './timeline.ts';
 
 /** The bill of yesterday's dinner. It lacks the tip of the charge, so the payment is only suggested. */
 export async function addDemoInboxReceipt({ context, clock }: DevServer, demo: DemoCompany): Promise<void> {

@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Category } from '@corporate-card/core/categories';
 import type { ServerContext } from '@corporate-card/server/context';
+import { DAY_MS } from '@corporate-card/server/durations';
 import { createStoragePath, getThumbnailPath } from '@corporate-card/server/features/receipts/receipt-files';
 import { recordReceiptChange } from '@corporate-card/server/features/receipts/transaction-edits';
 import { updateComment } from '@corporate-card/server/features/receipts/update-comment';
@@ -8,7 +9,7 @@ import pLimit from 'p-limit';
 import type { DevServer } from '../dev-server.ts';
 import type { DemoCompany } from './demo-company.ts';
 import { drawReceipt } from './draw-receipt.ts';
-import { DAY_MS, type TimelineStep } from './timeline.ts';
+import type { TimelineStep } from './timeline.ts';
 
 const UPLOAD_INTERVAL_MS = 7 * DAY_MS;
 const RECENT_PERIOD_MS = 3 * DAY_MS;

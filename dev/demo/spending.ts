@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { scaleAmount } from '@corporate-card/core/money';
+import { DAY_MS, HOUR_MS } from '@corporate-card/server/durations';
 import type { DevServer } from '../dev-server.ts';
 import type { SimulatedPayment } from '../issuer/issuer-simulator.ts';
 import type { Random } from '../seeded-random.ts';
 import { getDemoEmployee, type DemoCard, type DemoCompany } from './demo-company.ts';
-import { DAY_MS, HOUR_MS, type TimelineStep } from './timeline.ts';
+import type { TimelineStep } from './timeline.ts';
 
 interface DemoPayment extends SimulatedPayment {
   timeMs: number;

@@ -1,8 +1,5 @@
 import type { AdjustableClock } from '../adjustable-clock.ts';
 
-export const HOUR_MS = 60 * 60_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 export interface TimelineStep {
   timeMs: number;
   runStep: () => Promise<unknown>;

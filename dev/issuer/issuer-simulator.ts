@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { scaleAmount } from '@corporate-card/core/money';
 import type { Shipment } from '@corporate-card/core/schemas/cards';
 import type { Clock } from '@corporate-card/server/clock';
+import { DAY_MS } from '@corporate-card/server/durations';
 import { createNotFoundError, DomainError } from '@corporate-card/server/errors';
 import { sumAmounts } from '@corporate-card/server/features/ledger/payment';
 import type { IssuerCardholder } from '@corporate-card/server/integrations/card-issuer';
@@ -17,7 +18,7 @@ import type { StateStore } from '../state-store.ts';
 import { getIssuerCardId, type FakeCardIssuer } from './fake-card-issuer.ts';
 
 const DEFAULT_MCC = '5999';
-const DELIVERY_DURATION_MS = 3 * 24 * 60 * 60_000;
+const DELIVERY_DURATION_MS = 3 * DAY_MS;
 
 export interface SimulatedPayment {
   amountMinor: number;

@@ -1,6 +1,7 @@
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { startDevConsole } from '@corporate-card/dev/console/dev-console';
 import { createFixtureSession } from '@corporate-card/dev/fixtures';
+import { DAY_MS, HOUR_MS } from '@corporate-card/server/durations';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createCompletePurchase } from '../support/accounting/accounting-company.ts';
 import { readExtf, readZip } from '../support/accounting/export-readers.ts';
@@ -220,7 +221,7 @@ describe('sign-in', () => {
     const { admin } = await createTestCompany(server);
     const page = await openPage('/exports', { user: admin });
     await waitForHeading(page, 'No exports yet');
-    server.clock.set(new Date(Date.now() + 3_600_000));
+    server.clock.set(new Date(Date.now() + HOUR_MS));
 
     await page.getByRole('link', { name: 'Team' }).click();
 
@@ -270,7 +271,7 @@ describe('team', () => {
 
   test('marks an expired invitation until it is resent', async () => {
     const company = await createTestCompany(server);
-    server.clock.set(new Date(Date.now() - 8 * 24 * 3_600_000));
+    server.clock.set(new Date(Date.now() - 8 * DAY_MS));
     const { email } = await inviteTestEmployee(company);
     server.clock.reset();
     const page = await openPage('/team', { user: company.admin });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@corporate-card/server/durations';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { createTestCompany } from '../support/fixtures.ts';
@@ -15,7 +16,6 @@ import {
 } from '../support/onboarding.ts';
 import { useTestServer } from '../support/server.ts';
 
-const HOUR_MS = 3_600_000;
 const ACCEPTANCE = {
   password: NEW_PASSWORD,
   firstName: 'Tom',

@@ -10,11 +10,11 @@ export async function spawnDevServer({ port = 0 } = {}) {
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'corporate-card-storage-'));
   const server = await startServerProcess({ databaseUrl, storageDirectory }, { PORT: String(port) });
 
-  async function stop() {
+  async function stopServer() {
     await server.stop();
     await dropDatabase(databaseUrl);
     await rm(storageDirectory, { recursive: true, force: true });
   }
 
-  return { apiUrl: server.apiUrl, consoleUrl: server.consoleUrl, stop };
+  return { apiUrl: server.apiUrl, consoleUrl: server.consoleUrl, stop: stopServer };
 }

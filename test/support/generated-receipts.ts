@@ -22,17 +22,17 @@ export function createReceiptRows({
   time = '12:40',
 } = {}): string[][] {
   const netMinor = Math.round(totalMinor / 1.19);
-  const format = (amountMinor) => formatDecimal(amountMinor, ',');
+  const formatAmount = (amountMinor) => formatDecimal(amountMinor, ',');
   return [
     [merchantName],
     ['Hafenweg 12, 20457 Hamburg'],
     [`Datum ${date.split('-').toReversed().join('.')} ${time}`],
-    ['Tagesgericht', format(totalMinor - 2_50)],
+    ['Tagesgericht', formatAmount(totalMinor - 2_50)],
     ['Mineralwasser', '2,50'],
-    ['Summe EUR', format(totalMinor)],
-    ['Netto', format(netMinor)],
-    ['MwSt 19%', format(totalMinor - netMinor)],
-    ['Kartenzahlung', format(totalMinor)],
+    ['Summe EUR', formatAmount(totalMinor)],
+    ['Netto', formatAmount(netMinor)],
+    ['MwSt 19%', formatAmount(totalMinor - netMinor)],
+    ['Kartenzahlung', formatAmount(totalMinor)],
     ['Vielen Dank und auf Wiedersehen'],
   ];
 }

@@ -2,9 +2,6 @@ import { expect } from 'vitest';
 import { createHttpClient } from './http-client.ts';
 import type { TestServer } from './server.ts';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 export function advanceClock({ clock }: TestServer, durationMs: number) {
   clock.set(new Date(clock.now().getTime() + durationMs));
 }

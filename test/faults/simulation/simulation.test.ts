@@ -1,4 +1,5 @@
 import { createSeededRandom } from '@corporate-card/dev/seeded-random';
+import { HOUR_MS } from '@corporate-card/server/durations';
 import { creditDueCashback } from '@corporate-card/server/features/cashback/credit-cashback';
 import {
   calculateAvailableCredit,
@@ -87,7 +88,7 @@ beforeAll(async () => {
     await creditDueCashback(server.context);
   }
   for (const company of companies) company.expected = calculateExpectedTotals(company, payments, MONTHS);
-}, 60 * 60_000);
+}, HOUR_MS);
 
 beforeEach(() => server.clock.set(END_TIME));
 

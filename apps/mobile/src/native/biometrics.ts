@@ -39,7 +39,7 @@ async function getMethod(): Promise<BiometricMethod | null> {
   return hasFingerprint ? 'fingerprint' : 'face';
 }
 
-async function authenticate(texts: BiometricPromptTexts): Promise<BiometricResult> {
+async function authenticateUser(texts: BiometricPromptTexts): Promise<BiometricResult> {
   const result = await LocalAuthentication.authenticateAsync({
     promptMessage: texts.message,
     cancelLabel: texts.cancelLabel,
@@ -59,7 +59,7 @@ async function writeSecret(secret: string, texts: BiometricPromptTexts): Promise
   try {
     await deleteSecret();
     // Android prompts when it encrypts the entry. iOS creates an entry without a prompt.
-    const result = Platform.OS === 'ios' ? await authenticate(texts) : 'success';
+    const result = Platform.OS === 'ios' ? await authenticateUser(texts) : 'success';
     if (result !== 'success') return result;
     await SecureStore.setItemAsync(SECRET_KEY, secret, {
       ...KEYCHAIN_OPTIONS,
@@ -85,7 +85,7 @@ async function readSecret(texts: BiometricPromptTexts): Promise<SecretReadResult
 
 export const biometrics: BiometricsService = {
   getMethod,
-  authenticate,
+  authenticate: authenticateUser,
   writeSecret,
   readSecret,
   deleteSecret,

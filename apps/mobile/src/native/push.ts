@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
     }),
 });
 
-async function configure({ addReceiptLabel, channelNames }: PushTexts): Promise<void> {
+async function configureNotifications({ addReceiptLabel, channelNames }: PushTexts): Promise<void> {
   await Notifications.setNotificationCategoryAsync(ADD_RECEIPT_CATEGORY_ID, [
     {
       identifier: ADD_RECEIPT_ACTION_ID,
@@ -53,7 +53,7 @@ async function getToken(): Promise<PushTokenInput> {
 }
 
 export const push: PushService = {
-  configure,
+  configure: configureNotifications,
   getPermission: () => Notifications.getPermissionsAsync().then(convertPermission),
   requestPermission: () => Notifications.requestPermissionsAsync().then(convertPermission),
   getToken,

@@ -13,7 +13,7 @@ export const secureStorage: SecureStorageService = {
     return value === '' ? null : value;
   },
   setItem: (key, value) => SecureStore.setItem(key, value, KEYCHAIN_OPTIONS),
-  // SecureStore deletes asynchronously only, which could overtake a later setItem.
+  // SecureStore deletes asynchronously only, which could complete after a later setItem.
   removeItem: (key) => SecureStore.setItem(key, '', KEYCHAIN_OPTIONS),
 };
 

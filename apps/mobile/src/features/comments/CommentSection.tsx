@@ -15,7 +15,7 @@ import { useTextInputProps } from '../../ui/use-text-input-props';
 import { CommentStatus } from './CommentStatus';
 import { useCommentEditor } from './use-comment-editor';
 
-/** A draft that the export overtook. It can no longer be saved, but it can be copied. */
+/** A draft whose transaction was exported first. It can no longer be saved, but it can be copied. */
 function UnsavedDraft({ text, onDiscard }: { text: string; onDiscard: () => void }) {
   const { t } = useTranslation('comments');
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import { RADII } from '@corporate-card/core/design-tokens';
-import { Image } from 'expo-image';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { createStylesHook, FADE_DURATION_MS } from '../../ui/theme';
+import { createStylesHook } from '../../ui/theme';
+import { ThumbnailImage } from '../receipts/ThumbnailImage';
 import { useThumbnailUri } from '../receipts/use-receipt-image';
 
 const ASPECT_RATIO = 0.76;
@@ -13,18 +13,7 @@ export function ReceiptThumbnail({ receiptId, width }: { receiptId: string; widt
   const uri = useThumbnailUri(receiptId, undefined);
   return (
     <View aria-hidden style={[styles.frame, { width }]}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          contentFit="cover"
-          contentPosition="top"
-          cachePolicy="none"
-          transition={FADE_DURATION_MS}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Icon icon={ReceiptText} color="secondary" />
-      )}
+      {uri ? <ThumbnailImage uri={uri} /> : <Icon icon={ReceiptText} color="secondary" />}
     </View>
   );
 }

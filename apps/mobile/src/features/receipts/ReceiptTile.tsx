@@ -1,7 +1,6 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import type { Receipt } from '@corporate-card/core/schemas/receipts';
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -12,12 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { createStylesHook, FADE_DURATION_MS, useTheme } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { isFileErrorCode } from '../upload-queue/retry-policy';
 import type { QueuedReceipt, UploadState } from '../upload-queue/upload-store';
 import { useUploadQueue, useUploadState } from '../upload-queue/use-upload-queue';
+import { ThumbnailImage } from './ThumbnailImage';
 import { useThumbnailUri } from './use-receipt-image';
 import { useTileSize } from './use-tile-size';
 
@@ -103,16 +103,7 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
       {!uri && state === 'done' && (
         <Icon icon={formatLabel ? FileText : ImageIcon} size={24} color="secondary" />
       )}
-      {uri && (
-        <Image
-          source={{ uri }}
-          contentFit="cover"
-          contentPosition="top"
-          cachePolicy="none"
-          transition={FADE_DURATION_MS}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <ThumbnailImage uri={uri} />}
       <View style={styles.outline} />
       {state === 'done' ? (
         <View style={styles.check}>

@@ -148,7 +148,7 @@ describe('the upload queue', () => {
     expect((await getServerTransaction()).receipts).toHaveLength(1);
   });
 
-  test('sends a receipt to the inbox and says why when the export overtook it', async () => {
+  test('sends a receipt to the inbox and says why when its transaction was exported first', async () => {
     await queueReceiptOffline();
     await exportTransaction(company, transaction);
 
@@ -160,7 +160,7 @@ describe('the upload queue', () => {
     );
   });
 
-  test('keeps a comment as a draft when the export overtook it', async () => {
+  test('keeps a comment as a draft when its transaction was exported first', async () => {
     await startOnTransaction();
     await app.setNetworkMode('offline');
     await saveComment('Dinner with the design team');

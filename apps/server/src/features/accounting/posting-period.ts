@@ -1,8 +1,9 @@
 import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
+import { HOUR_MS } from '../../durations.ts';
 
 // Every UTC offset is a multiple of 15 minutes and at most 14 hours.
 const OFFSET_STEP_MS = 15 * 60_000;
-const MAX_OFFSET_MS = 14 * 60 * 60_000;
+const MAX_OFFSET_MS = 14 * HOUR_MS;
 
 /** Includes `start` and excludes `end`. */
 export interface PostingPeriod {

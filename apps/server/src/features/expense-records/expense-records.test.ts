@@ -7,6 +7,7 @@ import {
 } from '@corporate-card/test/support/receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../durations.ts';
 
 const server = useTestServer();
 
@@ -78,7 +79,7 @@ describe('a lost receipt declaration', () => {
   test('is returned again for a retry on the next day', async () => {
     const { holder, transaction } = await createPayment();
     const first = await putDeclaration(holder, transaction);
-    server.clock.set(new Date(Date.now() + 24 * 60 * 60_000));
+    server.clock.set(new Date(Date.now() + DAY_MS));
 
     const retry = await putDeclaration(holder, transaction, { id: first.body.id });
 

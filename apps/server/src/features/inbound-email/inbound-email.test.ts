@@ -4,6 +4,7 @@ import { createTestImage, createTestPdf, readReceiptText } from '@corporate-card
 import { useTestServer } from '@corporate-card/test/support/server';
 import nodemailer from 'nodemailer';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { HOUR_MS } from '../../durations.ts';
 import { consumeRateLimit, resetRateLimits } from '../rate-limits/rate-limit.ts';
 
 const server = useTestServer();
@@ -301,7 +302,7 @@ describe('delivery', () => {
 
   test('is deferred after 60 messages to one user in an hour', async () => {
     const { holder, deliver } = await createMailbox();
-    const limit = { name: 'inbound-email-recipient', maxCount: 60, windowMs: 60 * 60_000 };
+    const limit = { name: 'inbound-email-recipient', maxCount: 60, windowMs: HOUR_MS };
     await Promise.all(Array.from({ length: 60 }, () => consumeRateLimit(server.context, limit, holder.id)));
 
     await expect(deliver({ html: RECEIPT_HTML })).rejects.toMatchObject({ responseCode: 450 });

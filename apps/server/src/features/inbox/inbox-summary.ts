@@ -1,11 +1,12 @@
 import type { AutomaticMatch, InboxSummary } from '@corporate-card/core/schemas/inbox';
 import type { ServerContext } from '../../context.ts';
+import { DAY_MS } from '../../durations.ts';
 import type { Actor } from '../access/actor.ts';
 import { selectReceipts, toReceipt } from '../receipts/receipt-queries.ts';
 import { countInboxReceipts } from './extraction-queries.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
 
-const RECENT_MATCH_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const RECENT_MATCH_AGE_MS = 7 * DAY_MS;
 const MAX_RECENT_MATCH_COUNT = 20;
 
 async function listRecentMatches(

@@ -5,8 +5,9 @@ import {
   listCardTransactions,
 } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, DAY_MS, signInUser } from '@corporate-card/test/support/sign-in';
+import { advanceClock, signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../durations.ts';
 import { sendMissingReceiptReminders } from './missing-receipts.ts';
 import { notifyUser } from './notify-user.ts';
 

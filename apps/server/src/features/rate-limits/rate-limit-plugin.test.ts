@@ -1,6 +1,7 @@
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, MINUTE_MS } from '@corporate-card/test/support/sign-in';
+import { advanceClock } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
+import { MINUTE_MS } from '../../durations.ts';
 import { createApi } from '../../http/api.ts';
 import { registerRateLimits } from './rate-limit-plugin.ts';
 

@@ -2,14 +2,9 @@ import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { useTestServer } from '@corporate-card/test/support/server';
-import {
-  advanceClock,
-  countOutcomes,
-  DAY_MS,
-  MINUTE_MS,
-  signInUser,
-} from '@corporate-card/test/support/sign-in';
+import { advanceClock, countOutcomes, signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 
 const server = useTestServer();
 let holder;

@@ -1,15 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
-import {
-  advanceClock,
-  countOutcomes,
-  DAY_MS,
-  MINUTE_MS,
-  requestCode,
-  signInUser,
-} from '@corporate-card/test/support/sign-in';
+import { advanceClock, countOutcomes, requestCode, signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 
 const server = useTestServer();
 let holder;

@@ -31,7 +31,7 @@ function createArchiveSeries(batch: ExportBatch, options: ArchiveOptions) {
   let current: OpenArchive | null = null;
   let archiveCount = 0;
 
-  async function close(): Promise<void> {
+  async function closeArchive(): Promise<void> {
     if (!current) return;
     const index = options.createIndex?.(current.documents);
     if (index) await current.zipWriter.addFile(index.name, index.bytes);
@@ -48,7 +48,7 @@ function createArchiveSeries(batch: ExportBatch, options: ArchiveOptions) {
   async function addDocument(document: ArchivedBooking, files: ReceiptFile[]): Promise<void> {
     const sizeBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
     if (!current || !hasCapacity(current, sizeBytes)) {
-      await close();
+      await closeArchive();
       archiveCount++;
       const name = `${options.namePrefix}_${batch.name}_${archiveCount}.zip`;
       const zipWriter = createZipWriter(batch.createdAt, (content) => batch.saveFile(name, content));
@@ -59,7 +59,7 @@ function createArchiveSeries(batch: ExportBatch, options: ArchiveOptions) {
     current.sizeBytes += sizeBytes;
   }
 
-  return { addDocument, close, abort: async () => current?.zipWriter.abort() };
+  return { addDocument, close: closeArchive, abort: async () => current?.zipWriter.abort() };
 }
 
 /** Stores the receipts of a batch in as many ZIP files as the limits require. */

@@ -1,5 +1,6 @@
 import { addDays, getCalendarDate, getMonthOfDate } from '@corporate-card/core/periods';
 import type { ServerContext } from '../../../context.ts';
+import { DAY_MS } from '../../../durations.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
 import { publishTransactionChanges } from '../../receipts/transaction-edits.ts';
 import { getNextExportDate } from '../export-schedule.ts';
@@ -9,7 +10,7 @@ import { claimItems, lockAccountingSettings } from './claim-items.ts';
 import { exportBatchDueTopic } from './topics.ts';
 
 /** Leaves time to correct a comment or replace a receipt before the export locks them. */
-const EDIT_GRACE_PERIOD_MS = 3 * 24 * 60 * 60_000;
+const EDIT_GRACE_PERIOD_MS = 3 * DAY_MS;
 
 async function startExportIfDue(context: ServerContext, companyId: string, timeZone: string): Promise<void> {
   const now = context.clock.now();

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../../context.ts';
+import { DAY_MS } from '../../../durations.ts';
 import { createAccountingApi, type XeroAccountingApi } from '../../../integrations/xero/accounting-api.ts';
 import { XeroAuthorizationError } from '../../../integrations/xero/errors.ts';
 import { refreshTokens, type XeroTokens } from '../../../integrations/xero/identity-api.ts';
@@ -7,7 +8,7 @@ import { decryptTokens, encryptTokens } from './token-encryption.ts';
 
 const EXPIRY_MARGIN_SECONDS = 120;
 // Xero expires a refresh token that is unused for 60 days.
-const MAX_IDLE_MS = 30 * 24 * 60 * 60_000;
+const MAX_IDLE_MS = 30 * DAY_MS;
 
 export function getXeroSettings({ settings }: ServerContext): XeroSettings {
   if (!settings.xero) throw new XeroAuthorizationError('The server has no Xero credentials');

@@ -22,6 +22,15 @@ function dropResponse(pattern) {
   server.xero.faults.push({ type: 'timeout', pattern, onProcessed: (request) => request.socket.destroy() });
 }
 
+function rejectNextUpload() {
+  server.xero.faults.push({
+    type: 'error',
+    pattern: UPLOAD_REQUEST,
+    status: 400,
+    body: { Message: 'Rejected' },
+  });
+}
+
 async function createCompanyWithPurchase(payment = {}) {
   const company = await createXeroCompany(server);
   return { ...company, purchase: await createCompletePurchase(company, payment) };
@@ -250,12 +259,7 @@ describe('a fault at Xero', () => {
 
   test('sends only the receipt again after a rejected attachment', async () => {
     const company = await createCompanyWithPurchase();
-    server.xero.faults.push({
-      type: 'error',
-      pattern: UPLOAD_REQUEST,
-      status: 400,
-      body: { Message: 'Rejected' },
-    });
+    rejectNextUpload();
     const firstExport = await runExport(company);
 
     await runExport(company);
@@ -269,12 +273,7 @@ describe('a fault at Xero', () => {
 
   test('completes an item whose rejected receipt the admin attached in Xero', async () => {
     const company = await createCompanyWithPurchase();
-    server.xero.faults.push({
-      type: 'error',
-      pattern: UPLOAD_REQUEST,
-      status: 400,
-      body: { Message: 'Rejected' },
-    });
+    rejectNextUpload();
     await runExport(company);
     const { bankTransactions, attachments } = company.organisation;
     bankTransactions[0].HasAttachments = true;

@@ -1,9 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '../../../durations.ts';
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
 import { isDollarCurrency } from '../text/find-currency.ts';
 import { mentionsMerchant } from './merchant-match.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_TIP_RATIO = 0.3;
 
 export interface MatchCandidate {
