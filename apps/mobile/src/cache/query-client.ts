@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 60_000;
 const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
@@ -26,13 +26,14 @@ export function createQueryClient(hasRefetchedAll: () => boolean = () => true): 
 }
 
 /**
- * Refetches the active queries and marks the others as stale. `invalidateQueries` joins a query's first
- * request instead of restarting it, and that response can predate this call, so those run once more.
+ * Refetches the active queries whose key starts with `queryKey`, and marks the inactive ones as stale.
+ * `invalidateQueries` joins a query's first request instead of restarting it, and that response can
+ * predate this call, so those run once more.
  */
-export async function refetchQueries(queryClient: QueryClient): Promise<void> {
+export async function refetchQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
   const loadingQueries = queryClient
     .getQueryCache()
-    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
-  await queryClient.invalidateQueries();
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
   await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }

@@ -3,6 +3,7 @@ import type { LiveEvent } from '@corporate-card/core/live-events';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppLifecycleState } from '../app/use-app-lifecycle-state';
+import { refetchQueries } from '../cache/query-client';
 import type { Session } from '../session/session';
 import { useSession } from '../session/SessionContext';
 
@@ -18,7 +19,7 @@ function connectToLiveEvents(session: Session): () => void {
     isFirstAttempt = false;
     recordServerContact();
     if (event.type === 'ready') session.refetchAll();
-    if (event.type === 'invalidation') void queryClient.invalidateQueries({ queryKey: [event.topic] });
+    if (event.type === 'invalidation') void refetchQueries(queryClient, [event.topic]);
     for (const listener of session.liveEventListeners) listener(event);
   }
 

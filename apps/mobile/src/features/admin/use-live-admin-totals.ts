@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { refetchQueries } from '../../cache/query-client';
 import { useLiveEvent } from '../../live-events/use-live-event';
 import { useProfile } from '../../session/use-profile';
 import { EMPLOYEES_QUERY_KEY } from '../employees/use-employees';
@@ -19,15 +20,14 @@ export function useLiveAdminTotals(): void {
     if (!isAdmin || timerRef.current !== undefined) return;
     timerRef.current = setTimeout(() => {
       timerRef.current = undefined;
-      for (const queryKey of TOTALS_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+      for (const queryKey of TOTALS_QUERY_KEYS) void refetchQueries(queryClient, queryKey);
     }, REFETCH_DELAY_MS);
   }
 
   useLiveEvent('transaction', scheduleRefetch);
   useLiveEvent('card', scheduleRefetch);
   useLiveEvent('invalidation', ({ topic }) => {
-    if (topic === 'requests' || topic === 'cashback')
-      void queryClient.invalidateQueries({ queryKey: OVERVIEW_QUERY_KEY });
+    if (topic === 'requests' || topic === 'cashback') void refetchQueries(queryClient, OVERVIEW_QUERY_KEY);
   });
 
   useEffect(() => () => clearTimeout(timerRef.current), []);

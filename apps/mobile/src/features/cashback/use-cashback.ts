@@ -1,5 +1,6 @@
 import { getCashback } from '@corporate-card/core/client/cashback';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { refetchQueries } from '../../cache/query-client';
 import { useLiveEvent } from '../../live-events/use-live-event';
 import { useApi } from '../../session/SessionContext';
 
@@ -14,6 +15,6 @@ export function useCashback() {
 export function useLiveCashback(): void {
   const queryClient = useQueryClient();
   useLiveEvent('transaction', ({ transaction }) => {
-    if (transaction.settledAt !== null) void queryClient.invalidateQueries({ queryKey: CASHBACK_KEY });
+    if (transaction.settledAt !== null) void refetchQueries(queryClient, CASHBACK_KEY);
   });
 }

@@ -1,5 +1,6 @@
 import { getInboxSummary } from '@corporate-card/core/client/inbox';
 import { useRef, useState } from 'react';
+import { refetchQueries } from '../../cache/query-client';
 import { useLiveEvent } from '../../live-events/use-live-event';
 import { useSession } from '../../session/SessionContext';
 import { SUMMARY_KEY } from '../transactions/transaction-cache';
@@ -23,7 +24,7 @@ export function useLiveInbox(): void {
 
   useLiveEvent('invalidation', ({ topic }) => {
     if (topic !== 'inbox') return;
-    void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });
+    void refetchQueries(queryClient, SUMMARY_KEY);
     void announceNewMatch();
   });
 }

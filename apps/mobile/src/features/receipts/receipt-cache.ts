@@ -2,6 +2,7 @@ import { countReceipts } from '@corporate-card/core/expense-records';
 import type { Receipt } from '@corporate-card/core/schemas/receipts';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { QueryClient } from '@tanstack/react-query';
+import { refetchQueries } from '../../cache/query-client';
 import { getTransactionDetailKey, SUMMARY_KEY } from '../transactions/transaction-cache';
 
 /** Shows the change at once, then refetches what the server derives from it. */
@@ -11,8 +12,8 @@ function updateCachedReceipts(
   update: (receipts: Receipt[]) => Receipt[],
 ): void {
   if (transactionId === null) {
-    void queryClient.invalidateQueries({ queryKey: ['inbox'] });
-    void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });
+    void refetchQueries(queryClient, ['inbox']);
+    void refetchQueries(queryClient, SUMMARY_KEY);
     return;
   }
   const queryKey = getTransactionDetailKey(transactionId);
@@ -21,8 +22,8 @@ function updateCachedReceipts(
     const receipts = update(detail.receipts);
     return { ...detail, receipts, receiptCount: countReceipts(receipts) };
   });
-  void queryClient.invalidateQueries({ queryKey });
-  void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });
+  void refetchQueries(queryClient, queryKey);
+  void refetchQueries(queryClient, SUMMARY_KEY);
 }
 
 export function addReceiptToCache(queryClient: QueryClient, receipt: Receipt): void {

@@ -2,6 +2,7 @@ import { countReceipts } from '@corporate-card/core/expense-records';
 import type { Transaction, TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { truncatePages } from '../../cache/paging';
+import { refetchQueries } from '../../cache/query-client';
 import type { Session } from '../../session/session';
 import { matchesFilter, type FeedFilter } from './feed-filter';
 import { findTransaction, removeTransaction, upsertTransaction, type FeedPages } from './feed-pages';
@@ -69,7 +70,7 @@ function applyToDetail(queryClient: QueryClient, transaction: Transaction): void
   patchQuery<TransactionDetail>(queryClient, query, (detail) => ({ ...detail, ...transaction }));
   const receipts = queryClient.getQueryData<TransactionDetail>(queryKey)?.receipts;
   if (!receipts || countReceipts(receipts) !== transaction.receiptCount)
-    void queryClient.invalidateQueries({ queryKey });
+    void refetchQueries(queryClient, queryKey);
 }
 
 /** Writes a changed transaction into each cached feed and its detail. Other rows keep their identity. */
@@ -79,7 +80,7 @@ export function applyTransaction(session: Session, transaction: Transaction): vo
   applyToDetail(queryClient, transaction);
 
   const affectsMissingCount = transaction.holderId === userId && transaction.settledAt !== null;
-  if (affectsMissingCount) void queryClient.invalidateQueries({ queryKey: SUMMARY_KEY });
+  if (affectsMissingCount) void refetchQueries(queryClient, SUMMARY_KEY);
 }
 
 /** A refetch requests each loaded page in turn, so a long feed is cut to `pageCount` pages first. */
