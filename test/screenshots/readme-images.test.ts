@@ -46,17 +46,17 @@ describe.runIf(process.env.README_IMAGES)('the phone app', async () => {
     const addScreenshot = ({ image }) => images.push(image);
 
     const phone = await openPhone(PHONE, await getDemoUser(server, 'Lena'), addScreenshot);
-    await phone.capture('Home');
+    await phone.captureScreen('Home');
     await phone.openTab('transactions');
-    await phone.capture('Transactions');
+    await phone.captureScreen('Transactions');
     await phone.press(/^Taxi Hamburg/);
-    await phone.capture('TransactionDetail');
+    await phone.captureScreen('TransactionDetail');
     const adminPhone = await openPhone(PHONE, await getDemoUser(server, 'Mara'), addScreenshot);
     await adminPhone.openTab('cashback');
-    await adminPhone.capture('Cashback');
+    await adminPhone.captureScreen('Cashback');
     await adminPhone.page.emulateMedia({ colorScheme: 'dark' });
     await adminPhone.openTab('admin');
-    await adminPhone.capture('Admin');
+    await adminPhone.captureScreen('Admin');
 
     const size = await writeImage('phone.png', images, { width: 468, height: 1013, radius: 54, gap: 36 });
     expect(size).toBeLessThan(MAX_IMAGE_BYTES);

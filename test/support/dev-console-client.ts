@@ -42,7 +42,7 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     await callConsole('PUT', '/issuer/availability', { mode });
   }
 
-  function authorize(card, payment = {}) {
+  function authorizePayment(card, payment = {}) {
     const defaults = { cardId: card.id, amountMinor: 12_50, merchantName: 'Café Einstein' };
     return callConsole('POST', '/issuer/authorizations', { ...defaults, ...payment });
   }
@@ -54,7 +54,7 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     createTokens,
     setClock,
     setIssuerAvailability,
-    authorize,
+    authorizePayment,
     runJobs: () => callConsole('POST', '/jobs/run', {}),
     async createCompany(options = {}) {
       const company = await callConsole('POST', '/companies', options);
@@ -67,7 +67,7 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     },
     /** Authorizes and captures a payment, and returns the settled transaction. */
     async settlePurchase(company, card, payment = {}) {
-      const { issuerRef } = await authorize(card, payment);
+      const { issuerRef } = await authorizePayment(card, payment);
       await callConsole('POST', `/issuer/authorizations/${issuerRef}/capture`, {});
       const page = await callApi(company.admin, 'GET', `/transactions?scope=company&cardId=${card.id}`);
       return page.items.find((transaction) => transaction.issuerRef === issuerRef);

@@ -16,58 +16,58 @@ async function openEmployee(phone, firstName) {
 
 export async function tourAdminTab({ server, startApp }) {
   const phone = await openAdminTab(startApp, await getDemoUser(server, 'Mara'));
-  await phone.capture('Admin');
+  await phone.captureScreen('Admin');
   await phone.press('admin:missingReceipts');
-  await phone.capture('CompanyMissingReceipts');
+  await phone.captureScreen('CompanyMissingReceipts');
   await phone.goBack();
   await phone.press('admin:requests');
-  await phone.capture('CompanyRequests');
+  await phone.captureScreen('CompanyRequests');
   await phone.press(/^Priya/);
-  await phone.capture('RequestDecision', 'higher limit');
-  await phone.scroll();
-  await phone.capture('RequestDecision', 'end');
+  await phone.captureScreen('RequestDecision', 'higher limit');
+  await phone.scrollContent();
+  await phone.captureScreen('RequestDecision', 'end');
   await phone.restart();
   await phone.openTab('admin');
   await phone.press('admin:requests');
   await phone.press(/^Sofia/);
-  await phone.capture('RequestDecision', 'new card');
+  await phone.captureScreen('RequestDecision', 'new card');
   await phone.restart();
   await phone.openTab('admin');
   await phone.press('admin:companyFeed', 'radio');
-  await phone.scroll(300);
-  await phone.capture('Admin', 'company feed');
+  await phone.scrollContent(300);
+  await phone.captureScreen('Admin', 'company feed');
   await phone.press('admin:employees', 'radio');
   await phone.fill('employees:search', 'Zeppelin');
   await phone.waitForText('employees:noMatches.title');
-  await phone.scroll();
-  await phone.capture('Admin', 'no results');
+  await phone.scrollContent();
+  await phone.captureScreen('Admin', 'no results');
 }
 
 export async function tourEmployees({ server, startApp }) {
   const phone = await openAdminTab(startApp, await getDemoUser(server, 'Mara'));
   await openEmployee(phone, 'Jonas');
-  await phone.capture('EmployeeDetail');
-  await phone.scroll();
-  await phone.capture('EmployeeDetail', 'end');
+  await phone.captureScreen('EmployeeDetail');
+  await phone.scrollContent();
+  await phone.captureScreen('EmployeeDetail', 'end');
   await phone.press('employees:disable.action');
-  await phone.capture('Prompt', 'disable employee');
+  await phone.captureScreen('Prompt', 'disable employee');
   await phone.press('general:cancel');
   await phone.press('general:tabs.transactions');
-  await phone.capture('EmployeeTransactions');
+  await phone.captureScreen('EmployeeTransactions');
   await phone.goBack();
   await phone.goBack();
   await openEmployee(phone, 'Tom');
-  await phone.capture('EmployeeDetail', 'invited');
+  await phone.captureScreen('EmployeeDetail', 'invited');
   await phone.goBack();
   await phone.waitUntilIdle();
   await phone.press('employees:invite.title');
-  await phone.capture('InviteEmployees');
+  await phone.captureScreen('InviteEmployees');
   await phone.fill('employees:invite.addresses', 'Ida Berg <ida@nordlicht.example>, lena@nordlicht');
   await phone.press('employees:invite.submit');
-  await phone.capture('InviteEmployees', 'field error');
+  await phone.captureScreen('InviteEmployees', 'field error');
   await phone.fill('employees:invite.addresses', 'lena@nordlicht.example, tom@nordlicht.example');
   await phone.press('employees:invite.submit');
-  await phone.capture('InviteEmployees', 'results');
+  await phone.captureScreen('InviteEmployees', 'results');
 }
 
 export async function tourIssueCard({ server, startApp }) {
@@ -75,25 +75,25 @@ export async function tourIssueCard({ server, startApp }) {
   const phone = await openAdminTab(startApp, company.admin);
   await phone.press('issueCard:title');
   await phone.press('issueCard:submit.virtual');
-  await phone.capture('IssueCard', 'field errors');
+  await phone.captureScreen('IssueCard', 'field errors');
   await phone.press('issueCard:holder');
-  await phone.capture('ChooseHolder');
+  await phone.captureScreen('ChooseHolder');
   await phone.press(/^Aylin/);
-  await phone.capture('IssueCard', 'virtual');
+  await phone.captureScreen('IssueCard', 'virtual');
   await phone.fill('issueCard:limit', '1500');
   await phone.captureWithKeyboard('IssueCard');
   await phone.press('ui:cardTypes.physical', 'radio');
-  await phone.scroll();
-  await phone.capture('IssueCard', 'physical');
+  await phone.scrollContent();
+  await phone.captureScreen('IssueCard', 'physical');
   await phone.press('forms:address.country');
   await phone.press(/^(United States|Vereinigte Staaten)/, 'radio');
   await phone.waitUntilIdle();
   await phone.press('issueCard:submit.physical');
-  await phone.scroll();
-  await phone.capture('IssueCard', 'US address without state');
+  await phone.scrollContent();
+  await phone.captureScreen('IssueCard', 'US address without state');
   await phone.fill('forms:address.state', 'New York');
   await phone.press('issueCard:submit.physical');
-  await phone.capture('Admin', 'card issued');
+  await phone.captureScreen('Admin', 'card issued');
 }
 
 export async function tourDecidedRequest({ server, startApp }) {
@@ -115,13 +115,13 @@ export async function tourDecidedRequest({ server, startApp }) {
   await phone.openTab('admin');
   await phone.press('admin:requests');
   await phone.press('requestDecisions:states.closed', 'radio');
-  await phone.capture('CompanyRequests', 'decided');
+  await phone.captureScreen('CompanyRequests', 'decided');
   await phone.press(/^Lena/);
-  await phone.capture('RequestDecision', 'rejected');
+  await phone.captureScreen('RequestDecision', 'rejected');
 
   phone = await startApp(company.holder);
   await phone.press('ui:cardTitles.virtual');
-  await phone.capture('CardDetail', 'request rejected');
+  await phone.captureScreen('CardDetail', 'request rejected');
 }
 
 export async function tourCardAdministration({ server, startApp }) {
@@ -132,27 +132,27 @@ export async function tourCardAdministration({ server, startApp }) {
   const phone = await openAdminTab(startApp, company.admin);
   await phone.press(/^Lena/);
   await phone.press(/^Marketing/);
-  await phone.capture('CardDetail', 'as an admin');
+  await phone.captureScreen('CardDetail', 'as an admin');
   await phone.press('cardAdmin:limit.title');
-  await phone.capture('EditLimit');
+  await phone.captureScreen('EditLimit');
   await phone.fill('cardAdmin:limit.labels.permanent', '500');
-  await phone.capture('EditLimit', 'below the spend');
+  await phone.captureScreen('EditLimit', 'below the spend');
   await phone.close();
   await phone.press('forms:discard.confirm');
   await phone.press('cards:rules.title');
   await phone.press('cardAdmin:rules.hasMaximum', 'switch');
   await phone.press('cardAdmin:rules.isRestricted', 'switch');
-  await phone.capture('EditRules');
+  await phone.captureScreen('EditRules');
   await phone.close();
   await phone.press('forms:discard.confirm');
   await phone.press('cards:lock.lock');
-  await phone.capture('AdminLock');
+  await phone.captureScreen('AdminLock');
   await phone.press('cardAdmin:lock.confirm');
   await phone.press('cardAdmin:history.title');
-  await phone.capture('CardHistory');
+  await phone.captureScreen('CardHistory');
   await phone.goBack();
   await phone.press('cardAdmin:terminate.action');
-  await phone.capture('TerminateCard');
+  await phone.captureScreen('TerminateCard');
 }
 
 export async function tourInactiveAccounts({ server, startApp }) {
@@ -161,9 +161,9 @@ export async function tourInactiveAccounts({ server, startApp }) {
   await company.admin.patch(`/employees/${company.holder.id}`, { status: 'disabled' });
   let phone = await openAdminTab(startApp, company.admin);
   await phone.press(/^Lena/);
-  await phone.capture('EmployeeDetail', 'disabled');
+  await phone.captureScreen('EmployeeDetail', 'disabled');
 
   const { admin } = await createTestCompany(server, { status: 'under_review', cardholderCount: 0 });
   phone = await openAdminTab(startApp, admin);
-  await phone.capture('Admin', 'under review');
+  await phone.captureScreen('Admin', 'under review');
 }

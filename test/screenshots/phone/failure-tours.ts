@@ -7,7 +7,7 @@ const TABS = { Home: 'home', Transactions: 'transactions', Cashback: 'cashback',
 async function captureTabs(phone, state) {
   for (const [routeName, tabName] of Object.entries(TABS)) {
     await phone.openTab(tabName);
-    await phone.capture(routeName, state);
+    await phone.captureScreen(routeName, state);
   }
 }
 
@@ -35,7 +35,7 @@ export async function tourLoadingAndErrors({ server, startApp }) {
   await phone.restart();
   await phone.openTab('cashback');
   await phone.waitForText('general:crash.title');
-  await phone.capture('Recovery');
+  await phone.captureScreen('Recovery');
 }
 
 export async function tourOffline({ server, startApp }) {
@@ -43,17 +43,17 @@ export async function tourOffline({ server, startApp }) {
   await phone.press('ui:cardTitles.physical');
   await phone.waitUntilIdle();
   await phone.setOffline(true);
-  await phone.capture('CardDetail', 'offline');
+  await phone.captureScreen('CardDetail', 'offline');
   await phone.goBack();
-  await phone.capture('Home', 'offline');
+  await phone.captureScreen('Home', 'offline');
   await phone.openTab('transactions');
-  await phone.capture('Transactions', 'offline');
+  await phone.captureScreen('Transactions', 'offline');
   await phone.openTab('cashback');
   await phone.waitForHeading('ui:offline.title');
-  await phone.capture('Cashback', 'offline without data');
+  await phone.captureScreen('Cashback', 'offline without data');
   await phone.openTab('admin');
   await phone.waitForHeading('ui:offline.title');
-  await phone.capture('Admin', 'offline without data');
+  await phone.captureScreen('Admin', 'offline without data');
 }
 
 export async function tourIssuerOutage({ server, startApp }) {
@@ -64,10 +64,10 @@ export async function tourIssuerOutage({ server, startApp }) {
   await phone.waitUntilIdle();
   server.cardIssuer.availability = 'unreachable';
   await phone.press('cards:lock.lock');
-  await phone.capture('CardDetail', 'issuer unavailable');
+  await phone.captureScreen('CardDetail', 'issuer unavailable');
 
   phone = await startApp(company.admin);
   await phone.openTab('admin');
   await phone.press('issueCard:title');
-  await phone.capture('IssueCard', 'disabled with its reason');
+  await phone.captureScreen('IssueCard', 'disabled with its reason');
 }

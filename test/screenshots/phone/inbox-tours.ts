@@ -21,25 +21,25 @@ export async function tourInbox({ server, startApp }) {
   for (const content of contents) receiptIds.push(await storeInboxReceipt(server, company.holder, content));
 
   const phone = await startApp(company.holder);
-  await phone.capture('Home', 'receipts in the inbox');
+  await phone.captureScreen('Home', 'receipts in the inbox');
   await phone.press('inbox:banner');
-  await phone.capture('Inbox', 'reading');
+  await phone.captureScreen('Inbox', 'reading');
   // Running all jobs would also read the receipts of the other tours.
   for (const receiptId of receiptIds) await processReceipt(server.context, receiptId);
   await phone.waitForHeading('inbox:recentMatches');
-  await phone.capture('Inbox', 'attached automatically');
-  await phone.scroll();
-  await phone.capture('Inbox', 'end');
+  await phone.captureScreen('Inbox', 'attached automatically');
+  await phone.scrollContent();
+  await phone.captureScreen('Inbox', 'end');
   await phone.press(/^Trattoria Luna/);
-  await phone.capture('InboxItem', 'suggestions');
+  await phone.captureScreen('InboxItem', 'suggestions');
   await phone.goBack();
   await phone.press('inbox:receipt');
-  await phone.capture('InboxItem', 'unreadable');
+  await phone.captureScreen('InboxItem', 'unreadable');
   await phone.goBack();
   await phone.press(/^Bäckerei/);
-  await phone.capture('InboxItem', 'no payment yet');
+  await phone.captureScreen('InboxItem', 'no payment yet');
   await phone.press('inbox:choose');
-  await phone.capture('ChooseTransaction');
+  await phone.captureScreen('ChooseTransaction');
 }
 
 export async function tourExpenseRecords({ server, startApp }) {
@@ -48,19 +48,19 @@ export async function tourExpenseRecords({ server, startApp }) {
   const phone = await startApp(company.holder);
   await phone.press(/^Trattoria Luna/);
   await phone.press('expenseRecords:meal.title');
-  await phone.capture('BusinessMeal');
+  await phone.captureScreen('BusinessMeal');
   await phone.press('expenseRecords:meal.save');
-  await phone.capture('BusinessMeal', 'field errors');
+  await phone.captureScreen('BusinessMeal', 'field errors');
   await phone.close();
   await phone.press('expenseRecords:declaration.title');
-  await phone.capture('LostReceipt');
+  await phone.captureScreen('LostReceipt');
   await phone.fill('expenseRecords:declaration.description', 'Lunch at the trade fair');
   await phone.fill('expenseRecords:declaration.address', 'Hafenweg 3, Hamburg');
   await phone.captureWithKeyboard('LostReceipt');
   await phone.press('expenseRecords:declaration.save');
-  await phone.capture('TransactionDetail', 'declaration');
+  await phone.captureScreen('TransactionDetail', 'declaration');
   await phone.page.evaluate((userId) => {
     globalThis.services.push.emitResponse({ data: { userId, target: { type: 'inbox' } } });
   }, company.holder.id);
-  await phone.capture('Inbox', 'empty');
+  await phone.captureScreen('Inbox', 'empty');
 }

@@ -48,7 +48,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
   }
 
   /** `screenName` is the expected route, or any name for a screen outside the navigators. */
-  async function capture(screenName, state = '') {
+  async function captureScreen(screenName, state = '') {
     await waitUntilIdle();
     const routeName = await page.evaluate(findVisibleRouteName);
     if (routeName !== null && routeName !== screenName) {
@@ -59,7 +59,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     await page.getByRole('alert').evaluateAll((alerts) => alerts.forEach((alert) => alert.click()));
   }
 
-  async function scroll(distance = 10_000) {
+  async function scrollContent(distance = 10_000) {
     await waitUntilIdle();
     const { width, height } = page.viewportSize();
     await page.mouse.move(width / 2, height / 2);
@@ -68,8 +68,8 @@ export function createPhoneDriver(page, locale, addScreenshot) {
 
   return {
     page,
-    capture,
-    scroll,
+    captureScreen,
+    scrollContent,
     waitUntilIdle,
     press: (text, role = 'button') => findByRole(role, text).click(),
     openTab: (name) => findByRole('tab', `general:tabs.${name}`).click(),
@@ -99,7 +99,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
       await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
       await waitUntilIdle();
       await page.evaluate('document.activeElement.scrollIntoView({ block: "nearest" })');
-      await capture(routeName, 'keyboard');
+      await captureScreen(routeName, 'keyboard');
       await page.setViewportSize(viewport);
     },
   };

@@ -34,46 +34,46 @@ async function openMissingReceipts({ server, startApp }) {
 
 export async function tourReceipts(tourContext) {
   const phone = await openMissingReceipts(tourContext);
-  await phone.capture('MissingReceipts');
+  await phone.captureScreen('MissingReceipts');
   await phone.press(/^Trattoria/);
   await phone.press('receipts:addReceipt');
-  await phone.capture('AddReceipt');
+  await phone.captureScreen('AddReceipt');
   await phone.pickFile('receipts:sources.camera', await createPhoto(0));
   await phone.fill('comments:title', 'Dinner after the workshop with the design team.');
   await phone.captureWithKeyboard('TransactionDetail');
   await phone.press('comments:save');
   await addReceipt(phone, 'document', await createDocument({ pageCount: 3 }));
-  await phone.capture('TransactionDetail', 'photo and PDF');
+  await phone.captureScreen('TransactionDetail', 'photo and PDF');
   await phone.press(/^(Receipt|Beleg) 1,/);
-  await phone.capture('ReceiptViewer', 'photo');
+  await phone.captureScreen('ReceiptViewer', 'photo');
   await phone.press('receipts:viewer.delete');
-  await phone.capture('Prompt', 'delete receipt');
+  await phone.captureScreen('Prompt', 'delete receipt');
   await phone.press('general:cancel');
   await phone.close();
   await phone.press(/^(Receipt|Beleg) 2,/);
-  await phone.capture('ReceiptViewer', 'PDF');
+  await phone.captureScreen('ReceiptViewer', 'PDF');
   await phone.close();
   for (const variant of [1, 2, 3]) await addReceipt(phone, 'camera', await createPhoto(variant));
-  await phone.capture('TransactionDetail', 'five of five');
+  await phone.captureScreen('TransactionDetail', 'five of five');
   await phone.goBack();
   await phone.pickFile('transactions:row.photographReceipt', await createPhoto(1));
   await phone.waitForText('receipts:missing.emptyTitle');
-  await phone.capture('MissingReceipts', 'empty');
+  await phone.captureScreen('MissingReceipts', 'empty');
 }
 
 export async function tourUploadQueue(tourContext) {
   const phone = await openMissingReceipts(tourContext);
   await phone.press(/^Trattoria/);
   await addReceipt(phone, 'document', await createDocument({ encryption: { userPassword: 'secret' } }));
-  await phone.capture('TransactionDetail', 'not accepted');
+  await phone.captureScreen('TransactionDetail', 'not accepted');
   await phone.press('receipts:failure.remove');
   await phone.setOffline(true);
   await addReceipt(phone, 'camera', await createPhoto(0));
-  await phone.capture('TransactionDetail', 'queued');
+  await phone.captureScreen('TransactionDetail', 'queued');
   await phone.stallRequests(UPLOAD_URL_PATTERN);
   await phone.setOffline(false);
   await phone.waitForText('uploads:states.uploading');
-  await phone.capture('TransactionDetail', 'uploading');
+  await phone.captureScreen('TransactionDetail', 'uploading');
 
   await phone.failRequests(UPLOAD_URL_PATTERN);
   await phone.page.clock.install();
@@ -88,13 +88,13 @@ export async function tourUploadQueue(tourContext) {
     await phone.page.clock.fastForward(30_000);
     await phone.waitUntilIdle();
   }
-  await phone.capture('TransactionDetail', 'failed');
+  await phone.captureScreen('TransactionDetail', 'failed');
   await phone.page.evaluate('services.filePicker.denyPermission("camera")');
   await phone.press('receipts:addReceipt');
   await phone.press('receipts:sources.camera');
-  await phone.capture('AddReceipt', 'permission denied');
+  await phone.captureScreen('AddReceipt', 'permission denied');
   await phone.restart();
   await phone.press(/settings|Einstellungen/i);
   await phone.press('settings:signOut.action');
-  await phone.capture('SignOutWithUploads');
+  await phone.captureScreen('SignOutWithUploads');
 }

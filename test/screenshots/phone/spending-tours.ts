@@ -4,68 +4,72 @@ import { getDemoUser } from '../demo-data.ts';
 
 async function captureTransaction(phone, merchantPattern, state) {
   await phone.press(merchantPattern);
-  await phone.capture('TransactionDetail', state);
+  await phone.captureScreen('TransactionDetail', state);
   await phone.goBack();
 }
 
 export async function tourSpending({ server, startApp }) {
   const phone = await startApp(await getDemoUser(server, 'Lena'));
-  await phone.capture('Home');
-  await phone.scroll();
-  await phone.capture('Home', 'end');
+  await phone.captureScreen('Home');
+  await phone.scrollContent();
+  await phone.captureScreen('Home', 'end');
   await phone.openTab('transactions');
-  await phone.capture('Transactions');
+  await phone.captureScreen('Transactions');
   await phone.press('transactions:filters.status');
-  await phone.capture('Prompt', 'status filter');
+  await phone.captureScreen('Prompt', 'status filter');
   await phone.dismissSheet();
   await phone.fill('transactions:search', 'Zeppelin');
   await phone.waitForText('transactions:noMatches.title');
-  await phone.capture('Transactions', 'no results');
+  await phone.captureScreen('Transactions', 'no results');
   await phone.openTab('cashback');
-  await phone.capture('Cashback');
-  await phone.scroll();
-  await phone.capture('Cashback', 'end');
+  await phone.captureScreen('Cashback');
+  await phone.scrollContent();
+  await phone.captureScreen('Cashback', 'end');
   await phone.press('perks:title');
-  await phone.capture('Perks');
+  await phone.captureScreen('Perks');
   await phone.press(/, .*, /);
-  await phone.capture('PerkDetail');
+  await phone.captureScreen('PerkDetail');
 }
 
 export async function tourTransactionStates({ server, startApp }) {
   const { issuer } = server;
   const company = await createTestCompany(server);
   const card = await createTestCard(company, { monthlyLimitMinor: 1_000_00 });
-  const purchase = (payment) => createTestPurchase(company, card, payment);
-  const authorize = (payment) => issuer.simulateAuthorization(card, payment);
+  const createPurchase = (payment) => createTestPurchase(company, card, payment);
+  const authorizePayment = (payment) => issuer.simulateAuthorization(card, payment);
 
-  const train = await purchase({ merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 });
+  const train = await createPurchase({ merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 });
   await exportTestTransaction(server, train);
   const dollars = { originalAmountMinor: 48_00, originalCurrency: 'USD' };
-  await purchase({ merchantName: 'Typeface Studio', mcc: '5734', amountMinor: 44_00, ...dollars });
-  const dinner = await authorize({ merchantName: 'Trattoria Sole', mcc: '5812', amountMinor: 130_00 });
+  await createPurchase({ merchantName: 'Typeface Studio', mcc: '5734', amountMinor: 44_00, ...dollars });
+  const dinner = await authorizePayment({ merchantName: 'Trattoria Sole', mcc: '5812', amountMinor: 130_00 });
   await issuer.simulateCapture(dinner.issuerRef, { amountMinor: 142_50 });
   await issuer.simulateRefund(card, { merchantName: 'Büro Meister', mcc: '5943', amountMinor: 34_90 });
-  const deposit = await authorize({ merchantName: 'Mietwagen Nord', mcc: '7512', amountMinor: 300_00 });
+  const deposit = await authorizePayment({
+    merchantName: 'Mietwagen Nord',
+    mcc: '7512',
+    amountMinor: 300_00,
+  });
   await issuer.simulateReversal(deposit.issuerRef);
-  await authorize({ merchantName: 'Hotel Alsterblick', mcc: '7011', amountMinor: 268_00 });
-  await authorize({ merchantName: 'Render Cloud', mcc: '7372', amountMinor: 620_00 });
+  await authorizePayment({ merchantName: 'Hotel Alsterblick', mcc: '7011', amountMinor: 268_00 });
+  await authorizePayment({ merchantName: 'Render Cloud', mcc: '7372', amountMinor: 620_00 });
 
   const phone = await startApp(company.holder);
   await phone.openTab('transactions');
-  await phone.capture('Transactions', 'each status');
+  await phone.captureScreen('Transactions', 'each status');
   await captureTransaction(phone, /^Hotel/, 'pending');
   await captureTransaction(phone, /^Mietwagen/, 'reversed');
   await captureTransaction(phone, /^Büro/, 'refund');
   await captureTransaction(phone, /^Trattoria/, 'settled');
   await captureTransaction(phone, /^Typeface/, 'foreign currency');
   await captureTransaction(phone, /^Deutsche/, 'exported');
-  await phone.scroll(-10_000);
+  await phone.scrollContent(-10_000);
   await phone.press(/^Render/);
-  await phone.capture('TransactionDetail', 'declined');
+  await phone.captureScreen('TransactionDetail', 'declined');
   await phone.press('holderRequests:limit.title');
-  await phone.capture('RequestLimit', 'after a decline');
+  await phone.captureScreen('RequestLimit', 'after a decline');
   await phone.press('holderRequests:send');
-  await phone.capture('TransactionDetail', 'request sent');
+  await phone.captureScreen('TransactionDetail', 'request sent');
 }
 
 export async function tourLongValues({ server, startApp }) {
@@ -85,49 +89,49 @@ export async function tourLongValues({ server, startApp }) {
   });
 
   let phone = await startApp(company.holder);
-  await phone.capture('Home', 'over the limit');
+  await phone.captureScreen('Home', 'over the limit');
   await captureTransaction(phone, /^Donau/, 'long values');
   await phone.press('ui:cardTitles.virtual');
-  await phone.capture('CardDetail', 'over the limit');
+  await phone.captureScreen('CardDetail', 'over the limit');
   await phone.goBack();
   await phone.openTab('transactions');
-  await phone.capture('Transactions', 'long values');
+  await phone.captureScreen('Transactions', 'long values');
   await phone.press(/^Internationale/);
-  await phone.capture('TransactionDetail', 'long name');
+  await phone.captureScreen('TransactionDetail', 'long name');
   await phone.goBack();
   await phone.openTab('cashback');
-  await phone.capture('Cashback', 'long values');
+  await phone.captureScreen('Cashback', 'long values');
 
   phone = await startApp(company.admin);
   await phone.openTab('admin');
-  await phone.capture('Admin', 'long values');
+  await phone.captureScreen('Admin', 'long values');
   await phone.press(/^Maximiliane/);
-  await phone.capture('EmployeeDetail', 'long values');
+  await phone.captureScreen('EmployeeDetail', 'long values');
 }
 
 export async function tourEmptyStates({ server, startApp }) {
   const company = await createTestCompany(server);
   let phone = await startApp(company.holder);
-  await phone.capture('Home', 'no cards');
+  await phone.captureScreen('Home', 'no cards');
   await phone.press('holderRequests:card.title');
-  await phone.capture('RequestCard');
+  await phone.captureScreen('RequestCard');
   await phone.press('holderRequests:send');
-  await phone.capture('Home', 'card requested');
+  await phone.captureScreen('Home', 'card requested');
   await phone.openTab('transactions');
-  await phone.capture('Transactions', 'empty');
+  await phone.captureScreen('Transactions', 'empty');
   await phone.openTab('cashback');
-  await phone.capture('Cashback', 'empty');
+  await phone.captureScreen('Cashback', 'empty');
   await createTestCard(company);
   await phone.openTab('home');
-  await phone.capture('Home', 'no transactions');
+  await phone.captureScreen('Home', 'no transactions');
 
   phone = await startApp((await createTestCompany(server, { cardholderCount: 0 })).admin);
-  await phone.capture('Home', 'admin without a card');
+  await phone.captureScreen('Home', 'admin without a card');
   await phone.openTab('admin');
-  await phone.capture('Admin', 'new company');
+  await phone.captureScreen('Admin', 'new company');
   await phone.press('admin:missingReceipts');
-  await phone.capture('CompanyMissingReceipts', 'empty');
+  await phone.captureScreen('CompanyMissingReceipts', 'empty');
   await phone.goBack();
   await phone.press('admin:requests');
-  await phone.capture('CompanyRequests', 'empty');
+  await phone.captureScreen('CompanyRequests', 'empty');
 }

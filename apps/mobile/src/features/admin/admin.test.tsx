@@ -19,8 +19,8 @@ describe('access', () => {
     const company = await server.createCompany({ cardholderCount: 2 });
     const ownCard = await server.issueCard(company);
     const otherCard = await server.issueCard(company, { holderId: company.cardholders[1].id });
-    await server.authorize(ownCard, { merchantName: 'Own Bakery' });
-    await server.authorize(otherCard, { merchantName: 'Colleague Hotel' });
+    await server.authorizePayment(ownCard, { merchantName: 'Own Bakery' });
+    await server.authorizePayment(otherCard, { merchantName: 'Colleague Hotel' });
     const app = await renderApp({ user: company.holder });
 
     await openTab('Transactions');
@@ -48,7 +48,7 @@ describe('access', () => {
 
   test("the phone keeps no other employee's data when the user loses the role", async () => {
     const { company, card } = await createCompanyWithCard();
-    await server.authorize(card, { merchantName: 'Colleague Hotel' });
+    await server.authorizePayment(card, { merchantName: 'Colleague Hotel' });
     await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { role: 'admin' });
     const app = await renderEmployeeDetail(company);
     await pressButton('Transactions');
@@ -94,19 +94,19 @@ describe('the Admin tab', () => {
 
   test("the company feed shows an employee's payment live", async () => {
     const { company, card } = await createCompanyWithCard();
-    await server.authorize(card, { merchantName: 'Earlier Taxi' });
+    await server.authorizePayment(card, { merchantName: 'Earlier Taxi' });
     await renderAdminTab(company);
     await userEvent.press(await screen.findByRole('radio', { name: 'Company feed' }));
     await screen.findByText('Earlier Taxi');
 
-    await server.authorize(card, { merchantName: 'Hotel Alsterblick' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Alsterblick' });
 
     expect(await screen.findByRole('button', { name: /^Hotel Alsterblick.*Lena Brandt/ })).toBeOnTheScreen();
   });
 
   test('the company feed filters by missing receipt', async () => {
     const { company, card } = await createCompanyWithCard();
-    await server.authorize(card, { merchantName: 'Pending Taxi' });
+    await server.authorizePayment(card, { merchantName: 'Pending Taxi' });
     await server.settlePurchase(company, card, { merchantName: 'Settled Lunch' });
     await renderAdminTab(company);
     await userEvent.press(await screen.findByRole('radio', { name: 'Company feed' }));
@@ -149,12 +149,12 @@ describe('Employee detail', () => {
     await pressButton('Disable employee');
     await pressButton('Disable');
     await screen.findByText('Employee disabled');
-    expect(await server.authorize(card)).toMatchObject({ declineReason: 'locked' });
+    expect(await server.authorizePayment(card)).toMatchObject({ declineReason: 'locked' });
 
     await pressButton('Enable employee');
     await pressButton('Enable');
     await screen.findByText('Employee enabled');
-    expect(await server.authorize(card)).toMatchObject({ approved: true });
+    expect(await server.authorizePayment(card)).toMatchObject({ approved: true });
   });
 
   test('an employee can be made an admin', async () => {

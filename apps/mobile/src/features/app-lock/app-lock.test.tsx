@@ -50,10 +50,10 @@ test('announces no payment to a screen reader while the app is locked', async ()
   holdNextPrompt(biometrics);
   await returnFromBackground(app, 6 * MINUTE_MS);
   // Once this row shows, the event stream has reconnected.
-  await server.authorize(card, { merchantName: 'Bäckerei Junge' });
+  await server.authorizePayment(card, { merchantName: 'Bäckerei Junge' });
   await screen.findByText('Bäckerei Junge', { includeHiddenElements: true });
 
-  await server.authorize(card, { merchantName: 'Taxi Hamburg' });
+  await server.authorizePayment(card, { merchantName: 'Taxi Hamburg' });
 
   await screen.findByText('Taxi Hamburg', { includeHiddenElements: true });
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(

@@ -224,7 +224,7 @@ describe("an employee's card", () => {
   /** The card has a limit of 1,000, of which 300 are spent. */
   async function renderEmployeeCard() {
     const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 1000_00 });
-    await server.authorize(card, { amountMinor: 300_00 });
+    await server.authorizePayment(card, { amountMinor: 300_00 });
     await renderEmployeeDetail(company);
     await pressButton(/^Virtual card, /);
     return { company, card };
@@ -239,7 +239,9 @@ describe("an employee's card", () => {
     await pressButton('Save limit');
 
     await screen.findByText('Limit is now €200');
-    expect(await server.authorize(card, { amountMinor: 1_00 })).toMatchObject({ declineReason: 'limit' });
+    expect(await server.authorizePayment(card, { amountMinor: 1_00 })).toMatchObject({
+      declineReason: 'limit',
+    });
   });
 
   test('a limit for this month leaves the monthly limit unchanged', async () => {

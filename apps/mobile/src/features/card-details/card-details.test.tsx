@@ -142,7 +142,7 @@ describe('Show details', () => {
     const { app, card } = await openCardAfterOptIn();
     const cardNumber = await revealNumber();
 
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
     await app.waitUntilStored('Hotel Adlon');
 
     expect(app.services.storage.readAllValues()).not.toContain(cardNumber);

@@ -35,7 +35,7 @@ describe('locking', () => {
     await pressButton('Lock');
     await screen.findByText('Card locked');
     await findCardFace('Locked');
-    await server.authorize(card, { merchantName: 'Café Einstein' });
+    await server.authorizePayment(card, { merchantName: 'Café Einstein' });
     await pressButton('Unlock');
     await findCardFace('Active');
     await pressButton('Transactions');
@@ -57,7 +57,7 @@ describe('locking', () => {
     expect(await findCardFace('Active')).toBeVisible();
 
     await app.setNetworkMode('online');
-    await server.authorize(card, { amountMinor: 5_00 });
+    await server.authorizePayment(card, { amountMinor: 5_00 });
     await screen.findByText('€5.00 / €1,000 this month');
 
     expect(app.services.network.requests).not.toContain(`POST /cards/${card.id}/lock`);
@@ -292,7 +292,7 @@ describe('setting the PIN', () => {
 describe('limits and rules', () => {
   test('shows by how much the spend exceeds a lowered limit', async () => {
     const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 500_00 });
-    await server.authorize(card, { amountMinor: 130_50 });
+    await server.authorizePayment(card, { amountMinor: 130_50 });
     await renderApp({ user: company.holder });
 
     await server.callApi(company.admin, 'PATCH', `/cards/${card.id}`, { monthlyLimitMinor: 100_00 });

@@ -16,8 +16,8 @@ async function decideRequest(company, decision, body) {
 /** Opens the request form from a payment of 20.50 that was declined at 90 of 100. */
 async function openFormFromDecline() {
   const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 100_00 });
-  await server.authorize(card, { amountMinor: 90_00 });
-  await server.authorize(card, { amountMinor: 20_50, merchantName: 'Render Cloud' });
+  await server.authorizePayment(card, { amountMinor: 90_00 });
+  await server.authorizePayment(card, { amountMinor: 20_50, merchantName: 'Render Cloud' });
   const app = await renderApp({ user: company.holder });
   await pressButton(/^Render Cloud/);
   await pressButton('Request a higher limit');

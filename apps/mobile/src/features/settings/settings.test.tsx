@@ -191,7 +191,7 @@ describe('sign-out', () => {
     await signOut();
     await waitFor(async () => expect(await countOtherDevices(holder)).toBe(0));
 
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
     expect((await listPushTexts(holder)).join()).not.toContain('Hotel Adlon');
   });
@@ -206,7 +206,7 @@ describe('notifications', () => {
     const { app, holder, card } = await renderHome();
     await waitForPushRegistration(app.services);
 
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
     expect((await listPushTexts(holder)).join()).toContain('Hotel Adlon');
   });
@@ -218,7 +218,7 @@ describe('notifications', () => {
 
     await setSwitch('Payments', false);
     await waitFor(async () => expect((await getProfile(holder)).notificationSettings.payments).toBe(false));
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
     expect((await listPushTexts(holder)).join()).not.toContain('Hotel Adlon');
   });

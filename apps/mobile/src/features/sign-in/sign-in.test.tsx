@@ -112,7 +112,7 @@ describe('a stored session', () => {
   async function renderHomeWithPayment() {
     const company = await server.createCompany();
     const card = await server.issueCard(company);
-    await server.authorize(card, { merchantName: 'Café Einstein' });
+    await server.authorizePayment(card, { merchantName: 'Café Einstein' });
     const app = await renderApp();
     await signInUser(company.holder);
     await pressButton('Not now');
@@ -135,7 +135,7 @@ describe('a stored session', () => {
 
     await app.restart({
       async whileStopped() {
-        await server.authorize(card, { merchantName: 'Hotel Adlon' });
+        await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
         requests.length = 0;
       },
     });
@@ -148,7 +148,7 @@ describe('a stored session', () => {
   test('shows a payment that was made while the app was in the background', async () => {
     const { app, card } = await renderHomeWithPayment();
     await app.setLifecycleState('background');
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
     await app.setLifecycleState('active');
 
@@ -164,7 +164,7 @@ describe('a stored session', () => {
     await app.setNetworkMode('online');
     await waitFor(() => expect(network.requests).toContain('POST /auth/refresh'));
     await screen.findByText(/^Offline/);
-    await server.authorize(card, { merchantName: 'Hotel Adlon' });
+    await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
     await app.restart({ whileStopped: () => network.setMode('online') });
 

@@ -35,7 +35,10 @@ function createOlderPages(newestTransaction) {
 /** Opens the Transactions tab with one real hold, and puts 10,000 older rows behind it as if scrolled to. */
 async function renderLongFeed() {
   const { company, card } = await createCompanyWithCard();
-  const { issuerRef } = await server.authorize(card, { amountMinor: 400_00, merchantName: 'Hotel Alster' });
+  const { issuerRef } = await server.authorizePayment(card, {
+    amountMinor: 400_00,
+    merchantName: 'Hotel Alster',
+  });
   const mountSpy = jest.spyOn(QueryClient.prototype, 'mount');
   const app = await renderApp({ user: company.holder });
   await screen.findByText('Hotel Alster');
@@ -67,7 +70,7 @@ describe('with 10,000 transactions loaded', () => {
   test('a new payment renders only its own row', async () => {
     const { card } = await renderLongFeed();
 
-    await server.authorize(card, { merchantName: 'Taxi Hamburg' });
+    await server.authorizePayment(card, { merchantName: 'Taxi Hamburg' });
     await screen.findByText('Taxi Hamburg');
 
     expect(listRenderedMerchants()).toEqual(['Taxi Hamburg']);
@@ -126,7 +129,7 @@ describe('Home', () => {
 
     await app.restart({
       async whileStopped() {
-        await server.authorize(card, { amountMinor: 7_50, merchantName: 'Deutsche Bahn' });
+        await server.authorizePayment(card, { amountMinor: 7_50, merchantName: 'Deutsche Bahn' });
         requests.length = 0;
       },
     });

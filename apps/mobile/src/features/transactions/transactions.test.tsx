@@ -43,7 +43,7 @@ describe('live rows', () => {
     await renderApp({ user: company.holder });
     await screen.findByText('€90.00 / €100 this month');
 
-    await server.authorize(card, { amountMinor: 20_00, merchantName: 'Render Cloud' });
+    await server.authorizePayment(card, { amountMinor: 20_00, merchantName: 'Render Cloud' });
 
     expect(await findRow('Render Cloud, €20.00, Declined · limit')).toBeVisible();
     expect(screen.getByText('€90.00 / €100 this month')).toBeVisible();
@@ -52,7 +52,10 @@ describe('live rows', () => {
   test('lists an incremented and captured hold as one row', async () => {
     const { company, card } = await createCompanyWithCard();
     await renderApp({ user: company.holder });
-    const { issuerRef } = await server.authorize(card, { amountMinor: 400_00, merchantName: 'Hotel Alster' });
+    const { issuerRef } = await server.authorizePayment(card, {
+      amountMinor: 400_00,
+      merchantName: 'Hotel Alster',
+    });
     await findRow('Hotel Alster, €400.00, Pending');
 
     await server.callConsole('POST', `/issuer/authorizations/${issuerRef}/increment`, {
@@ -71,8 +74,8 @@ describe('live rows', () => {
     await renderApp({ user: company.admin });
     await screen.findByText('No transactions yet');
 
-    await server.authorize(card, { merchantName: 'Taxi Hamburg' });
-    await server.authorize(adminCard, { merchantName: 'Deutsche Bahn' });
+    await server.authorizePayment(card, { merchantName: 'Taxi Hamburg' });
+    await server.authorizePayment(adminCard, { merchantName: 'Deutsche Bahn' });
 
     await findRow('Deutsche Bahn');
     expect(listMerchants()).toEqual(['Deutsche Bahn']);
@@ -83,7 +86,7 @@ describe('live rows', () => {
     await renderApp({ user: company.holder });
     await screen.findByText('No transactions yet');
 
-    await server.authorize(card, { amountMinor: 24_00, merchantName: 'Taxi Hamburg' });
+    await server.authorizePayment(card, { amountMinor: 24_00, merchantName: 'Taxi Hamburg' });
 
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -97,7 +100,7 @@ describe('live rows', () => {
     const app = await renderTransactionsTab(company);
     await screen.findByText('No transactions yet');
     await app.setNetworkMode('offline');
-    await server.authorize(card, { merchantName: 'Lufthansa' });
+    await server.authorizePayment(card, { merchantName: 'Lufthansa' });
 
     await app.setNetworkMode('online');
 
@@ -109,7 +112,8 @@ describe('days and amounts', () => {
   test('totals a day only when all of its pages are loaded', async () => {
     await server.setClock('2026-03-10T12:00:00Z');
     const { company, card } = await createCompanyWithCard();
-    for (let index = 0; index <= FEED_PAGE_SIZE; index++) await server.authorize(card, { amountMinor: 1_00 });
+    for (let index = 0; index <= FEED_PAGE_SIZE; index++)
+      await server.authorizePayment(card, { amountMinor: 1_00 });
     await renderTransactionsTab(company);
     await screen.findByText('Show more');
     expect(screen.getByRole('heading', { name: /10 March/ })).not.toHaveTextContent(/€/);
@@ -122,7 +126,7 @@ describe('days and amounts', () => {
   test("lists a payment under its day in the device's time zone", async () => {
     await server.setClock('2027-01-14T23:30:00Z');
     const { company, card } = await createCompanyWithCard();
-    await server.authorize(card, { merchantName: 'Sushi Dai' });
+    await server.authorizePayment(card, { merchantName: 'Sushi Dai' });
     await renderTransactionsTab(company, createFakeServices({ timeZone: 'Asia/Tokyo' }));
 
     await pressButton(/^Sushi Dai/);
@@ -133,7 +137,7 @@ describe('days and amounts', () => {
   test('lists a payment under the day of the purchase, not of the settlement', async () => {
     await server.setClock('2026-01-29T12:00:00Z');
     const { company, card } = await createCompanyWithCard();
-    const { issuerRef } = await server.authorize(card);
+    const { issuerRef } = await server.authorizePayment(card);
     await server.setClock('2026-02-03T12:00:00Z');
     await server.callConsole('POST', `/issuer/authorizations/${issuerRef}/capture`, {});
 
@@ -149,7 +153,7 @@ describe('days and amounts', () => {
     'shows an original amount of 1500 $originalCurrency as $expectedText',
     async ({ originalCurrency, expectedText }) => {
       const { company, card } = await createCompanyWithCard();
-      await server.authorize(card, {
+      await server.authorizePayment(card, {
         merchantName: 'Airport Shop',
         originalAmountMinor: 1500,
         originalCurrency,
@@ -179,7 +183,7 @@ describe('days and amounts', () => {
 
   test('explains a decline for the maximum per payment', async () => {
     const { company, card } = await createCompanyWithCard({ maxTransactionMinor: 50_00 });
-    await server.authorize(card, { amountMinor: 50_01 });
+    await server.authorizePayment(card, { amountMinor: 50_01 });
     await renderApp({ user: company.holder });
 
     await pressButton(/Declined · maximum/);
@@ -190,7 +194,7 @@ describe('days and amounts', () => {
 
   test("explains a decline for the company's credit", async () => {
     const company = await server.createCompany({ creditLimitMinor: 100_00 });
-    await server.authorize(await server.issueCard(company), { amountMinor: 100_01 });
+    await server.authorizePayment(await server.issueCard(company), { amountMinor: 100_01 });
     await renderApp({ user: company.holder });
 
     await pressButton(/Declined · credit/);
@@ -200,7 +204,7 @@ describe('days and amounts', () => {
 
   test('explains a decline by the issuer', async () => {
     const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 1_00 });
-    await server.authorize(card, { amountMinor: 2_00 });
+    await server.authorizePayment(card, { amountMinor: 2_00 });
     const [decline] = (await server.callApi(company.holder, 'GET', '/transactions')).items;
     // The fake issuer has no decline reason of its own.
     const issuerDecline = { ...decline, declineReason: 'issuer', shortfallMinor: null, receipts: [] };
@@ -216,7 +220,7 @@ describe('days and amounts', () => {
 
   test('leads from a decline for the category to the spending rules', async () => {
     const { company, card } = await createCompanyWithCard({ allowedCategories: ['software'] });
-    await server.authorize(card, { merchantName: 'Trattoria Sole', mcc: '5812' });
+    await server.authorizePayment(card, { merchantName: 'Trattoria Sole', mcc: '5812' });
     await renderApp({ user: company.holder });
     await pressButton(/^Trattoria Sole/);
     await screen.findByText('Category not allowed');
@@ -232,7 +236,7 @@ describe('search and filters', () => {
     const { company, card } = await createCompanyWithCard();
     const travelCard = await server.issueCard(company, { label: 'Travel' });
     await server.settlePurchase(company, card, { merchantName: 'BÜRO MEISTER' });
-    await server.authorize(travelCard, { merchantName: 'Deutsche Bahn' });
+    await server.authorizePayment(travelCard, { merchantName: 'Deutsche Bahn' });
     return { company, card };
   }
 
@@ -266,7 +270,7 @@ describe('search and filters', () => {
 
   test('removes a row from the pending filter when it settles', async () => {
     const { company, card } = await createCompanyWithPayments();
-    const { issuerRef } = await server.authorize(card, { merchantName: 'Hotel Alster' });
+    const { issuerRef } = await server.authorizePayment(card, { merchantName: 'Hotel Alster' });
     await renderTransactionsTab(company);
     await chooseFilter('Status', 'Pending');
     await waitFor(() => expect(listMerchants()).toEqual(['Hotel Alster', 'Deutsche Bahn']));
@@ -302,7 +306,7 @@ describe('search and filters', () => {
 describe('without a connection', () => {
   test('shows the cached list with the time of the last update after a restart', async () => {
     const { company, card } = await createCompanyWithCard();
-    await server.authorize(card, { merchantName: 'Taxi Hamburg' });
+    await server.authorizePayment(card, { merchantName: 'Taxi Hamburg' });
     const app = await renderApp({ user: company.holder });
     await app.waitUntilStored('Taxi Hamburg');
 
@@ -319,7 +323,7 @@ describe('without a connection', () => {
     blockEventStream(services);
     await renderTransactionsTab(company, services);
     await screen.findByText('No transactions yet');
-    await server.authorize(card, { merchantName: 'Lufthansa' });
+    await server.authorizePayment(card, { merchantName: 'Lufthansa' });
 
     await act(() =>
       screen.container
