@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createDatabase } from '@corporate-card/server/database/connection';
 import { migrateDatabase } from '@corporate-card/server/database/migrate';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { generate, getDialect } from 'kysely-codegen';
 import pg from 'pg';
 import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from './database.ts';
 
@@ -12,7 +12,7 @@ try {
   await migrateDatabase(database);
   await generate({
     db: database.withoutPlugins(),
-    dialect: new PostgresDialect({ dateParser: 'string' }),
+    dialect: getDialect('postgres', { dateParser: 'string' }),
     outFile: path.join(import.meta.dirname, '../apps/server/src/database/types.ts'),
     includePattern: 'public.*',
     camelCase: true,
