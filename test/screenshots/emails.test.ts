@@ -40,7 +40,7 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-// Each function causes one email in `locale`, and returns the recipient's address.
+// The send functions trigger one email in `locale` and return the recipient's address.
 
 async function setLocale(user, locale) {
   await user.patch('/me', { locale });

@@ -69,16 +69,18 @@ describe.runIf(process.env.README_IMAGES)('the web app', async () => {
   beforeAll(() => seedDemo(server));
 
   test('fits into web.png', async () => {
+    await server.runJobs();
     const user = await getDemoUser(server, 'Mara');
-    const page = await openPage('/month-end', {
+    const page = await openPage('/month-end?status=ready', {
       user,
-      viewport: { width: 1360, height: 820 },
+      viewport: { width: 1360, height: 840 },
       deviceScaleFactor: 2,
     });
-    await waitForText(page, 'Trattoria Sole');
+    await page.getByRole('table').waitFor();
+    await waitForText(page, 'bookings to export');
     const image = await page.screenshot({ caret: 'initial' });
 
-    const size = await writeImage('web.png', [image], { width: 2040, height: 1230, radius: 24, gap: 36 });
+    const size = await writeImage('web.png', [image], { width: 2040, height: 1260, radius: 24, gap: 36 });
     expect(size).toBeLessThan(MAX_IMAGE_BYTES);
   });
 });

@@ -65,6 +65,7 @@ export async function tourUploadQueue(tourContext) {
   const phone = await openMissingReceipts(tourContext);
   await phone.press(/^Trattoria/);
   await addReceipt(phone, 'document', await createDocument({ encryption: { userPassword: 'secret' } }));
+  await phone.waitForText('uploads:states.invalid');
   await phone.captureScreen('TransactionDetail', 'not accepted');
   await phone.press('receipts:failure.remove');
   await phone.setOffline(true);

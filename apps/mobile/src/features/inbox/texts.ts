@@ -63,7 +63,7 @@ export const inboxTexts = defineTexts({
     deleteMessage: 'It’s removed from your inbox.',
     forwarding: {
       title: 'Forward receipts by email',
-      hint: 'Receipts sent to this address land in your inbox. Keep it to yourself.',
+      hint: 'Receipts sent to this address land in your inbox. Keep the address private.',
       copy: 'Copy address',
       copied: 'Address copied',
       replace: 'Replace address',
@@ -136,7 +136,7 @@ export const inboxTexts = defineTexts({
     deleteMessage: 'Er wird aus deinem Belegeingang entfernt.',
     forwarding: {
       title: 'Belege per E-Mail weiterleiten',
-      hint: 'Belege an diese Adresse landen in deinem Belegeingang. Behalte sie für dich.',
+      hint: 'Belege an diese Adresse landen in deinem Belegeingang. Gib die Adresse nicht weiter.',
       copy: 'Adresse kopieren',
       copied: 'Adresse kopiert',
       replace: 'Adresse ersetzen',
