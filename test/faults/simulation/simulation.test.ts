@@ -29,7 +29,7 @@ const MONTHS = [
 const END_TIME = '2027-06-10T12:00:00Z';
 const CARDS_PER_COMPANY = 4;
 // Both scale with the volume, so that some payments are declined for each reason.
-const MONTHLY_LIMIT_MINOR = Math.min(100_000_00, SIMULATED_EVENT_COUNT * 50);
+const MONTHLY_LIMIT_MINOR = SIMULATED_EVENT_COUNT * 15;
 const CREDIT_LIMIT_MINOR = SIMULATED_EVENT_COUNT * 2_00;
 
 const companies = [

@@ -1,4 +1,4 @@
-export interface CompressionOptions {
+interface CompressionOptions {
   maxWidth: number;
   maxHeight: number;
   /** From 0 to 1. */
