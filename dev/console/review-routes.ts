@@ -5,7 +5,7 @@ import type { DevServer } from '../dev-server.ts';
 
 const CREDIT_LIMIT_MINOR = 50_000_00;
 
-/** Stands in for the operator, who approves a company on the command line. */
+/** Simulates the operator, who approves a company on the command line. */
 export function registerReviewRoutes(api: Api, { context }: DevServer): void {
   api.get('/companies/under-review', async () => ({
     items: await context.database

@@ -20,8 +20,9 @@ export function selectAccountingTransactions(database: Database) {
   return selectTransactions(database)
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
     .select(['exportItems.exportId', 'exportItems.failure'])
-    .select(({ exists, selectFrom }) => {
-      const mealRecords = selectFrom('receipts')
+    .select((row) => {
+      const mealRecords = row
+        .selectFrom('receipts')
         .select('receipts.id')
         .whereRef('receipts.transactionId', '=', 'transactions.id')
         .where('receipts.kind', '=', 'business_meal_record')
@@ -30,7 +31,7 @@ export function selectAccountingTransactions(database: Database) {
         selectStoredCoding('transactions.id').as('coding'),
         selectStoredCoding('transactions.linkedPurchaseId').as('purchaseCoding'),
         EXPORTED_CATEGORY_ACCOUNT.as('exportedCategoryAccount'),
-        exists(mealRecords).as('hasMealRecord'),
+        row.exists(mealRecords).as('hasMealRecord'),
       ];
     })
     .where('transactions.settledAt', 'is not', null)

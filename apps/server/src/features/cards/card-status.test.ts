@@ -57,7 +57,7 @@ describe('lock', () => {
     expect(response.body.isAdminLock).toBe(true);
   });
 
-  test('a lock during an unlock wins, also at the issuer', async () => {
+  test('a lock during an unlock takes precedence, also at the issuer', async () => {
     const account = await createAccount();
     await account.holder.post(`${account.path}/lock`);
     const setStatus = vi

@@ -96,8 +96,8 @@ async function extractDocument(
   if (firstPage && !isScan(firstPage)) {
     const lines = (await extractTextItems(pdf)).items.flatMap(arrangeLines);
     const { receipt } = parseReceiptText([lines], 'pdf_text', latestDate);
-    const hasNothingElse = firstPage.imageCount === 0 && isLegibleText(lines.join(' '));
-    if (receipt.totalMinor !== null || hasNothingElse) return receipt;
+    const hasOnlyText = firstPage.imageCount === 0 && isLegibleText(lines.join(' '));
+    if (receipt.totalMinor !== null || hasOnlyText) return receipt;
   }
   return extractImages(await renderPages(content, pdf.numPages), latestDate);
 }

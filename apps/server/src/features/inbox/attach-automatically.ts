@@ -69,7 +69,7 @@ async function attachMatch(
       beforeCommit: (database) => recordMatch(database, receipt, transaction, context.clock.now()),
     });
   } catch (error) {
-    // A user or an export changed the receipt or the transaction first, and that change stands.
+    // A user or an export changed the receipt or the transaction first, and that change takes precedence.
     if (!(error instanceof DomainError)) throw error;
   }
 }

@@ -57,7 +57,7 @@ describe('authorization', () => {
     expect(await account.listTransactions()).toMatchObject([{ merchantName: 'BÜRO MEISTER HAMBURG' }]);
   });
 
-  test('declines a card that the server does not know', async () => {
+  test('declines an unknown card', async () => {
     const request = { authorizationRef: 'iauth_1', requestIndex: 0, amountMinor: 1_00, original: null };
     const activity = {
       issuerCardId: 'ic_unknown',
