@@ -12,10 +12,12 @@ import { FIXTURE_PASSWORD } from '../fixtures.ts';
 const MAX_LISTED_COUNT = 100;
 const MAX_TRANSACTION_COUNT = 8;
 
+/** Open holds come first, so that later payments do not hide their buttons. */
 async function listCardTransactions({ context }: DevServer, cardId: string) {
   const rows = await selectTransactions(context.database)
     .select(['transactions.paymentRef', 'transactions.mcc'])
     .where('transactions.cardId', '=', cardId)
+    .orderBy((builder) => builder('transactions.heldMinor', '>', 0), 'desc')
     .orderBy('transactions.occurredAt', 'desc')
     .limit(MAX_TRANSACTION_COUNT)
     .execute();

@@ -33,10 +33,10 @@ function StatementTable({ statements }: { statements: Statement[] }) {
       ),
     },
     {
-      title: t('purchases'),
+      title: t('purchasesLessRefunds'),
       isAlignedRight: true,
       minTableWidth: 'medium',
-      renderCell: (row) => formatAmount(row.purchasesMinor),
+      renderCell: (row) => formatAmount(row.purchasesMinor - row.refundsMinor),
     },
     {
       title: t('cashback'),
