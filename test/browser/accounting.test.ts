@@ -159,6 +159,17 @@ describe('month end', () => {
     await waitForText(page, '1 person was reminded.');
   });
 
+  test("explains that a disabled employee's receipts get no reminder", async () => {
+    const company = await createAccountingCompany(server);
+    await createPurchaseWithoutReceipt(company);
+    await company.admin.patch(`/employees/${company.holder.id}`, { status: 'disabled' });
+    const page = await openPage('/month-end', { user: company.admin });
+
+    await clickButton(page, 'Remind all');
+
+    await waitForText(page, 'These receipts are from disabled employees.');
+  });
+
   test('exports a purchase without a receipt after a warning', async () => {
     const company = await createAccountingCompany(server);
     await createPurchaseWithoutReceipt(company);
@@ -286,4 +297,15 @@ test('downloads a statement as a PDF', async () => {
 
   expect(name).toBe('statement-2027-01.pdf');
   expect(content.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test("subtracts refunds from the purchases in a statement's row", async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, { amountMinor: 100_00 });
+  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
+
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  const cells = page.getByRole('row', { name: /January 2027/ }).getByRole('cell');
+  expect(await cells.nth(1).innerText()).toBe('€70.00');
 });
