@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -11,6 +12,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
@@ -26,7 +28,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       </View>
       {action && (
         <View style={styles.action}>
-          <Button size="small" {...action} />
+          <Button size={isLargeText ? 'regular' : 'small'} {...action} />
         </View>
       )}
     </View>

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { useTheme } from './theme';
+import { useIsLargeText, useTheme } from './theme';
 import { TONE_COLORS } from './tones';
 import { useAnnouncement } from './use-announcement';
 
@@ -31,6 +31,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const messageColor = tone === 'neutral' ? 'secondary' : foreground;
   const isAlert = tone === 'danger';
@@ -53,7 +54,7 @@ export function Notice({
           </Text>
         </View>
         {action && (
-          <View style={styles.action}>
+          <View style={isLargeText ? styles.largeAction : styles.action}>
             <TextButton label={action.label} color={foreground} onPress={action.onPress} />
           </View>
         )}
@@ -74,4 +75,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   texts: { gap: 2 },
   action: { alignItems: 'flex-start', marginTop: -4, marginBottom: -11 },
+  largeAction: { alignItems: 'flex-start', marginTop: 8 },
 });

@@ -11,7 +11,7 @@ import { useServices } from '../services/ServicesContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { createStylesHook, FADE_DURATION_MS, GROUP_PADDING, SCREEN_MARGIN } from './theme';
+import { createStylesHook, FADE_DURATION_MS, GROUP_PADDING, SCREEN_MARGIN, useIsLargeText } from './theme';
 import { dismissToast, useToastStore, type Toast } from './toast-store';
 import { useAnnouncement } from './use-announcement';
 import { WindowOverlay } from './WindowOverlay';
@@ -26,15 +26,20 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const isStacked = useIsLargeText() && action !== undefined;
   useAnnouncement(message);
 
   return (
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={[styles.toast, { maxWidth, bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.toast,
+        isStacked && styles.stackedToast,
+        { maxWidth, bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
     >
-      <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />
+      {!isStacked && <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />}
       <Pressable role="alert" onPress={dismissToast} style={styles.message}>
         <Text variant="secondary" weight={500} color="background">
           {message}
@@ -87,5 +92,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  stackedToast: { flexDirection: 'column', alignItems: 'flex-end', gap: 0, paddingBottom: 12 },
   message: { flexShrink: 1, paddingVertical: 14 },
 }));

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { getDisplayState } from './display-state';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 import { useItemTexts } from './use-item-texts';
@@ -27,6 +28,7 @@ export function InboxRow({ item }: { item: InboxItem }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { title, date, total } = useItemTexts(item);
+  const isLargeText = useIsLargeText();
   const { receipt, suggestions } = item;
   const state = getDisplayState(item);
   const label =
@@ -40,8 +42,8 @@ export function InboxRow({ item }: { item: InboxItem }) {
       onPress={() => navigation.navigate('InboxItem', { receiptId: receipt.id })}
     >
       <View style={styles.lines}>
-        <View style={styles.titleLine}>
-          <Text weight={500} numberOfLines={1} style={styles.title}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text weight={500} numberOfLines={isLargeText ? 2 : 1} style={!isLargeText && styles.title}>
             {title}
           </Text>
           {total && (

@@ -8,7 +8,7 @@ import { RowFrame } from '../../ui/RowFrame';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 import { useTransactionTextValues, useUndoAttachment } from './use-attachment';
@@ -18,8 +18,17 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const isLargeText = useIsLargeText();
   const undo = useUndoAttachment();
   const textValues = useTransactionTextValues()(transaction);
+  const undoButton = (
+    <TextButton
+      label={t('undo')}
+      accessibilityLabel={t('undoFor', textValues)}
+      isDisabled={undo.isPending}
+      onPress={() => undo.mutate(receipt.id)}
+    />
+  );
 
   return (
     <RowFrame leading={<ReceiptThumbnail receiptId={receipt.id} width={38} />}>
@@ -35,13 +44,9 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
             {`${textValues.amount} · ${formatDate(transaction.occurredAt, 'dayMonthShort')}`}
           </Text>
         </Touchable>
+        {isLargeText && undoButton}
       </View>
-      <TextButton
-        label={t('undo')}
-        accessibilityLabel={t('undoFor', textValues)}
-        isDisabled={undo.isPending}
-        onPress={() => undo.mutate(receipt.id)}
-      />
+      {!isLargeText && undoButton}
     </RowFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSession } from '../../session/SessionContext';
 import { Chip } from '../../ui/Chip';
-import { SCREEN_MARGIN } from '../../ui/theme';
+import { SCREEN_MARGIN, useIsLargeText } from '../../ui/theme';
 import { useChoice } from '../../ui/use-prompt';
 import { formatMaskedNumber, useCardName } from '../cards/use-card-name';
 import { useHolderCards } from '../cards/use-cards';
@@ -65,13 +65,15 @@ function StatusChip({ filter, onChange }: FilterProps) {
 
 export function FilterChips({ filter, onChange, hasCardFilter }: FilterProps & { hasCardFilter: boolean }) {
   const { t } = useTranslation('transactions');
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isLargeText}
+      scrollEnabled={!isLargeText}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, isLargeText && styles.wrappedChips]}
     >
       {hasCardFilter && <CardChip filter={filter} onChange={onChange} />}
       <StatusChip filter={filter} onChange={onChange} />
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
   // The vertical padding keeps the chips' hit slop inside the scroll view.
   scrollView: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -4 },
   chips: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap' },
 });
