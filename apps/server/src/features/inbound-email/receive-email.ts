@@ -8,7 +8,7 @@ import type { EmailFile, ParsedEmail, ParsingTask } from './parsing-worker.ts';
 import {
   fileErrorCodeSchema,
   MAX_FILE_COUNT,
-  reportRefusedMessage,
+  reportRejectedMessage,
   reportRejections,
   type Rejection,
 } from './rejections.ts';
@@ -25,7 +25,7 @@ async function parseEmail(context: ServerContext, task: ParsingTask): Promise<Pa
   try {
     return await parseInWorker(task, PARSING_TIMEOUT_MS);
   } catch (cause) {
-    await reportRefusedMessage(context, task.recipient.userId, 'message_unreadable');
+    await reportRejectedMessage(context, task.recipient.userId, 'message_unreadable');
     throw new DomainError('file_corrupt', 'Message is malformed or too complex', { cause });
   }
 }

@@ -89,7 +89,7 @@ export async function reportRejections(
 }
 
 /** The sending server's bounce goes to the sender, which after automatic forwarding is the merchant. */
-export async function reportRefusedMessage(
+export async function reportRejectedMessage(
   { database }: ServerContext,
   userId: string,
   reason: 'message_too_large' | 'message_unreadable',

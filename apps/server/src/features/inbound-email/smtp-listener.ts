@@ -8,7 +8,7 @@ import { DomainError, StartupError } from '../../errors.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { findRecipient, type Recipient } from './forwarding-addresses.ts';
 import { receiveEmail } from './receive-email.ts';
-import { reportRefusedMessage } from './rejections.ts';
+import { reportRejectedMessage } from './rejections.ts';
 
 // Holds 25 MB of attachments in base64, the limit of the large mail providers.
 const MAX_MESSAGE_SIZE_BYTES = 35 * 1024 * 1024;
@@ -64,7 +64,7 @@ async function receiveMessage(
   for await (const chunk of stream) if (!stream.sizeExceeded) chunks.push(chunk as Buffer);
   const recipient = await getRecipient(context, session.envelope.rcptTo[0]?.address);
   if (stream.sizeExceeded) {
-    await reportRefusedMessage(context, recipient.userId, 'message_too_large');
+    await reportRejectedMessage(context, recipient.userId, 'message_too_large');
     throw new DomainError('file_too_large', `Message must have at most ${MAX_MESSAGE_SIZE_BYTES} bytes`);
   }
   await receiveEmail(context, recipient, Buffer.concat(chunks));
@@ -72,7 +72,7 @@ async function receiveMessage(
 
 function toSmtpError({ logger }: ServerContext, error: unknown): Error {
   if (error instanceof DomainError && REPLY_CODES[error.code]) {
-    logger.info({ err: error }, 'Refused an email');
+    logger.info({ err: error }, 'Rejected an email');
     return Object.assign(new Error(error.message), { responseCode: REPLY_CODES[error.code] });
   }
   logger.error({ err: error }, 'Receiving an email failed');
