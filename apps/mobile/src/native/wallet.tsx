@@ -13,6 +13,9 @@ import { useTheme } from '../ui/theme';
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro bundles an image through require.
 const GOOGLE_WALLET_BUTTON_IMAGE = require('../../assets/google-wallet-button.png') as ImageSourcePropType;
 
+// The version is empty in an Android build without Stripe's push provisioning library.
+const HAS_PROVISIONING_LIBRARY = Constants.API_VERSIONS.ISSUING !== '';
+
 const INELIGIBLE_STATUSES: Record<CanAddCardToWalletStatus, WalletEligibility['status']> = {
   [CanAddCardToWalletStatus.MISSING_CONFIGURATION]: 'app_not_approved',
   [CanAddCardToWalletStatus.UNSUPPORTED_DEVICE]: 'device_unsupported',
@@ -22,6 +25,7 @@ const INELIGIBLE_STATUSES: Record<CanAddCardToWalletStatus, WalletEligibility['s
 };
 
 async function getEligibility({ card, provisioning }: WalletCard): Promise<WalletEligibility> {
+  if (!HAS_PROVISIONING_LIBRARY) return { status: 'app_not_approved' };
   const { canAddCard, details, error } = await canAddCardToWallet({
     primaryAccountIdentifier: provisioning.primaryAccountIdentifier,
     cardBrand: provisioning.cardBrand,
@@ -69,7 +73,7 @@ const styles = StyleSheet.create({ button: { alignSelf: 'center', width: 270, he
 export const wallet: WalletService = {
   provisioningRequest: {
     wallet: Platform.OS === 'ios' ? 'apple_pay' : 'google_pay',
-    sdkApiVersion: Constants.API_VERSIONS.ISSUING,
+    sdkApiVersion: HAS_PROVISIONING_LIBRARY ? Constants.API_VERSIONS.ISSUING : Constants.API_VERSIONS.CORE,
   },
   getEligibility,
   AddButton,
