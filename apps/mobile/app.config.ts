@@ -29,6 +29,8 @@ if (IS_PRODUCTION && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
 const config: ExpoConfig = {
   name: 'Corporate Card',
   slug: 'corporate-card',
+  // Must equal APP_SCHEME in packages/core/src/deep-links.ts.
+  scheme: 'corporatecard',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -7,6 +7,7 @@ import { browserSheets } from './browser-sheets';
 import { BrowserPdfView } from './BrowserPdfView';
 import { createFakeAppLifecycle } from './fakes/fake-app-lifecycle';
 import { createFakeBiometrics } from './fakes/fake-biometrics';
+import { createFakeDeepLinks } from './fakes/fake-deep-links';
 import { createFakePush } from './fakes/fake-push';
 import { createFakeScreenPrivacy } from './fakes/fake-screen-privacy';
 import { createFakeWallet } from './fakes/fake-wallet';
@@ -48,6 +49,7 @@ export function createBrowserServices() {
     biometrics: createFakeBiometrics(openLocalStorageStore('keychain')),
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     configuration: { apiUrl, webUrl: process.env.EXPO_PUBLIC_WEB_URL ?? apiUrl },
+    deepLinks: createFakeDeepLinks(new URLSearchParams(window.location.search).get('link')),
     device: {
       name: 'Browser preview',
       platform: 'ios',

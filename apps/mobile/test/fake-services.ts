@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { createFakeAppLifecycle } from '../../../dev/preview/fakes/fake-app-lifecycle';
 import { createFakeBiometrics } from '../../../dev/preview/fakes/fake-biometrics';
+import { createFakeDeepLinks } from '../../../dev/preview/fakes/fake-deep-links';
 import { createFakePush } from '../../../dev/preview/fakes/fake-push';
 import { createFakeScreenPrivacy } from '../../../dev/preview/fakes/fake-screen-privacy';
 import { createFakeWallet } from '../../../dev/preview/fakes/fake-wallet';
@@ -18,6 +19,7 @@ export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Ber
     biometrics: createFakeBiometrics(createMemoryStore()),
     clipboard: { copyText: jest.fn(() => Promise.resolve()) },
     configuration: { apiUrl: server.apiUrl, webUrl: 'https://cards.example' },
+    deepLinks: createFakeDeepLinks(),
     device: {
       name: 'Test phone',
       platform: Platform.OS,

@@ -1,3 +1,4 @@
+import { parseDeepLink } from '@corporate-card/core/deep-links';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -27,6 +28,14 @@ export function App({ services }: { services: Services }) {
     () =>
       services.network.subscribe((isDeviceConnected) =>
         runtime.connectivityStore.setState({ isDeviceConnected }),
+      ),
+    [services, runtime],
+  );
+
+  useEffect(
+    () =>
+      services.deepLinks.subscribeToUrls((url) =>
+        runtime.deepLinkStore.setState({ pendingTarget: parseDeepLink(url) }),
       ),
     [services, runtime],
   );

@@ -1,6 +1,7 @@
 import { selectLocale } from '@corporate-card/core/locales';
 import { createApiClient } from '@corporate-card/core/client/api-client';
 import { createConnectivityStore } from '../connectivity/connectivity-store';
+import { createDeepLinkStore } from '../features/deep-links/deep-link-store';
 import { createI18n } from '../i18n/i18n';
 import { createPreferencesStore } from '../preferences/preferences-store';
 import type { Services } from '../services/services';
@@ -18,6 +19,7 @@ export function createRuntime(services: Services) {
     preferencesStore,
     sessionStore: createSessionStore(appStorage, services.secureStorage),
     connectivityStore: createConnectivityStore(appStorage),
+    deepLinkStore: createDeepLinkStore(),
     i18n: createI18n(locale),
     /** For the routes that need no access token. */
     publicApi: createApiClient({

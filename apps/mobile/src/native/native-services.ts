@@ -4,6 +4,7 @@ import type { Services } from '../services/services';
 import { appLifecycle } from './app-lifecycle';
 import { biometrics } from './biometrics';
 import { readConfiguration } from './configuration';
+import { deepLinks } from './deep-links';
 import { device } from './device';
 import { filePicker } from './file-picker';
 import { files } from './files';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
       },
     },
     configuration: readConfiguration(),
+    deepLinks,
     device,
     filePicker,
     files,

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AdminScreen } from '../features/admin/AdminScreen';
 import { CashbackScreen } from '../features/cashback/CashbackScreen';
+import { useDeepLinkNavigation } from '../features/deep-links/use-deep-link-navigation';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { useNotificationNavigation } from '../features/push/use-notification-navigation';
 import { usePushRegistration } from '../features/push/use-push-registration';
@@ -36,6 +37,7 @@ export function TabNavigator() {
   // The tabs stay mounted under every other screen, and mount only after the unlock and the opt-in.
   usePushRegistration();
   useNotificationNavigation();
+  useDeepLinkNavigation();
 
   return (
     <Tab.Navigator

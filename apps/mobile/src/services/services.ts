@@ -1,6 +1,7 @@
 import type { AppLifecycleService } from './app-lifecycle';
 import type { BiometricsService } from './biometrics';
 import type { ClipboardService } from './clipboard';
+import type { DeepLinkService } from './deep-links';
 import type { DeviceService } from './device';
 import type { FilePickerService } from './file-picker';
 import type { FileService } from './files';
@@ -28,6 +29,7 @@ export interface Services {
   biometrics: BiometricsService;
   clipboard: ClipboardService;
   configuration: Configuration;
+  deepLinks: DeepLinkService;
   device: DeviceService;
   filePicker: FilePickerService;
   files: FileService;

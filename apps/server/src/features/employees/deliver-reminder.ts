@@ -1,8 +1,10 @@
+import { MISSING_RECEIPTS_URL } from '@corporate-card/core/deep-links';
 import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
 import { formatMoney } from '@corporate-card/core/money';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import type { EmailBlock } from '../../emails/email-content.ts';
 import { renderEmail } from '../../emails/render-email.ts';
 import { defineJob, defineTopic } from '../../jobs/definitions.ts';
 import { NOTIFICATION_TEXTS } from '../notifications/notification-texts.ts';
@@ -14,12 +16,15 @@ const TEXTS = {
   en: {
     formatBody: (adminName: string) => `${adminName} asks you to add your receipts.`,
     formatRemainder: (count: number) => `And ${count} more.`,
-    instruction: 'Open the Corporate Card app and tap the receipts banner on Home.',
+    buttonLabel: 'Add receipts in the app',
+    instruction: 'Or open the Corporate Card app on your phone and tap the receipts banner on Home.',
   },
   de: {
     formatBody: (adminName: string) => `${adminName} bittet dich, deine Belege nachzureichen.`,
     formatRemainder: (count: number) => `Und ${count} weitere.`,
-    instruction: 'Öffne die Corporate-Card-App und tippe unter „Start“ auf den Beleg-Hinweis.',
+    buttonLabel: 'Belege in der App nachreichen',
+    instruction:
+      'Oder öffne die Corporate-Card-App auf dem Handy und tippe unter „Start“ auf den Beleg-Hinweis.',
   },
 };
 
@@ -77,15 +82,18 @@ async function deliverReminder(
 
   const fields = await describeMissingReceipts(database, userId, recipient.locale);
   const unlistedCount = recipient.missingCount - fields.length;
-  const note =
-    unlistedCount > 0 ? `${texts.formatRemainder(unlistedCount)} ${texts.instruction}` : texts.instruction;
+  const remainderBlocks: EmailBlock[] =
+    unlistedCount > 0 ? [{ type: 'note', text: texts.formatRemainder(unlistedCount) }] : [];
   await mailer.sendEmail(
     renderEmail(recipient, {
       subject: title,
       blocks: [
         { type: 'paragraph', text: body },
         { type: 'fields', fields },
-        { type: 'note', text: note },
+        ...remainderBlocks,
+        { type: 'button', label: texts.buttonLabel, url: MISSING_RECEIPTS_URL },
+        // Some mail clients remove links with a custom scheme.
+        { type: 'note', text: texts.instruction },
       ],
     }),
   );

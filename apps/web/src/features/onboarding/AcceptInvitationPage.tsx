@@ -1,4 +1,5 @@
 import { acceptInvitation, previewInvitation } from '@corporate-card/core/client/invitations';
+import { APP_URL } from '@corporate-card/core/deep-links';
 import { acceptInvitationSchema, type AcceptInvitationInput } from '@corporate-card/core/schemas/onboarding';
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -39,11 +40,13 @@ function InvitationStep({ token, preview }: EmailLink) {
   const card = { companyName, holderName: `${firstName} ${lastName}` };
 
   if (acceptance.isSuccess) {
+    const isTouchDevice = window.matchMedia('(pointer: coarse)').matches;
     return (
       <StandalonePage
         icon={PartyPopper}
         title={t('invitation.doneTitle', { firstName })}
         description={t('invitation.doneDescription')}
+        footer={isTouchDevice && <a href={APP_URL}>{t('invitation.openApp')}</a>}
         card={card}
       >
         <PhoneAppSteps email={email} />

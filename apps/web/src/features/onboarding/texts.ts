@@ -61,6 +61,7 @@ export const onboardingTexts = defineTexts({
       submit: 'Create account',
       doneTitle: 'Welcome, {{firstName}}',
       doneDescription: 'Your account is ready. Carry on with your phone.',
+      openApp: 'Already installed? Open the app',
       invalidLink:
         'An invitation works once and for seven days. Ask your admin to send it again, or sign in if you’ve already accepted it.',
     },
@@ -141,6 +142,7 @@ export const onboardingTexts = defineTexts({
       submit: 'Konto erstellen',
       doneTitle: 'Willkommen, {{firstName}}',
       doneDescription: 'Dein Konto ist bereit. Weiter geht es auf dem Handy.',
+      openApp: 'Schon installiert? App öffnen',
       invalidLink:
         'Eine Einladung gilt einmal und für sieben Tage. Bitte deinen Admin, sie erneut zu senden, oder melde dich an, falls du sie schon angenommen hast.',
     },

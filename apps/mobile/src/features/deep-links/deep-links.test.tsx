@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { APP_SCHEME } from '@corporate-card/core/deep-links';
+import { act, screen } from '@testing-library/react-native';
+import appConfig from '../../../app.config';
+import { createCompanyWithCard, findCardFace } from '../../../test/card-steps';
+import { createFakeServices } from '../../../test/fake-services';
+import { pressButton, renderApp } from '../../../test/render-app';
+import { signInUser } from '../../../test/sign-in-user';
+import { server } from '../../../test/test-server';
+
+const CARD_BUTTON_NAME = /^Virtual card/;
+const EMPTY_INBOX_TITLE = 'Nothing to sort';
+
+function launchAppWithUrl(url, user) {
+  const services = createFakeServices();
+  services.deepLinks.emitUrl(url);
+  return renderApp({ user, services });
+}
+
+function openUrl(app, url) {
+  return act(() => app.services.deepLinks.emitUrl(url));
+}
+
+test('the native projects register the scheme that the links use', () => {
+  expect(appConfig.scheme).toBe(APP_SCHEME);
+});
+
+test('a link opens a card on a cold start', async () => {
+  const { company, card } = await createCompanyWithCard();
+
+  await launchAppWithUrl(`corporatecard://cards/${card.id}`, company.holder);
+
+  expect(await findCardFace('Active')).toBeOnTheScreen();
+});
+
+test('a link opens the missing receipts while the app is running', async () => {
+  const { company } = await createCompanyWithCard();
+  const app = await renderApp({ user: company.holder });
+  await screen.findByRole('button', { name: CARD_BUTTON_NAME });
+
+  await openUrl(app, 'corporatecard://missing-receipts');
+
+  expect(await screen.findByText('All receipts are in')).toBeOnTheScreen();
+});
+
+test('a link opens a request', async () => {
+  const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 500_00 });
+  const request = await server.callApi(company.holder, 'POST', '/requests', {
+    id: randomUUID(),
+    kind: 'higher_limit',
+    cardId: card.id,
+    requestedLimitMinor: 800_00,
+    reason: 'Hotel in Oslo',
+  });
+
+  await launchAppWithUrl(`corporatecard://requests/${request.id}`, company.admin);
+
+  expect(await screen.findByText('“Hotel in Oslo”')).toBeOnTheScreen();
+});
+
+test('a link opens a transaction without the camera, even if its query names an action', async () => {
+  const { company, card } = await createCompanyWithCard();
+  const transaction = await server.settlePurchase(company, card, {});
+  const url = `corporatecard://transactions/${transaction.id}?action=add_receipt`;
+
+  const app = await launchAppWithUrl(url, company.holder);
+
+  expect(await screen.findByLabelText('Comment')).toBeOnTheScreen();
+  expect(app.services.filePicker.takePhoto).not.toHaveBeenCalled();
+});
+
+test('an unknown link opens Home', async () => {
+  const { company } = await createCompanyWithCard();
+
+  await launchAppWithUrl('corporatecard://unknown/path', company.holder);
+
+  expect(await screen.findByRole('button', { name: CARD_BUTTON_NAME })).toBeOnTheScreen();
+});
+
+test('a link waits for the sign-in', async () => {
+  const company = await server.createCompany();
+  await launchAppWithUrl('corporatecard://inbox', undefined);
+
+  await signInUser(company.holder);
+  await pressButton('Use Face ID');
+
+  expect(await screen.findByText(EMPTY_INBOX_TITLE)).toBeOnTheScreen();
+});
+
+test('a link waits for the unlock', async () => {
+  const { company } = await createCompanyWithCard();
+  const app = await renderApp();
+  await signInUser(company.holder);
+  await pressButton('Use Face ID');
+  await screen.findByRole('button', { name: CARD_BUTTON_NAME });
+  const prompt = Promise.withResolvers();
+  app.services.biometrics.nextResults.push(prompt.promise);
+
+  await app.restart({ whileStopped: () => app.services.deepLinks.emitUrl('corporatecard://inbox') });
+
+  await screen.findByText('Welcome back');
+  expect(screen.queryByText(EMPTY_INBOX_TITLE, { includeHiddenElements: true })).toBeNull();
+  await act(() => prompt.resolve('success'));
+  expect(await screen.findByText(EMPTY_INBOX_TITLE)).toBeOnTheScreen();
+});
