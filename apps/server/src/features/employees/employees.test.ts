@@ -257,6 +257,16 @@ describe('reminders', () => {
     ]);
   });
 
+  test('the email links to the missing receipts in the app', async () => {
+    const company = await createCompanyWithMissingReceipt();
+
+    await remindHolder(company);
+    await server.runJobs();
+
+    const [email] = server.smtpSink.listEmails(company.holder.email);
+    expect(email.html).toContain('href="corporatecard://missing-receipts"');
+  });
+
   test('accepts one of several concurrent reminders', async () => {
     const company = await createCompanyWithMissingReceipt();
 
