@@ -33,8 +33,7 @@
     display: none;
   }
   > .notice {
-    min-height: 56px;
-    padding: 8px clamp(12px, 2vw, 20px);
+    padding: 12px clamp(16px, 2vw, 20px);
     border-radius: 0;
     background: none;
     + .notice {
