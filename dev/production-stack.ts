@@ -9,6 +9,8 @@ import { startSmtpSink } from './smtp-sink.ts';
 import { startMockStripeServer } from './stripe/mock-stripe-server.ts';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../apps/server/src');
+// As in `npm start` and `npm run worker`.
+const NODE_FLAGS = { 'main.ts': ['--max-semi-space-size=8'], 'worker-main.ts': [] };
 const MAX_LOG_LINE_COUNT = 1000;
 
 export interface ProductionProcess {
@@ -24,8 +26,13 @@ export interface ProductionProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-async function startProcess(fileName: string, environment: NodeJS.ProcessEnv): Promise<ProductionProcess> {
-  const child = spawn(process.execPath, [path.join(SERVER_DIRECTORY, fileName)], { env: environment });
+async function startProcess(
+  fileName: keyof typeof NODE_FLAGS,
+  environment: NodeJS.ProcessEnv,
+): Promise<ProductionProcess> {
+  const child = spawn(process.execPath, [...NODE_FLAGS[fileName], path.join(SERVER_DIRECTORY, fileName)], {
+    env: environment,
+  });
   const closed = once(child, 'close');
   const logLines: string[] = [];
   const errorLines: string[] = [];
@@ -83,7 +90,7 @@ export async function createProductionStack(templateDatabaseUrl?: string) {
     SHUTDOWN_DELAY_SECONDS: '0',
   };
 
-  async function startTrackedProcess(fileName: string, overrides: NodeJS.ProcessEnv = {}) {
+  async function startTrackedProcess(fileName: keyof typeof NODE_FLAGS, overrides: NodeJS.ProcessEnv = {}) {
     // Only PostgreSQL's variables are inherited, so that no real credential reaches the process.
     const inherited = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
     const started = await startProcess(fileName, {

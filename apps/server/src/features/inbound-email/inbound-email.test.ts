@@ -249,8 +249,12 @@ describe('delivery', () => {
     const writeFile = vi
       .spyOn(server.context.fileStorage, 'writeFile')
       .mockRejectedValue(new Error('Disk full'));
+    const logError = vi.spyOn(server.context.logger, 'error').mockReturnValue();
 
-    const delivery = deliver({ html: RECEIPT_HTML }).finally(() => writeFile.mockRestore());
+    const delivery = deliver({ html: RECEIPT_HTML }).finally(() => {
+      writeFile.mockRestore();
+      logError.mockRestore();
+    });
 
     await expect(delivery).rejects.toMatchObject({ responseCode: 451 });
   });

@@ -2,7 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { createTextPdf } from '@corporate-card/test/support/accounting/export-fixtures';
 import sharp from 'sharp';
 import { extractText, getDocumentProxy } from 'unpdf';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createReceiptPdfs } from './receipt-pdfs.ts';
 
 const MAX_SIZE_BYTES = 19_000_000;
@@ -91,6 +91,9 @@ test.each([
   { defect: 'an invalid version', original: '%PDF-1.7', replacement: '%PDF-x.y' },
   { defect: 'a page without a type', original: '/Type /Page\n', replacement: '/Name /Page\n' },
 ])('keeps a PDF with $defect as a file of its own', async ({ original, replacement }) => {
+  // The PDF reader of this test warns about the defect.
+  const warn = vi.spyOn(console, 'warn').mockReturnValue();
+  onTestFinished(() => warn.mockRestore());
   const pdf = await PDFDocument.load(await createTextPdf('Damaged'));
   const source = Buffer.from(await pdf.save({ useObjectStreams: false })).toString('latin1');
   const damaged = {
