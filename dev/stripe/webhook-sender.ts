@@ -6,8 +6,8 @@ export const WEBHOOKS = {
   events: { path: '/webhooks/stripe/events', secret: 'whsec_mock_events' },
 };
 
-export function createWebhookRequest(event: MockEvent, secret: string, signedAtMs = Date.now()) {
-  const body = JSON.stringify(event);
+export function createWebhookRequest(event: MockEvent | string, secret: string, signedAtMs = Date.now()) {
+  const body = typeof event === 'string' ? event : JSON.stringify(event);
   const timestamp = Math.floor(signedAtMs / 1000);
   const signature = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
   const headers = {

@@ -144,7 +144,10 @@ export function matchReceipt<Candidate extends MatchCandidate>(
     candidate,
     evidence: collectEvidence(receipt, candidate),
   }));
+  // Beside a payment of the same amount, one that shares only the date is noise.
+  const hasAmountMatch = comparisons.some(({ evidence }) => hasEqualAmount(evidence));
   const suggestions = comparisons
+    .filter(({ evidence }) => !hasAmountMatch || evidence.amount !== 'none' || evidence.isMerchantMentioned)
     .map(({ candidate, evidence }) => ({
       candidate,
       signals: getSignals(evidence),

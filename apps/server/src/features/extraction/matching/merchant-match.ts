@@ -8,7 +8,7 @@ const FACILITATOR_PATTERN =
 const GENERIC_TOKENS = new Set(
   createSearchText(
     `the der die das le la les el il au zum zur am an im www com de gmbh ag kg se ltd inc llc co and und
-     restaurant ristorante cafe bar hotel shop store markt market bistro pub bäckerei apotheke taxi`,
+     restaurant ristorante cafe bar hotel shop store markt market bistro pub bäckerei apotheke`,
   ).split(' '),
 );
 
