@@ -173,6 +173,20 @@ test('does not suggest a payment that has nothing in common with the receipt', (
   expect(matchReceipt(createReceipt(), [payment]).suggestions).toEqual([]);
 });
 
+test('does not suggest a payment for its date alone beside one of the same amount', () => {
+  const otherPayment = createPayment({ id: 'other', merchantName: 'BUCHLADEN', amountMinor: 12_99 });
+
+  const { suggestions } = matchReceipt(createReceipt(), [otherPayment, createPayment()]);
+
+  expect(suggestions.map(({ candidate }) => candidate.id)).toEqual(['payment']);
+});
+
+test("does not attach to a taxi that is named after the receipt's town", () => {
+  const payment = createPayment({ merchantName: 'TAXI HAMBURG' });
+
+  expect(matchReceipt(createReceipt(), [payment]).certainMatch).toBeNull();
+});
+
 describe('isSameReceipt', () => {
   test('accepts a second reading with a misread word', () => {
     expect(
