@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
@@ -9,11 +10,18 @@ import { getTransaction } from '../transactions/transaction-queries.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { createFileTooLargeError, storeReceipt } from './store-receipt.ts';
 
-const MAX_BUFFERED_UPLOAD_COUNT = 4;
+const MAX_BUFFERED_UPLOAD_COUNT = 2;
 const MAX_WAITING_UPLOAD_COUNT = 200;
 
 // Uploads wait in temporary files, so memory use does not grow with the number of clients.
 const limitBufferedUploads = pLimit(MAX_BUFFERED_UPLOAD_COUNT);
+
+const limitChunks = pLimit(1);
+
+/** Reads one chunk of all uploads in each event loop iteration, so that fast clients cannot delay authorizations. */
+async function* paceChunks(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+  for await (const chunk of chunks) yield await limitChunks(() => setImmediate(chunk));
+}
 
 function convertMultipartError(error: NodeJS.ErrnoException): Error {
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') return createFileTooLargeError();
@@ -27,7 +35,7 @@ async function saveFilePart(request: FastifyRequest, filePath: string): Promise<
   if (part?.fieldname !== 'file') {
     throw new DomainError('validation_failed', 'body: Expected a file part named "file"');
   }
-  await fs.writeFile(filePath, part.file);
+  await fs.writeFile(filePath, paceChunks(part.file));
   if (part.file.truncated) throw createFileTooLargeError();
 }
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { MAX_RECEIPT_SIZE_BYTES } from '@corporate-card/core/limits';
 import type { ReceiptKind } from '@corporate-card/core/schemas/receipts';
 import type { Insertable } from 'kysely';
@@ -12,6 +14,8 @@ import { createStoragePath, getThumbnailPath } from './receipt-files.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { receiptStoredTopic } from './topics.ts';
 import { assertBelowReceiptLimit, assertNotExported } from './transaction-edits.ts';
+
+const HASH_SLICE_BYTES = 512 * 1024;
 
 interface NewReceipt {
   /** Storing the same id and content again returns the first receipt. */
@@ -28,9 +32,14 @@ export function createFileTooLargeError(): DomainError {
   return new DomainError('file_too_large', `file must have at most ${MAX_RECEIPT_SIZE_BYTES} bytes`);
 }
 
-/** Web Crypto hashes in the thread pool; createHash would block the event loop. */
+/** Hashes in slices: one call would block the event loop, and Web Crypto would copy the file. */
 async function calculateSha256(content: Uint8Array): Promise<string> {
-  return Buffer.from(await crypto.subtle.digest('SHA-256', content)).toString('hex');
+  const hash = createHash('sha256');
+  for (let offset = 0; offset < content.length; offset += HASH_SLICE_BYTES) {
+    hash.update(content.subarray(offset, offset + HASH_SLICE_BYTES));
+    await setImmediate();
+  }
+  return hash.digest('hex');
 }
 
 async function findEarlierUpload(
