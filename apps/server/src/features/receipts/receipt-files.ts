@@ -48,7 +48,7 @@ export async function getReceiptPage(
 
   async function renderPage(): Promise<Uint8Array> {
     const content = await context.fileStorage.readFile(storagePath);
-    const { jpeg } = await decodePage({ content, pageNumber, size: 'page', locale });
+    const { jpeg } = await decodePage({ source: content, pageNumber, size: 'page', locale });
     return jpeg;
   }
   return getCachedFile(context, `${storagePath}.page-${pageNumber}.jpg`, () => limitRenderings(renderPage));

@@ -57,6 +57,12 @@ export async function receiveUpload(
   }
   return await limitBufferedUploads(async () => {
     const content = await fs.readFile(temporaryPath);
-    return storeReceipt(context, { id, ownerId: request.actor.userId, transactionId, content });
+    return storeReceipt(context, {
+      id,
+      ownerId: request.actor.userId,
+      transactionId,
+      content,
+      contentPath: temporaryPath,
+    });
   });
 }

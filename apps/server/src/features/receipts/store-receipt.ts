@@ -24,6 +24,8 @@ interface NewReceipt {
   /** null for the inbox. The caller checks that the owner may access the transaction. */
   transactionId: string | null;
   content: Uint8Array;
+  /** A local file with the same content, if there is one. */
+  contentPath?: string;
   /** Default: `upload`. */
   kind?: ReceiptKind;
 }
@@ -68,7 +70,7 @@ async function assertAttachable(database: Database, transactionId: string): Prom
 
 async function writeFiles(
   { database, fileStorage, clock }: ServerContext,
-  { content, kind = 'upload', ...receipt }: NewReceipt,
+  { content, contentPath, kind = 'upload', ...receipt }: NewReceipt,
   sha256: string,
 ): Promise<Insertable<Receipts>> {
   const { companyId, locale } = await database
@@ -77,7 +79,7 @@ async function writeFiles(
     .where('id', '=', receipt.ownerId)
     .executeTakeFirstOrThrow();
   const { mimeType, pageCount, jpeg } = await decodePage({
-    content,
+    source: contentPath ? { path: contentPath } : content,
     pageNumber: 1,
     size: 'thumbnail',
     locale,

@@ -1,18 +1,18 @@
 import { availableParallelism } from 'node:os';
 import { DomainError } from '../../../errors.ts';
 import { createWorkerPool, WorkerLimitError } from '../../../worker-pool.ts';
-import type { DecodedPage, DecodingResult, DecodingTask } from './decoding-worker.ts';
+import type { DecodedPage, DecodingRequest, DecodingResult } from './decoding-worker.ts';
 
 const DECODING_TIMEOUT_MS = 30_000;
 
-const runInWorker = createWorkerPool<DecodingTask, DecodingResult>({
+const runInWorker = createWorkerPool<DecodingRequest, DecodingResult>({
   workerUrl: new URL('./decoding-worker.ts', import.meta.url),
   // Half of the cores stay free for authorizations.
   processCount: availableParallelism() >= 4 ? 2 : 1,
   idleTimeoutMs: 5 * 60_000,
 });
 
-async function runTask(task: DecodingTask): Promise<DecodingResult> {
+async function runTask(task: DecodingRequest): Promise<DecodingResult> {
   try {
     return await runInWorker(task, DECODING_TIMEOUT_MS);
   } catch (cause) {
@@ -22,7 +22,7 @@ async function runTask(task: DecodingTask): Promise<DecodingResult> {
 }
 
 /** Identifies and decodes a file in a worker process. Rejects with the DomainError that names its defect. */
-export async function decodePage(task: DecodingTask): Promise<DecodedPage> {
+export async function decodePage(task: DecodingRequest): Promise<DecodedPage> {
   const result = await runTask(task);
   if ('errorCode' in result) throw new DomainError(result.errorCode, result.message);
   return result;

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { ErrorCode } from '@corporate-card/core/error-codes';
 import type { Locale } from '@corporate-card/core/locales';
 import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
@@ -11,7 +12,10 @@ import { openImage } from './open-image.ts';
 const MAX_SIZES = { thumbnail: { width: 360, height: 1080 }, page: { width: 2000, height: 6000 } };
 const JPEG_QUALITY = 80;
 
-export interface DecodingTask {
+/** A path spares the API process the serialization of a large file, which blocks its event loop. */
+export type DecodingRequest = Omit<DecodingTask, 'content'> & { source: Uint8Array | { path: string } };
+
+interface DecodingTask {
   content: Uint8Array;
   pageNumber: number;
   size: keyof typeof MAX_SIZES;
@@ -58,9 +62,13 @@ async function decodePage(task: DecodingTask): Promise<DecodedPage> {
   return { mimeType, pageCount, jpeg };
 }
 
-export default async function runDecodingTask(task: DecodingTask): Promise<DecodingResult> {
+export default async function runDecodingTask({
+  source,
+  ...options
+}: DecodingRequest): Promise<DecodingResult> {
+  const content = 'path' in source ? await readFile(source.path) : source;
   try {
-    return await decodePage(task);
+    return await decodePage({ ...options, content });
   } catch (error) {
     if (error instanceof DomainError) return { errorCode: error.code, message: error.message };
     if (error instanceof UnreadableReceiptError && error.reason === 'not_an_invoice') {
