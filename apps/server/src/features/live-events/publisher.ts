@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { LiveTopic } from '@corporate-card/core/live-events';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -9,8 +8,6 @@ export const NOTIFICATION_CHANNEL = 'live_events';
 const MAX_CHANGES_PER_NOTIFICATION = 40;
 // A pooled connection may have been closed. A longer outage also closes the streams, whose clients refetch.
 const RETRY_COUNT = 2;
-// Under load, the changes of this interval share one notification and one lookup on each instance.
-const BATCH_INTERVAL_MS = 10;
 
 /** Names what changed. The instance that holds a recipient's stream loads the current data. */
 export type LiveChange = { companyId: string } & (
@@ -50,7 +47,6 @@ export function createLiveEventPublisher(database: Database, logger: Logger): Li
         JSON.stringify(pendingChanges.splice(0, MAX_CHANGES_PER_NOTIFICATION)),
         RETRY_COUNT,
       );
-      if (pendingChanges.length < MAX_CHANGES_PER_NOTIFICATION) await sleep(BATCH_INTERVAL_MS);
     }
     sending = null;
   }
