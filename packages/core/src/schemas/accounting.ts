@@ -98,7 +98,9 @@ export const updateCodingSchema = z.object({
 });
 export type UpdateCodingInput = z.infer<typeof updateCodingSchema>;
 
-const itemStatusSchema = z.enum(['ready', 'missing_receipt', 'exported', 'failed']);
+const itemStatusSchema = z
+  .enum(['ready', 'missing_receipt', 'exporting', 'exported', 'failed'])
+  .describe('exporting: locked by an export that has not delivered the item yet');
 export type AccountingStatus = z.infer<typeof itemStatusSchema>;
 
 const exportFailureSchema = z.object({

@@ -19,7 +19,7 @@ const EXPORTED_CATEGORY_ACCOUNT = sql<string | null>`(
 export function selectAccountingTransactions(database: Database) {
   return selectTransactions(database)
     .leftJoin('exportItems', 'exportItems.id', 'transactions.id')
-    .select(['exportItems.exportId', 'exportItems.failure'])
+    .select(['exportItems.exportId', 'exportItems.status as itemStatus', 'exportItems.failure'])
     .select((row) => {
       const mealRecords = row
         .selectFrom('receipts')
@@ -42,10 +42,12 @@ type AccountingRow = InferResult<ReturnType<typeof selectAccountingTransactions>
 
 export function getAccountingStatus(state: {
   isFailed: boolean;
+  isPending: boolean;
   isExported: boolean;
   isReceiptMissing: boolean;
 }): AccountingStatus {
   if (state.isFailed) return 'failed';
+  if (state.isPending) return 'exporting';
   if (state.isExported) return 'exported';
   return state.isReceiptMissing ? 'missing_receipt' : 'ready';
 }
@@ -57,6 +59,7 @@ export function toAccountingTransaction(
 ): AccountingTransaction {
   const {
     exportId,
+    itemStatus,
     failure,
     coding,
     purchaseCoding,
@@ -73,6 +76,7 @@ export function toAccountingTransaction(
     transaction: toTransaction(transaction),
     status: getAccountingStatus({
       isFailed: failure !== null,
+      isPending: itemStatus === 'pending',
       isExported: row.exportedAt !== null,
       isReceiptMissing: row.isReceiptMissing,
     }),

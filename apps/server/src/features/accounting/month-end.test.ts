@@ -8,6 +8,7 @@ import {
   MONTH,
   runExport,
   saveSettings,
+  startExport,
   updateCoding,
 } from '@corporate-card/test/support/accounting/accounting-company';
 import { useTestServer } from '@corporate-card/test/support/server';
@@ -96,6 +97,8 @@ describe('month end', () => {
     await runExport(company);
     await createCompletePurchase(company, { amountMinor: 3_00 });
     await createPurchaseWithoutReceipt(company, { amountMinor: 4_00 });
+    const queuedPurchase = await createCompletePurchase(company, { amountMinor: 5_00 });
+    await startExport(company, { itemIds: [queuedPurchase.id] });
     return company;
   }
 
@@ -109,6 +112,7 @@ describe('month end', () => {
       failed: { count: 1, amountMinor: 2_00 },
       ready: { count: 1, amountMinor: 3_00 },
       missing_receipt: { count: 1, amountMinor: 4_00 },
+      exporting: { count: 1, amountMinor: 5_00 },
     });
   });
 
@@ -117,12 +121,25 @@ describe('month end', () => {
     { status: 'failed', amountMinor: 2_00 },
     { status: 'ready', amountMinor: 3_00 },
     { status: 'missing_receipt', amountMinor: 4_00 },
+    { status: 'exporting', amountMinor: 5_00 },
   ])('filters by the status $status', async ({ status, amountMinor }) => {
     const company = await createCompanyWithEachStatus();
 
     expect(await listMonthItems(company, `&status=${status}`)).toMatchObject([
       { status, transaction: { amountMinor } },
     ]);
+  });
+
+  test('reports a cashback credit as exporting while its export is queued', async () => {
+    const company = await createAccountingCompany(server, { cashbackBasisPoints: 100 });
+    await createCompletePurchase(company, { amountMinor: 100_00 });
+    server.clock.set('2027-02-08T10:00:00Z');
+    await server.runJobs();
+
+    await startExport(company, { month: '2027-02' });
+
+    const { body } = await company.admin.get('/accounting/months/2027-02');
+    expect(body.cashbackCredits).toMatchObject([{ status: 'exporting' }]);
   });
 
   test('continues the list at the cursor', async () => {

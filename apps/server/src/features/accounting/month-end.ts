@@ -19,6 +19,17 @@ import { listCashbackCredits } from './cashback-credits.ts';
 import { getMonthPeriod, type PostingPeriod } from './posting-period.ts';
 import { getAccountingSettings } from './settings.ts';
 
+/** Goes through the unfinished exports, because the index of pending items starts with export_id. */
+function selectPendingItemIds(database: Database, companyId: string) {
+  return database
+    .selectFrom('accountingExports')
+    .innerJoin('exportItems as pendingItems', 'pendingItems.exportId', 'accountingExports.id')
+    .select('pendingItems.id')
+    .where('accountingExports.companyId', '=', companyId)
+    .where('accountingExports.completedAt', 'is', null)
+    .where('pendingItems.status', '=', 'pending');
+}
+
 async function calculateTotals(
   database: Database,
   companyId: string,
@@ -33,6 +44,7 @@ async function calculateTotals(
     .selectFrom('transactions')
     .select((builder) => [
       builder('id', 'in', failedIds).$castTo<boolean>().as('isFailed'),
+      builder('id', 'in', selectPendingItemIds(database, companyId)).$castTo<boolean>().as('isPending'),
       builder('exportedAt', 'is not', null).$castTo<boolean>().as('isExported'),
       'isReceiptMissing',
       builder.fn.countAll<number>().as('count'),
@@ -41,12 +53,13 @@ async function calculateTotals(
     .where('companyId', '=', companyId)
     .where('settledAt', '>=', start)
     .where('settledAt', '<', end)
-    .groupBy(['isFailed', 'isExported', 'isReceiptMissing'])
+    .groupBy(['isFailed', 'isPending', 'isExported', 'isReceiptMissing'])
     .execute();
 
   const totals = {
     ready: { count: 0, amountMinor: 0 },
     missing_receipt: { count: 0, amountMinor: 0 },
+    exporting: { count: 0, amountMinor: 0 },
     exported: { count: 0, amountMinor: 0 },
     failed: { count: 0, amountMinor: 0 },
   };
@@ -74,6 +87,7 @@ export async function getAccountingMonth(
     amountMinor: -amountMinor,
     status: getAccountingStatus({
       isFailed: failure !== null,
+      isPending: itemStatus === 'pending',
       isExported: itemStatus !== null,
       isReceiptMissing: false,
     }),
@@ -100,9 +114,12 @@ export async function listAccountingTransactions(
       .where('exportItems.status', '=', 'failed')
       .where('exportItems.postedAt', '>=', start)
       .where('exportItems.postedAt', '<', end);
+  } else if (status === 'exporting') {
+    query = query.where('transactions.id', 'in', selectPendingItemIds(database, actor.companyId));
   } else if (status) {
     query = query
       .where('exportItems.failure', 'is', null)
+      .where('exportItems.status', 'is distinct from', 'pending')
       .where('transactions.exportedAt', status === 'exported' ? 'is not' : 'is', null)
       .where('transactions.isReceiptMissing', '=', status === 'missing_receipt');
   }

@@ -43,7 +43,9 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
           {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
           <TransactionDetails item={item} />
           {transaction.exportedAt ? (
-            <Notice>{t('booking.exported')}</Notice>
+            <Notice>
+              {t(`booking.${status === 'exporting' || status === 'exported' ? status : 'locked'}`)}
+            </Notice>
           ) : (
             <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
               <FieldRow>
