@@ -20,8 +20,6 @@ const VARIANTS = {
   'german-320': { locale: 'de', colorScheme: 'dark', width: 320, height: 640 },
   'large-text': { locale: 'de', colorScheme: 'light', width: 390, height: 844, fontScale: 2 },
 };
-// These tours change the issuer's availability, which all companies share.
-const SEQUENTIAL_TOURS = [failureTours.tourIssuerOutage];
 const TOURS = [
   inboxTours,
   accountTours,
@@ -32,10 +30,10 @@ const TOURS = [
   failureTours,
 ].flatMap(Object.values);
 
-const { server, openPhone } = await usePhonePreview();
+const { server, devConsole, openPhone } = await usePhonePreview();
 const capturedRouteNames = new Set();
 
-beforeAll(() => seedDemo(server));
+if (!process.env.SKIP_DEMO) beforeAll(() => seedDemo(server));
 
 async function runTour(tour, variantName) {
   const screenshots = [];
@@ -50,7 +48,7 @@ async function runTour(tour, variantName) {
   }
 
   try {
-    await tour({ server, startApp });
+    await tour({ server, devConsole, startApp });
   } catch (error) {
     if (phone) screenshots.push({ name: 'TOUR FAILED HERE', image: await phone.page.screenshot() });
     throw error;
@@ -73,7 +71,9 @@ function listRouteNames() {
 
 describe.each(Object.keys(VARIANTS))('%s', (variantName) => {
   for (const tour of TOURS) {
-    test(tour.name, { concurrent: !SEQUENTIAL_TOURS.includes(tour) }, () => runTour(tour, variantName));
+    // All companies share the issuer's availability.
+    const concurrent = !tour.name.endsWith('IssuerOutage');
+    test(tour.name, { concurrent }, () => runTour(tour, variantName));
   }
 });
 

@@ -32,6 +32,12 @@ function findVisibleRouteName() {
   return fiber?.memoizedProps.route.name ?? null;
 }
 
+/** Runs in the page, before the app starts. */
+function clearCache() {
+  const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('cache/'));
+  for (const key of cacheKeys) localStorage.removeItem(key);
+}
+
 /** Operates the preview as a user does. Each `text` is a key of the app's texts, or a RegExp for data. */
 export function createPhoneDriver(page, locale, addScreenshot) {
   const pendingRequests = trackPendingRequests(page);
@@ -40,6 +46,9 @@ export function createPhoneDriver(page, locale, addScreenshot) {
   const selectTopmost = (locator) => locator.filter({ visible: true }).last();
   const findByRole = (role, text) => selectTopmost(page.getByRole(role, { name: toPattern(text) }));
   const findByLabel = (text) => selectTopmost(page.getByLabel(toPattern(text)));
+  const waitForText = (text) => selectTopmost(page.getByText(toPattern(text))).waitFor();
+  const setOffline = (isOffline) => page.context().setOffline(isOffline);
+  const restoreRequests = () => page.unrouteAll({ behavior: 'ignoreErrors' });
 
   async function waitUntilIdle() {
     await vi.waitUntil(() => pendingRequests.size === 0, RESPONSE_TIMEOUT_MS);
@@ -66,8 +75,73 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     await page.mouse.wheel(0, distance);
   }
 
+  async function restartWithoutCache() {
+    const script = await page.addInitScript(clearCache);
+    await page.reload();
+    await script.dispose();
+  }
+
+  /** The matching requests stay pending until the returned function is called, and fail from then on. */
+  async function deferServerError(urlPattern, isMatchingMethod) {
+    const { promise, resolve } = Promise.withResolvers();
+    await waitUntilIdle();
+    await page.route(urlPattern, async (route) => {
+      if (!isMatchingMethod(route.request().method())) return route.fallback();
+      pendingRequests.delete(route.request());
+      await promise;
+      await route.fulfill(SERVER_ERROR);
+    });
+    return resolve;
+  }
+
+  /**
+   * Captures a screen while it loads, after a server error, offline without data and offline with data.
+   * `openScreen` leads there from Home, and must not need the requests that match `urlPattern`.
+   * Leaves the screen open, loaded and online.
+   */
+  async function captureLoadStates(screenName, urlPattern, openScreen) {
+    const sendServerError = await deferServerError(urlPattern, (method) => method === 'GET');
+    await restartWithoutCache();
+    await waitForText('general:tabs.home');
+    await openScreen?.();
+    await captureScreen(screenName, 'loading');
+
+    sendServerError();
+    await findByRole('button', 'general:retry').waitFor();
+    await captureScreen(screenName, 'error');
+    await setOffline(true);
+    await captureScreen(screenName, 'offline without data');
+
+    await restoreRequests();
+    await setOffline(false);
+    await findByRole('button', 'general:retry').waitFor({ state: 'hidden' });
+    await captureOffline(screenName);
+  }
+
+  async function captureOffline(screenName) {
+    await waitUntilIdle();
+    await setOffline(true);
+    await captureScreen(screenName, 'offline');
+    await setOffline(false);
+    await waitUntilIdle();
+  }
+
+  /** Captures a form while its request is pending and after a server error. `submit` sends the form. */
+  async function captureSubmitStates(screenName, urlPattern, submit) {
+    const sendServerError = await deferServerError(urlPattern, (method) => method !== 'GET');
+    await submit();
+    await captureScreen(screenName, 'submitting');
+    sendServerError();
+    await waitForText('errors:internal_error');
+    await captureScreen(screenName, 'not saved');
+    await restoreRequests();
+  }
+
   return {
     page,
+    captureLoadStates,
+    captureOffline,
+    captureSubmitStates,
     captureScreen,
     scrollContent,
     waitUntilIdle,
@@ -78,14 +152,17 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     dismissSheet: () => findByLabel(/^Dismiss sheet$/).dispatchEvent('click'),
     fill: (text, value) =>
       selectTopmost(page.getByLabel(toPattern(text)).and(page.locator('input, textarea'))).fill(value),
-    waitForText: (text) => selectTopmost(page.getByText(toPattern(text))).waitFor(),
+    waitForText,
     waitForHeading: (text) => findByRole('heading', text).waitFor(),
     restart: () => page.reload(),
-    setOffline: (isOffline) => page.context().setOffline(isOffline),
+    setOffline,
     /** The matching requests get no response. */
     stallRequests: (pattern) => page.route(pattern, (route) => pendingRequests.delete(route.request())),
     failRequests: (pattern) => page.route(pattern, (route) => route.fulfill(SERVER_ERROR)),
-    restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
+    restoreRequests,
+    /** Opens a screen as a tapped notification does. */
+    openNotification: (user, target) =>
+      page.evaluate((data) => globalThis.services.push.emitResponse({ data }), { userId: user.id, target }),
     /** Presses the button that opens a picker, and picks `file`. */
     async pickFile(text, file) {
       const [fileChooser] = await Promise.all([

@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { createFixtureSession } from '@corporate-card/dev/fixtures';
+import { startDevConsole } from '@corporate-card/dev/console/dev-console';
 import fastifyStatic from '@fastify/static';
 import fastify from 'fastify';
 import { afterAll, beforeAll } from 'vitest';
 import { launchBrowser } from '../../support/browser.ts';
+import { createDevConsoleClient } from '../../support/dev-console-client.ts';
 import { findFreePort } from '../../support/free-port.ts';
 import { useTestServer } from '../../support/server.ts';
 import { OUTPUT_DIRECTORY } from '../contact-sheet.ts';
@@ -27,20 +28,27 @@ function exportPreview() {
   );
 }
 
-/** Exports the browser preview once, and serves it with a server and Chromium for the tests of one file. */
+/** Exports the browser preview once, and serves it with a server, its dev console and Chromium for the tests of one file. */
 export async function usePhonePreview() {
   const port = await findFreePort();
   const previewUrl = `http://127.0.0.1:${port}`;
   const server = useTestServer({ corsOrigins: [previewUrl] });
   const fileServer = fastify({ forceCloseConnections: true });
+  const devConsole = {};
+  let consoleServer;
   let browser;
 
   beforeAll(async () => {
     if (!process.env.REUSE_PREVIEW) await exportPreview();
     await fileServer.register(fastifyStatic, { root: EXPORT_DIRECTORY }).listen({ host: '127.0.0.1', port });
+    consoleServer = await startDevConsole(server, 0);
+    Object.assign(
+      devConsole,
+      createDevConsoleClient({ apiUrl: server.apiUrl, consoleUrl: consoleServer.url }),
+    );
     browser = await launchBrowser();
   });
-  afterAll(() => Promise.all([browser?.close(), fileServer.close()]));
+  afterAll(() => Promise.all([browser?.close(), consoleServer?.close(), fileServer.close()]));
 
   /** Starts the app on a new phone, signed in as `user` if there is one. */
   async function openPhone(variant, user, addScreenshot) {
@@ -59,13 +67,12 @@ export async function usePhonePreview() {
     await page.addInitScript((apiUrl) => localStorage.setItem('apiUrl', apiUrl), server.apiUrl);
     await page.goto(`${previewUrl}/?fontScale=${fontScale}`);
     if (user) {
-      const { accessToken, refreshToken } = await createFixtureSession(server, user.id);
-      await page.evaluate((tokens) => globalThis.storeSession(tokens), { accessToken, refreshToken });
+      await page.evaluate((tokens) => globalThis.storeSession(tokens), await devConsole.createTokens(user));
       await page.reload();
       await phone.waitForText('general:tabs.home');
     }
     return phone;
   }
 
-  return { server, openPhone };
+  return { server, devConsole, openPhone };
 }
