@@ -100,7 +100,7 @@ export function createBusinessMealRecord(
   return storeRecord(context, actor, {
     id,
     kind: 'business_meal_record',
-    transactionId: input.transactionId,
+    input,
     assertApplicable: (transaction) => assertBusinessMeal(input, transaction),
     createContent: (facts) => createContent(input, facts),
   });

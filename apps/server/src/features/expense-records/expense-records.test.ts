@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
+import {
+  createTestCard,
+  createTestCompany,
+  createTestPurchase,
+  listCardTransactions,
+} from '@corporate-card/test/support/fixtures';
 import {
   createTestReceipt,
   exportTestTransaction,
@@ -32,8 +37,8 @@ function putDeclaration(user, transaction, { id = randomUUID(), ...fields } = {}
   });
 }
 
-function putMealRecord(user, transaction, fields = {}) {
-  return user.put(`/business-meal-records/${randomUUID()}`, {
+function putMealRecord(user, transaction, { id = randomUUID(), ...fields } = {}) {
+  return user.put(`/business-meal-records/${id}`, {
     transactionId: transaction.id,
     occasion: 'Contract renewal',
     restaurantAddress: 'Hafenweg 3, Hamburg',
@@ -136,6 +141,22 @@ describe('a business meal record', () => {
     const { body } = await putMealRecord(holder, transaction, { tipMethod });
 
     expect(await readReceiptText(server, body.id)).toContain(expected);
+  });
+
+  test('is returned again for a retry after the payment settled', async () => {
+    const company = await createTestCompany(server);
+    const card = await createTestCard(company);
+    const { issuerRef } = await server.issuer.simulateAuthorization(card, {
+      amountMinor: 80_00,
+      mcc: '5812',
+    });
+    const [transaction] = await listCardTransactions(company, card);
+    const first = await putMealRecord(company.holder, transaction);
+    await server.issuer.simulateCapture(issuerRef, { amountMinor: 88_00 });
+
+    const retry = await putMealRecord(company.holder, transaction, { id: first.body.id });
+
+    expect(retry).toMatchObject({ status: 200, body: first.body });
   });
 
   test('is refused with a tip as high as the payment', async () => {

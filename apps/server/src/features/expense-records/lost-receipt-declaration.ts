@@ -74,7 +74,7 @@ export function createLostReceiptDeclaration(
   return storeRecord(context, actor, {
     id,
     kind: 'lost_receipt_declaration',
-    transactionId: input.transactionId,
+    input,
     assertApplicable: assertReceiptMissing,
     createContent: (facts) => createContent(input, facts),
   });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { formatLocality } from '@corporate-card/core/format-address';
 import type { Locale } from '@corporate-card/core/locales';
 import { getCalendarDate } from '@corporate-card/core/periods';
@@ -25,7 +26,7 @@ export interface RecordFacts {
 interface NewRecord {
   id: string;
   kind: ReceiptKind;
-  transactionId: string;
+  input: { transactionId: string };
   /** Throws if the transaction cannot have this record. A retry skips it. */
   assertApplicable: (transaction: Transaction) => void;
   createContent: (facts: RecordFacts) => { title: string; blocks: PdfBlock[] };
@@ -33,10 +34,11 @@ interface NewRecord {
 
 const NUMBER_LABELS: Record<Locale, string> = { en: 'No.', de: 'Nr.' };
 
-/** Renders a statement of the cardholder as a PDF and attaches it. A retry renders the same bytes. */
+/** Renders a statement of the cardholder as a PDF and attaches it. A retry returns the first record. */
 export async function storeRecord(context: ServerContext, actor: Actor, record: NewRecord): Promise<Receipt> {
   const { database, clock } = context;
-  const { id, kind, transactionId } = record;
+  const { id, kind, input } = record;
+  const { transactionId } = input;
   const transaction = await getTransaction(context, actor, transactionId);
   if (transaction.holderId !== actor.userId) {
     throw new DomainError('forbidden', `Only the cardholder can create a ${kind}`);
@@ -44,7 +46,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
 
   const earlierRecord = await database
     .selectFrom('receipts')
-    .select('createdAt')
+    .select('id')
     .where('id', '=', id)
     .executeTakeFirst();
   if (!earlierRecord) {
@@ -58,7 +60,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
     .select(['locale', 'name', 'address', 'timeZone'])
     .where('users.id', '=', actor.userId)
     .executeTakeFirstOrThrow();
-  const issueDate = getCalendarDate(earlierRecord?.createdAt ?? clock.now(), timeZone);
+  const issueDate = getCalendarDate(clock.now(), timeZone);
   const paymentDate = getCalendarDate(new Date(transaction.occurredAt), timeZone);
 
   const content = await renderPdfInWorker({
@@ -73,5 +75,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
     locale,
     createdAt: new Date(issueDate),
   });
-  return toReceipt(await storeReceipt(context, { id, kind, transactionId, content, ownerId: actor.userId }));
+  const inputSha256 = hash('sha256', JSON.stringify(input));
+  const ownerId = actor.userId;
+  return toReceipt(await storeReceipt(context, { id, kind, transactionId, ownerId, content, inputSha256 }));
 }

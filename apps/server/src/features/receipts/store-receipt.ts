@@ -28,6 +28,8 @@ interface NewReceipt {
   contentPath?: string;
   /** Default: `upload`. */
   kind?: ReceiptKind;
+  /** For a generated file: the hash of its input. A retry with the same input may have different content. */
+  inputSha256?: string;
 }
 
 export function createFileTooLargeError(): DomainError {
@@ -46,14 +48,14 @@ async function calculateSha256(content: Uint8Array): Promise<string> {
 
 async function findEarlierUpload(
   database: Database,
-  { id, ownerId }: NewReceipt,
+  { id, ownerId, inputSha256 }: NewReceipt,
   sha256: string,
 ): Promise<ReceiptRow | undefined> {
   const receipt = await database.selectFrom('receipts').selectAll().where('id', '=', id).executeTakeFirst();
   if (!receipt) return undefined;
   if (receipt.ownerId !== ownerId) throw createNotFoundError('Receipt', id);
-  if (receipt.sha256 !== sha256)
-    throw new DomainError('conflict', `Receipt ${id} exists with different content`);
+  const isRetry = receipt.sha256 === sha256 || receipt.inputSha256 === inputSha256;
+  if (!isRetry) throw new DomainError('conflict', `Receipt ${id} exists with different content`);
   return receipt;
 }
 
