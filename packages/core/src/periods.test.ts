@@ -17,3 +17,11 @@ test('addMonths crosses the year in both directions', () => {
 test('February of a leap year ends on the 29th', () => {
   expect(getLastDateOfMonth('2028-02')).toBe('2028-02-29');
 });
+
+test('changes the date between the last millisecond of a day and the first of the next', () => {
+  const instants = ['2027-01-31T18:14:59.999Z', '2027-01-31T18:15:00.000Z'];
+
+  const dates = instants.map((instant) => getCalendarDate(new Date(instant), 'Asia/Kathmandu'));
+
+  expect(dates).toEqual(['2027-01-31', '2027-02-01']);
+});

@@ -1,19 +1,34 @@
 // A calendar date is `YYYY-MM-DD` and a month is `YYYY-MM`. Both sort correctly as strings.
 
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const MINUTE_MS = 60_000;
 
-function getDateFormat(timeZone: string): Intl.DateTimeFormat {
-  const dateFormat =
-    dateFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  dateFormats.set(timeZone, dateFormat);
-  return dateFormat;
+type DateFormatter = (instant: Date) => string;
+
+const dateFormatters = new Map<string, DateFormatter>();
+
+/** Caches the last result: Intl is slow, and a date changes only at the start of a minute. */
+function createDateFormatter(timeZone: string): DateFormatter {
+  const dateFormat = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  let cached = { epochMinute: NaN, calendarDate: '' };
+  return (instant) => {
+    const epochMinute = Math.floor(instant.getTime() / MINUTE_MS);
+    if (epochMinute !== cached.epochMinute) {
+      const calendarDate = dateFormat.format(instant).replace(/^(\d+)\/(\d+)\/(\d+)$/, '$3-$1-$2');
+      cached = { epochMinute, calendarDate };
+    }
+    return cached.calendarDate;
+  };
 }
 
 export function getCalendarDate(instant: Date, timeZone: string): string {
-  return getDateFormat(timeZone)
-    .format(instant)
-    .replace(/^(\d+)\/(\d+)\/(\d+)$/, '$3-$1-$2');
+  const formatDate = dateFormatters.get(timeZone) ?? createDateFormatter(timeZone);
+  dateFormatters.set(timeZone, formatDate);
+  return formatDate(instant);
 }
 
 export function getMonthOfDate(calendarDate: string): string {

@@ -12,14 +12,11 @@ import { deriveStates } from './derive-states.ts';
 import { detectChange } from './detect-change.ts';
 import type { TransactionFacts, TransactionState } from './payment.ts';
 import {
-  BEGIN,
-  COMMIT,
   FIND_CARD,
   LOCK_CARD_AND_BALANCE,
   SAVE_PAYMENT,
   SELECT_PAYMENT,
   SELECT_SPEND,
-  serializeRows,
 } from './statements.ts';
 import { transactionChangedTopic, type TransactionChange } from './topics.ts';
 
@@ -73,7 +70,7 @@ export async function findPaymentCard(
 async function beginAndLoad(client: PoolClient, { card, paymentRef, month }: PaymentKey) {
   // The client pipelines these statements: one round trip, executed in order.
   const [, accounts, transactions, spend] = await Promise.all([
-    client.query(BEGIN),
+    client.query('begin'),
     client.query<LockedAccount>({ ...LOCK_CARD_AND_BALANCE, values: [card.cardId] }),
     client.query<TransactionState>({ ...SELECT_PAYMENT, values: [card.companyId, paymentRef] }),
     client.query<{ spentMinor: number }>({ ...SELECT_SPEND, values: [card.rootCardId, month] }),
@@ -111,8 +108,8 @@ function createSaveValues(
     return change ? [{ transactionId: next.id, holderId: next.holderId, change, isNew: !previous }] : [];
   });
   return [
-    serializeRows(transactions),
-    serializeRows(entries),
+    JSON.stringify(transactions),
+    JSON.stringify(entries),
     transactionChangedTopic.name,
     JSON.stringify(messages),
   ];
@@ -154,7 +151,7 @@ export async function updatePayment<Result>(
     await Promise.all([
       changes.length > 0 &&
         client.query({ ...SAVE_PAYMENT, values: createSaveValues(key, changes, postedAt) }),
-      client.query(COMMIT),
+      client.query('commit'),
     ]);
     isCommitted = true;
     // A redelivery publishes too: the instance that committed the first delivery may have died before it did.

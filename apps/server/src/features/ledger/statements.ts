@@ -1,76 +1,76 @@
+import type { TransactionState } from './payment.ts';
+
 // The payment path uses named prepared statements instead of Kysely: it runs within the issuer's
 // deadline while holding the company's lock, and planning would cost more than executing.
 
-const STATE_FIELDS = [
-  'id',
-  'cardId',
-  'rootCardId',
-  'holderId',
-  'kind',
-  'issuerRef',
-  'merchantName',
-  'mcc',
-  'authorizationFacts',
-  'settlementFacts',
-  'status',
-  'declineReason',
-  'shortfallMinor',
-  'amountMinor',
-  'originalAmountMinor',
-  'originalCurrency',
-  'authorizedMinor',
-  'heldMinor',
-  'refundedMinor',
-  'linkedPurchaseId',
-  'cashbackMinor',
-  'occurredAt',
-  'spendDate',
-  'settledAt',
-];
-const TRANSACTION_FIELDS = [
+/** The PostgreSQL type of each field. Its column has the same name in snake_case. */
+type FieldTypes = Record<string, string>;
+
+const STATE_FIELDS = {
+  id: 'uuid',
+  cardId: 'uuid',
+  rootCardId: 'uuid',
+  holderId: 'uuid',
+  kind: 'transaction_kind',
+  issuerRef: 'text',
+  merchantName: 'text',
+  mcc: 'text',
+  authorizationFacts: 'jsonb',
+  settlementFacts: 'jsonb',
+  status: 'transaction_status',
+  declineReason: 'decline_reason',
+  shortfallMinor: 'bigint',
+  amountMinor: 'bigint',
+  originalAmountMinor: 'bigint',
+  originalCurrency: 'text',
+  authorizedMinor: 'bigint',
+  heldMinor: 'bigint',
+  refundedMinor: 'bigint',
+  linkedPurchaseId: 'uuid',
+  cashbackMinor: 'bigint',
+  occurredAt: 'timestamptz',
+  spendDate: 'date',
+  settledAt: 'timestamptz',
+} satisfies Record<keyof TransactionState, string>;
+
+const TRANSACTION_FIELDS = {
   ...STATE_FIELDS,
-  'companyId',
-  'paymentRef',
-  'currency',
-  'merchantCategory',
-  'merchantSearchText',
-];
-const ENTRY_FIELDS = [
-  'companyId',
-  'type',
-  'amountMinor',
-  'transactionId',
-  'holderId',
-  'rootCardId',
-  'spendDate',
-  'postedAt',
-  'postedDate',
-];
+  companyId: 'uuid',
+  paymentRef: 'text',
+  currency: 'text',
+  merchantCategory: 'text',
+  merchantSearchText: 'text',
+};
+
+const ENTRY_FIELDS = {
+  companyId: 'uuid',
+  type: 'ledger_entry_type',
+  amountMinor: 'bigint',
+  transactionId: 'uuid',
+  holderId: 'uuid',
+  rootCardId: 'uuid',
+  spendDate: 'date',
+  postedAt: 'timestamptz',
+  postedDate: 'date',
+};
 
 function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, '_$&').toLowerCase();
 }
 
-const COLUMN_NAMES = new Map(
-  [...TRANSACTION_FIELDS, ...ENTRY_FIELDS].map((field) => [field, toColumnName(field)]),
-);
-const STATE_SELECTION = STATE_FIELDS.map((field) => `${toColumnName(field)} as "${field}"`).join(', ');
-const TRANSACTION_COLUMNS = TRANSACTION_FIELDS.map(toColumnName).join(', ');
-const EXCLUDED_COLUMNS = TRANSACTION_FIELDS.map((field) => `excluded.${toColumnName(field)}`).join(', ');
-const ENTRY_COLUMNS = ENTRY_FIELDS.map(toColumnName).join(', ');
-
-/** Serializes rows with snake_case keys, as jsonb_populate_recordset expects. */
-export function serializeRows(rows: object[]): string {
-  const snakeCaseRows = rows.map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([field, value]) => [COLUMN_NAMES.get(field) ?? field, value]),
-    ),
-  );
-  return JSON.stringify(snakeCaseRows);
+function joinFields(fields: FieldTypes, formatField: (field: string, type: string) => string): string {
+  return Object.entries(fields)
+    .map(([field, type]) => formatField(field, type))
+    .join(', ');
 }
 
-export const BEGIN = { name: 'begin', text: 'begin' };
-export const COMMIT = { name: 'commit', text: 'commit' };
+/** `parameter` holds the rows as a JSON array. */
+function formatInsert(table: string, fields: FieldTypes, parameter: string): string {
+  const definitions = joinFields(fields, (field, type) => `"${field}" ${type}`);
+  return `
+    insert into ${table} (${joinFields(fields, toColumnName)})
+    select * from jsonb_to_recordset(${parameter}) as new_rows (${definitions})`;
+}
 
 export const FIND_CARD = {
   name: 'find-card',
@@ -102,7 +102,7 @@ export const LOCK_CARD_AND_BALANCE = {
 export const SELECT_PAYMENT = {
   name: 'select-payment',
   text: `
-    select ${STATE_SELECTION}
+    select ${joinFields(STATE_FIELDS, (field) => `${toColumnName(field)} as "${field}"`)}
     from transactions where company_id = $1 and payment_ref = $2`,
 };
 
@@ -115,12 +115,11 @@ export const SAVE_PAYMENT = {
   name: 'save-payment',
   text: `
     with saved_transactions as (
-      insert into transactions (${TRANSACTION_COLUMNS})
-      select ${TRANSACTION_COLUMNS} from jsonb_populate_recordset(null::transactions, $1)
-      on conflict (id) do update set (${TRANSACTION_COLUMNS}) = (${EXCLUDED_COLUMNS})
+      ${formatInsert('transactions', TRANSACTION_FIELDS, '$1')}
+      on conflict (id) do update set (${joinFields(TRANSACTION_FIELDS, toColumnName)})
+        = (${joinFields(TRANSACTION_FIELDS, (field) => `excluded.${toColumnName(field)}`)})
     ), saved_entries as (
-      insert into ledger_entries (${ENTRY_COLUMNS})
-      select ${ENTRY_COLUMNS} from jsonb_populate_recordset(null::ledger_entries, $2)
+      ${formatInsert('ledger_entries', ENTRY_FIELDS, '$2')}
     )
     insert into outbox (topic, payload) select $3, jsonb_array_elements($4)`,
 };

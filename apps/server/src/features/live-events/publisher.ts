@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { LiveTopic } from '@corporate-card/core/live-events';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -8,6 +9,8 @@ export const NOTIFICATION_CHANNEL = 'live_events';
 const MAX_CHANGES_PER_NOTIFICATION = 40;
 // A pooled connection may have been closed. A longer outage also closes the streams, whose clients refetch.
 const RETRY_COUNT = 2;
+// Each notification wakes every instance. A busy instance batches for this long; an idle one sends at once.
+const BATCH_INTERVAL_MS = 8;
 
 /** Names what changed. The instance that holds a recipient's stream loads the current data. */
 export type LiveChange = { companyId: string } & (
@@ -47,6 +50,7 @@ export function createLiveEventPublisher(database: Database, logger: Logger): Li
         JSON.stringify(pendingChanges.splice(0, MAX_CHANGES_PER_NOTIFICATION)),
         RETRY_COUNT,
       );
+      if (pendingChanges.length < MAX_CHANGES_PER_NOTIFICATION) await sleep(BATCH_INTERVAL_MS);
     }
     sending = null;
   }

@@ -6,7 +6,8 @@ import { toAuthorizationRequest } from './map-objects.ts';
 import { processEvent, type StripeIntegration } from './process-event.ts';
 import type { StripeSettings } from './settings.ts';
 
-const routeOptions = { config: { access: 'public' }, schema: { hide: true } } as const;
+// No browser reads these responses, so they omit helmet's headers.
+const routeOptions = { config: { access: 'public' }, schema: { hide: true }, helmet: false } as const;
 
 function verifyEvent(request: FastifyRequest, secret: string): Stripe.Event {
   try {
