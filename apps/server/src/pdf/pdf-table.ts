@@ -1,5 +1,13 @@
 import { flushPages, type PdfFooter } from './pdf-pages.ts';
-import { applyTextStyle, COLORS, CONTENT_WIDTH, PAGE, type TextStyle, toPrintableText } from './pdf-theme.ts';
+import {
+  applyFont,
+  applyTextStyle,
+  COLORS,
+  CONTENT_WIDTH,
+  PAGE,
+  type TextStyle,
+  toPrintableText,
+} from './pdf-theme.ts';
 
 interface PdfColumn {
   title: string;
@@ -17,62 +25,104 @@ export interface PdfTable {
 
 const CELL_PADDING = 6;
 const COLUMN_GAP = 10;
-const AMOUNT_OPTIONS: PDFKit.Mixins.TextOptions = { align: 'right', features: ['tnum'] };
+// PDFKit caches no layout of text with features, and Inter's contextual substitutions, which no amount needs,
+// take three quarters of a layout's time. PDFKit's types omit the form of fontkit that turns a feature off.
+const AMOUNT_FEATURES = {
+  tnum: true,
+  calt: false,
+  ccmp: false,
+} as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
-function layOutCells(columns: PdfColumn[], texts: string[], rowStyle?: TextStyle) {
+interface Cell {
+  text: string;
+  style: TextStyle;
+  x: number;
+  height: number;
+  options: PDFKit.Mixins.TextOptions;
+}
+
+function layOutColumns(columns: PdfColumn[]) {
   const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
   const availableWidth = CONTENT_WIDTH - COLUMN_GAP * (columns.length - 1);
   let nextX = PAGE.margin;
-  return columns.map((column, index) => {
+  return columns.map((column) => {
     const x = nextX;
     const width = (availableWidth * column.weight) / totalWeight;
     nextX += width + COLUMN_GAP;
-    const text = toPrintableText(texts[index] ?? '');
-    const options = column.align === 'right' ? { width, ...AMOUNT_OPTIONS } : { width };
-    return { x, text, style: rowStyle ?? column.style ?? 'body', options };
+    return { ...column, x, width };
   });
 }
-type Cells = ReturnType<typeof layOutCells>;
+type ColumnLayout = ReturnType<typeof layOutColumns>[number];
 
-function measureRow(document: PDFKit.PDFDocument, cells: Cells): number {
-  const heights = cells.map((cell) =>
-    applyTextStyle(document, cell.style).heightOfString(cell.text, cell.options),
-  );
-  return Math.max(...heights) + 2 * CELL_PADDING;
+function layOutCell(
+  document: PDFKit.PDFDocument,
+  column: ColumnLayout,
+  text: string,
+  style: TextStyle,
+): Cell {
+  const { x, width, align } = column;
+  const features = align === 'right' ? AMOUNT_FEATURES : undefined;
+  const textWidth = applyFont(document, style).widthOfString(text, { features });
+  if (textWidth > width || text.includes('\n')) {
+    const options = { width, align, features };
+    return { text, style, x, height: document.heightOfString(text, options), options };
+  }
+  // Nearly every cell has one line, and PDFKit's line breaking would take most of a long table's time.
+  return {
+    text,
+    style,
+    x: align === 'right' ? x + width - textWidth : x,
+    height: document.currentLineHeight(true),
+    options: { lineBreak: false, features },
+  };
 }
 
-function drawRow(document: PDFKit.PDFDocument, cells: Cells, height: number): void {
+function layOutRow(
+  document: PDFKit.PDFDocument,
+  columns: ColumnLayout[],
+  texts: string[],
+  rowStyle?: TextStyle,
+) {
+  const cells = columns.map((column, index) =>
+    layOutCell(document, column, toPrintableText(texts[index] ?? ''), rowStyle ?? column.style ?? 'body'),
+  );
+  return { cells, height: Math.max(...cells.map((cell) => cell.height)) + 2 * CELL_PADDING };
+}
+type Row = ReturnType<typeof layOutRow>;
+
+function drawRow(document: PDFKit.PDFDocument, { cells, height }: Row): void {
   const { y: top, page } = document;
+  let bottom = top + height;
   for (const cell of cells) {
-    const y = document.page === page ? top + CELL_PADDING : PAGE.margin;
+    const cellPage = document.page;
+    const y = cellPage === page ? top + CELL_PADDING : PAGE.margin;
     applyTextStyle(document, cell.style).text(cell.text, cell.x, y, cell.options);
+    // A cell that is taller than a page has continued on the next one.
+    if (document.page !== cellPage) bottom = document.y + CELL_PADDING;
   }
-  // A cell that is taller than a page has continued on the next one.
-  const bottom = document.page === page ? top + height : document.y + CELL_PADDING;
   document.rect(PAGE.margin, bottom, CONTENT_WIDTH, 0.6).fill(COLORS.border);
   document.y = bottom;
 }
 
 /** Repeats the column titles on each page, and omits them if all are empty. */
 export function drawTable(document: PDFKit.PDFDocument, table: PdfTable, footer: PdfFooter): void {
-  const { columns, rows, totalRow } = table;
+  const { rows, totalRow } = table;
+  const columns = layOutColumns(table.columns);
   const titles = columns.map((column) => column.title);
 
   function drawTitles(): void {
-    if (titles.every((title) => title === '')) return;
-    const cells = layOutCells(columns, titles, 'caption');
-    drawRow(document, cells, measureRow(document, cells));
+    if (titles.some((title) => title !== ''))
+      drawRow(document, layOutRow(document, columns, titles, 'caption'));
   }
 
   function addRow(texts: string[], style?: TextStyle): void {
-    const cells = layOutCells(columns, texts, style);
-    const height = measureRow(document, cells);
-    if (document.y + height > document.page.maxY()) {
+    const row = layOutRow(document, columns, texts, style);
+    if (document.y + row.height > document.page.maxY()) {
       flushPages(document, footer);
       document.addPage();
       drawTitles();
     }
-    drawRow(document, cells, height);
+    drawRow(document, row);
   }
 
   drawTitles();

@@ -29,9 +29,14 @@ const TEXT_STYLES = {
 };
 export type TextStyle = keyof typeof TEXT_STYLES;
 
+/** Enough for measuring text. Unlike a color, it writes nothing to the page. */
+export function applyFont(document: PDFKit.PDFDocument, style: TextStyle): PDFKit.PDFDocument {
+  const { font, size } = TEXT_STYLES[style];
+  return document.font(font).fontSize(size);
+}
+
 export function applyTextStyle(document: PDFKit.PDFDocument, style: TextStyle): PDFKit.PDFDocument {
-  const { font, size, color } = TEXT_STYLES[style];
-  return document.font(font).fontSize(size).fillColor(color);
+  return applyFont(document, style).fillColor(TEXT_STYLES[style].color);
 }
 
 const CHARACTERS_WITHOUT_GLYPH =
