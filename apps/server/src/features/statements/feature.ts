@@ -11,7 +11,7 @@ import {
   prerenderStatement,
   statementClosedTopic,
 } from './prerender-statements.ts';
-import { getStatementFile } from './statement-file.ts';
+import { openStatementFile } from './statement-file.ts';
 import { listStatements } from './statement-summaries.ts';
 
 export const statementsFeature: Feature = {
@@ -31,7 +31,7 @@ export const statementsFeature: Feature = {
       '/statements/:month/:format',
       { config, schema: { params: statementFileParamsSchema, querystring: statementFileQuerySchema } },
       async (request, reply) => {
-        const { name, contentType, content } = await getStatementFile(context, request.actor, {
+        const { name, contentType, content } = await openStatementFile(context, request.actor, {
           ...request.params,
           ...request.query,
         });

@@ -6,7 +6,7 @@ import type { Database } from '../../database/connection.ts';
 import { defineTopic } from '../../jobs/definitions.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { selectMonthEntries } from './statement-details.ts';
-import { getStatementContent } from './statement-file.ts';
+import { storeStatementFile } from './statement-file.ts';
 
 /** A shorter statement renders in about a second, which its first download can wait for. */
 export const MIN_PRERENDERED_ENTRY_COUNT = 500;
@@ -61,7 +61,7 @@ export async function prerenderStatement(
     .where('status', '=', 'active')
     .execute();
   for (const { locale } of admins) {
-    await getStatementContent(context, { companyId, month, locale, format: 'pdf' });
-    await getStatementContent(context, { companyId, month, locale, format: 'csv' });
+    await storeStatementFile(context, { companyId, month, locale, format: 'pdf' });
+    await storeStatementFile(context, { companyId, month, locale, format: 'csv' });
   }
 }

@@ -1,19 +1,9 @@
 import type { Logger } from 'pino';
-import { FileNotFoundError, type FileStorage } from './file-storage.ts';
+import { ignoreMissingFile, type FileStorage } from './file-storage.ts';
 
 interface Dependencies {
   fileStorage: FileStorage;
   logger: Logger;
-}
-
-/** Returns null if the file does not exist. */
-export async function findFile(fileStorage: FileStorage, path: string): Promise<Buffer | null> {
-  try {
-    return await fileStorage.readFile(path);
-  } catch (error) {
-    if (error instanceof FileNotFoundError) return null;
-    throw error;
-  }
 }
 
 /** Renders and stores the file on its first use. renderFile must return the same content for the same path. */
@@ -22,7 +12,7 @@ export async function getCachedFile(
   path: string,
   renderFile: () => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
-  const storedContent = await findFile(fileStorage, path);
+  const storedContent = await fileStorage.readFile(path).catch(ignoreMissingFile);
   if (storedContent) return storedContent;
 
   const content = await renderFile();

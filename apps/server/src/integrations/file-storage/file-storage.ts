@@ -18,6 +18,12 @@ export class FileNotFoundError extends Error {
   }
 }
 
+/** A rejection handler that turns FileNotFoundError into null. */
+export function ignoreMissingFile(error: unknown): null {
+  if (error instanceof FileNotFoundError) return null;
+  throw error;
+}
+
 const PATH_SEGMENT_PATTERN = /^\w[\w.-]*$/;
 
 export function assertValidStoragePath(path: string): void {
