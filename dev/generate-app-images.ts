@@ -46,9 +46,3 @@ for (const { name, size, scale, content } of IMAGES) {
     .png({ compressionLevel: 9 })
     .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }
-
-// A store build must replace this image with the official button from Google, in the same aspect ratio.
-const WALLET_BUTTON = `<svg xmlns="http://www.w3.org/2000/svg" width="810" height="162" viewBox="0 0 270 54">
-  <rect x="0.5" y="0.5" width="269" height="53" rx="26.5" fill="#1F1F1F" stroke="#747775"/>
-  <text x="135" y="33" text-anchor="middle" font-family="sans-serif" font-size="17" fill="white">+  Google Wallet</text></svg>`;
-await sharp(Buffer.from(WALLET_BUTTON)).png().toFile(path.join(OUTPUT_DIRECTORY, 'google-wallet-button.png'));

@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: { ios: USAGE_TEXTS.en }, de: { ios: USAGE_TEXTS.de } },
+  extra: { hasAppleWalletEntitlement: HAS_WALLET_ENTITLEMENT },
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
@@ -64,8 +65,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Stripe's iOS SDK is a Swift package, which needs dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-build-properties',
+      {
+        // Stripe's iOS SDK is a Swift package, which needs dynamic frameworks.
+        ios: { useFrameworks: 'dynamic' },
+        // Stripe finds these classes by name, and its own rules keep only their members.
+        android: { extraProguardRules: '-keep class com.google.android.gms.tapandpay.** { *; }' },
+      },
+    ],
     ['@stripe/stripe-react-native', { enableGooglePay: false }],
     ['expo-localization', { supportedLocales: Object.keys(USAGE_TEXTS) }],
     [
@@ -87,6 +95,15 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/exclude-from-backup.js',
+    './plugins/exclude-tap-and-pay-from-lint.js',
+    [
+      './plugins/google-wallet.js',
+      {
+        repositoryDirectory: process.env.GOOGLE_TAP_AND_PAY_REPOSITORY,
+        buttonDirectory: process.env.GOOGLE_WALLET_BUTTON_DIRECTORY,
+        locales: Object.keys(USAGE_TEXTS),
+      },
+    ],
     './plugins/hide-from-recents.js',
   ],
 };

@@ -1,21 +1,14 @@
-import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { APP_DIRECTORY, runExpoCommand } from './expo-cli.ts';
+import { copyAppConfiguration, runExpoCommand } from './expo-cli.ts';
 
-const CONFIGURATION_ENTRIES = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 const USAGE_KEYS = ['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
 let projectDirectory;
 
-// A copy, so that the test leaves a developer's own ios and android directories alone.
 beforeAll(async () => {
-  projectDirectory = await mkdtemp(path.join(tmpdir(), 'corporate-card-prebuild-'));
-  for (const name of CONFIGURATION_ENTRIES) {
-    await cp(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
-  }
-  await symlink(path.join(APP_DIRECTORY, '../../node_modules'), path.join(projectDirectory, 'node_modules'));
+  projectDirectory = await copyAppConfiguration();
   await runExpoCommand(['prebuild', '--no-install'], projectDirectory);
 });
 
@@ -103,6 +96,11 @@ describe('Android', () => {
     );
 
     expect(activity).toMatch(/super\.onCreate\(null\)\n.*\n.*setRecentsScreenshotEnabled\(false\)/);
+  });
+
+  test("the build does not require Google's private wallet SDK", async () => {
+    expect(await readProjectFile('android/app/build.gradle')).not.toContain('tapandpay');
+    expect(await readProjectFile('android/build.gradle')).toMatch(/exclude .*'play-services-tapandpay'/);
   });
 
   test('the manifest forbids backups', async () => {

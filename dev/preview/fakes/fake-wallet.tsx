@@ -6,6 +6,7 @@ import type {
 import { Button } from '@corporate-card/mobile/src/ui/Button';
 
 interface FakeWallet extends WalletService {
+  hasSupport: boolean;
   status: WalletEligibility['status'];
   /** How the system's flow ends. */
   result: Parameters<WalletButtonProps['onComplete']>[0];
@@ -17,9 +18,11 @@ export function createFakeWallet(platform: 'ios' | 'android'): FakeWallet {
   }
 
   const wallet: FakeWallet = {
+    hasSupport: true,
     status: 'available',
     result: 'added',
     provisioningRequest: { wallet: platform === 'ios' ? 'apple_pay' : 'google_pay', sdkApiVersion: 'fake' },
+    isSupported: () => Promise.resolve(wallet.hasSupport),
     getEligibility: () => Promise.resolve({ status: wallet.status }),
     AddButton,
   };

@@ -1,39 +1,56 @@
+import type { Locale } from '@corporate-card/core/locales';
 import {
   AddToWalletButton,
   canAddCardToWallet,
   CanAddCardToWalletStatus,
-  CardActionError,
-  Constants,
+  Constants as StripeConstants,
+  GooglePayCardTokenStatus,
   type GooglePayCardToken,
 } from '@stripe/stripe-react-native';
-import { Image, Platform, StyleSheet, type ImageSourcePropType } from 'react-native';
+import ExpoConstants from 'expo-constants';
+import { Platform } from 'react-native';
+import { useLocale } from '../i18n/use-locale';
 import type { WalletButtonProps, WalletCard, WalletEligibility, WalletService } from '../services/wallet';
-import { useTheme } from '../ui/theme';
+import { BUTTON_HEIGHT, useTheme } from '../ui/theme';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro bundles an image through require.
-const GOOGLE_WALLET_BUTTON_IMAGE = require('../../assets/google-wallet-button.png') as ImageSourcePropType;
+/** Written by app.config.ts and plugins/google-wallet.js. */
+interface WalletBuildSettings {
+  hasAppleWalletEntitlement?: boolean;
+  googleWalletButtons?: Record<Locale, { resourceName: string; aspectRatio: number }>;
+}
 
-// The version is empty in an Android build without Stripe's push provisioning library.
-const HAS_PROVISIONING_LIBRARY = Constants.API_VERSIONS.ISSUING !== '';
+const buildSettings: WalletBuildSettings = ExpoConstants.expoConfig?.extra ?? {};
+// iOS reports the first code, and Android the second.
+const CANCELLATION_CODES: string[] = ['Canceled', 'USER_CANCELED'];
 
-const INELIGIBLE_STATUSES: Record<CanAddCardToWalletStatus, WalletEligibility['status']> = {
-  [CanAddCardToWalletStatus.MISSING_CONFIGURATION]: 'app_not_approved',
-  [CanAddCardToWalletStatus.UNSUPPORTED_DEVICE]: 'device_unsupported',
-  [CanAddCardToWalletStatus.CARD_ALREADY_EXISTS]: 'already_added',
-  [CanAddCardToWalletStatus.CARD_EXISTS_ON_CURRENT_DEVICE]: 'already_added',
-  [CanAddCardToWalletStatus.CARD_EXISTS_ON_PAIRED_DEVICE]: 'already_added',
-};
+async function isSupported(): Promise<boolean> {
+  if (Platform.OS === 'android') return buildSettings.googleWalletButtons !== undefined;
+  if (!buildSettings.hasAppleWalletEntitlement) return false;
+  // iOS checks the device before it reads the card's fields.
+  const { details } = await canAddCardToWallet({
+    primaryAccountIdentifier: null,
+    cardBrand: '',
+    cardLastFour: '',
+  });
+  return details?.status !== CanAddCardToWalletStatus.UNSUPPORTED_DEVICE;
+}
 
 async function getEligibility({ card, provisioning }: WalletCard): Promise<WalletEligibility> {
-  if (!HAS_PROVISIONING_LIBRARY) return { status: 'app_not_approved' };
   const { canAddCard, details, error } = await canAddCardToWallet({
     primaryAccountIdentifier: provisioning.primaryAccountIdentifier,
     cardBrand: provisioning.cardBrand,
     cardLastFour: card.last4,
   });
   if (error) throw new Error(`canAddCardToWallet failed: ${error.message}`);
-  if (canAddCard) return { status: 'available', pendingToken: details?.token };
-  return { status: details?.status ? INELIGIBLE_STATUSES[details.status] : 'device_unsupported' };
+  const { status, token } = details ?? {};
+  if (status === CanAddCardToWalletStatus.MISSING_CONFIGURATION) return { status: 'app_not_approved' };
+  // After isSupported, only an Android phone whose NFC is absent or turned off reports this status.
+  if (status === CanAddCardToWalletStatus.UNSUPPORTED_DEVICE) return { status: 'nfc_unavailable' };
+  if (!canAddCard) return { status: 'already_added' };
+
+  const needsVerification =
+    token?.status === GooglePayCardTokenStatus.TOKEN_STATE_NEEDS_IDENTITY_VERIFICATION;
+  return { status: 'available', pendingToken: needsVerification ? token : undefined };
 }
 
 function AddButton({
@@ -45,13 +62,15 @@ function AddButton({
   onComplete,
 }: WalletButtonProps) {
   const { scheme } = useTheme();
+  const locale = useLocale();
+  const googleButton = buildSettings.googleWalletButtons?.[locale];
+  const googleButtonStyle = { alignSelf: 'center', aspectRatio: googleButton?.aspectRatio } as const;
   return (
     <AddToWalletButton
       accessibilityLabel={accessibilityLabel}
-      style={styles.button}
+      style={[{ height: BUTTON_HEIGHT }, Platform.OS === 'android' && googleButtonStyle]}
       iOSButtonStyle={scheme === 'dark' ? 'onDarkBackground' : 'onLightBackground'}
-      // The native view reads `uri`, so it needs the resolved source and not the asset's number.
-      androidAssetSource={Image.resolveAssetSource(GOOGLE_WALLET_BUTTON_IMAGE) ?? {}}
+      androidAssetSource={{ uri: googleButton?.resourceName }}
       cardDetails={{
         primaryAccountIdentifier: provisioning.primaryAccountIdentifier,
         name: card.nameOnCard,
@@ -62,19 +81,18 @@ function AddButton({
       ephemeralKey={provisioning.credentials}
       onComplete={({ error }) => {
         if (!error) onComplete('added');
-        else onComplete(error.code === CardActionError.Canceled ? 'cancelled' : 'failed');
+        else onComplete(CANCELLATION_CODES.includes(error.code) ? 'cancelled' : 'failed');
       }}
     />
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'center', width: 270, height: 54 } });
-
 export const wallet: WalletService = {
   provisioningRequest: {
     wallet: Platform.OS === 'ios' ? 'apple_pay' : 'google_pay',
-    sdkApiVersion: HAS_PROVISIONING_LIBRARY ? Constants.API_VERSIONS.ISSUING : Constants.API_VERSIONS.CORE,
+    sdkApiVersion: StripeConstants.API_VERSIONS.ISSUING,
   },
+  isSupported,
   getEligibility,
   AddButton,
 };

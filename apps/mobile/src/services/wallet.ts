@@ -2,7 +2,7 @@ import type { Card, WalletProvisioning, WalletRequest } from '@corporate-card/co
 import type { ComponentType } from 'react';
 
 export interface WalletEligibility {
-  status: 'available' | 'already_added' | 'device_unsupported' | 'app_not_approved';
+  status: 'available' | 'already_added' | 'nfc_unavailable' | 'app_not_approved';
   /** Google Wallet's token of a card that is added but not verified yet. The button resumes from it. */
   pendingToken?: object;
 }
@@ -23,6 +23,8 @@ export interface WalletButtonProps extends WalletCard {
 export interface WalletService {
   /** The body of the provisioning request for this device's wallet. */
   provisioningRequest: WalletRequest;
+  /** Whether this build and this phone can add any card. */
+  isSupported: () => Promise<boolean>;
   getEligibility: (walletCard: WalletCard) => Promise<WalletEligibility>;
   /** The platform's own button. Pressing it opens the system's flow that adds the card. */
   AddButton: ComponentType<WalletButtonProps>;

@@ -19,9 +19,10 @@ interface WalletOfferProps {
   card: Card;
   walletName: string;
   onAdded: () => void;
+  onEditProfile: () => void;
 }
 
-function WalletOffer({ card, walletName, onAdded }: WalletOfferProps) {
+function WalletOffer({ card, walletName, onAdded, onEditProfile }: WalletOfferProps) {
   const { t } = useTranslation(['wallet', 'general']);
   const { AddButton } = useServices().wallet;
   const { company } = useProfile();
@@ -34,6 +35,8 @@ function WalletOffer({ card, walletName, onAdded }: WalletOfferProps) {
     if (result === 'added') onAdded();
   };
 
+  const retryButton = <Button label={t('general:retry')} onPress={() => void refetch()} />;
+
   if (isFetching) {
     return (
       <Skeleton>
@@ -42,11 +45,21 @@ function WalletOffer({ card, walletName, onAdded }: WalletOfferProps) {
     );
   }
   if (!offer) {
-    const action = { label: t('general:retry'), onPress: () => void refetch() };
-    return <Notice tone="danger" message={getErrorText(error)} action={action} />;
+    return (
+      <>
+        <Notice tone="danger" message={getErrorText(error)} />
+        {retryButton}
+      </>
+    );
   }
   if (offer.status === 'unavailable') {
-    return <Notice tone="warning" title={t('unavailable')} message={t(`reasons.${offer.reason}`)} />;
+    return (
+      <>
+        <Notice tone="warning" message={t(`reasons.${offer.reason}`)} />
+        {offer.reason === 'contact_missing' && <Button label={t('addPhoneNumber')} onPress={onEditProfile} />}
+        {offer.reason === 'nfc_unavailable' && retryButton}
+      </>
+    );
   }
   if (offer.status === 'already_added') {
     return <Notice tone="positive" message={t('alreadyAdded', { wallet: walletName })} />;
@@ -79,7 +92,14 @@ export function AddToWalletSheet({ route, navigation }: RootScreenProps<'AddToWa
 
   return (
     <SheetContent title={walletName} message={t('message')}>
-      {card && <WalletOffer card={card} walletName={walletName} onAdded={closeWithConfirmation} />}
+      {card && (
+        <WalletOffer
+          card={card}
+          walletName={walletName}
+          onAdded={closeWithConfirmation}
+          onEditProfile={() => navigation.replace('EditProfile')}
+        />
+      )}
       <Button label={t('general:close')} variant="plain" onPress={() => navigation.goBack()} />
     </SheetContent>
   );

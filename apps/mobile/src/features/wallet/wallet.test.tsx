@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { createCompanyWithCard } from '../../../test/card-steps';
+import { createFakeServices } from '../../../test/fake-services';
+import { pressButton, renderApp } from '../../../test/render-app';
+import { server } from '../../../test/test-server';
+
+const ADD_BUTTON_NAME = /^Add to (Apple|Google) Wallet$/;
+const PROVISIONING = {
+  status: 'available',
+  cardBrand: 'Visa',
+  primaryAccountIdentifier: null,
+  credentials: {},
+};
+
+/** Without `provisioning`, the fake issuer answers that it offers no wallet. */
+async function openCard({ walletState = {}, provisioning = undefined } = {}) {
+  const { company, card } = await createCompanyWithCard();
+  const services = createFakeServices();
+  Object.assign(services.wallet, walletState);
+  if (provisioning) services.network.stubResponse(/^POST \/cards\/.+\/wallet/, provisioning);
+  await renderApp({ user: company.holder, services });
+  await pressButton(/^Virtual card/);
+  return { services, card, holder: company.holder };
+}
+
+async function openWalletSheet(walletState) {
+  const { services } = await openCard({ walletState, provisioning: PROVISIONING });
+  await pressButton('Add to wallet');
+  return services;
+}
+
+test('hides the action on a phone that cannot add cards', async () => {
+  await openCard({ walletState: { hasSupport: false } });
+
+  await screen.findByRole('button', { name: 'Show details' });
+
+  expect(screen.queryByRole('button', { name: 'Add to wallet' })).toBeNull();
+});
+
+test('disables the action for a locked card', async () => {
+  const { card, holder } = await openCard();
+
+  await server.callApi(holder, 'POST', `/cards/${card.id}/lock`, {});
+
+  expect(await screen.findByRole('button', { name: 'Add to wallet', disabled: true })).toBeOnTheScreen();
+});
+
+test('gives the reason when the issuer offers no wallet', async () => {
+  await openCard();
+
+  await pressButton('Add to wallet');
+
+  expect(await screen.findByText('The card issuer doesn’t offer wallets for this card.')).toBeOnTheScreen();
+});
+
+test('leads to the personal details when the issuer needs a mobile number', async () => {
+  await openCard({ provisioning: { status: 'unavailable', reason: 'contact_missing' } });
+  await pressButton('Add to wallet');
+
+  await pressButton('Add mobile number');
+
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+});
+
+test('offers the button after the user has turned NFC on', async () => {
+  const { wallet } = await openWalletSheet({ status: 'nfc_unavailable' });
+  await screen.findByText(/^Paying with your phone needs NFC/);
+
+  wallet.status = 'available';
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: ADD_BUTTON_NAME })).toBeOnTheScreen();
+});
+
+test('offers no button for a card that is already in the wallet', async () => {
+  await openWalletSheet({ status: 'already_added' });
+
+  await screen.findByText(/^This card is already in/);
+
+  expect(screen.queryByRole('button', { name: ADD_BUTTON_NAME })).toBeNull();
+});
+
+test('confirms that the card was added', async () => {
+  await openWalletSheet({ result: 'added' });
+
+  await pressButton(ADD_BUTTON_NAME);
+
+  expect(await screen.findByText(/^Added to (Apple|Google) Wallet$/)).toBeOnTheScreen();
+});
+
+test('shows that adding failed', async () => {
+  await openWalletSheet({ result: 'failed' });
+
+  await pressButton(ADD_BUTTON_NAME);
+
+  expect(await screen.findByText('The card wasn’t added. Try again.')).toBeOnTheScreen();
+});
