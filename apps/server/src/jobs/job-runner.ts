@@ -3,7 +3,7 @@ import { PgBoss, type Job as QueuedJob, type JobResult, type QueueResult } from 
 import type { ServerContext } from '../context.ts';
 import { FEATURES } from '../feature-list.ts';
 import type { Job } from './definitions.ts';
-import { relayOutbox } from './outbox.ts';
+import { relayOutbox } from './relay-outbox.ts';
 
 const RELAY_INTERVAL_MS = 200;
 const DEFAULT_CONCURRENCY = 10;
