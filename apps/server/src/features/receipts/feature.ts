@@ -14,6 +14,7 @@ import type { Api } from '../../http/api.ts';
 import type { Actor } from '../access/actor.ts';
 import { getTransaction } from '../transactions/transaction-queries.ts';
 import { deleteReceipt } from './delete-receipt.ts';
+import { deleteOrphanedFiles } from './pending-files.ts';
 import { FILE_EXTENSIONS, getThumbnailPath, getReceiptPage } from './receipt-files.ts';
 import { getAccessibleReceipt, listTransactionReceipts, toReceipt } from './receipt-queries.ts';
 import { receiveUpload } from './receive-upload.ts';
@@ -123,4 +124,5 @@ export const receiptsFeature: Feature = {
     registerReceiptRoutes(api, context);
     registerFileRoutes(api, context);
   },
+  schedules: [{ name: 'delete-orphaned-receipt-files', cron: '47 * * * *', run: deleteOrphanedFiles }],
 };

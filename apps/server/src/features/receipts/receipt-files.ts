@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
@@ -17,17 +18,12 @@ export const FILE_EXTENSIONS: Record<ReceiptMimeType, string> = {
 // A rendering reads its file only when it is next, so waiting requests hold no file in memory.
 const limitRenderings = pLimit(2);
 
-type StoragePathParts = Pick<ReceiptRow, 'id' | 'companyId' | 'transactionId' | 'sha256' | 'mimeType'>;
+type StoragePathParts = Pick<ReceiptRow, 'id' | 'companyId' | 'transactionId' | 'mimeType'>;
 
-/** The hash is part of the path, so a second upload with the same id cannot replace the stored bytes. */
-export function createStoragePath({
-  id,
-  companyId,
-  transactionId,
-  sha256,
-  mimeType,
-}: StoragePathParts): string {
-  return `${companyId}/${transactionId ?? 'inbox'}/${id}-${sha256.slice(0, 16)}.${FILE_EXTENSIONS[mimeType]}`;
+/** Each attempt gets its own path, so neither a retry nor the cleanup of a failed one can touch a receipt's file. */
+export function createStoragePath({ id, companyId, transactionId, mimeType }: StoragePathParts): string {
+  const suffix = randomBytes(8).toString('hex');
+  return `${companyId}/${transactionId ?? 'inbox'}/${id}-${suffix}.${FILE_EXTENSIONS[mimeType]}`;
 }
 
 export function getThumbnailPath(storagePath: string): string {

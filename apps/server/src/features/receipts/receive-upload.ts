@@ -10,11 +10,11 @@ import { getTransaction } from '../transactions/transaction-queries.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { createFileTooLargeError, storeReceipt } from './store-receipt.ts';
 
-const MAX_BUFFERED_UPLOAD_COUNT = 2;
+const MAX_PROCESSED_UPLOAD_COUNT = 2;
 const MAX_WAITING_UPLOAD_COUNT = 200;
 
 // Uploads wait in temporary files, so memory use does not grow with the number of clients.
-const limitBufferedUploads = pLimit(MAX_BUFFERED_UPLOAD_COUNT);
+const limitProcessedUploads = pLimit(MAX_PROCESSED_UPLOAD_COUNT);
 
 const limitChunks = pLimit(1);
 
@@ -52,17 +52,11 @@ export async function receiveUpload(
     throw convertMultipartError(error as Error);
   });
   if (transactionId) await getTransaction(context, request.actor, transactionId);
-  if (limitBufferedUploads.pendingCount >= MAX_WAITING_UPLOAD_COUNT) {
+  if (limitProcessedUploads.pendingCount >= MAX_WAITING_UPLOAD_COUNT) {
     throw new DomainError('service_unavailable', 'Too many uploads are waiting; retry the request');
   }
-  return await limitBufferedUploads(async () => {
-    const content = await fs.readFile(temporaryPath);
-    return storeReceipt(context, {
-      id,
-      ownerId: request.actor.userId,
-      transactionId,
-      content,
-      contentPath: temporaryPath,
-    });
-  });
+  const content = { path: temporaryPath };
+  return await limitProcessedUploads(() =>
+    storeReceipt(context, { id, ownerId: request.actor.userId, transactionId, content }),
+  );
 }

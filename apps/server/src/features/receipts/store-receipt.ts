@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { MAX_RECEIPT_SIZE_BYTES } from '@corporate-card/core/limits';
 import type { ReceiptKind } from '@corporate-card/core/schemas/receipts';
 import type { Insertable } from 'kysely';
@@ -9,13 +7,13 @@ import type { Receipts } from '../../database/types.ts';
 import { createNotFoundError, DomainError } from '../../errors.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { decodePage } from './decoding/decode-page.ts';
+import { claimPendingFiles, registerPendingFiles } from './pending-files.ts';
 import { changeTransactionReceipts, publishInboxChange } from './receipt-changes.ts';
+import { calculateDigest, type ContentDigest, readChunks, type ReceiptContent } from './receipt-content.ts';
 import { createStoragePath, getThumbnailPath } from './receipt-files.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { receiptStoredTopic } from './topics.ts';
 import { assertBelowReceiptLimit, assertNotExported } from './transaction-edits.ts';
-
-const HASH_SLICE_BYTES = 512 * 1024;
 
 interface NewReceipt {
   /** Storing the same id and content again returns the first receipt. */
@@ -23,27 +21,17 @@ interface NewReceipt {
   ownerId: string;
   /** null for the inbox. The caller checks that the owner may access the transaction. */
   transactionId: string | null;
-  content: Uint8Array;
-  /** A local file with the same content, if there is one. */
-  contentPath?: string;
+  content: ReceiptContent;
   /** Default: `upload`. */
   kind?: ReceiptKind;
   /** For a generated file: the hash of its input. A retry with the same input may have different content. */
   inputSha256?: string;
 }
 
+type ReceiptValues = Insertable<Receipts> & { createdAt: Date };
+
 export function createFileTooLargeError(): DomainError {
   return new DomainError('file_too_large', `file must have at most ${MAX_RECEIPT_SIZE_BYTES} bytes`);
-}
-
-/** Hashes in slices: one call would block the event loop, and Web Crypto would copy the file. */
-async function calculateSha256(content: Uint8Array): Promise<string> {
-  const hash = createHash('sha256');
-  for (let offset = 0; offset < content.length; offset += HASH_SLICE_BYTES) {
-    hash.update(content.subarray(offset, offset + HASH_SLICE_BYTES));
-    await setImmediate();
-  }
-  return hash.digest('hex');
 }
 
 async function findEarlierUpload(
@@ -72,35 +60,37 @@ async function assertAttachable(database: Database, transactionId: string): Prom
 
 async function writeFiles(
   { database, fileStorage, clock }: ServerContext,
-  { content, contentPath, kind = 'upload', ...receipt }: NewReceipt,
-  sha256: string,
-): Promise<Insertable<Receipts>> {
+  { content, kind = 'upload', ...receipt }: NewReceipt,
+  digest: ContentDigest,
+): Promise<ReceiptValues> {
   const { companyId, locale } = await database
     .selectFrom('users')
     .select(['companyId', 'locale'])
     .where('id', '=', receipt.ownerId)
     .executeTakeFirstOrThrow();
   const { mimeType, pageCount, jpeg } = await decodePage({
-    source: contentPath ? { path: contentPath } : content,
+    source: content,
     pageNumber: 1,
     size: 'thumbnail',
     locale,
   });
 
-  const values = { ...receipt, companyId, kind, mimeType, sha256, pageCount, locale };
+  const values = { ...receipt, ...digest, companyId, kind, mimeType, pageCount, locale };
   const storagePath = createStoragePath(values);
+  await registerPendingFiles(database, storagePath, clock.now());
   await Promise.all([
-    fileStorage.writeFile(storagePath, content),
+    fileStorage.writeFile(storagePath, readChunks(content)),
     fileStorage.writeFile(getThumbnailPath(storagePath), jpeg),
   ]).catch((cause: unknown) => {
     throw new DomainError('service_unavailable', 'The file storage is unavailable; retry the request', {
       cause,
     });
   });
-  return { ...values, storagePath, sizeBytes: content.length, createdAt: clock.now() };
+  return { ...values, storagePath, createdAt: clock.now() };
 }
 
-async function insertReceipt(database: Database, values: Insertable<Receipts>): Promise<ReceiptRow> {
+async function insertReceipt(database: Database, values: ReceiptValues): Promise<ReceiptRow> {
+  await claimPendingFiles(database, values.storagePath, values.createdAt);
   if (values.transactionId) await assertBelowReceiptLimit(database, values.transactionId);
   const receipt = await database
     .insertInto('receipts')
@@ -117,13 +107,13 @@ async function insertReceipt(database: Database, values: Insertable<Receipts>): 
 async function createReceipt(
   context: ServerContext,
   newReceipt: NewReceipt,
-  sha256: string,
+  digest: ContentDigest,
 ): Promise<ReceiptRow> {
   const { transactionId } = newReceipt;
   if (transactionId) await assertAttachable(context.database, transactionId);
 
   // The files are durable before the row commits, so no row refers to a missing file.
-  const values = await writeFiles(context, newReceipt, sha256);
+  const values = await writeFiles(context, newReceipt, digest);
   if (transactionId) {
     return changeTransactionReceipts(context, transactionId, (database) => insertReceipt(database, values));
   }
@@ -134,16 +124,16 @@ async function createReceipt(
 
 /** Decodes the file, stores its bytes unchanged with a thumbnail, and announces it on receiptStoredTopic. */
 export async function storeReceipt(context: ServerContext, newReceipt: NewReceipt): Promise<ReceiptRow> {
-  if (newReceipt.content.length > MAX_RECEIPT_SIZE_BYTES) throw createFileTooLargeError();
-  const sha256 = await calculateSha256(newReceipt.content);
-  const earlierUpload = await findEarlierUpload(context.database, newReceipt, sha256);
+  const digest = await calculateDigest(newReceipt.content);
+  if (digest.sizeBytes > MAX_RECEIPT_SIZE_BYTES) throw createFileTooLargeError();
+  const earlierUpload = await findEarlierUpload(context.database, newReceipt, digest.sha256);
   if (earlierUpload) return earlierUpload;
 
   try {
-    return await createReceipt(context, newReceipt, sha256);
+    return await createReceipt(context, newReceipt, digest);
   } catch (error) {
     // A concurrent retry of this upload may have taken the id or the transaction's last free slot.
-    const concurrentUpload = await findEarlierUpload(context.database, newReceipt, sha256);
+    const concurrentUpload = await findEarlierUpload(context.database, newReceipt, digest.sha256);
     if (concurrentUpload) return concurrentUpload;
     throw error;
   }

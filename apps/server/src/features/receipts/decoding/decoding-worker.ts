@@ -5,6 +5,7 @@ import type { ReceiptMimeType } from '@corporate-card/core/schemas/receipts';
 import sharp, { type Sharp } from 'sharp';
 import { DomainError } from '../../../errors.ts';
 import { UnreadableReceiptError } from '../../extraction/extracted-receipt.ts';
+import type { ReceiptContent } from '../receipt-content.ts';
 import { detectMimeType } from './detect-mime-type.ts';
 import { openImage } from './open-image.ts';
 
@@ -13,7 +14,7 @@ const MAX_SIZES = { thumbnail: { width: 360, height: 1080 }, page: { width: 2000
 const JPEG_QUALITY = 80;
 
 /** A path spares the API process the serialization of a large file, which blocks its event loop. */
-export type DecodingRequest = Omit<DecodingTask, 'content'> & { source: Uint8Array | { path: string } };
+export type DecodingRequest = Omit<DecodingTask, 'content'> & { source: ReceiptContent };
 
 interface DecodingTask {
   content: Uint8Array;
