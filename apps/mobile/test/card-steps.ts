@@ -16,6 +16,10 @@ export async function createCompanyWithCard(cardFields = {}) {
   return { company, card };
 }
 
+export async function listHolderCards({ holder }) {
+  return (await server.callApi(holder, 'GET', '/cards')).items;
+}
+
 /** Starts the app as the company's cardholder and opens Card detail from Home. */
 export async function renderCardDetail(company) {
   const app = await renderApp({ user: company.holder });

@@ -65,6 +65,14 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function chooseOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function setSwitch(name: string, value: boolean) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
+
 /** With userEvent, a slow render between press and release would turn the tap into a long press. */
 export async function openTab(name: string) {
   await fireEvent.press(await screen.findByLabelText(name));

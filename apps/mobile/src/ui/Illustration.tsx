@@ -129,6 +129,12 @@ const DRAWINGS = {
       <Path d="M96 130a36 36 0 0 1 72 0z" fill={LIME} />
     </>
   ),
+  mail: () => (
+    <>
+      <Rect transform="translate(58 44)" width={104} height={74} rx={14} fill={LIME} />
+      <Path d="M74 62l36 26 36-26" stroke={DEEP_FOREST} strokeWidth={7} />
+    </>
+  ),
   lock: (colors) => (
     <>
       <Path d="M88 72V56a22 22 0 0 1 44 0v16" stroke={colors.primary} strokeWidth={9} />
