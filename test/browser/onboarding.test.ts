@@ -11,10 +11,10 @@ import {
   createUniqueEmail,
   inviteTestEmployee,
   NEW_PASSWORD,
-  readSignInCode,
   receiveEmails,
   receiveLink,
 } from '../support/onboarding.ts';
+import { readSignInCode } from '../support/sign-in.ts';
 import {
   clickButton,
   downloadFile,

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_ADDRESS } from './fixtures.ts';
+import { signInUser } from './sign-in.ts';
 
 export const NEW_PASSWORD = 'correct horse battery';
+
+export const INVITATION_ACCEPTANCE = {
+  password: NEW_PASSWORD,
+  firstName: 'Tom',
+  lastName: 'Neumann',
+  phoneNumber: '0151 23456789',
+  locale: 'en',
+};
 
 export function createUniqueEmail() {
   return `user.${randomUUID().slice(0, 8)}@nordlicht.example`;
@@ -20,10 +29,6 @@ export async function receiveLink(server, email) {
 
 export async function receiveLinkToken(server, email) {
   return new URL(await receiveLink(server, email)).hash.slice(1);
-}
-
-export function readSignInCode(server, email) {
-  return /\b\d{6}\b/.exec(server.smtpSink.listEmails(email)[0].text)[0];
 }
 
 export function submitTestRegistration(server, email, { company = {}, admin = {}, locale = 'en' } = {}) {
@@ -60,4 +65,14 @@ export async function inviteTestEmployee({ server, admin }, invitee = {}) {
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
   return { id, email, token: await receiveLinkToken(server, email) };
+}
+
+export function acceptTestInvitation(server, token, fields = {}) {
+  return server.anonymous.post('/invitations/accept', { token, ...INVITATION_ACCEPTANCE, ...fields });
+}
+
+/** Signs in with NEW_PASSWORD and returns the response body of GET /me. */
+export async function readProfile(server, email) {
+  const user = await signInUser(server, { email, password: NEW_PASSWORD });
+  return (await user.get('/me')).body;
 }

@@ -4,6 +4,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
 import { expect } from 'vitest';
+import { createTestCard, createTestCompany, createTestPurchase } from './fixtures.ts';
 
 export function createTestImage({ width = 300, height = 600, background = 'white' } = {}) {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -57,4 +58,15 @@ export async function readReceiptText({ context }, receiptId: string): Promise<s
     .executeTakeFirstOrThrow();
   const { text } = await extractText(new Uint8Array(await context.fileStorage.readFile(storagePath)));
   return text.join(' ').replace(/\s+/g, ' ');
+}
+
+/** Creates a company with two cardholders. The first has a card and a purchase whose receipt is missing. */
+export async function createCompanyWithPurchase(server) {
+  const company = await createTestCompany(server, { cardholderCount: 2 });
+  const card = await createTestCard(company);
+  return { ...company, card, transaction: await createTestPurchase(company, card) };
+}
+
+export async function getTransactionDetail(user, transaction) {
+  return (await user.get(`/transactions/${transaction.id}`)).body;
 }

@@ -6,12 +6,15 @@ export function advanceClock({ clock }: TestServer, durationMs: number) {
   clock.set(new Date(clock.now().getTime() + durationMs));
 }
 
+export function readSignInCode(server, email) {
+  return /\b\d{6}\b/.exec(server.smtpSink.listEmails(email)[0].text)[0];
+}
+
 /** Returns the body for POST /auth/verify, with the code from the user's latest email. */
 export async function requestCode(server: TestServer, { email, password }) {
   const response = await server.anonymous.post('/auth/login', { email, password });
   expect(response).toMatchObject({ status: 200 });
-  const [code] = /\d{6}/.exec(server.smtpSink.listEmails(email)[0].text);
-  return { challengeId: response.body.challengeId, code };
+  return { challengeId: response.body.challengeId, code: readSignInCode(server, email) };
 }
 
 /** Signs in with password and code. Returns the tokens and an HTTP client of the new session. */

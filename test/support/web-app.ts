@@ -3,8 +3,8 @@ import { createFixtureSession } from '@corporate-card/dev/fixtures';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { launchBrowser } from './browser.ts';
 import { findFreePort } from './free-port.ts';
-import { readSignInCode } from './onboarding.ts';
 import { useTestServer } from './server.ts';
+import { readSignInCode } from './sign-in.ts';
 
 const ACTION_TIMEOUT_MS = 20_000;
 

@@ -1,6 +1,6 @@
 import { createFixtureSession } from '@corporate-card/dev/fixtures';
 import { createTestCompany } from '../../support/fixtures.ts';
-import { readSignInCode } from '../../support/onboarding.ts';
+import { readSignInCode } from '../../support/sign-in.ts';
 
 export async function tourSignIn({ server, startApp }) {
   const { holder } = await createTestCompany(server);

@@ -81,7 +81,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     await script.dispose();
   }
 
-  /** The matching requests stay pending until the returned function is called, and fail from then on. */
+  /** The matching requests stay pending until the returned callback is called, and fail from then on. */
   async function deferServerError(urlPattern, isMatchingMethod) {
     const { promise, resolve } = Promise.withResolvers();
     await waitUntilIdle();
