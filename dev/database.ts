@@ -1,8 +1,8 @@
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { connectOrFail } from '@corporate-card/server/database/check-connection';
 import { StartupError } from '@corporate-card/server/errors';
 import pg from 'pg';
-import { existsSync } from 'node:fs';
 
 const DEFAULT_DATABASE_NAME = 'corporate_card_dev';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';

@@ -5,7 +5,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 type StopProcess = () => Promise<void>;
 
-/** Runs an entry point: prints a StartupError as one line, and calls the returned function on SIGINT or SIGTERM. */
+/** Runs an entry point: prints a StartupError as one line, and calls the returned callback on SIGINT or SIGTERM. */
 export async function runProcess(startProcess: () => Promise<StopProcess>): Promise<void> {
   let stopProcess: StopProcess | undefined;
   // Registered first, because a signal can arrive as soon as startProcess has reported that it is ready.

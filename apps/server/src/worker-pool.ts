@@ -22,7 +22,7 @@ export class WorkerLimitError extends Error {
 }
 
 /**
- * Returns a function that runs a task in a child process, which starts on demand and ends when idle.
+ * Returns a callback that runs a task in a child process, which starts on demand and ends when idle.
  * Unlike a thread, a process returns all of its memory, and a crash in a native decoder ends only the task.
  */
 export function createWorkerPool<Task, Result>({

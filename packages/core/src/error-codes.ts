@@ -75,3 +75,13 @@ export const ERROR_STATUSES = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** The codes that name a defect of an uploaded file. The same file always fails in the same way. */
+export const FILE_ERROR_CODES = [
+  'file_too_large',
+  'file_type_unsupported',
+  'file_corrupt',
+  'file_password_protected',
+  'image_too_large',
+  'too_many_pages',
+] as const satisfies ErrorCode[];

@@ -1,7 +1,7 @@
 import { getCurrencyExponent } from './currencies.ts';
 import type { Locale } from './locales.ts';
 
-const BASIS_POINTS_PER_WHOLE = 10_000;
+export const BASIS_POINTS_PER_WHOLE = 10_000;
 const MINUS_SIGN = '−';
 // en-US writes dollars as $, where en-GB writes US$.
 const NUMBER_LANGUAGE_TAGS: Record<Locale, string> = { en: 'en-US', de: 'de-DE' };

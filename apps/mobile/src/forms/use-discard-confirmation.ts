@@ -5,7 +5,7 @@ import { useConfirmation } from '../ui/use-prompt';
 
 /**
  * Asks before the screen closes with unsaved input, also on a swipe or Android's back button.
- * Returns the function that closes the screen after a successful save, without asking.
+ * Returns the callback that closes the screen after a successful save, without asking.
  */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const { t } = useTranslation('forms');

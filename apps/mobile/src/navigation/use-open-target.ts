@@ -20,7 +20,7 @@ function getTargetRoute(
   }
 }
 
-/** Returns the function that opens the target of a notification or a deep link. */
+/** Returns the callback that opens the target of a notification or a deep link. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
   const navigation = useNavigation();
 

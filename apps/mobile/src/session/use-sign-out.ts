@@ -2,7 +2,7 @@ import { useRuntime } from '../app/runtime';
 import { useSession } from './SessionContext';
 import { readTokens } from './token-storage';
 
-/** Returns the function that signs out at once, also offline. `useSessionRevocation` tells the server. */
+/** Returns the callback that signs out at once, also offline. `useSessionRevocation` tells the server. */
 export function useSignOut(): () => void {
   const session = useSession();
   const { sessionStore, services } = useRuntime();

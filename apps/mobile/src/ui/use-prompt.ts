@@ -44,13 +44,13 @@ function usePrompt(): (prompt: Prompt) => Promise<string | null> {
     });
 }
 
-/** Returns the function that asks for confirmation in a sheet. It resolves when the sheet has closed. */
+/** Returns the callback that asks for confirmation in a sheet. It resolves when the sheet has closed. */
 export function useConfirmation(): (confirmation: Confirmation) => Promise<boolean> {
   const showPrompt = usePrompt();
   return async (confirmation) => (await showPrompt({ type: 'confirmation', ...confirmation })) !== null;
 }
 
-/** Returns the function that offers options in a sheet. It resolves with null when the user picks none. */
+/** Returns the callback that offers options in a sheet. It resolves with null when the user picks none. */
 export function useChoice() {
   const showPrompt = usePrompt();
   return <Value extends string>(choice: Choice<Value>) =>

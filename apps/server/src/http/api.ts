@@ -1,10 +1,11 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '../durations.ts';
 import { handleError, handleUnknownRoute } from './error-handler.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
-const REQUEST_TIMEOUT_MS = 5 * 60_000;
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export type Api = FastifyInstance<
   Server,

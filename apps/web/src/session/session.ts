@@ -52,7 +52,7 @@ export async function signOut(): Promise<void> {
   restartApp(WEB_PATHS.signIn);
 }
 
-/** Calls `listener` when another tab signs in or out. Returns the function that unsubscribes. */
+/** Calls `listener` when another tab signs in or out. Returns the callback that unsubscribes. */
 export function subscribeToSessionChanges(listener: () => void): () => void {
   sessionChannel.addEventListener('message', listener);
   return () => sessionChannel.removeEventListener('message', listener);

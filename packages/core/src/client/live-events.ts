@@ -79,7 +79,7 @@ function calculateReconnectDelayMs(failureCount: number): number {
   return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
-/** Keeps a connection to GET /events open until the returned function is called. */
+/** Keeps a connection to GET /events open until the returned callback is called. */
 export function subscribeToLiveEvents(options: LiveEventOptions): () => void {
   let isSubscribed = true;
   let failureCount = 0;

@@ -19,7 +19,7 @@ async function renderAppWithLock() {
   return { app, holder: company.holder, card, transaction, biometrics: app.services.biometrics };
 }
 
-/** Keeps the next biometric prompt open. Returns the function that ends it with a result. */
+/** Keeps the next biometric prompt open. Returns the callback that ends it with a result. */
 function holdNextPrompt(biometrics) {
   const { promise, resolve } = Promise.withResolvers();
   biometrics.nextResults.push(promise);

@@ -14,7 +14,7 @@ export function useBiometricMethod(): BiometricMethod | null | undefined {
   return query.isError ? null : query.data;
 }
 
-/** Returns the function that completes the texts of a biometric prompt around its `message`. */
+/** Returns the callback that completes the texts of a biometric prompt around its `message`. */
 export function usePromptTexts(): (message: string) => BiometricPromptTexts {
   const { t } = useTranslation(['appLock', 'general']);
   return (message) => ({ message, cancelLabel: t('general:cancel'), passwordLabel: t('usePassword') });

@@ -11,9 +11,9 @@ export function createPasswordRequests(): { resolvers: ((deviceSecret: string | 
 }
 
 /**
- * Returns the function that runs `request` with this device's secret. Biometrics release the stored secret.
+ * Returns the callback that runs `request` with this device's secret. Biometrics release the stored secret.
  * Without biometrics, or without a secret that the server accepts, the password enrolls a new one.
- * The function resolves to null when the user cancels.
+ * The callback resolves to null when the user cancels.
  */
 export function useDeviceSecretGate() {
   const { t } = useTranslation('cardDetails');

@@ -3,7 +3,7 @@ import { useRuntime } from '../../app/runtime';
 import { useApi } from '../../session/SessionContext';
 
 /**
- * Returns the function that exchanges the sign-in's single-use token for a device secret.
+ * Returns the callback that exchanges the sign-in's single-use token for a device secret.
  * It resolves to null if that fails: the password can still enroll a secret later.
  */
 export function useTokenEnrollment(): () => Promise<string | null> {

@@ -2,7 +2,7 @@ import type { Card } from '@corporate-card/core/schemas/cards';
 import { useTranslation } from 'react-i18next';
 import { getVisibleLast4 } from '../../ui/CardFace';
 
-/** Returns the function that names a card by its label, or by its type when it has none. */
+/** Returns the callback that names a card by its label, or by its type when it has none. */
 export function useCardName(): (card: Pick<Card, 'label' | 'type'>) => string {
   const { t } = useTranslation('ui');
   return (card) => card.label ?? t(`cardTitles.${card.type}`);

@@ -4,7 +4,7 @@ import { useChoice } from '../../ui/use-prompt';
 
 const ROLES: Role[] = ['cardholder', 'admin'];
 
-/** Returns the function that offers the roles in a sheet. It resolves with null when the user picks none. */
+/** Returns the callback that offers the roles in a sheet. It resolves with null when the user picks none. */
 export function useRoleChoice(): (currentRole: Role) => Promise<Role | null> {
   const { t } = useTranslation('employees');
   const choose = useChoice();

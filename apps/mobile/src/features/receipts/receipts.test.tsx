@@ -63,7 +63,7 @@ async function queueReceiptOffline() {
   await findTile('Receipt 1, Queued');
 }
 
-/** Returns the function that lets the next upload continue. */
+/** Returns the callback that lets the next upload continue. */
 function pauseNextUpload() {
   const { files } = app.services;
   const createUploadFile = files.createUploadFile;

@@ -19,7 +19,7 @@ function getProblem(error: unknown): AddReceiptProblem {
   return error instanceof FilePickerError || error instanceof ReceiptFileError ? error.failure : 'unknown';
 }
 
-/** Returns a function that opens a picker and queues its files. For the inbox (null), several can be picked. */
+/** Returns a callback that opens a picker and queues its files. For the inbox (null), several can be picked. */
 export function useAddReceipts(): (
   transactionId: string | null,
   source: ReceiptSource,

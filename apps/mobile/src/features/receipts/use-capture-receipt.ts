@@ -6,7 +6,7 @@ import { useSession } from '../../session/SessionContext';
 import { showToast } from '../../ui/toast-store';
 import { useAddReceipts } from './use-add-receipts';
 
-/** Returns a function that opens the camera at once. If that fails, the source sheet opens and says why. */
+/** Returns a callback that opens the camera at once. If that fails, the source sheet opens and says why. */
 export function useCaptureReceipt(): (transactionId: string | null) => Promise<{ hasProblem: boolean }> {
   const { t } = useTranslation('receipts');
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import type { ApiErrorCode } from '@corporate-card/core/client/api-error';
+import { FILE_ERROR_CODES } from '@corporate-card/core/error-codes';
 import type { UploadItem } from './upload-store';
 
 const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
@@ -9,14 +10,6 @@ const TRANSACTION_ERROR_CODES: ApiErrorCode[] = [
   'transaction_exported',
   'receipt_limit_reached',
   'not_found',
-];
-const FILE_ERROR_CODES: ApiErrorCode[] = [
-  'file_too_large',
-  'file_type_unsupported',
-  'file_corrupt',
-  'file_password_protected',
-  'image_too_large',
-  'too_many_pages',
 ];
 
 type FailureAction =
@@ -31,7 +24,7 @@ export function isConnectionErrorCode(errorCode: ApiErrorCode): boolean {
 
 /** Uploading the same file again would fail in the same way. */
 export function isFileErrorCode(errorCode: ApiErrorCode): boolean {
-  return FILE_ERROR_CODES.includes(errorCode);
+  return FILE_ERROR_CODES.some((code) => code === errorCode);
 }
 
 export function getFailureAction(

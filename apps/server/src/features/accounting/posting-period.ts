@@ -1,8 +1,8 @@
 import { addMonths, getCalendarMonth, getFirstDateOfMonth } from '@corporate-card/core/periods';
-import { HOUR_MS } from '../../durations.ts';
+import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
 
 // Every UTC offset is a multiple of 15 minutes and at most 14 hours.
-const OFFSET_STEP_MS = 15 * 60_000;
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
 const MAX_OFFSET_MS = 14 * HOUR_MS;
 
 /** Includes `start` and excludes `end`. */

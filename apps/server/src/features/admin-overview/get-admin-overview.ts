@@ -12,6 +12,7 @@ import type { Database } from '../../database/connection.ts';
 import type { Actor } from '../access/actor.ts';
 import { countOpenRequests } from '../card-requests/request-queries.ts';
 import { calculateAvailableCredit, getCompanyCredit } from '../ledger/company-balance.ts';
+import { countMissingReceipts } from '../transactions/count-missing-receipts.ts';
 
 /** Returns the spend from the 1st of lastDate's month up to lastDate. */
 async function getMonthSpend(database: Database, companyId: string, lastDate: string): Promise<MonthSpend> {
@@ -30,15 +31,6 @@ async function getMonthSpend(database: Database, companyId: string, lastDate: st
     dailySpendMinor.push(spendByDate.get(date) ?? 0);
   }
   return { month, spentMinor: rows.reduce((sum, row) => sum + row.spentMinor, 0), dailySpendMinor };
-}
-
-async function countMissingReceipts(database: Database, companyId: string): Promise<number> {
-  const { missingCount } = await database
-    .selectFrom('missingReceiptCounts')
-    .select((select) => select.fn.sum<number | null>('missingCount').as('missingCount'))
-    .where('companyId', '=', companyId)
-    .executeTakeFirstOrThrow();
-  return missingCount ?? 0;
 }
 
 export async function getAdminOverview(

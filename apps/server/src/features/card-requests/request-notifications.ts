@@ -3,6 +3,7 @@ import { formatMoney } from '@corporate-card/core/money';
 import type { CardRequest } from '@corporate-card/core/schemas/card-requests';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import { selectActiveAdmins } from '../companies/active-admins.ts';
 import { notifyUser, type NotificationText } from '../notifications/notify-user.ts';
 
 const TEXTS = {
@@ -43,10 +44,8 @@ export async function notifyAdminsOfRequest(
   companyId: string,
   request: CardRequest,
 ): Promise<void> {
-  const admins = await transaction
-    .selectFrom('users')
+  const admins = await selectActiveAdmins(transaction, companyId)
     .select('id')
-    .where((where) => where.and({ companyId, role: 'admin', status: 'active' }))
     .where('id', '<>', request.holderId)
     .execute();
   const getText = (locale: Locale): NotificationText => ({

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Card, ReplaceCardInput } from '@corporate-card/core/schemas/cards';
 import type { ServerContext } from '../../context.ts';
+import { deriveUuid } from '../../derive-uuid.ts';
 import { DomainError } from '../../errors.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
 import { assertAdmin, type Actor } from '../access/actor.ts';
@@ -11,12 +11,6 @@ import { publishCardChange } from './change-card.ts';
 import { createCard } from './create-card.ts';
 import { syncCardStatus } from './sync-card.ts';
 import { cardSyncTopic } from './topics.ts';
-
-/** A name-based UUID (version 8), so that concurrent and repeated requests create the same card. */
-function deriveReplacementId(cardId: string): string {
-  const digest = createHash('sha256').update(`replacement ${cardId}`).digest('hex');
-  return digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
-}
 
 /** Returns the replacement. A card has at most one. */
 export async function replaceCard(
@@ -40,7 +34,8 @@ export async function replaceCard(
   // An issuer replaces only a card that it has terminated.
   if (!card.isStatusConfirmed) await syncCardStatus(context, id);
   const replacement = {
-    id: deriveReplacementId(id),
+    // Concurrent and repeated requests create the same card.
+    id: deriveUuid(`replacement ${id}`),
     replacesCardId: id,
     rootCardId: card.rootCardId,
     holderId: card.holderId,

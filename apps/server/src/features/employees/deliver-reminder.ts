@@ -1,5 +1,6 @@
 import { MISSING_RECEIPTS_URL } from '@corporate-card/core/deep-links';
-import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
+import { formatDate } from '@corporate-card/core/format-date';
+import { type Locale } from '@corporate-card/core/locales';
 import { formatMoney } from '@corporate-card/core/money';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -42,13 +43,8 @@ async function describeMissingReceipts(database: Database, userId: string, local
     .orderBy('occurredAt', 'desc')
     .limit(MAX_LISTED_TRANSACTION_COUNT)
     .execute();
-  const dateFormat = new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], {
-    day: 'numeric',
-    month: 'short',
-    timeZone: 'UTC',
-  });
   return transactions.map(({ spendDate, merchantName, amountMinor, currency }): [string, string] => [
-    `${dateFormat.format(new Date(spendDate))} · ${merchantName}`,
+    `${formatDate(spendDate, 'dayMonthShort', locale, 'UTC')} · ${merchantName}`,
     formatMoney(amountMinor, currency, locale),
   ]);
 }

@@ -6,18 +6,14 @@ import type { Actor } from '../access/actor.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { withdrawOpenRequests } from '../card-requests/close-request.ts';
 import { publishRequestChange } from '../card-requests/request-notifications.ts';
+import { selectActiveAdmins } from '../companies/active-admins.ts';
 import { publishProfileChange } from '../profile/publish-profile-change.ts';
 import { revokeUserSessions } from '../sessions/revoke-sessions.ts';
 import { getEmployee } from './employee-queries.ts';
 import { publishEmployeeChange } from './publish-employee-change.ts';
 
 async function assertActiveAdminExists(transaction: Database, companyId: string): Promise<void> {
-  const admin = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where((where) => where.and({ companyId, role: 'admin', status: 'active' }))
-    .limit(1)
-    .executeTakeFirst();
+  const admin = await selectActiveAdmins(transaction, companyId).select('id').limit(1).executeTakeFirst();
   if (!admin) throw new DomainError('last_admin', 'The last active admin cannot be disabled or demoted');
 }
 

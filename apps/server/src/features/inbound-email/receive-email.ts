@@ -1,5 +1,6 @@
-import { hash } from 'node:crypto';
 import type { ServerContext } from '../../context.ts';
+import { deriveUuid } from '../../derive-uuid.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
 import { createWorkerPool } from '../../worker-pool.ts';
 import { storeReceipt } from '../receipts/store-receipt.ts';
@@ -18,7 +19,7 @@ const PARSING_TIMEOUT_MS = 60_000;
 const parseInWorker = createWorkerPool<ParsingTask, ParsedEmail>({
   workerUrl: new URL('./parsing-worker.ts', import.meta.url),
   processCount: 1,
-  idleTimeoutMs: 5 * 60_000,
+  idleTimeoutMs: 5 * MINUTE_MS,
 });
 
 async function parseEmail(context: ServerContext, task: ParsingTask): Promise<ParsedEmail> {
@@ -30,18 +31,14 @@ async function parseEmail(context: ServerContext, task: ParsingTask): Promise<Pa
   }
 }
 
-/** Returns a name-based UUID (RFC 9562, version 8), so that each delivery of a file has the same id. */
-function deriveReceiptId(name: string): string {
-  return hash('sha256', name).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
 async function storeFile(
   context: ServerContext,
   ownerId: string,
   email: ParsedEmail,
   { fileName, content, fingerprint }: EmailFile,
 ): Promise<Rejection | null> {
-  const id = deriveReceiptId(`${ownerId} ${email.fingerprint} ${fingerprint}`);
+  // Each delivery of a file has the same id.
+  const id = deriveUuid(`${ownerId} ${email.fingerprint} ${fingerprint}`);
   try {
     await storeReceipt(context, { id, ownerId, transactionId: null, content });
     return null;

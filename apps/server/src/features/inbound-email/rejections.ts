@@ -1,3 +1,4 @@
+import { FILE_ERROR_CODES } from '@corporate-card/core/error-codes';
 import { defineTexts } from '@corporate-card/core/texts/define-texts';
 import { errorTexts } from '@corporate-card/core/texts/error-texts';
 import { z } from 'zod';
@@ -8,19 +9,12 @@ import { enqueueMessage } from '../../jobs/outbox.ts';
 
 export const MAX_FILE_COUNT = 20;
 
-export const fileErrorCodeSchema = z.enum([
-  'file_too_large',
-  'file_type_unsupported',
-  'file_corrupt',
-  'file_password_protected',
-  'image_too_large',
-  'too_many_pages',
-]);
+export const fileErrorCodeSchema = z.enum(FILE_ERROR_CODES);
 
 const rejectionSchema = z.object({
   fileName: z.string().nullable(),
   reason: z.enum([
-    ...fileErrorCodeSchema.options,
+    ...FILE_ERROR_CODES,
     'too_many_files',
     'nested_too_deeply',
     'no_content',

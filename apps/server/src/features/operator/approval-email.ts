@@ -6,6 +6,7 @@ import type { Database } from '../../database/connection.ts';
 import { renderEmail } from '../../emails/render-email.ts';
 import { defineTopic } from '../../jobs/definitions.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
+import { selectActiveAdmins } from '../companies/active-admins.ts';
 
 const TEXTS = {
   en: {
@@ -27,13 +28,7 @@ const TEXTS = {
 export const approvalEmailTopic = defineTopic('approval-email-requested', z.object({ userId: z.uuid() }));
 
 export async function enqueueApprovalEmails(transaction: Database, companyId: string): Promise<void> {
-  const admins = await transaction
-    .selectFrom('users')
-    .select('id as userId')
-    .where('companyId', '=', companyId)
-    .where('role', '=', 'admin')
-    .where('status', '=', 'active')
-    .execute();
+  const admins = await selectActiveAdmins(transaction, companyId).select('id as userId').execute();
   for (const admin of admins) await enqueueMessage(transaction, approvalEmailTopic, admin);
 }
 

@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { defineTopic } from '../../jobs/definitions.ts';
 import { enqueueMessage } from '../../jobs/outbox.ts';
+import { selectActiveAdmins } from '../companies/active-admins.ts';
 import { selectMonthEntries } from './statement-details.ts';
 import { storeStatementFile } from './statement-file.ts';
 
@@ -52,14 +53,7 @@ export async function prerenderStatement(
     .executeTakeFirstOrThrow();
   if (entryCount < MIN_PRERENDERED_ENTRY_COUNT) return;
 
-  const admins = await context.database
-    .selectFrom('users')
-    .select('locale')
-    .distinct()
-    .where('companyId', '=', companyId)
-    .where('role', '=', 'admin')
-    .where('status', '=', 'active')
-    .execute();
+  const admins = await selectActiveAdmins(context.database, companyId).select('locale').distinct().execute();
   for (const { locale } of admins) {
     await storeStatementFile(context, { companyId, month, locale, format: 'pdf' });
     await storeStatementFile(context, { companyId, month, locale, format: 'csv' });

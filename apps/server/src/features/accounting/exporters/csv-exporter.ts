@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { Locale } from '@corporate-card/core/locales';
-import { scaleAmount } from '@corporate-card/core/money';
+import { BASIS_POINTS_PER_WHOLE, scaleAmount } from '@corporate-card/core/money';
 import { createAmountCell, type CsvCell, formatCsv } from '../../../csv/format-csv.ts';
 import { getBookingLines, RECEIPT_STATUS_TEXTS } from './booking.ts';
 import type { AccountingExporter, ExportBatch } from './exporter.ts';
@@ -12,7 +12,6 @@ const ARCHIVE_LIMITS = {
   maxArchiveBytes: 400_000_000,
   maxFileBytes: 50_000_000,
 };
-const BASIS_POINTS_PER_WHOLE = 10_000;
 
 const TEXTS = {
   en: {

@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
 import { type Booking, hasReceipts } from './booking.ts';
 import type { ExportBatch } from './exporter.ts';
-import { createReceiptPdfs, UnreadableReceiptError } from './receipt-pdfs.ts';
+import { createReceiptPdfs, ReceiptConversionError } from './receipt-pdfs.ts';
 
 export interface ReceiptFile {
   name: string;
@@ -29,7 +29,7 @@ export async function createReceiptFiles(
     const pdfs = await createReceiptPdfs(await batch.loadReceipts(booking), maxSizeBytes);
     return pdfs.map((bytes, index) => ({ name: createFileName(booking, index), bytes }));
   } catch (error) {
-    if (error instanceof UnreadableReceiptError) return null;
+    if (error instanceof ReceiptConversionError) return null;
     throw error;
   }
 }

@@ -11,7 +11,8 @@ export interface ReceiptDocument {
   original?: { extension: 'xml' | 'pdf'; bytes: Buffer };
 }
 
-export class UnreadableReceiptError extends Error {}
+/** A receipt file is missing or cannot be converted to PDF. */
+export class ReceiptConversionError extends Error {}
 
 const [PAGE_WIDTH] = PageSizes.A4;
 // Five images of this size fit into one file of a DATEV document package.
@@ -119,7 +120,7 @@ async function mergeOnlyImages(receipts: ReceiptDocument[], maxSizeBytes: number
   try {
     return [...pdfs.map(({ bytes }) => bytes), ...(await mergeIntoPdfs(images, maxSizeBytes))];
   } catch (cause) {
-    throw new UnreadableReceiptError('A receipt image cannot be converted to PDF', { cause });
+    throw new ReceiptConversionError('A receipt image cannot be converted to PDF', { cause });
   }
 }
 

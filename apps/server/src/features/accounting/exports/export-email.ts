@@ -4,6 +4,7 @@ import { getCalendarMonth } from '@corporate-card/core/periods';
 import type { ServerContext } from '../../../context.ts';
 import type { EmailBlock, EmailContent } from '../../../emails/email-content.ts';
 import { renderEmail } from '../../../emails/render-email.ts';
+import { countMissingReceipts } from '../../transactions/count-missing-receipts.ts';
 import { type ExportRow, selectFirstFailureTime } from './export-queries.ts';
 
 const TARGET_NAMES = { datev: 'DATEV', xero: 'Xero', csv: 'CSV' };
@@ -44,7 +45,7 @@ const TEXTS = {
 type ExportSummary = ExportRow & {
   companyName: string;
   timeZone: string;
-  missingReceiptCount: number | null;
+  missingReceiptCount: number;
   firstFailedPostedAt: Date | null;
 };
 
@@ -61,7 +62,7 @@ function createContent(summary: ExportSummary, locale: Locale, webUrl: string): 
     [texts.exportedCount, String(summary.itemCount - summary.failedCount)],
   ];
   if (summary.failedCount > 0) fields.push([texts.failedCount, String(summary.failedCount)]);
-  if (summary.missingReceiptCount) fields.push([texts.missingCount, String(summary.missingReceiptCount)]);
+  if (summary.missingReceiptCount > 0) fields.push([texts.missingCount, String(summary.missingReceiptCount)]);
 
   function createBlocks(text: string, label: string, path: string): EmailBlock[] {
     return [
@@ -93,20 +94,14 @@ export async function sendExportEmail(
     .select(['email', 'locale'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const summary = await database
+  const row = await database
     .selectFrom('accountingExports')
     .select(selectFirstFailureTime)
     .innerJoin('companies', 'companies.id', 'accountingExports.companyId')
     .selectAll('accountingExports')
     .select(['companies.name as companyName', 'companies.timeZone'])
-    .select((builder) =>
-      builder
-        .selectFrom('missingReceiptCounts')
-        .select(({ fn }) => fn.sum<number | null>('missingCount').as('count'))
-        .whereRef('missingReceiptCounts.companyId', '=', 'companies.id')
-        .as('missingReceiptCount'),
-    )
     .where('accountingExports.id', '=', exportId)
     .executeTakeFirstOrThrow();
+  const summary = { ...row, missingReceiptCount: await countMissingReceipts(database, row.companyId) };
   await mailer.sendEmail(renderEmail(recipient, createContent(summary, recipient.locale, settings.webUrl)));
 }

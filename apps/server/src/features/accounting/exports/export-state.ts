@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../../context.ts';
 import type { Database } from '../../../database/connection.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
+import { selectActiveAdmins } from '../../companies/active-admins.ts';
 import { publishTransactionChanges, unmarkTransactionsExported } from '../../receipts/transaction-edits.ts';
 import type { BookingFailures } from '../exporters/exporter.ts';
 import type { ExportRow } from './export-queries.ts';
@@ -70,13 +71,7 @@ export async function postponeExport(
 async function notifyAdmins(database: Database, row: ExportRow): Promise<void> {
   const needsAttention = row.files.length > 0 || row.failedCount > 0;
   if (row.status !== 'failed' && !(row.createdBy === null && needsAttention)) return;
-  const admins = await database
-    .selectFrom('users')
-    .select('id')
-    .where('companyId', '=', row.companyId)
-    .where('role', '=', 'admin')
-    .where('status', '=', 'active')
-    .execute();
+  const admins = await selectActiveAdmins(database, row.companyId).select('id').execute();
   for (const admin of admins)
     await enqueueMessage(database, exportEmailDueTopic, { exportId: row.id, userId: admin.id });
 }

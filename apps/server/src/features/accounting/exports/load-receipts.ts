@@ -2,7 +2,7 @@ import type { ServerContext } from '../../../context.ts';
 import { FileNotFoundError } from '../../../integrations/file-storage/file-storage.ts';
 import { getReceiptPage } from '../../receipts/receipt-files.ts';
 import { listTransactionReceipts, type ReceiptRow } from '../../receipts/receipt-queries.ts';
-import { type ReceiptDocument, UnreadableReceiptError } from '../exporters/receipt-pdfs.ts';
+import { type ReceiptDocument, ReceiptConversionError } from '../exporters/receipt-pdfs.ts';
 
 async function loadDocuments(context: ServerContext, receipt: ReceiptRow): Promise<ReceiptDocument[]> {
   const { mimeType, storagePath, pageCount } = receipt;
@@ -35,6 +35,6 @@ export async function loadReceipts(
   } catch (cause) {
     // Any other storage error is temporary and repeats the batch.
     if (!(cause instanceof FileNotFoundError)) throw cause;
-    throw new UnreadableReceiptError(`A receipt file of transaction ${transactionId} is missing`, { cause });
+    throw new ReceiptConversionError(`A receipt file of transaction ${transactionId} is missing`, { cause });
   }
 }

@@ -6,6 +6,7 @@ import type {
 } from '@corporate-card/core/schemas/xero';
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import type { ServerContext } from '../../../context.ts';
+import { MINUTE_MS } from '../../../durations.ts';
 import { createNotFoundError, DomainError } from '../../../errors.ts';
 import { XeroAuthorizationError, XeroUnavailableError } from '../../../integrations/xero/errors.ts';
 import {
@@ -19,7 +20,7 @@ import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import { createSecretToken, hashSecretToken } from '../../sessions/secret-tokens.ts';
 import { createTokenColumns, getAccessToken, getXeroSettings, openXeroApi } from './access.ts';
 
-const AUTHORIZATION_LIFETIME_MS = 30 * 60_000;
+const AUTHORIZATION_LIFETIME_MS = 30 * MINUTE_MS;
 
 async function translateXeroErrors<Result>(
   authorizationErrorCode: 'xero_authorization_invalid' | 'xero_not_connected',

@@ -1,5 +1,6 @@
 import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
-import { formatMoney } from '@corporate-card/core/money';
+import { BASIS_POINTS_PER_WHOLE, formatMoney } from '@corporate-card/core/money';
+import { formatLongDate } from '../../../date-texts.ts';
 import { type PdfBlock, renderPdf } from '../../../pdf/render-pdf.ts';
 import { INVOICE_LABELS } from './invoice-labels.ts';
 import { type EInvoice, type InvoiceParty, parseEInvoice } from './parse-e-invoice.ts';
@@ -8,7 +9,6 @@ const MAX_ROW_COUNT = 500;
 const MAX_NOTES_LENGTH = 10_000;
 
 function createFormatters(currency: string, locale: Locale) {
-  const dateFormat = new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], { dateStyle: 'long', timeZone: 'UTC' });
   const rateFormat = new Intl.NumberFormat(LANGUAGE_TAGS[locale], {
     style: 'percent',
     maximumFractionDigits: 2,
@@ -17,9 +17,9 @@ function createFormatters(currency: string, locale: Locale) {
   return {
     formatAmount: (amountMinor: number | null) =>
       amountMinor === null ? '' : formatMoney(amountMinor, currency, locale),
-    formatDate: (date: string | null) => (date === null ? '' : dateFormat.format(new Date(date))),
+    formatDate: (date: string | null) => (date === null ? '' : formatLongDate(date, locale)),
     formatRate: (basisPoints: number | null) =>
-      basisPoints === null ? '' : rateFormat.format(basisPoints / 10_000),
+      basisPoints === null ? '' : rateFormat.format(basisPoints / BASIS_POINTS_PER_WHOLE),
     formatQuantity: (quantity: string | null) =>
       Number(quantity) ? quantityFormat.format(Number(quantity)) : '',
   };

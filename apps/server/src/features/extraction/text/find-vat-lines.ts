@@ -1,8 +1,7 @@
-import { scaleAmount } from '@corporate-card/core/money';
+import { BASIS_POINTS_PER_WHOLE, scaleAmount } from '@corporate-card/core/money';
 import type { VatLine } from '../extracted-receipt.ts';
 import type { AmountLine } from './amount-lines.ts';
 
-const BASIS_POINTS_PER_WHOLE = 10_000;
 const MAX_VAT_RATE_BASIS_POINTS = 27_00;
 const MAX_RATE_COUNT = 4;
 const MAX_CANDIDATE_COUNT_PER_RATE = 6;

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { MINUTE_MS } from '../../../durations.ts';
 import { DomainError } from '../../../errors.ts';
 import { createWorkerPool, WorkerLimitError } from '../../../worker-pool.ts';
 import type { DecodedPage, DecodingRequest, DecodingResult } from './decoding-worker.ts';
@@ -9,7 +10,7 @@ const runInWorker = createWorkerPool<DecodingRequest, DecodingResult>({
   workerUrl: new URL('./decoding-worker.ts', import.meta.url),
   // Half of the cores stay free for authorizations.
   processCount: availableParallelism() >= 4 ? 2 : 1,
-  idleTimeoutMs: 5 * 60_000,
+  idleTimeoutMs: 5 * MINUTE_MS,
 });
 
 async function runTask(task: DecodingRequest): Promise<DecodingResult> {
