@@ -10,7 +10,7 @@ import { type NotificationText, notifyUser } from '../notifications/notify-user.
 import { attachReceipt } from '../receipts/attach-receipt.ts';
 import { publishInboxChange } from '../receipts/receipt-changes.ts';
 import { type ReceiptWithExtraction, selectInboxReceipts } from './extraction-queries.ts';
-import { findOriginal } from './find-original.ts';
+import { findOriginals } from './find-originals.ts';
 import { type CandidateTransaction, matchTransactions } from './match-transactions.ts';
 import { prefillReceiptVat } from './prefill-vat.ts';
 
@@ -23,8 +23,10 @@ async function findCertainMatch(
   database: Database,
   receipt: ReceiptWithExtraction,
 ): Promise<CandidateTransaction | null> {
-  const { certainMatch } = await matchTransactions(database, receipt);
-  return certainMatch && !(await findOriginal(database, receipt)) ? certainMatch : null;
+  const certainMatch = (await matchTransactions(database, [receipt])).get(receipt.id)?.certainMatch;
+  if (!certainMatch) return null;
+  const isDuplicate = (await findOriginals(database, [receipt])).has(receipt.id);
+  return isDuplicate ? null : certainMatch;
 }
 
 /** Runs under the transaction's row lock, and rejects a match that a concurrent change made obsolete. */

@@ -1,6 +1,5 @@
 import type { InboxItem, ReceiptFields } from '@corporate-card/core/schemas/inbox';
 import type { Page, PageQuery } from '@corporate-card/core/schemas/primitives';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { createNotFoundError } from '../../errors.ts';
@@ -13,13 +12,11 @@ import {
   type ReceiptWithExtraction,
   selectInboxReceipts,
 } from './extraction-queries.ts';
-import { findOriginal } from './find-original.ts';
+import { findOriginals } from './find-originals.ts';
 import { matchTransactions } from './match-transactions.ts';
 import { getTransactionsById } from './transactions-by-id.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
-// A page of receipts must leave database connections for other requests.
-const ANALYSIS_CONCURRENCY = 2;
 
 function getState(receipt: ReceiptWithExtraction, isDuplicate: boolean): InboxItem['state'] {
   if (receipt.transactionId) return 'attached';
@@ -33,13 +30,17 @@ function toFields(extraction: ExtractedReceipt, companyCurrency: string): Receip
   return { totalMinor, currency: currency ?? companyCurrency, date, merchantName, vatLines };
 }
 
-async function analyzeReceipt(database: Database, receipt: ReceiptWithExtraction) {
-  if (receipt.transactionId) return { receipt, original: undefined, suggestions: [] };
-  const [original, { suggestions }] = await Promise.all([
-    findOriginal(database, receipt),
-    matchTransactions(database, receipt),
+async function analyzeReceipts(database: Database, receipts: ReceiptWithExtraction[]) {
+  const waitingReceipts = receipts.filter((receipt) => !receipt.transactionId);
+  const [originals, matches] = await Promise.all([
+    findOriginals(database, waitingReceipts),
+    matchTransactions(database, waitingReceipts),
   ]);
-  return { receipt, original, suggestions: suggestions.slice(0, MAX_SUGGESTION_COUNT) };
+  return receipts.map((receipt) => ({
+    receipt,
+    original: originals.get(receipt.id),
+    suggestions: matches.get(receipt.id)?.suggestions.slice(0, MAX_SUGGESTION_COUNT) ?? [],
+  }));
 }
 
 /** Suggestions and duplicates are calculated on each read, because every payment and receipt can change them. */
@@ -48,9 +49,7 @@ async function toInboxItems(
   actor: Actor,
   receipts: ReceiptWithExtraction[],
 ): Promise<InboxItem[]> {
-  const analyses = await pLimit(ANALYSIS_CONCURRENCY).map(receipts, (receipt) =>
-    analyzeReceipt(database, receipt),
-  );
+  const analyses = await analyzeReceipts(database, receipts);
   const transactionIds = analyses.flatMap(({ suggestions }) =>
     suggestions.map(({ candidate }) => candidate.id),
   );

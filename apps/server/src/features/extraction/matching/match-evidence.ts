@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../../durations.ts';
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
 import { isDollarCurrency } from '../text/find-currency.ts';
-import { mentionsMerchant } from './merchant-match.ts';
+import { mentionsMerchant, type ReceiptWords } from './merchant-match.ts';
 
 const MAX_TIP_RATIO = 0.3;
 
@@ -67,7 +67,11 @@ export function getDayDistance(firstDate: string, secondDate: string): number {
   return Math.abs(Date.parse(firstDate) - Date.parse(secondDate)) / DAY_MS;
 }
 
-export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandidate): MatchEvidence {
+export function collectEvidence(
+  receipt: ExtractedReceipt,
+  words: ReceiptWords,
+  candidate: MatchCandidate,
+): MatchEvidence {
   const { date, time } = receipt;
   const paymentTimeMs = Date.parse(`${candidate.localDate}T${candidate.localTime}Z`);
   return {
@@ -78,6 +82,6 @@ export function collectEvidence(receipt: ExtractedReceipt, candidate: MatchCandi
     isAlternativeDate:
       receipt.alternativeDates.includes(candidate.localDate) ||
       (!receipt.isDateConfirmed && differsInOneCharacter(date ?? '', candidate.localDate)),
-    isMerchantMentioned: mentionsMerchant(receipt.searchText, candidate.merchantName),
+    isMerchantMentioned: mentionsMerchant(words, candidate.merchantName),
   };
 }

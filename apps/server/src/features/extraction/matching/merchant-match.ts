@@ -12,19 +12,27 @@ const GENERIC_TOKENS = new Set(
   ).split(' '),
 );
 
-function containsToken(searchText: string, expectedToken: string): boolean {
-  if (searchText.split(' ').some((token) => isSimilarToken(token, expectedToken))) return true;
+export interface ReceiptWords {
+  tokens: string[];
+  textWithoutSpaces: string;
+}
+
+/** A receipt is compared with many merchants, so its searchText is split once. */
+export function splitReceiptWords(searchText: string): ReceiptWords {
+  return { tokens: searchText.split(' '), textWithoutSpaces: searchText.replaceAll(' ', '') };
+}
+
+function containsToken({ tokens, textWithoutSpaces }: ReceiptWords, expectedToken: string): boolean {
+  if (tokens.some((token) => isSimilarToken(token, expectedToken))) return true;
   // Card descriptors drop spaces, and OCR adds them.
-  return (
-    expectedToken.length >= MIN_SUBSTRING_LENGTH && searchText.replaceAll(' ', '').includes(expectedToken)
-  );
+  return expectedToken.length >= MIN_SUBSTRING_LENGTH && textWithoutSpaces.includes(expectedToken);
 }
 
 /**
- * True if a receipt's searchText names the merchant of a card transaction: by the first distinctive word, which is
+ * True if a receipt names the merchant of a card transaction: by the first distinctive word, which is
  * the brand, or by all of the words after it. One later word is often the town, which every receipt there has.
  */
-export function mentionsMerchant(searchText: string, merchantName: string): boolean {
+export function mentionsMerchant(words: ReceiptWords, merchantName: string): boolean {
   const tokens = createSearchText(merchantName.replace(FACILITATOR_PATTERN, ''))
     .split(' ')
     .filter((token) => token.length >= 2);
@@ -34,7 +42,7 @@ export function mentionsMerchant(searchText: string, merchantName: string): bool
   );
   const [brandToken, ...laterTokens] = tokens.slice(brandIndex);
   if (!brandToken) return false;
-  if (containsToken(searchText, brandToken)) return true;
+  if (containsToken(words, brandToken)) return true;
   const longTokens = laterTokens.filter((token) => token.length >= MIN_SUBSTRING_LENGTH);
-  return longTokens.length >= 2 && longTokens.every((token) => containsToken(searchText, token));
+  return longTokens.length >= 2 && longTokens.every((token) => containsToken(words, token));
 }
