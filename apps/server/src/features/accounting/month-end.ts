@@ -30,20 +30,27 @@ function selectPendingItemIds(database: Database, companyId: string) {
     .where('pendingItems.status', '=', 'pending');
 }
 
+function selectFailedItemIds(database: Database, companyId: string, { start, end }: PostingPeriod) {
+  return database
+    .selectFrom('exportItems as failedItems')
+    .select('failedItems.id')
+    .where('failedItems.companyId', '=', companyId)
+    .where('failedItems.status', '=', 'failed')
+    .where('failedItems.postedAt', '>=', start)
+    .where('failedItems.postedAt', '<', end);
+}
+
 async function calculateTotals(
   database: Database,
   companyId: string,
-  { start, end }: PostingPeriod,
+  period: PostingPeriod,
 ): Promise<AccountingMonth['totals']> {
-  const failedIds = database
-    .selectFrom('exportItems')
-    .select('exportItems.id')
-    .where('exportItems.companyId', '=', companyId)
-    .where('exportItems.status', '=', 'failed');
   const groups = await database
     .selectFrom('transactions')
     .select((builder) => [
-      builder('id', 'in', failedIds).$castTo<boolean>().as('isFailed'),
+      builder('id', 'in', selectFailedItemIds(database, companyId, period))
+        .$castTo<boolean>()
+        .as('isFailed'),
       builder('id', 'in', selectPendingItemIds(database, companyId)).$castTo<boolean>().as('isPending'),
       builder('exportedAt', 'is not', null).$castTo<boolean>().as('isExported'),
       'isReceiptMissing',
@@ -51,8 +58,8 @@ async function calculateTotals(
       builder.fn.sum<number>('amountMinor').as('amountMinor'),
     ])
     .where('companyId', '=', companyId)
-    .where('settledAt', '>=', start)
-    .where('settledAt', '<', end)
+    .where('settledAt', '>=', period.start)
+    .where('settledAt', '<', period.end)
     .groupBy(['isFailed', 'isPending', 'isExported', 'isReceiptMissing'])
     .execute();
 
@@ -96,46 +103,57 @@ export async function getAccountingMonth(
   return { month, currency, totals, cashbackCredits };
 }
 
+/** Selects the page apart from its details: with their joins, PostgreSQL would read the month and sort it. */
+function selectPageIds(
+  database: Database,
+  { companyId, timeZone }: Actor,
+  { month, status, cursor, pageSize }: ListAccountingTransactionsQuery,
+) {
+  const period = getMonthPeriod(month, timeZone);
+  const failedIds = selectFailedItemIds(database, companyId, period);
+  const pendingIds = selectPendingItemIds(database, companyId);
+  let query = database
+    .selectFrom('transactions')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('settledAt', '>=', period.start)
+    .where('settledAt', '<', period.end);
+
+  if (status === 'failed') query = query.where('id', 'in', failedIds);
+  else if (status === 'exporting') query = query.where('id', 'in', pendingIds);
+  else if (status) query = query.where('id', 'not in', failedIds.unionAll(pendingIds));
+
+  // A partial index serves each of these statuses, however few of the month's transactions have it.
+  if (status === 'exported') query = query.where('exportedAt', 'is not', null);
+  if (status === 'ready' || status === 'missing_receipt') {
+    query = query
+      .where('exportedAt', 'is', null)
+      .where('isReceiptMissing', '=', status === 'missing_receipt');
+  }
+  if (cursor) {
+    const [settledAt, id] = decodeTimeCursor(cursor);
+    query = query.where(sql`(settled_at, id)`, '<', sql`(${settledAt}, ${id})`);
+  }
+  return query
+    .orderBy('settledAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(pageSize + 1);
+}
+
 /** Newest posting first. */
 export async function listAccountingTransactions(
   { database }: ServerContext,
   actor: Actor,
-  { month, status, cursor, pageSize }: ListAccountingTransactionsQuery,
+  filter: ListAccountingTransactionsQuery,
 ): Promise<Page<AccountingTransaction>> {
-  const { start, end } = getMonthPeriod(month, actor.timeZone);
-  let query = selectAccountingTransactions(database)
-    .where('transactions.companyId', '=', actor.companyId)
-    .where('transactions.settledAt', '>=', start)
-    .where('transactions.settledAt', '<', end);
-
-  if (status === 'failed') {
-    query = query
-      .where('exportItems.companyId', '=', actor.companyId)
-      .where('exportItems.status', '=', 'failed')
-      .where('exportItems.postedAt', '>=', start)
-      .where('exportItems.postedAt', '<', end);
-  } else if (status === 'exporting') {
-    query = query.where('transactions.id', 'in', selectPendingItemIds(database, actor.companyId));
-  } else if (status) {
-    query = query
-      .where('exportItems.failure', 'is', null)
-      .where('exportItems.status', 'is distinct from', 'pending')
-      .where('transactions.exportedAt', status === 'exported' ? 'is not' : 'is', null)
-      .where('transactions.isReceiptMissing', '=', status === 'missing_receipt');
-  }
-  if (cursor) {
-    const [settledAt, id] = decodeTimeCursor(cursor);
-    query = query.where(sql`(transactions.settled_at, transactions.id)`, '<', sql`(${settledAt}, ${id})`);
-  }
-
   const [settings, rows] = await Promise.all([
     getAccountingSettings(database, actor),
-    query
+    selectAccountingTransactions(database)
+      .where('transactions.id', 'in', selectPageIds(database, actor, filter))
       .orderBy('transactions.settledAt', 'desc')
       .orderBy('transactions.id', 'desc')
-      .limit(pageSize + 1)
       .execute(),
   ]);
   const items = rows.map((row) => toAccountingTransaction(row, settings, actor.timeZone));
-  return createPage(items, pageSize, ({ transaction }) => [transaction.settledAt, transaction.id]);
+  return createPage(items, filter.pageSize, ({ transaction }) => [transaction.settledAt, transaction.id]);
 }
