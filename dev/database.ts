@@ -45,13 +45,17 @@ async function runWithClient<Result>(
   }
 }
 
+async function hasDatabase(client: pg.Client, databaseName: string): Promise<boolean> {
+  const { rows } = await client.query('select from pg_database where datname = $1', [databaseName]);
+  return rows.length > 0;
+}
+
 async function createMissingDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
   if (!databaseName) throw new StartupError('DATABASE_URL must name a database.');
 
   await runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), async (client) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [databaseName]);
-    if (rowCount) return;
+    if (await hasDatabase(client, databaseName)) return;
     const source = templateUrl
       ? pg.escapeIdentifier(getDatabaseName(templateUrl))
       : "template0 encoding 'UTF8'";
@@ -85,11 +89,17 @@ export async function prepareDevDatabase(databaseUrl: string, templateUrl?: stri
   });
 }
 
+/** `drop database with (force)` fails for a role that is no superuser while autovacuum is connected. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
   await runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), async (client) => {
+    if (!(await hasDatabase(client, databaseName))) return;
+    await client.query(`alter database ${pg.escapeIdentifier(databaseName)} allow_connections false`);
     await client.query(
-      `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
     );
+    await client.query(`drop database ${pg.escapeIdentifier(databaseName)}`);
   });
 }
 
