@@ -1,9 +1,15 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
+import {
+  createCompletePurchase,
+  runExport,
+} from '@corporate-card/test/support/accounting/accounting-company';
+import { createXeroCompany } from '@corporate-card/test/support/accounting/xero-company';
+import { createTestCard, createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createAdjustableClock, restoreClockOffset } from '../adjustable-clock.ts';
 import { startDevConsole } from './dev-console.ts';
 
@@ -70,6 +76,42 @@ test('a JSON content type without a body counts as no body', async () => {
 
 test('a company can be in Asia/Kolkata, which Intl lists under another name', async () => {
   expect((await client.post('/companies', { timeZone: 'Asia/Kolkata' })).status).toBe(200);
+});
+
+test('the issuer provisions a wallet once wallets are offered', async () => {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+  onTestFinished(() => client.put('/issuer/wallets', { isOffered: false }));
+
+  await client.put('/issuer/wallets', { isOffered: true });
+
+  const request = { wallet: 'apple_pay', sdkApiVersion: 'fake' };
+  expect((await company.holder.post(`/cards/${card.id}/wallet`, request)).body.status).toBe('available');
+});
+
+test("the issuer's wallet event marks the card as added", async () => {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+
+  await client.post(`/issuer/cards/${card.id}/wallet`);
+
+  expect((await company.holder.get(`/cards/${card.id}`)).body.walletAdded).toBe(true);
+});
+
+test('lists what an export booked in the Xero mock', async () => {
+  const company = await createXeroCompany(server);
+  await createCompletePurchase(company, { merchantName: 'Taxi Yilmaz', amountMinor: 38_20 });
+  await runExport(company);
+
+  const { body } = await client.get('/xero/bank-transactions');
+
+  expect(body.items).toMatchObject([
+    {
+      Contact: { Name: 'Taxi Yilmaz' },
+      LineItems: [{ UnitAmount: 38.2 }],
+      attachmentNames: [expect.stringContaining('Taxi-Yilmaz')],
+    },
+  ]);
 });
 
 test('a new clock continues from the time that PUT /clock set', async () => {

@@ -10,6 +10,7 @@ import { registerPageRoutes } from './page-routes.ts';
 import { registerPerkRoutes } from './perk-routes.ts';
 import { registerPushRoutes } from './push-routes.ts';
 import { registerReviewRoutes } from './review-routes.ts';
+import { registerXeroRoutes } from './xero-routes.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -35,6 +36,7 @@ export async function startDevConsole(server: DevServer, port: number) {
   registerPerkRoutes(api, server);
   registerPushRoutes(api, server);
   registerReviewRoutes(api, server);
+  registerXeroRoutes(api, server);
 
   return { url: `http://127.0.0.1:${await listenOrFail(api, '127.0.0.1', port)}`, close: () => api.close() };
 }

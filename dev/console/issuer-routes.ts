@@ -93,6 +93,16 @@ export function registerIssuerRoutes(api: Api, { issuer, cardIssuer }: DevServer
     },
   );
 
+  api.post('/issuer/cards/:id/wallet', { schema: { params: idParamsSchema } }, async ({ params }) => {
+    await issuer.simulateWalletAddition(params);
+    return params;
+  });
+
+  api.put('/issuer/wallets', { schema: { body: z.object({ isOffered: z.boolean() }) } }, ({ body }) => {
+    cardIssuer.isWalletOffered = body.isOffered;
+    return body;
+  });
+
   api.put(
     '/issuer/availability',
     { schema: { body: z.object({ mode: z.enum(['available', 'slow', 'unreachable']) }) } },

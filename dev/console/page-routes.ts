@@ -37,6 +37,7 @@ async function getPageState(server: DevServer, cardId: string | undefined) {
   return {
     now: clock.now(),
     availability: cardIssuer.availability,
+    isWalletOffered: cardIssuer.isWalletOffered,
     password: FIXTURE_PASSWORD,
     users,
     cards: await selectCards(context).orderBy('cards.createdAt').limit(MAX_LISTED_COUNT).execute(),

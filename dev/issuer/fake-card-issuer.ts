@@ -50,6 +50,7 @@ function deriveCardSecrets(issuerCardId: string): { number: string; cvc: string 
 /** The issuer's API. IssuerSimulator plays the merchants and the card network. */
 export class FakeCardIssuer implements CardIssuer {
   availability: AvailabilityMode = 'available';
+  isWalletOffered = false;
   readonly #store: StateStore;
   readonly #clock: Clock;
 
@@ -132,7 +133,8 @@ export class FakeCardIssuer implements CardIssuer {
 
   async createWalletProvisioning(): Promise<WalletProvisioning> {
     await this.checkAvailability();
-    return { status: 'unavailable', reason: 'issuer_unsupported' };
+    if (!this.isWalletOffered) return { status: 'unavailable', reason: 'issuer_unsupported' };
+    return { status: 'available', cardBrand: 'Visa', primaryAccountIdentifier: null, credentials: {} };
   }
 
   async getCard(issuerCardId: string): Promise<FakeCard> {

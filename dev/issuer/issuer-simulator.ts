@@ -203,6 +203,14 @@ export class IssuerSimulator {
     await this.#handlers.onCardEvent({ type: 'shipment', issuerCardId: getIssuerCardId(card.id), shipment });
   }
 
+  async simulateWalletAddition(card: { id: string }) {
+    await this.#handlers.onCardEvent({
+      type: 'wallet',
+      issuerCardId: getIssuerCardId(card.id),
+      walletAdded: true,
+    });
+  }
+
   /** The issuer's record of the card's holder, to whose phone number it would send 3-D Secure codes. */
   async getCardholder(card: { id: string }) {
     const { issuerCardholderId } = await this.#issuer.getCard(getIssuerCardId(card.id));

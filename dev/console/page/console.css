@@ -96,7 +96,8 @@ ul:empty::after {
   color: var(--secondary);
   content: 'Nothing yet.';
 }
-#emails {
+#emails,
+#bank-transactions {
   max-height: 420px;
   overflow-y: auto;
 }
@@ -120,6 +121,14 @@ li button {
 small {
   display: block;
   color: var(--secondary);
+}
+summary {
+  cursor: pointer;
+}
+pre {
+  margin: 4px 0 0;
+  font: inherit;
+  white-space: pre-wrap;
 }
 code {
   font-size: 17px;

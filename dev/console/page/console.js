@@ -5,6 +5,7 @@ import { renderInboundEmail } from './sections/inbound-email.js';
 import { getSelectedCardId, renderPayments } from './sections/payments.js';
 import { renderPushes } from './sections/pushes.js';
 import { renderReviews } from './sections/reviews.js';
+import { renderXero } from './sections/xero.js';
 
 const REFRESH_INTERVAL_MS = 1000;
 const SECTION_RENDERERS = [
@@ -13,6 +14,7 @@ const SECTION_RENDERERS = [
   renderInboundEmail,
   renderEnvironment,
   renderPushes,
+  renderXero,
   renderAccounts,
 ];
 

@@ -47,7 +47,7 @@
               <button class="primary" value="/issuer/authorizations">Pay</button>
               <button value="/issuer/captures">Capture without authorization</button>
               <button value="/issuer/refunds">Refund without purchase</button>
-              <span id="shipment-buttons" class="buttons"></span>
+              <span id="card-event-buttons" class="buttons"></span>
             </div>
           </form>
         </section>
@@ -83,6 +83,13 @@
                 <option>unreachable</option>
               </select>
             </label>
+            <label>
+              Wallets
+              <select id="wallets">
+                <option value="false">not offered</option>
+                <option value="true">offered</option>
+              </select>
+            </label>
             <label>Server time <input name="now" type="datetime-local" required /></label>
             <div class="wide buttons">
               <button>Set clock</button>
@@ -108,6 +115,10 @@
         <section>
           <h2>Pushes</h2>
           <ul id="pushes"></ul>
+        </section>
+        <section id="xero-section" hidden>
+          <h2>Booked in Xero</h2>
+          <ul id="bank-transactions"></ul>
         </section>
         <section>
           <h2>Accounts</h2>

@@ -76,15 +76,26 @@ function renderCardSelect(cards) {
   );
 }
 
-export function renderPayments({ cards, transactions }) {
+/** What the issuer can report about the card in its current state. */
+function listCardEvents(card, isWalletOffered) {
+  if (card?.status === 'requested') {
+    return ['shipped', 'delivered', 'failed'].map((status) => ({
+      label: `Shipment ${status}`,
+      path: `/issuer/cards/${card.id}/shipment`,
+      body: { status },
+    }));
+  }
+  const canAddToWallet = isWalletOffered && card?.status === 'active' && !card.walletAdded;
+  return canAddToWallet ? [{ label: 'Added to wallet', path: `/issuer/cards/${card.id}/wallet` }] : [];
+}
+
+export function renderPayments({ cards, transactions, isWalletOffered }) {
   renderCardSelect(cards);
 
   const card = cards.find(({ id }) => id === cardSelect.value);
-  const statuses = card?.status === 'requested' ? ['shipped', 'delivered', 'failed'] : [];
-  renderList(document.querySelector('#shipment-buttons'), statuses, (status) =>
-    createButton(`Shipment ${status}`, () =>
-      sendAction('POST', `/issuer/cards/${cardSelect.value}/shipment`, { status }),
-    ),
+  const cardEvents = listCardEvents(card, isWalletOffered);
+  renderList(document.querySelector('#card-event-buttons'), cardEvents, ({ label, path, body }) =>
+    createButton(label, () => sendAction('POST', path, body)),
   );
 
   renderList(document.querySelector('#transactions'), transactions, (transaction) => {
