@@ -7,6 +7,7 @@ import type { EmailBlock } from './email-content.ts';
 const { light, dark } = COLORS;
 const FONT_FAMILY = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
 const TABLE_ATTRIBUTES = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
+const MAX_UNWRAPPED_LENGTH = 14;
 const NOTE_STYLE = `font-size:14px;line-height:20px;color:${light.secondary}`;
 
 const STYLE_SHEET = `
@@ -25,18 +26,16 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Gives the wider column to the side with the longer texts. */
-function getLabelWidth(fields: [string, string][]): string {
-  const labelLength = Math.max(...fields.map(([label]) => label.length));
-  const valueLength = Math.max(...fields.map(([, value]) => value.length));
-  return labelLength > 1.5 * valueLength ? '62%' : '42%';
+/** A short text such as an amount stays whole, so the longer text of its row wraps. */
+function getWrapStyle(text: string): string {
+  return text.length <= MAX_UNWRAPPED_LENGTH ? 'white-space:nowrap' : 'word-break:break-word';
 }
 
-function renderField([label, value]: [string, string], labelWidth: string): string {
+function renderField([label, value]: [string, string]): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
   return `<tr>
-    <td class="field secondary" width="${labelWidth}" style="${cellStyle};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
-    <td class="field" align="right" style="${cellStyle};font-weight:600">${escapeHtml(value)}</td>
+    <td class="field secondary" style="${cellStyle};${getWrapStyle(label)};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field" align="right" style="${cellStyle};${getWrapStyle(value)};font-weight:600">${escapeHtml(value)}</td>
   </tr>`;
 }
 
@@ -51,7 +50,7 @@ function renderBlock(block: EmailBlock): string {
     case 'button':
       return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.control}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
     case 'fields':
-      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;table-layout:fixed;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map((field) => renderField(field, getLabelWidth(block.fields))).join('')}</table>`;
+      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map(renderField).join('')}</table>`;
   }
 }
 
@@ -77,7 +76,7 @@ export function renderEmailHtml({ locale, heading, blocks, footer }: EmailDocume
 <table ${TABLE_ATTRIBUTES} style="max-width:520px;table-layout:fixed;font-family:${FONT_FAMILY};overflow-wrap:break-word">
   <tr><td style="padding:24px;border-radius:${RADII.group}px ${RADII.group}px 0 0;background:${light.primary};text-align:center;font-size:18px;line-height:24px;font-weight:600;letter-spacing:-0.2px;color:${light.onPrimary}">Corporate <span style="color:${light.accent}">Card</span></td></tr>
   <tr><td class="surface text" style="padding:36px 32px;border-radius:0 0 ${RADII.group}px ${RADII.group}px;background:${light.surface};font-size:16px;line-height:24px;color:${light.text}">
-    <h1 style="margin:0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.5px">${escapeHtml(heading)}</h1>
+    <h1 style="margin:0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.5px;text-wrap:balance">${escapeHtml(heading)}</h1>
     ${blocks.map(renderBlock).join('\n')}
   </td></tr>
   <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;color:${light.secondary}">${escapeHtml(footer)}</td></tr>

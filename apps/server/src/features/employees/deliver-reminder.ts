@@ -23,7 +23,7 @@ const TEXTS = {
   de: {
     formatBody: (adminName: string) => `${adminName} bittet dich, deine Belege nachzureichen.`,
     formatRemainder: (count: number) => `Und ${count} weitere.`,
-    buttonLabel: 'Belege in der App nachreichen',
+    buttonLabel: 'Belege nachreichen',
     instruction:
       'Oder öffne die Corporate-Card-App auf dem Handy und tippe unter „Start“ auf den Beleg-Hinweis.',
   },

@@ -37,12 +37,12 @@ export const emailRejectedTopic = defineTopic('email-rejected', reportSchema);
 const TEXTS = defineTexts({
   en: {
     subject: 'A forwarded receipt wasn’t saved',
-    introduction: 'We couldn’t save everything in an email to your forwarding address.',
+    introduction: 'You forwarded an email to us, but we couldn’t save all of it.',
     emailSubject: 'Subject',
     unnamedFile: 'Email',
-    othersStored: 'The rest of the email was saved. You find it in the app.',
+    othersStored: 'The rest of the email was saved. You’ll find it in the app.',
     reasons: {
-      too_many_files: `An email can bring ${MAX_FILE_COUNT} files. Send this file and those after it again.`,
+      too_many_files: `An email can have up to ${MAX_FILE_COUNT} files. Send this file and those after it again.`,
       nested_too_deeply: 'This is an email inside several other emails. Forward the original email.',
       no_content: 'The email has no text and no file that could be a receipt.',
       message_too_large: 'The email is too large. Send its files in several emails.',
@@ -51,12 +51,12 @@ const TEXTS = defineTexts({
   },
   de: {
     subject: 'Ein weitergeleiteter Beleg wurde nicht gespeichert',
-    introduction: 'Wir konnten nicht alles aus einer E-Mail an deine Weiterleitungsadresse speichern.',
+    introduction: 'Du hast uns eine E-Mail weitergeleitet, die wir nicht vollständig speichern konnten.',
     emailSubject: 'Betreff',
     unnamedFile: 'E-Mail',
     othersStored: 'Der Rest der E-Mail wurde gespeichert. Du findest ihn in der App.',
     reasons: {
-      too_many_files: `Eine E-Mail darf ${MAX_FILE_COUNT} Dateien enthalten. Sende diese und die folgenden noch einmal.`,
+      too_many_files: `Eine E-Mail darf höchstens ${MAX_FILE_COUNT} Dateien enthalten. Sende diese und die folgenden noch einmal.`,
       nested_too_deeply: 'Diese E-Mail steckt in mehreren anderen. Leite die ursprüngliche E-Mail weiter.',
       no_content: 'Die E-Mail enthält keinen Text und keine Datei, die ein Beleg sein könnte.',
       message_too_large: 'Die E-Mail ist zu groß. Verteile die Dateien auf mehrere E-Mails.',

@@ -33,7 +33,7 @@ const TEXTS = {
     existingAccount: {
       subject: 'Du hast schon ein Konto',
       introduction:
-        'Mit dieser Adresse sollte gerade ein Unternehmen registriert werden, aber sie hat schon ein Konto. Melde dich an oder registriere das neue Unternehmen mit einer anderen Adresse.',
+        'Jemand wollte gerade mit dieser Adresse ein Unternehmen registrieren. Für sie gibt es aber schon ein Konto. Melde dich an oder registriere das neue Unternehmen mit einer anderen Adresse.',
       button: 'Anmelden',
       note: 'Falls du das nicht warst, ignoriere diese E-Mail: Dein Konto bleibt unverändert.',
     },
