@@ -1,7 +1,7 @@
 import { test } from 'vitest';
 import { useWebApp } from '../support/web-app.ts';
 import { expectAccessibleState } from './accessibility.ts';
-import { ACCOUNT_TOURS } from './account-states.ts';
+import { ACCOUNT_TOURS } from './tours/tours.ts';
 
 const webApp = await useWebApp();
 

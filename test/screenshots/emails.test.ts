@@ -2,7 +2,9 @@ import { LOCALES } from '@corporate-card/core/locales';
 import { startScheduledExports } from '@corporate-card/server/features/accounting/exports/scheduled-exports';
 import { approveCompany } from '@corporate-card/server/features/operator/company-terms';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { listAxeViolations } from '../browser/accessibility.ts';
 import { assignInvalidAccount } from '../browser/invalid-account.ts';
+import { listOverflowingElements } from '../browser/overflow.ts';
 import {
   createAccountingCompany,
   createCompletePurchase,
@@ -26,11 +28,13 @@ import { createTestPdf } from '../support/receipts.ts';
 import { useTestServer } from '../support/server.ts';
 import { writeContactSheets } from './contact-sheet.ts';
 
-const COLUMN_COUNT = 5;
-const PAGE_OPTIONS = {
-  en: { viewport: { width: 430, height: 640 }, colorScheme: 'light' },
-  de: { viewport: { width: 320, height: 640 }, colorScheme: 'dark' },
+const VARIANTS = {
+  'light-600': { width: 600, colorScheme: 'light', columnCount: 3 },
+  'dark-320': { width: 320, colorScheme: 'dark', columnCount: 6 },
 };
+// The other rules of axe ask for landmarks, which the mail client provides.
+const WCAG_TAGS = ['wcag2a', 'wcag2aa'];
+const LONG_COMPANY_NAME = 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG';
 
 const server = useTestServer();
 let browser;
@@ -92,7 +96,10 @@ async function sendReminder(locale) {
   const company = await createAccountingCompany(server);
   await setLocale(company.holder, locale);
   await createPurchaseWithoutReceipt(company, { merchantName: 'Trattoria Sole', amountMinor: 142_50 });
-  await createPurchaseWithoutReceipt(company, { merchantName: 'Hotel Alsterblick', amountMinor: 1_268_00 });
+  await server.issuer.simulateForcedCapture(company.card, {
+    merchantName: 'Internationale Messe- und Ausstellungsgesellschaft',
+    amountMinor: 888_888_88,
+  });
   await company.admin.post('/reminders');
   return company.holder.email;
 }
@@ -119,8 +126,9 @@ async function runScheduledExport(company, locale) {
 }
 
 async function sendExportReady(locale) {
-  const company = await createAccountingCompany(server);
+  const company = await createAccountingCompany(server, { name: LONG_COMPANY_NAME });
   await createCompletePurchase(company);
+  await createPurchaseWithoutReceipt(company);
   return runScheduledExport(company, locale);
 }
 
@@ -154,18 +162,23 @@ const EMAIL_SENDERS = [
 ];
 
 test.each(LOCALES)('emails in %s', async (locale) => {
-  const page = await browser.newPage(PAGE_OPTIONS[locale]);
-  const screenshots = [];
-
+  const emails = [];
   for (const sendEmail of EMAIL_SENDERS) {
-    const [email] = await receiveEmails(server, await sendEmail(locale));
-    expect(email, sendEmail.name).toBeDefined();
-    await page.setContent(email.html);
-    screenshots.push({
-      name: sendEmail.name.replace('send', ''),
-      image: await page.screenshot({ fullPage: true }),
-    });
+    const [{ html }] = await receiveEmails(server, await sendEmail(locale));
+    emails.push({ name: sendEmail.name.replace('send', ''), html });
   }
 
-  await writeContactSheets(`emails/${locale}`, screenshots, COLUMN_COUNT);
+  for (const [variantName, { width, colorScheme, columnCount }] of Object.entries(VARIANTS)) {
+    const page = await browser.newPage({ viewport: { width, height: 560 }, colorScheme });
+    const screenshots = [];
+    for (const { name, html } of emails) {
+      await page.setContent(html);
+      screenshots.push({ name, image: await page.screenshot({ fullPage: true }) });
+      expect.soft(await listOverflowingElements(page), `${name} in ${variantName}`).toEqual([]);
+      expect
+        .soft(await listAxeViolations(page, { runOnly: WCAG_TAGS }), `${name} in ${variantName}`)
+        .toEqual([]);
+    }
+    await writeContactSheets(`emails/${locale}-${variantName}`, screenshots, columnCount);
+  }
 });

@@ -14,6 +14,7 @@ import { useTestServer } from '../support/server.ts';
 import { writeContactSheets } from './contact-sheet.ts';
 
 const COLUMN_COUNT = 3;
+const LONG_STATEMENT_PURCHASE_COUNT = 16;
 const PAGE_SIZE = { width: 640, height: 905 };
 
 const server = useTestServer();
@@ -65,27 +66,58 @@ async function createEmailReceipt({ holder }) {
   return downloadReceipt(holder, item.receipt);
 }
 
-async function createStatement(company, locale) {
-  const merchantName = 'Internationale Messe- und Ausstellungsgesellschaft Frankfurt';
-  await server.issuer.simulateForcedCapture(company.card, { merchantName, amountMinor: 123_456_78 });
+async function downloadStatement({ admin }, month, locale) {
+  return (await admin.get(`/statements/${month}/pdf?locale=${locale}`)).body;
+}
+
+async function createProvisionalStatement(company, locale) {
   await server.issuer.simulateRefund(company.card, { merchantName: 'Büro Meister', amountMinor: 34_90 });
-  return (await company.admin.get(`/statements/${MONTH}/pdf?locale=${locale}`)).body;
+  return downloadStatement(company, MONTH, locale);
+}
+
+/** Returns a closed month of two pages with long names and six-digit amounts, and the month after it. */
+async function createLongStatements(locale) {
+  const company = await createAccountingCompany(server, {
+    name: 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG',
+    cashbackBasisPoints: 100,
+  });
+  const { card } = company;
+  const merchantName = 'Internationale Messe- und Ausstellungsgesellschaft Frankfurt';
+  await server.issuer.simulateForcedCapture(card, { merchantName, amountMinor: 888_888_88 });
+  await server.issuer.simulateRefund(card, { merchantName, amountMinor: 444_444_44 });
+  for (let index = 0; index < LONG_STATEMENT_PURCHASE_COUNT; index++) {
+    await server.issuer.simulateForcedCapture(card, {
+      merchantName: 'Figma',
+      amountMinor: 54_00,
+      originalAmountMinor: 58_50,
+      originalCurrency: 'USD',
+    });
+  }
+  server.clock.set('2027-03-06T10:00:00Z');
+  await server.runJobs();
+  return Promise.all([MONTH, '2027-02'].map((month) => downloadStatement(company, month, locale)));
 }
 
 test.each(LOCALES)('PDFs in %s', async (locale) => {
   const company = await createAccountingCompany(server, { cashbackBasisPoints: 100 });
   await company.holder.patch('/me', { locale });
-  const documents = {
-    'Lost receipt declaration': await createDeclaration(company),
-    'Business meal record': await createMealRecord(company),
-    'Forwarded email': await createEmailReceipt(company),
-    'E-invoice': await renderEInvoicePdf(createUblInvoice(), locale),
-    Statement: await createStatement(company, locale),
-  };
+  const pages = [
+    { name: 'Lost receipt declaration', content: await createDeclaration(company) },
+    { name: 'Business meal record', content: await createMealRecord(company) },
+    { name: 'Forwarded email', content: await createEmailReceipt(company) },
+    { name: 'E-invoice', content: await renderEInvoicePdf(createUblInvoice(), locale) },
+    { name: 'Provisional statement', content: await createProvisionalStatement(company, locale) },
+  ];
+  const [longStatement, nextStatement] = await createLongStatements(locale);
+  pages.push(
+    { name: 'Statement without purchases', content: nextStatement },
+    { name: 'Long statement', content: longStatement },
+    { name: 'Long statement, page 2', content: longStatement, pageNumber: 2 },
+  );
 
   const screenshots = [];
-  for (const [name, content] of Object.entries(documents)) {
-    screenshots.push({ name, image: (await renderPdfPage(content, 1, PAGE_SIZE)).image });
+  for (const { name, content, pageNumber = 1 } of pages) {
+    screenshots.push({ name, image: (await renderPdfPage(content, pageNumber, PAGE_SIZE)).image });
   }
 
   await writeContactSheets(`pdfs/${locale}`, screenshots, COLUMN_COUNT);

@@ -1,18 +1,29 @@
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { beforeAll, expect, test } from 'vitest';
-import { ACCOUNT_TOURS } from '../browser/account-states.ts';
-import { ACCOUNTING_TOURS } from '../browser/accounting-states.ts';
+import { listOverflowingElements } from '../browser/overflow.ts';
+import { ACCOUNT_TOURS, ACCOUNTING_TOURS } from '../browser/tours/tours.ts';
 import buildWebApp from '../support/build-web-app.ts';
 import { useWebApp } from '../support/web-app.ts';
 import { writeContactSheets } from './contact-sheet.ts';
 
-const MAX_PAGE_HEIGHT = 1200;
-// The tours continue in the last variant, so it is the English one.
+const DEFAULT_FONT_SIZE = 16;
+const DIALOG_MARGIN = 48;
+const PHONE = { height: 720, columnCount: 6 };
+const DESKTOP = { width: 1280, height: 800, columnCount: 2 };
 const VARIANTS = {
-  'german-320': { locale: 'de', colorScheme: 'light', width: 320, height: 640, columnCount: 6 },
-  'dark-german': { locale: 'de', colorScheme: 'dark', width: 1100, height: 720, columnCount: 2 },
-  light: { locale: 'en', colorScheme: 'light', width: 1280, height: 800, columnCount: 2 },
+  'light-1280': { ...DESKTOP, locale: 'en', colorScheme: 'light', fontScale: 1 },
+  'dark-german-1024': { ...DESKTOP, width: 1024, locale: 'de', colorScheme: 'dark', fontScale: 1 },
+  'large-text-1280': { ...DESKTOP, locale: 'en', colorScheme: 'dark', fontScale: 2 },
+  'german-320': { ...PHONE, width: 320, locale: 'de', colorScheme: 'light', fontScale: 1 },
+  'large-text-german-430': {
+    ...PHONE,
+    width: 430,
+    locale: 'de',
+    colorScheme: 'light',
+    fontScale: 2,
+  },
 };
+const UNRESOLVED_VALUE_PATTERN = /\{\{|\b(undefined|null|NaN)\b/;
 
 beforeAll(() => buildWebApp());
 const webApp = await useWebApp();
@@ -28,16 +39,47 @@ function selectLocale(page, locale) {
   }, locale);
 }
 
-async function captureVariant(page, { locale, colorScheme, width, height }) {
+async function applyVariant(page, devTools, { locale, colorScheme, fontScale, width, height }) {
   await selectLocale(page, locale);
   await page.emulateMedia({ colorScheme });
+  // This is the font size of the browser's settings, which rem units and media queries follow.
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale } });
   await page.setViewportSize({ width, height });
-  const pageHeight = await page.evaluate(
-    'document.fonts.ready.then(() => document.documentElement.scrollHeight)',
-  );
-  await page.setViewportSize({ width, height: Math.min(pageHeight, MAX_PAGE_HEIGHT) });
+}
+
+/** The height that shows the whole of the topmost dialog, or else of the page. */
+function measureContentHeight(page) {
+  return page.evaluate(async (dialogMargin) => {
+    const { document } = globalThis;
+    await document.fonts.ready;
+    const dialog = [...document.querySelectorAll('dialog[open]')].at(-1);
+    return dialog ? dialog.scrollHeight + dialogMargin : document.documentElement.scrollHeight;
+  }, DIALOG_MARGIN);
+}
+
+async function captureContent(page, { width, height }) {
+  const contentHeight = await measureContentHeight(page);
+  if (contentHeight > height) await page.setViewportSize({ width, height: contentHeight });
   // Hiding the caret needs an inline style, which the content security policy forbids.
   return page.screenshot({ caret: 'initial' });
+}
+
+/** Returns a screenshot of each variant, and leaves the page as the tour expects it. */
+async function captureVariants(page, name) {
+  const tourVariant = { ...VARIANTS['light-1280'], ...page.viewportSize() };
+  const devTools = await page.context().newCDPSession(page);
+  const screenshots = [];
+  await page.mouse.move(0, 0);
+  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+    await applyVariant(page, devTools, variant);
+    screenshots.push({ variantName, name, image: await captureContent(page, variant) });
+    expect.soft(await listOverflowingElements(page), `${name} in ${variantName}`).toEqual([]);
+    expect
+      .soft(await page.evaluate('document.body.innerText'), `${name} in ${variantName}`)
+      .not.toMatch(UNRESOLVED_VALUE_PATTERN);
+  }
+  await applyVariant(page, devTools, tourVariant);
+  return screenshots;
 }
 
 test.each([...ACCOUNT_TOURS, ...ACCOUNTING_TOURS].map((tour) => [tour.name, tour]))(
@@ -47,14 +89,12 @@ test.each([...ACCOUNT_TOURS, ...ACCOUNTING_TOURS].map((tour) => [tour.name, tour
 
     await tour(webApp, async (page, name) => {
       capturedPaths.add(new URL(page.url()).pathname);
-      for (const variant of Object.values(VARIANTS)) {
-        screenshots.push({ variant, name, image: await captureVariant(page, variant) });
-      }
+      screenshots.push(...(await captureVariants(page, name)));
     });
 
-    for (const [variantName, variant] of Object.entries(VARIANTS)) {
-      const variantScreenshots = screenshots.filter((screenshot) => screenshot.variant === variant);
-      await writeContactSheets(`web/${variantName}/${tourName}`, variantScreenshots, variant.columnCount);
+    for (const [variantName, { columnCount }] of Object.entries(VARIANTS)) {
+      const variantScreenshots = screenshots.filter((screenshot) => screenshot.variantName === variantName);
+      await writeContactSheets(`web/${variantName}/${tourName}`, variantScreenshots, columnCount);
     }
   },
 );

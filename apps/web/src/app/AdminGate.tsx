@@ -7,7 +7,6 @@ import { UnderReviewPage } from '../features/onboarding/UnderReviewPage';
 import { ProfileContext, profileQuery } from '../session/profile';
 import { subscribeToSessionChanges } from '../session/session';
 import { SignOutButton } from '../session/SignOutButton';
-import { ErrorState } from '../ui/QueryContent';
 import { AdminLayout } from './AdminLayout';
 import { SplashScreen } from './SplashScreen';
 
@@ -18,9 +17,7 @@ export function AdminGate() {
   useEffect(() => subscribeToSessionChanges(() => window.location.reload()), []);
 
   const profile = query.data;
-  if (profile === undefined) {
-    return <SplashScreen>{query.error && <ErrorState error={query.error} />}</SplashScreen>;
-  }
+  if (profile === undefined) return <SplashScreen error={query.error} />;
   if (profile === null) {
     return <Navigate to={WEB_PATHS.signIn} state={{ returnPath: pathname + search }} replace />;
   }

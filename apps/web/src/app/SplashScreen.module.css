@@ -1,5 +1,6 @@
 .screen {
   display: grid;
+  grid-template-columns: minmax(0, auto);
   place-content: center;
   justify-items: center;
   gap: 24px;

@@ -1,14 +1,22 @@
-import type { ReactNode } from 'react';
+import { ErrorState } from '../ui/ErrorState';
 import { Logo } from '../ui/Logo';
+import { Skeleton, SkeletonText } from '../ui/Skeleton';
 import styles from './SplashScreen.module.css';
 
-export function SplashScreen({ children }: { children: ReactNode }) {
+/** Shown until it is known which page the user may see. */
+export function SplashScreen({ error }: { error: Error | null }) {
   return (
     <main className={styles.screen}>
       <h1>
         <Logo />
       </h1>
-      {children}
+      {error ? (
+        <ErrorState error={error} />
+      ) : (
+        <Skeleton>
+          <SkeletonText width="8em" />
+        </Skeleton>
+      )}
     </main>
   );
 }

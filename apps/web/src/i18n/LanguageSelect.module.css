@@ -7,7 +7,7 @@
   font-weight: 500;
   svg {
     position: absolute;
-    left: 10px;
+    left: 0.625rem;
     pointer-events: none;
   }
   select {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { LogOut } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonAppearance } from '../ui/Button';
-import { ErrorNotice } from '../ui/Notice';
+import { FailureDialog } from '../ui/FailureDialog';
 import { signOut } from './session';
 
 export function SignOutButton(appearance: ButtonAppearance) {
@@ -13,7 +13,14 @@ export function SignOutButton(appearance: ButtonAppearance) {
       <Button {...appearance} icon={LogOut} isLoading={mutation.isPending} onClick={() => mutation.mutate()}>
         {t('signOut')}
       </Button>
-      <ErrorNotice error={mutation.error} />
+      {mutation.isError && (
+        <FailureDialog
+          title={t('signOutFailed')}
+          error={mutation.error}
+          onRetry={() => mutation.mutate()}
+          onClose={mutation.reset}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,8 @@ import { getProfile } from '@corporate-card/core/client/profile';
 import type { Profile } from '@corporate-card/core/schemas/accounts';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { api, PROFILE_QUERY_KEY } from './session';
+import { PROFILE_QUERY_KEY } from '../app/query-client';
+import { api } from './session';
 
 const REVIEW_POLL_INTERVAL_MS = 5000;
 

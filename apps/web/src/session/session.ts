@@ -3,9 +3,7 @@ import { createApiClient } from '@corporate-card/core/client/api-client';
 import { endWebSession, refreshWebSession, startWebSession } from '@corporate-card/core/client/web-session';
 import type { VerifyInput } from '@corporate-card/core/schemas/sign-in';
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
-import { queryClient } from '../app/query-client';
-
-export const PROFILE_QUERY_KEY = ['profile'];
+import { PROFILE_QUERY_KEY, queryClient } from '../app/query-client';
 
 const sessionChannel = new BroadcastChannel('session');
 

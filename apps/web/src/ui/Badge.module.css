@@ -1,7 +1,7 @@
 .badge {
   display: inline-block;
   max-width: 100%;
-  padding: 3px 10px;
+  padding: 0.23em 0.77em;
   overflow: hidden;
   border-radius: var(--radius-pill);
   background: var(--tone-background);

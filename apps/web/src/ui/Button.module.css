@@ -3,25 +3,28 @@
   flex: none;
   align-items: center;
   justify-content: center;
-  gap: 8px;
+  gap: 0.5em;
   max-width: 100%;
   min-height: 44px;
-  padding: 4px 20px;
+  padding: 0.4em 20px;
   border: 0;
-  border-radius: var(--radius-pill);
+  /* A pill on one line, and a rounded rectangle when the label wraps. */
+  border-radius: 1.7em;
   background: var(--background);
   color: var(--foreground);
   font-weight: 600;
+  line-height: 1.25;
+  overflow-wrap: anywhere;
   text-align: center;
   text-decoration: none;
   cursor: pointer;
   transition:
     background 160ms,
     scale 160ms;
-  &:hover {
+  &:hover:not([aria-disabled]) {
     background: color-mix(in srgb, var(--background), var(--foreground) 9%);
   }
-  &:active {
+  &:active:not([aria-disabled]) {
     scale: 0.98;
   }
   &[data-variant='primary'] {
@@ -41,7 +44,7 @@
     --foreground: var(--color-on-danger);
   }
   &[data-size='small'] {
-    gap: 6px;
+    gap: 0.43em;
     padding-inline: 14px;
     font-size: 0.875rem;
     @media (pointer: fine) {
@@ -55,18 +58,21 @@
   &[data-icon-only='true'] {
     aspect-ratio: 1;
     min-width: 36px;
-    padding: 0;
-  }
-  &:disabled {
-    --foreground: var(--color-secondary);
-    opacity: 0.7;
-    pointer-events: none;
-    &:not([data-variant='plain']) {
-      --background: var(--color-muted);
-    }
+    padding: 0.4em;
   }
   &[aria-disabled] {
     cursor: progress;
+  }
+  &[data-disabled='true'] {
+    --foreground: var(--color-secondary);
+    opacity: 0.7;
+    cursor: not-allowed;
+    &:not([data-variant='plain']) {
+      --background: var(--color-muted);
+    }
+    &[data-icon-only='true'] {
+      opacity: 0.35;
+    }
   }
 }
 .spinner {

@@ -8,8 +8,9 @@ export interface ButtonAppearance {
   size?: 'small' | 'medium' | 'large';
 }
 
-interface ButtonProps extends ButtonAppearance, ComponentProps<'button'> {
+interface ButtonProps extends ButtonAppearance, Omit<ComponentProps<'button'>, 'disabled'> {
   icon?: LucideIcon;
+  isDisabled?: boolean;
   isLoading?: boolean;
 }
 
@@ -22,11 +23,13 @@ export function Button({
   variant = 'primary',
   size = 'medium',
   icon: Icon,
+  isDisabled = false,
   isLoading = false,
   onClick,
   children,
   ...props
 }: ButtonProps) {
+  const ignoresClicks = isDisabled || isLoading;
   return (
     <button
       type="button"
@@ -35,9 +38,10 @@ export function Button({
       data-variant={variant}
       data-size={size}
       data-icon-only={children === undefined}
-      // The disabled attribute would take the keyboard focus away while the request runs.
-      aria-disabled={isLoading || undefined}
-      onClick={isLoading ? ignoreClick : onClick}
+      data-disabled={isDisabled}
+      // With the disabled attribute, a button that its own click disables would lose the keyboard focus.
+      aria-disabled={ignoresClicks || undefined}
+      onClick={ignoresClicks ? ignoreClick : onClick}
     >
       {isLoading ? <LoaderCircle className={styles.spinner} /> : Icon && <Icon />}
       {children}

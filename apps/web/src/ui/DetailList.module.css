@@ -1,8 +1,9 @@
 .list {
   > div {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
-    gap: 24px;
+    gap: 0 24px;
     padding: 10px 0;
     & + div {
       border-top: 1px solid var(--color-border);
@@ -12,10 +13,8 @@
     color: var(--color-secondary);
   }
   dd {
-    font-variant-numeric: tabular-nums;
+    min-width: 0;
     font-weight: 500;
-    text-align: right;
     white-space: pre-line;
-    overflow-wrap: anywhere;
   }
 }

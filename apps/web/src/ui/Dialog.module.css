@@ -11,6 +11,7 @@
   color: var(--color-text);
   text-align: left;
   white-space: normal;
+  overscroll-behavior: contain;
   animation: enter 200ms ease-out;
   &[open] {
     display: grid;
@@ -24,15 +25,22 @@
     background: var(--color-scrim);
   }
   > hgroup {
-    padding-right: 48px;
     h2 {
-      font-size: 1.375rem;
+      padding-right: max(48px, 2.5rem);
+      font-size: min(1.375rem, 8vw);
       letter-spacing: -0.02em;
     }
     p {
       margin-top: 6px;
       color: var(--color-secondary);
     }
+  }
+  @media (width < 30rem) {
+    width: 100%;
+    max-width: 100%;
+    margin-bottom: 0;
+    border-width: 1px 0 0;
+    border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
   }
 }
 .closeButton {

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { FailureDialog } from './Dialog';
+import { FailureDialog } from './FailureDialog';
 
 // The browser reads the URL after the click handler has returned.
 const OBJECT_URL_LIFETIME_MS = 60_000;

@@ -1,15 +1,18 @@
 .emptyState {
   display: grid;
-  place-content: center;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: center;
   justify-items: center;
   gap: 20px;
-  padding: 56px 24px;
+  padding: 56px clamp(16px, 4vw, 24px);
   border-radius: var(--radius-group);
   background: var(--color-surface);
   text-align: center;
   text-wrap: balance;
+  > [role] {
+    max-width: min(100%, 26rem);
+  }
   p {
-    max-width: 26rem;
     margin-top: 4px;
     color: var(--color-secondary);
   }
@@ -36,6 +39,12 @@
 }
 .frontCard {
   composes: virtual from './face.module.css';
+}
+.errorCard {
+  composes: locked from './face.module.css';
+}
+.frontCard,
+.errorCard {
   right: 2px;
   bottom: 4px;
   box-shadow: 0 6px 16px var(--color-shadow);

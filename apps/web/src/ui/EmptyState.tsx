@@ -7,18 +7,19 @@ interface EmptyStateProps {
   title: string;
   description: string;
   action?: ReactNode;
+  isError?: boolean;
 }
 
-export function EmptyState({ icon: Icon, title, description, action }: EmptyStateProps) {
+export function EmptyState({ icon: Icon, title, description, action, isError = false }: EmptyStateProps) {
   return (
     <div className={styles.emptyState}>
       <div className={styles.illustration}>
         <span className={styles.backCard} />
-        <span className={styles.frontCard}>
+        <span className={isError ? styles.errorCard : styles.frontCard}>
           <Icon />
         </span>
       </div>
-      <div role="status">
+      <div role={isError ? 'alert' : 'status'}>
         <h2>{title}</h2>
         <p>{description}</p>
       </div>

@@ -2,7 +2,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px 16px;
+  gap: 8px 0;
   padding: 12px 16px;
   border-radius: var(--radius-control);
   background: var(--tone-background);
@@ -15,14 +15,25 @@
     gap: 10px;
     min-width: 0;
     svg {
-      margin-top: 1px;
+      margin-top: 0.075em;
     }
     span {
       min-width: 0;
     }
   }
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  min-width: 0;
+  /* Aligns with the text once the actions wrap below it. */
+  margin-left: calc(1.25em + 10px);
   > :is(button, a)[data-variant='secondary'] {
     --background: var(--color-surface);
+  }
+  @media (width < 18rem) {
+    margin-left: 0;
   }
 }
 .list {
@@ -33,6 +44,7 @@
     display: none;
   }
   > .notice {
+    min-height: 60px;
     padding: 12px clamp(16px, 2vw, 20px);
     border-radius: 0;
     background: none;
@@ -42,7 +54,7 @@
     > p span {
       color: var(--color-text);
     }
-    > :is(button, a)[data-variant='secondary'] {
+    > .actions > :is(button, a)[data-variant='secondary'] {
       --background: var(--color-muted);
     }
   }

@@ -1,13 +1,12 @@
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useErrorText } from '../i18n/use-error-text';
-import type { Tone } from './Badge';
 import styles from './Notice.module.css';
 
 const ICONS = { neutral: Info, positive: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
 interface NoticeProps {
-  tone?: Tone;
+  tone?: keyof typeof ICONS;
   action?: ReactNode;
   children: ReactNode;
 }
@@ -20,7 +19,7 @@ export function Notice({ tone = 'neutral', action, children }: NoticeProps) {
         <Icon />
         <span>{children}</span>
       </p>
-      {action}
+      {action && <div className={styles.actions}>{action}</div>}
     </div>
   );
 }

@@ -1,5 +1,4 @@
-.page,
-.panel {
+.page {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 16px;
@@ -10,6 +9,7 @@
   align-items: center;
   justify-content: space-between;
   gap: 16px;
+  margin-bottom: 12px;
   hgroup {
     flex: 1 1 16rem;
     min-width: 0;
@@ -19,21 +19,12 @@
     color: var(--color-secondary);
   }
 }
-.page > .header {
-  margin-bottom: 12px;
-}
 .actions {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   max-width: 100%;
-}
-.panel {
-  gap: 20px;
-  padding: clamp(16px, 3vw, 24px);
-  border-radius: var(--radius-group);
-  background: var(--color-surface);
 }
 @media (width < 30rem) {
   .actions,

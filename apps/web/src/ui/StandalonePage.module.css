@@ -5,6 +5,7 @@
 }
 .header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   padding: 24px 32px;
@@ -20,6 +21,11 @@
     margin-top: 8px;
     color: var(--color-secondary);
     font-size: 1rem;
+  }
+  /* An email address in the description. */
+  hgroup p span {
+    color: var(--color-text);
+    font-weight: 500;
   }
 }
 .footer {

@@ -3,13 +3,14 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageSelect } from '../i18n/LanguageSelect';
 import { CardArtwork, type CardArtworkProps } from './CardArtwork';
+import { TextWithAddresses } from './EmailAddress';
 import { IconTile } from './IconTile';
 import { Logo } from './Logo';
 import styles from './StandalonePage.module.css';
 
 interface StandalonePageProps {
   title: string;
-  description?: ReactNode;
+  description?: string;
   icon?: LucideIcon;
   card?: CardArtworkProps;
   /** Links to related pages, below the content. */
@@ -40,7 +41,11 @@ export function StandalonePage({ title, description, icon, card, footer, childre
           <h1 ref={headingRef} tabIndex={-1}>
             {title}
           </h1>
-          {description && <p>{description}</p>}
+          {description && (
+            <p>
+              <TextWithAddresses text={description} />
+            </p>
+          )}
         </hgroup>
         {children}
         {footer && <p className={styles.footer}>{footer}</p>}

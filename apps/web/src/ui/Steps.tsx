@@ -1,4 +1,5 @@
 import { Check } from 'lucide-react';
+import { TextWithAddresses } from './EmailAddress';
 import styles from './Steps.module.css';
 
 interface StepsProps {
@@ -19,7 +20,9 @@ export function Steps({ steps, currentIndex }: StepsProps) {
             </span>
             <p>
               <strong>{title}</strong>
-              <small>{description}</small>
+              <small>
+                <TextWithAddresses text={description} />
+              </small>
             </p>
           </li>
         );

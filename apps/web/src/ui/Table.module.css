@@ -32,6 +32,9 @@
   td {
     height: 64px;
     border-top: 1px solid var(--color-border);
+    &:first-child {
+      overflow-wrap: anywhere;
+    }
     &:not(:first-child) {
       white-space: nowrap;
     }
@@ -55,13 +58,57 @@
     [data-min-table-width='medium'] {
       display: none;
     }
+    /* Each row sizes its own two cells, and the second moves down before a word in the first has to break. */
+    table,
+    thead,
+    tbody {
+      display: block;
+    }
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 8px 12px;
+      padding: 12px 16px;
+    }
+    tbody tr {
+      min-height: 64px;
+      border-top: 1px solid var(--color-border);
+    }
+    tr > :is(th, td):is(:first-child, :last-child) {
+      max-width: 100%;
+      height: auto;
+      padding: 0;
+      border: 0;
+    }
+    tr > td:first-child,
+    tr > th:first-child {
+      flex: 1 1 7rem;
+      overflow-wrap: break-word;
+    }
+    [data-aligned-right='true']:not(:has(.actionsCell)) {
+      margin-left: auto;
+    }
+  }
+  /* Only large text makes a table this narrow. Its rows then stack. */
+  @container (width < 15rem) {
+    td[data-aligned-right='true']:last-child {
+      flex-basis: 100%;
+      text-align: left;
+    }
+    th:last-child {
+      position: absolute;
+      clip-path: inset(50%);
+    }
   }
 }
 .titleCell {
   display: flex;
   align-items: center;
   gap: 12px;
-  overflow-wrap: anywhere;
+  > div {
+    min-width: 0;
+  }
   @container (width < 24rem) {
     > :first-child:not(:only-child) {
       display: none;
@@ -73,11 +120,12 @@
   font-weight: 500;
 }
 .rowButton {
+  max-width: 100%;
   padding: 0;
   border: 0;
   background: none;
   text-align: left;
-  overflow-wrap: anywhere;
+  overflow-wrap: inherit;
   cursor: pointer;
   &::after {
     content: '';
@@ -95,8 +143,9 @@
     white-space: nowrap;
   }
   @container (width < 38rem) {
-    flex-direction: column;
-    align-items: flex-end;
+    flex-wrap: wrap;
+    justify-content: flex-start;
+    gap: 8px 4px;
   }
 }
 .narrowDetail {

@@ -52,7 +52,7 @@ export function Table<Row>({ label, columns, rows, getRowKey }: TableProps<Row>)
 
 interface TitleCellProps {
   leading?: ReactNode;
-  title: string;
+  title: ReactNode;
   subtitle?: ReactNode;
   /** Makes the whole row clickable. */
   onClick?: () => void;

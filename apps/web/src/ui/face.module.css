@@ -28,3 +28,10 @@
   --pattern: var(--face-virtual-pattern);
   color: var(--face-virtual-text);
 }
+.locked {
+  composes: face;
+  --gradient-start: var(--face-locked-gradient-start);
+  --gradient-end: var(--face-locked-gradient-end);
+  --pattern: var(--face-locked-pattern);
+  color: var(--face-locked-text);
+}

@@ -40,11 +40,21 @@ fieldset {
   padding: 0;
   border: 0;
 }
+legend {
+  margin-bottom: 6px;
+  padding: 0;
+  font-size: 0.875rem;
+  font-weight: 500;
+}
 h1 {
-  font-size: 1.75rem;
+  /* With large text on a phone, the limit keeps the longest German word on one line. */
+  font-size: min(1.75rem, 10vw);
   font-weight: 700;
   line-height: 1.21;
   letter-spacing: -0.025em;
+  hyphens: auto;
+  hyphenate-limit-chars: 18;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.125rem;
@@ -112,6 +122,10 @@ input {
 [data-tone='neutral'] {
   --tone: var(--color-text);
   --tone-background: var(--color-muted);
+}
+[data-tone='progress'] {
+  --tone: var(--tint-blue-foreground);
+  --tone-background: var(--tint-blue-background);
 }
 [data-tone='positive'] {
   --tone: var(--color-positive);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DiscardDialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** `requestClose` asks before it closes a form with unsaved changes. Render `discardDialog` inside the form's dialog. */
 export function useDiscardGuard(hasUnsavedChanges: boolean, onClose: () => void) {

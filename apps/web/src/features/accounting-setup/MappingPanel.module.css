@@ -2,7 +2,7 @@
   --field-width: 7.5rem;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 22rem), 1fr));
-  gap: 0 40px;
+  gap: 0 24px;
   &[data-has-account-names='true'] {
     --field-width: 52%;
     grid-template-columns: repeat(auto-fill, minmax(min(100%, 26rem), 1fr));
@@ -10,12 +10,21 @@
   li {
     display: grid;
     grid-template-columns: auto minmax(0, 1fr) min(var(--field-width), 55%);
-    align-items: center;
+    align-content: start;
+    align-items: start;
     gap: 12px;
     padding: 8px 0;
     border-top: 1px solid var(--color-border);
     font-weight: 500;
     hyphens: auto;
+    /* The icon and the label stay level with the control when an error text appears below it. */
+    > :first-child {
+      margin-top: 2px;
+    }
+    > [aria-hidden] {
+      align-content: center;
+      min-height: 2.75rem;
+    }
   }
   :is(input, select) {
     min-height: 44px;
@@ -29,6 +38,12 @@
     }
     li > :first-child {
       display: none;
+    }
+  }
+  @media (width < 18rem) {
+    li {
+      grid-template-columns: minmax(0, 1fr);
+      gap: 4px;
     }
   }
 }

@@ -11,7 +11,7 @@ import { CategoryIcon } from '../../ui/CategoryIcon';
 import { FieldRow } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { IconTile } from '../../ui/IconTile';
-import { Panel } from '../../ui/Page';
+import { Panel } from '../../ui/Panel';
 import { AccountField } from './AccountField';
 import styles from './MappingPanel.module.css';
 import type { SetupForm } from './use-setup-form';

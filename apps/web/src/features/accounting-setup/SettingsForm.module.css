@@ -2,16 +2,30 @@
   position: sticky;
   bottom: 16px;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 16px;
-  padding: 10px 10px 10px 24px;
+  justify-content: flex-end;
+  gap: 8px 16px;
+  padding: 10px;
   border: 1px solid var(--color-border);
   border-radius: var(--radius-sheet);
   background: var(--color-surface);
-  box-shadow: 0 8px 32px var(--color-shadow);
+  /* The second shadow covers the content that would show below the bar. */
+  box-shadow:
+    0 8px 32px var(--color-shadow),
+    0 32px 0 4px var(--color-background);
+  @media (height < 30rem) {
+    position: static;
+  }
   > :first-child {
-    flex: 1;
+    flex: 1 1 7rem;
     font-size: 0.875rem;
+  }
+  > small {
+    padding-left: 14px;
+  }
+  > [data-tone]:first-child {
+    flex-basis: 16rem;
   }
 }
 /* Keeps a focused field clear of the bar. */

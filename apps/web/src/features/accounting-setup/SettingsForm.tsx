@@ -7,12 +7,12 @@ import { useBlocker, useSearchParams } from 'react-router';
 import { useFormatters } from '../../i18n/use-formatters';
 import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
-import { DiscardDialog } from '../../ui/Dialog';
+import { DiscardDialog } from '../../ui/DiscardDialog';
 import { Form } from '../../ui/form/Form';
 import { RadioCards } from '../../ui/form/RadioCards';
 import { ErrorNotice } from '../../ui/Notice';
-import { Panel } from '../../ui/Page';
-import { refetchAccounting } from '../exports/queries';
+import { Panel } from '../../ui/Panel';
+import { refetchAccounting } from './queries';
 import { MappingPanel } from './MappingPanel';
 import styles from './SettingsForm.module.css';
 import { TargetPanel } from './TargetPanel';
@@ -23,7 +23,7 @@ export function SettingsForm({ settings }: { settings: AccountingSettings }) {
   const { formatDate } = useFormatters();
   const [searchParams] = useSearchParams();
   const form = useSetupForm(settings, searchParams.get('target') === 'xero' ? 'xero' : settings.exportTarget);
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
   const blocker = useBlocker(isDirty);
   const saving = useMutation({
     mutationFn: (input: SetupOutput) => updateAccountingSettings(api, input),
@@ -34,6 +34,7 @@ export function SettingsForm({ settings }: { settings: AccountingSettings }) {
   });
 
   function getSaveStatus(): string {
+    if (Object.keys(errors).length > 0) return t('status.invalid');
     if (!settings.isConfigured) return t('status.notConfigured');
     if (isDirty || form.format.exportTarget !== settings.exportTarget) return t('status.unsaved');
     const nextExport =

@@ -6,7 +6,7 @@ import { FieldRow } from '../../ui/form/Form';
 import { RadioCards } from '../../ui/form/RadioCards';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
-import { Panel } from '../../ui/Page';
+import { Panel } from '../../ui/Panel';
 import type { SetupForm } from './use-setup-form';
 import { useXeroConnection } from './xero-queries';
 import { XeroFields } from './XeroFields';

@@ -10,7 +10,7 @@ import { api } from '../../session/session';
 import { LinkButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
-import { SkeletonRows } from '../../ui/Skeleton';
+import { SettingsSkeleton } from './SettingsSkeleton';
 
 const SETUP_LOCATION = { pathname: WEB_PATHS.accountingSetup, search: 'target=xero' };
 
@@ -30,11 +30,15 @@ export function XeroCallbackPage() {
 
   if (query.isSuccess) return <Navigate to={SETUP_LOCATION} replace />;
   return (
-    <Page title={t('general:navigation.accountingSetup')}>
+    <Page
+      title={t('general:navigation.accountingSetup')}
+      description={t(query.isLoading ? 'xero.connecting' : 'description')}
+    >
       {query.isLoading ? (
-        <SkeletonRows />
+        <SettingsSkeleton />
       ) : (
         <EmptyState
+          isError
           icon={Unlink}
           title={t('xero.notConnected')}
           description={query.isError ? getErrorText(query.error) : t('xero.declined')}

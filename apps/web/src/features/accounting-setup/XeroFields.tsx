@@ -10,13 +10,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
-import { ConfirmationDialog } from '../../ui/Dialog';
+import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
 import { SelectField } from '../../ui/form/SelectField';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { QueryContent } from '../../ui/QueryContent';
-import { refetchAccounting } from '../exports/queries';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { refetchAccounting } from './queries';
 import type { SetupForm } from './use-setup-form';
 import { useXeroAccounts, useXeroConnection } from './xero-queries';
+
+function FieldSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height="3.75rem" />
+    </Skeleton>
+  );
+}
 
 function ConnectPrompt({ isExpired }: { isExpired: boolean }) {
   const { t } = useTranslation('accountingSetup');
@@ -96,7 +105,7 @@ function BankAccountField({ control }: Pick<SetupForm, 'control'>) {
   const { t } = useTranslation('accountingSetup');
   const query = useXeroAccounts(true);
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<FieldSkeleton />} isCompact>
       {({ bankAccounts }) =>
         bankAccounts.length === 0 ? (
           <Notice tone="warning">{t('xero.noBankAccount')}</Notice>
@@ -130,5 +139,9 @@ export function XeroFields({ control }: Pick<SetupForm, 'control'>) {
       </>
     );
   }
-  return <QueryContent query={query}>{renderConnection}</QueryContent>;
+  return (
+    <QueryContent query={query} skeleton={<FieldSkeleton />} isCompact>
+      {renderConnection}
+    </QueryContent>
+  );
 }

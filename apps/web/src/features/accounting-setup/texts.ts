@@ -5,6 +5,7 @@ export const accountingSetupTexts = defineTexts({
     description: 'Choose where bookings and receipts go, and to which accounts.',
     status: {
       notConfigured: 'Save to start exporting.',
+      invalid: 'Correct the marked fields, then save.',
       unsaved: 'You have unsaved changes.',
       saved: 'All changes are saved.',
     },
@@ -30,6 +31,7 @@ export const accountingSetupTexts = defineTexts({
       expired: 'The connection to Xero has ended. Connect again to keep exporting.',
       chooseOrganisation: 'Which organisation receives the bookings?',
       otherOrganisation: 'If yours isn’t listed, disconnect and sign in to Xero with another account.',
+      connecting: 'Connecting to Xero…',
       connected: 'Connected to {{name}}',
       disconnect: 'Disconnect',
       disconnectTitle: 'Disconnect Xero?',
@@ -39,11 +41,11 @@ export const accountingSetupTexts = defineTexts({
       noBankAccount: 'Add a credit card account in your company’s currency in Xero, then reload this page.',
       notConnected: 'Xero isn’t connected',
       declined: 'Access wasn’t granted in Xero. Nothing has changed.',
-      backToSetup: 'Back to the setup',
+      backToSetup: 'Back to setup',
     },
     schedule: {
       title: 'Automatic export',
-      description: 'It takes complete transactions that nobody has edited for three days.',
+      description: 'Exports complete transactions that nobody has edited for three days.',
       daily: { label: 'Daily', description: 'Every day' },
       weekly: { label: 'Weekly', description: 'On Mondays' },
       monthly: { label: 'Monthly', description: 'On the 5th' },
@@ -64,7 +66,8 @@ export const accountingSetupTexts = defineTexts({
   de: {
     description: 'Lege fest, wohin Buchungen und Belege gehen und auf welche Konten.',
     status: {
-      notConfigured: 'Speichere, um exportieren zu können.',
+      notConfigured: 'Nach dem Speichern kannst du exportieren.',
+      invalid: 'Korrigiere die markierten Felder.',
       unsaved: 'Du hast ungespeicherte Änderungen.',
       saved: 'Alle Änderungen sind gespeichert.',
     },
@@ -87,15 +90,16 @@ export const accountingSetupTexts = defineTexts({
     xero: {
       connect: 'Xero verbinden',
       disconnected: 'Melde dich bei Xero an und erlaube den Zugriff auf deine Organisation.',
-      expired: 'Die Verbindung zu Xero ist beendet. Verbinde erneut, um weiter zu exportieren.',
+      expired: 'Die Verbindung zu Xero ist beendet. Stelle sie wieder her, um weiter zu exportieren.',
       chooseOrganisation: 'Welche Organisation erhält die Buchungen?',
       otherOrganisation:
         'Ist deine nicht dabei, trenne die Verbindung und melde dich mit einem anderen Konto bei Xero an.',
+      connecting: 'Xero wird verbunden …',
       connected: 'Verbunden mit {{name}}',
       disconnect: 'Trennen',
       disconnectTitle: 'Xero trennen?',
       disconnectDescription:
-        'Exporte pausieren, bis du erneut verbindest. Bisherige Buchungen bleiben in Xero.',
+        'Exporte pausieren, bis du Xero wieder verbindest. Bisherige Buchungen bleiben in Xero.',
       bankAccount: 'Bankkonto in Xero',
       bankAccountHint:
         'Auf dieses Konto werden Kartenzahlungen gebucht. Exporte starten, sobald du eines gewählt hast.',
@@ -107,15 +111,15 @@ export const accountingSetupTexts = defineTexts({
     },
     schedule: {
       title: 'Automatischer Export',
-      description: 'Er umfasst vollständige Umsätze, die seit drei Tagen unverändert sind.',
+      description: 'Exportiert vollständige Umsätze, die seit drei Tagen unverändert sind.',
       daily: { label: 'Täglich', description: 'Jeden Tag' },
       weekly: { label: 'Wöchentlich', description: 'Montags' },
-      monthly: { label: 'Monatlich', description: 'Am 5.' },
+      monthly: { label: 'Monatlich', description: 'Am 5. des Monats' },
       manual: { label: 'Aus', description: 'Du exportierst selbst' },
     },
     mapping: {
       title: 'Konten',
-      description: 'Jede Kategorie bucht auf ein Konto. Einzelne Buchungen änderst du im Monatsabschluss.',
+      description: 'Jede Kategorie hat ihr Konto. Einzelne Buchungen änderst du im Monatsabschluss.',
       chart: 'Kontenrahmen',
       chartHint: 'Ein anderer Rahmen oder eine andere Länge setzt die Standardkonten ein.',
       accountLength: 'Sachkontenlänge',

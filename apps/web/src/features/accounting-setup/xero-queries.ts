@@ -3,7 +3,7 @@ import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../app/query-client';
 import { api } from '../../session/session';
-import { ACCOUNTING_QUERY_KEY } from '../exports/queries';
+import { ACCOUNTING_QUERY_KEY } from './queries';
 
 // Xero limits the requests of each organisation.
 const ACCOUNTS_STALE_TIME_MS = 60_000;

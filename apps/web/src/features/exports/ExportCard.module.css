@@ -8,12 +8,20 @@
   background: var(--color-surface);
   progress {
     flex: 1 1 12rem;
+    min-width: 0;
     height: 8px;
     overflow: hidden;
     border: 0;
     border-radius: var(--radius-pill);
     appearance: none;
     background: var(--color-muted);
+    &:indeterminate {
+      background: linear-gradient(var(--color-primary) 0 0) 0 / 20% no-repeat var(--color-muted);
+      animation: sweep 1.2s ease-in-out alternate infinite;
+    }
+    &:indeterminate::-moz-progress-bar {
+      background: none;
+    }
     &::-webkit-progress-bar {
       background: none;
     }
@@ -28,12 +36,38 @@
 }
 .title {
   display: flex;
-  flex: 1 1 18rem;
+  flex: 3 1 18rem;
   align-items: center;
   gap: 12px;
+  min-width: 0;
+  > div {
+    min-width: 0;
+  }
+  @media (width < 18rem) {
+    > :first-child {
+      display: none;
+    }
+  }
   h2 {
     font-size: inherit;
     letter-spacing: inherit;
+  }
+}
+/* Each part has a dot before it, and the dot at the start of a line is outside the clipped area. */
+.summary {
+  display: flex;
+  flex-wrap: wrap;
+  margin-left: -1em;
+  clip-path: inset(0 0 0 1em);
+  span {
+    position: relative;
+    min-width: 0;
+    padding-left: 1em;
+  }
+  span::before {
+    content: '·' / '';
+    position: absolute;
+    left: 0.35em;
   }
 }
 .files {
@@ -44,9 +78,16 @@
 .notices {
   display: grid;
   flex-basis: 100%;
+  min-width: 0;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
 }
 .files:empty,
 .notices:empty {
   display: none;
+}
+@keyframes sweep {
+  to {
+    background-position: 100%;
+  }
 }

@@ -7,15 +7,26 @@ import { LinkButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
-import { PagedList } from '../../ui/QueryContent';
+import { PagedList } from '../../ui/PagedList';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { accountingSettingsQuery } from '../accounting-setup/queries';
 import { ExportCard } from './ExportCard';
-import { accountingSettingsQuery, useExports } from './queries';
+import { useExports } from './queries';
+
+const SKELETON_CARD_COUNT = 3;
 
 export function ExportsPage() {
   const { t } = useTranslation(['exports', 'general']);
   const { formatDate } = useFormatters();
   const { data: settings } = useQuery(accountingSettingsQuery);
   const query = useExports();
+  const skeleton = (
+    <Skeleton>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <SkeletonRows key={index} rowCount={1} leading="icon" />
+      ))}
+    </Skeleton>
+  );
   const emptyState = (
     <EmptyState
       icon={FolderDown}
@@ -29,7 +40,7 @@ export function ExportsPage() {
       {settings?.isConfigured && settings.nextExportOn && (
         <Notice>{t('nextExport', { date: formatDate(settings.nextExportOn, 'date') })}</Notice>
       )}
-      <PagedList query={query} emptyState={emptyState}>
+      <PagedList query={query} skeleton={skeleton} emptyState={emptyState}>
         {(exports) => exports.map((item) => <ExportCard key={item.id} accountingExport={item} />)}
       </PagedList>
     </Page>

@@ -16,7 +16,7 @@
   justify-content: space-between;
   gap: 8px;
   strong {
-    font-size: 2.5rem;
+    font-size: min(2.5rem, 11vw);
     line-height: 1;
     letter-spacing: -0.025em;
   }

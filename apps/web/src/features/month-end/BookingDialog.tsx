@@ -6,6 +6,7 @@ import { Dialog, DialogActions } from '../../ui/Dialog';
 import { FieldRow, Form } from '../../ui/form/Form';
 import { TextField } from '../../ui/form/TextField';
 import { ErrorNotice, Notice } from '../../ui/Notice';
+import { useShowToast } from '../../ui/toast-context';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { AccountField } from '../accounting-setup/AccountField';
 import { useFailureText } from '../exports/use-failure-text';
@@ -31,6 +32,17 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
   const { control, handleSubmit, formState } = useBookingForm(item, settings);
   const { requestClose, discardDialog } = useDiscardGuard(formState.isDirty, onClose);
   const saving = useSaveBooking(item, settings);
+  const showToast = useShowToast();
+
+  function getLockReason(): string {
+    if (status === 'exporting') return t('booking.exporting');
+    return t(status === 'failed' ? 'booking.locked' : 'booking.exported');
+  }
+
+  function handleSaved(): void {
+    showToast(t('booking.saved'));
+    onClose();
+  }
 
   return (
     <Dialog title={transaction.merchantName} isWide onClose={requestClose}>
@@ -43,11 +55,9 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
           {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
           <TransactionDetails item={item} />
           {transaction.exportedAt ? (
-            <Notice>
-              {t(`booking.${status === 'exporting' || status === 'exported' ? status : 'locked'}`)}
-            </Notice>
+            <Notice>{getLockReason()}</Notice>
           ) : (
-            <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
+            <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: handleSaved }))}>
               <FieldRow>
                 <AccountField
                   control={control}

@@ -8,8 +8,8 @@
   cursor: pointer;
   input {
     flex: none;
-    width: 20px;
-    height: 20px;
+    width: 1.25rem;
+    height: 1.25rem;
     margin: 0;
   }
 }

@@ -7,7 +7,8 @@ import { Button } from '../../ui/Button';
 import { Dialog, DialogActions } from '../../ui/Dialog';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import styles from './ExportDialog.module.css';
-import { countItems, useCreateExport } from './queries';
+import { countItems } from './month-totals';
+import { useCreateExport } from './queries';
 
 interface ExportDialogProps {
   summary: AccountingMonth;
@@ -50,7 +51,7 @@ export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogPro
           {t('general:cancel')}
         </Button>
         <Button
-          disabled={count === 0}
+          isDisabled={count === 0}
           isLoading={creation.isPending}
           onClick={() => creation.mutate({ month, includeIncomplete }, { onSuccess: onClose })}
         >

@@ -1,82 +1,18 @@
-import type { AccountingMonth, AccountingTransaction } from '@corporate-card/core/schemas/accounting';
-import { Coins } from 'lucide-react';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
-import { useLocale } from '../../i18n/use-locale';
-import { CategoryIcon } from '../../ui/CategoryIcon';
-import { IconTile } from '../../ui/IconTile';
 import { NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { useFailureText } from '../exports/use-failure-text';
 import styles from './ItemTable.module.css';
 import { StatusBadge } from './StatusBadge';
-import { formatRateInput } from './vat-lines';
+import { useItemRows, type ItemRow, type ItemRowSources } from './use-item-rows';
 
-/** What the table shows of a transaction or of a cashback credit. */
-interface Row extends Pick<AccountingTransaction, 'status' | 'failure' | 'postedOn'> {
-  id: string;
-  icon: ReactNode;
-  title: string;
-  subtitle: string;
-  account?: string;
-  codingSummary?: string;
-  amountMinor: number;
-  onClick?: () => void;
-}
-
-interface ItemTableProps {
-  items: AccountingTransaction[];
-  credits: AccountingMonth['cashbackCredits'];
-  cashbackAccount: string | undefined;
-  onOpen: (transactionId: string) => void;
-}
-
-function useRows({ items, credits, cashbackAccount, onOpen }: ItemTableProps): Row[] {
-  const { t } = useTranslation('monthEnd');
-  const locale = useLocale();
-
-  function summarizeCoding({ vatLines, costCentre }: AccountingTransaction): string {
-    const rates = vatLines.map((line) => t('rate', { rate: formatRateInput(line.rateBasisPoints, locale) }));
-    return [rates.join(' + '), costCentre].filter(Boolean).join(' · ');
-  }
-  function describeTransaction({ transaction, hasBusinessMealRecord }: AccountingTransaction): string {
-    const labels = [transaction.holderName];
-    if (transaction.kind === 'refund') labels.push(t('refund'));
-    if (transaction.hasLostReceiptDeclaration) labels.push(t('declaration'));
-    if (hasBusinessMealRecord) labels.push(t('businessMeal'));
-    return labels.join(' · ');
-  }
-
-  const creditRows = credits.map((credit) => ({
-    ...credit,
-    icon: <IconTile icon={Coins} />,
-    title: t('cashback.title'),
-    subtitle: t('cashback.subtitle'),
-    account: cashbackAccount,
-    amountMinor: -credit.amountMinor,
-  }));
-  const transactionRows = items.map((item) => ({
-    ...item,
-    id: item.transaction.id,
-    icon: <CategoryIcon category={item.transaction.merchantCategory} />,
-    title: item.transaction.merchantName,
-    subtitle: describeTransaction(item),
-    codingSummary: summarizeCoding(item),
-    amountMinor: item.transaction.amountMinor,
-    onClick: () => onOpen(item.transaction.id),
-  }));
-  return [...transactionRows, ...creditRows].toSorted((first, second) =>
-    second.postedOn.localeCompare(first.postedOn),
-  );
-}
-
-export function ItemTable(props: ItemTableProps) {
+export function ItemTable(props: ItemRowSources) {
   const { t } = useTranslation('monthEnd');
   const { formatAmount, formatDate } = useFormatters();
   const getFailureText = useFailureText();
-  const rows = useRows(props);
+  const rows = useItemRows(props);
 
-  const columns: Column<Row>[] = [
+  const columns: Column<ItemRow>[] = [
     {
       title: t('columns.transaction'),
       renderCell: (row) => (

@@ -3,16 +3,18 @@ import { FolderDown } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
+import { ErrorState } from '../../ui/ErrorState';
 import { NoticeList } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
-import { ErrorState } from '../../ui/QueryContent';
+import { accountingSettingsQuery } from '../accounting-setup/queries';
 import { ExportCard } from '../exports/ExportCard';
-import { accountingSettingsQuery, isInProgress, useExports } from '../exports/queries';
+import { isInProgress, useExports, useRefetchAfterExport } from '../exports/queries';
 import { ExportDialog } from './ExportDialog';
+import { countItems, countOpenItems } from './month-totals';
 import { MonthItems } from './MonthItems';
 import { MonthSwitcher } from './MonthSwitcher';
 import { FailedItemsTask, MissingReceiptsTask, PreviousMonthTask, SetupTask } from './MonthTasks';
-import { countItems, useAccountingMonth } from './queries';
+import { useAccountingMonth } from './queries';
 import { StatusFilter } from './StatusFilter';
 import { useMonthFilter } from './use-month-filter';
 
@@ -26,22 +28,35 @@ export function MonthEndPage() {
   const { data: summary } = summaryQuery;
   const loadingError = [summaryQuery, settingsQuery].find((query) => query.isLoadingError)?.error;
   const latestExport = useExports().data?.find((item) => item.month === month || isInProgress(item));
-
   const isExporting = latestExport !== undefined && isInProgress(latestExport);
-  const hasOpenItems = summary !== undefined && countItems(summary, 'ready', 'failed', 'missing_receipt') > 0;
+  useRefetchAfterExport(summary !== undefined && countItems(summary, 'exporting') > 0);
+
+  function getExportDisabledReason(): string | undefined {
+    if (settings?.isConfigured === false) return t('export.disabled.notConfigured');
+    if (isExporting) return t('export.disabled.running');
+    if (summary && countOpenItems(summary) === 0) return t('export.disabled.nothingOpen');
+    return undefined;
+  }
+
+  const exportDisabledReason = getExportDisabledReason();
   const actions = (
     <>
       <MonthSwitcher month={month} lastMonth={currentMonth} onChange={setMonth} />
       <Button
         icon={FolderDown}
-        disabled={!settings?.isConfigured || !hasOpenItems || isExporting}
+        isDisabled={!settings || !summary || exportDisabledReason !== undefined}
+        title={exportDisabledReason}
         onClick={() => setIsExportDialogOpen(true)}
       >
         {t('export.open')}
       </Button>
     </>
   );
-  const header = { title: t('general:navigation.monthEnd'), description: t('description'), actions };
+  const header = {
+    title: t('general:navigation.monthEnd'),
+    description: exportDisabledReason ?? t('description'),
+    actions,
+  };
 
   if (loadingError) {
     return (
@@ -58,13 +73,13 @@ export function MonthEndPage() {
         {summary && !isExporting && (
           <FailedItemsTask summary={summary} onRetry={() => setIsExportDialogOpen(true)} />
         )}
-        {summary && <MissingReceiptsTask count={summary.totals.missing_receipt.count} />}
+        {summary && <MissingReceiptsTask key={month} count={summary.totals.missing_receipt.count} />}
         {settings?.isConfigured && month === currentMonth && (
           <PreviousMonthTask month={month} onOpen={setMonth} />
         )}
       </NoticeList>
       {latestExport && (
-        <ExportCard key={latestExport.id} accountingExport={latestExport} showsFailedCount={false} />
+        <ExportCard key={latestExport.id} accountingExport={latestExport} showsFailedItems={false} />
       )}
       <MonthItems month={month} status={status} onClearStatus={() => setStatus(undefined)} />
       {isExportDialogOpen && summary && settings && (

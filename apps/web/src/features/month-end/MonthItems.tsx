@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { PagedList } from '../../ui/QueryContent';
-import { accountingSettingsQuery } from '../exports/queries';
+import { PagedList } from '../../ui/PagedList';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { accountingSettingsQuery } from '../accounting-setup/queries';
+import { useRefetchAfterExport } from '../exports/queries';
 import { BookingDialog } from './BookingDialog';
 import { ItemTable } from './ItemTable';
 import { useAccountingMonth, useAccountingTransactions } from './queries';
@@ -27,7 +29,13 @@ export function MonthItems({ month, status, onClearStatus }: MonthItemsProps) {
   const { data: summary } = useAccountingMonth(month);
   const credits = summary?.cashbackCredits.filter((credit) => !status || credit.status === status) ?? [];
   const openItem = query.data?.find(({ transaction }) => transaction.id === openTransactionId);
+  useRefetchAfterExport(query.data?.some((item) => item.status === 'exporting') ?? false);
 
+  const skeleton = (
+    <Skeleton>
+      <SkeletonRows rowCount={5} leading="icon" hasHeader />
+    </Skeleton>
+  );
   const table = (
     <ItemTable
       items={query.data ?? []}
@@ -57,7 +65,7 @@ export function MonthItems({ month, status, onClearStatus }: MonthItemsProps) {
 
   return (
     <>
-      <PagedList query={query} emptyState={credits.length > 0 ? table : emptyState}>
+      <PagedList query={query} skeleton={skeleton} emptyState={credits.length > 0 ? table : emptyState}>
         {() => table}
       </PagedList>
       {openItem && settings && (

@@ -6,10 +6,9 @@
   border-radius: var(--radius-pill);
   background: var(--color-surface);
   strong {
+    flex: 0 1 auto;
     width: 8.5em;
+    min-width: 0;
     text-align: center;
-  }
-  button:disabled {
-    opacity: 0.35;
   }
 }

@@ -27,7 +27,7 @@ export function MonthSwitcher({ month, lastMonth, onChange }: MonthSwitcherProps
         variant="plain"
         icon={ChevronRight}
         aria-label={t('nextMonth')}
-        disabled={month >= lastMonth}
+        isDisabled={month >= lastMonth}
         onClick={() => onChange(addMonths(month, 1))}
       />
     </div>

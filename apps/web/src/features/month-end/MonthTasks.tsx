@@ -5,11 +5,13 @@ import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { useMutation } from '@tanstack/react-query';
 import { BellRing, RotateCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
 import { api } from '../../session/session';
 import { Button, LinkButton } from '../../ui/Button';
-import { ErrorNotice, Notice } from '../../ui/Notice';
-import { countItems, useAccountingMonth } from './queries';
+import { Notice } from '../../ui/Notice';
+import { countItems, countOpenItems } from './month-totals';
+import { useAccountingMonth } from './queries';
 
 export function SetupTask() {
   const { t } = useTranslation('monthEnd');
@@ -26,7 +28,7 @@ export function PreviousMonthTask({ month, onOpen }: { month: string; onOpen: (m
   const { formatDate } = useFormatters();
   const previousMonth = addMonths(month, -1);
   const { data: summary } = useAccountingMonth(previousMonth);
-  const count = summary ? countItems(summary, 'ready', 'failed', 'missing_receipt') : 0;
+  const count = summary ? countOpenItems(summary) : 0;
   if (count === 0) return null;
 
   const monthName = formatDate(previousMonth, 'month');
@@ -57,6 +59,7 @@ export function FailedItemsTask({ summary, onRetry }: { summary: AccountingMonth
 
 export function MissingReceiptsTask({ count }: { count: number }) {
   const { t } = useTranslation('monthEnd');
+  const getErrorText = useErrorText();
   const reminder = useMutation({ mutationFn: () => remindAllEmployees(api) });
   if (count === 0) return null;
 
@@ -82,11 +85,10 @@ export function MissingReceiptsTask({ count }: { count: number }) {
     </Button>
   );
   return (
-    <>
-      <Notice tone="warning" action={action}>
-        {t('tasks.missingReceipts', { count })}
-      </Notice>
-      <ErrorNotice error={reminder.error} />
-    </>
+    <Notice tone={reminder.isError ? 'danger' : 'warning'} action={action}>
+      {reminder.isError
+        ? `${t('tasks.reminded', { count: 0 })} ${getErrorText(reminder.error)}`
+        : t('tasks.missingReceipts', { count })}
+    </Notice>
   );
 }

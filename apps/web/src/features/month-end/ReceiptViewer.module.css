@@ -2,13 +2,18 @@
   --color-surface: var(--color-background);
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
-  min-height: 28rem;
+  min-height: 448px;
   overflow: hidden;
   border-radius: var(--radius-group);
   background: var(--color-background);
-  contain: size;
+  /* The dialog's other column decides the height, whatever the size of the image. */
+  &:has(img) {
+    contain: size;
+  }
 }
 .page {
+  display: grid;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr);
   padding: 16px;
   overflow: auto;
   border-radius: inherit;
@@ -23,6 +28,10 @@
     width: 150%;
     height: auto;
   }
+}
+.skeleton {
+  place-self: center;
+  width: min(70%, 240px);
 }
 .toolbar {
   display: flex;

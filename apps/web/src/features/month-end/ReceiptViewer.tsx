@@ -9,11 +9,22 @@ import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryContent } from '../../ui/QueryContent';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import styles from './ReceiptViewer.module.css';
 
 interface ReceiptPage {
   receiptId: string;
   pageNumber: number;
+}
+
+function PageSkeleton() {
+  return (
+    <div className={styles.skeleton}>
+      <Skeleton>
+        <SkeletonBlock height="320px" />
+      </Skeleton>
+    </div>
+  );
 }
 
 function BlobImage({ content, description }: { content: Blob; description: string }) {
@@ -36,7 +47,7 @@ function PageImage({ receiptId, pageNumber, description }: ReceiptPage & { descr
     staleTime: Infinity,
   });
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<PageSkeleton />}>
       {(content) => <BlobImage content={content} description={description} />}
     </QueryContent>
   );
@@ -68,7 +79,7 @@ function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
               size="small"
               icon={ChevronLeft}
               aria-label={t('receipt.previous')}
-              disabled={index === 0}
+              isDisabled={index === 0}
               onClick={() => setRequestedIndex(index - 1)}
             />
             <small aria-live="polite">{description}</small>
@@ -77,7 +88,7 @@ function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
               size="small"
               icon={ChevronRight}
               aria-label={t('receipt.next')}
-              disabled={index === pages.length - 1}
+              isDisabled={index === pages.length - 1}
               onClick={() => setRequestedIndex(index + 1)}
             />
           </>
@@ -116,7 +127,7 @@ export function ReceiptViewer({ transaction }: { transaction: Transaction }) {
 
   return (
     <div className={styles.viewer}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<PageSkeleton />}>
         {(pages) =>
           pages.length > 0 ? (
             <PageBrowser pages={pages} />

@@ -6,7 +6,7 @@ export const STATUS_TONES: Record<AccountingStatus, Tone> = {
   ready: 'positive',
   missing_receipt: 'warning',
   failed: 'danger',
-  exporting: 'neutral',
+  exporting: 'progress',
   exported: 'neutral',
 };
 

@@ -21,7 +21,6 @@
   }
   strong {
     margin-top: 10px;
-    overflow: hidden;
     font-size: 1.75rem;
     line-height: 1.21;
     letter-spacing: -0.025em;
@@ -35,6 +34,9 @@
   }
   @media (width < 44rem) {
     grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  @media (width < 18rem) {
+    grid-template-columns: minmax(0, 1fr);
   }
 }
 .label {

@@ -3,7 +3,7 @@ import { CircleAlert, CircleCheck, FolderCheck, ReceiptText } from 'lucide-react
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { SkeletonText } from '../../ui/Skeleton';
-import { countItems } from './queries';
+import { countItems, sumAmounts } from './month-totals';
 import { STATUS_TONES } from './StatusBadge';
 import styles from './StatusFilter.module.css';
 
@@ -18,12 +18,6 @@ interface StatusFilterProps {
   summary: AccountingMonth | undefined;
   selectedStatus: AccountingStatus | undefined;
   onChange: (status: AccountingStatus | undefined) => void;
-}
-
-function sumAmounts({ totals, cashbackCredits }: AccountingMonth, status: AccountingStatus): number {
-  return cashbackCredits
-    .filter((credit) => credit.status === status)
-    .reduce((sumMinor, credit) => sumMinor - credit.amountMinor, totals[status].amountMinor);
 }
 
 /** The month's totals by status. Each one toggles the list's filter. */
@@ -47,7 +41,7 @@ export function StatusFilter({ summary, selectedStatus, onChange }: StatusFilter
               {t(`statuses.${status}`)}
               <Icon />
             </span>
-            <strong>{count ?? <SkeletonText />}</strong>
+            <strong>{count ?? <SkeletonText width="1.5em" />}</strong>
             <small>{summary ? formatAmount(sumAmounts(summary, status)) : <SkeletonText />}</small>
           </button>
         );

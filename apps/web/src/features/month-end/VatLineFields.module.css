@@ -1,18 +1,32 @@
 .lines {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
-  legend {
-    margin-bottom: 6px;
-    padding: 0;
-    font-size: 0.875rem;
-    font-weight: 500;
-  }
 }
+.columnTitles,
 .line {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr) auto;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr) max(44px, 2rem);
   align-items: start;
   gap: 8px;
+}
+.columnTitles {
+  margin-bottom: -4px;
+}
+.line > button {
+  margin-top: 2px;
+}
+@media (width < 18rem) {
+  .columnTitles {
+    display: none;
+  }
+  .line {
+    grid-template-columns: minmax(0, 1fr) auto;
+    margin-bottom: 8px;
+    > :nth-child(2) {
+      grid-area: 2 / 1;
+    }
+  }
 }
 .footer {
   display: flex;

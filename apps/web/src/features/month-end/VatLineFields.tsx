@@ -1,5 +1,6 @@
 import { MAX_VAT_LINE_COUNT } from '@corporate-card/core/schemas/accounting';
 import { Plus, Trash2 } from 'lucide-react';
+import { useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -20,8 +21,19 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
   const { formatAmount } = useFormatters();
   const format = useInputFormat();
   const { fields, append, remove } = useFieldArray({ control, name: 'vatLines' });
+  const addButtonRef = useRef<HTMLButtonElement>(null);
   const lines = useWatch({ control, name: 'vatLines' });
+  const isFull = fields.length === MAX_VAT_LINE_COUNT;
   const remainderMinor = lines.length > 0 ? calculateRemainder(lines, totalMinor, format) : 0;
+
+  function addLine(): void {
+    append(suggestVatLine(lines, totalMinor, format), { focusName: `vatLines.${fields.length}.gross` });
+  }
+
+  function removeLine(index: number): void {
+    remove(index);
+    addButtonRef.current?.focus();
+  }
 
   function getHint(): string {
     if (lines.length === 0) return t('vat.none');
@@ -34,6 +46,12 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
   return (
     <fieldset className={styles.lines}>
       <legend>{t('vat.title')}</legend>
+      {fields.length > 0 && (
+        <div aria-hidden className={styles.columnTitles}>
+          <small>{t('vat.rateTitle')}</small>
+          <small>{t('vat.grossTitle')}</small>
+        </div>
+      )}
       {fields.map(({ id }, index) => (
         <div key={id} className={styles.line}>
           <TextField
@@ -58,7 +76,7 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
             variant="plain"
             icon={Trash2}
             aria-label={t('vat.remove', { number: index + 1 })}
-            onClick={() => remove(index)}
+            onClick={() => removeLine(index)}
           />
         </div>
       ))}
@@ -66,20 +84,16 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
         <small role="status" data-unbalanced={remainderMinor !== 0}>
           {getHint()}
         </small>
-        {fields.length < MAX_VAT_LINE_COUNT && (
-          <Button
-            variant="secondary"
-            size="small"
-            icon={Plus}
-            onClick={() =>
-              append(suggestVatLine(lines, totalMinor, format), {
-                focusName: `vatLines.${fields.length}.gross`,
-              })
-            }
-          >
-            {t('vat.add')}
-          </Button>
-        )}
+        <Button
+          ref={addButtonRef}
+          variant="secondary"
+          size="small"
+          icon={Plus}
+          isDisabled={isFull}
+          onClick={addLine}
+        >
+          {isFull ? t('vat.full', { count: MAX_VAT_LINE_COUNT }) : t('vat.add')}
+        </Button>
       </div>
     </fieldset>
   );

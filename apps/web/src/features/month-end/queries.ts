@@ -6,7 +6,6 @@ import {
 } from '@corporate-card/core/client/accounting';
 import { getMonthOfDate } from '@corporate-card/core/periods';
 import type {
-  AccountingMonth,
   AccountingSettings,
   AccountingStatus,
   AccountingTransaction,
@@ -16,7 +15,7 @@ import type {
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../../app/use-paged-query';
 import { api } from '../../session/session';
-import { ACCOUNTING_QUERY_KEY, refetchAccounting } from '../exports/queries';
+import { ACCOUNTING_QUERY_KEY, refetchAccounting } from '../accounting-setup/queries';
 
 export function useAccountingMonth(month: string) {
   return useQuery({
@@ -51,18 +50,10 @@ export function useSaveBooking(
         ...coding,
         account: isCategoryAccount ? null : coding.account,
       });
-      if (status === 'failed')
+      if (status === 'failed') {
         await createExport(api, { month: getMonthOfDate(postedOn), itemIds: [transaction.id] });
+      }
     },
-    onSuccess: refetchAccounting,
+    onSettled: refetchAccounting,
   });
-}
-
-/** Counts the transactions and cashback credits that have one of `statuses`. */
-export function countItems(
-  { totals, cashbackCredits }: AccountingMonth,
-  ...statuses: AccountingStatus[]
-): number {
-  const creditCount = cashbackCredits.filter(({ status }) => statuses.includes(status)).length;
-  return statuses.reduce((count, status) => count + totals[status].count, creditCount);
 }

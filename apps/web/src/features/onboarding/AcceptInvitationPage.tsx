@@ -9,13 +9,10 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { publicApi } from '../../session/session';
-import { Button } from '../../ui/Button';
-import { Form } from '../../ui/form/Form';
 import { NewPasswordField } from '../../ui/form/PasswordField';
-import { ErrorNotice } from '../../ui/Notice';
 import { StandalonePage } from '../../ui/StandalonePage';
 import { EmailLinkGate, type EmailLink } from '../sign-in/EmailLinkGate';
-import { isPhoneNumberError, PersonFields } from './PersonFields';
+import { PersonForm } from './PersonForm';
 import { PhoneAppSteps } from './PhoneAppSteps';
 
 const formSchema = acceptInvitationSchema.omit({ token: true, locale: true });
@@ -59,16 +56,15 @@ function InvitationStep({ token, preview }: EmailLink) {
       description={t('invitation.description', { email })}
       card={card}
     >
-      <Form onSubmit={form.handleSubmit((values) => acceptance.mutate({ ...values, token, locale }))}>
-        <FormProvider {...form}>
-          <PersonFields submitError={acceptance.error} />
-        </FormProvider>
-        <NewPasswordField control={form.control} name="password" label={t('password')} email={email} />
-        {!isPhoneNumberError(acceptance.error) && <ErrorNotice error={acceptance.error} />}
-        <Button type="submit" size="large" isLoading={acceptance.isPending}>
-          {t('invitation.submit')}
-        </Button>
-      </Form>
+      <FormProvider {...form}>
+        <PersonForm
+          submitLabel={t('invitation.submit')}
+          submission={acceptance}
+          onSubmit={form.handleSubmit((values) => acceptance.mutate({ ...values, token, locale }))}
+        >
+          <NewPasswordField control={form.control} name="password" label={t('password')} email={email} />
+        </PersonForm>
+      </FormProvider>
     </StandalonePage>
   );
 }

@@ -3,22 +3,20 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { EmailField } from '../../ui/form/EmailField';
-import { Form } from '../../ui/form/Form';
-import { ErrorNotice } from '../../ui/Notice';
+import type { Submission } from '../../ui/form/SubmitButton';
 import { StandalonePage } from '../../ui/StandalonePage';
-import { isPhoneNumberError, PersonFields } from './PersonFields';
-import type { useAdminForm } from './registration-forms';
+import { PersonForm } from './PersonForm';
+import type { AdminForm } from './registration-forms';
 
 interface AdminStepProps {
-  form: ReturnType<typeof useAdminForm>;
+  form: AdminForm;
   companyName: string;
-  isSubmitting: boolean;
-  error: Error | null;
+  submission: Submission;
   onSubmit: (admin: RegistrationInput['admin']) => void;
   onBack: () => void;
 }
 
-export function AdminStep({ form, companyName, isSubmitting, error, onSubmit, onBack }: AdminStepProps) {
+export function AdminStep({ form, companyName, submission, onSubmit, onBack }: AdminStepProps) {
   const { t } = useTranslation(['onboarding', 'general']);
   return (
     <StandalonePage
@@ -26,19 +24,18 @@ export function AdminStep({ form, companyName, isSubmitting, error, onSubmit, on
       description={t('admin.description', { companyName })}
       card={{ companyName }}
     >
-      <Form onSubmit={form.handleSubmit((admin) => onSubmit(admin))}>
-        <FormProvider {...form}>
-          <PersonFields submitError={error} />
-        </FormProvider>
-        <EmailField control={form.control} name="email" />
-        {!isPhoneNumberError(error) && <ErrorNotice error={error} />}
-        <Button type="submit" size="large" isLoading={isSubmitting}>
-          {t('admin.submit')}
-        </Button>
-        <Button variant="plain" onClick={onBack}>
-          {t('general:back')}
-        </Button>
-      </Form>
+      <FormProvider {...form}>
+        <PersonForm
+          submitLabel={t('admin.submit')}
+          submission={submission}
+          onSubmit={form.handleSubmit((admin) => onSubmit(admin))}
+        >
+          <EmailField control={form.control} name="email" />
+        </PersonForm>
+      </FormProvider>
+      <Button variant="plain" onClick={onBack}>
+        {t('general:back')}
+      </Button>
     </StandalonePage>
   );
 }

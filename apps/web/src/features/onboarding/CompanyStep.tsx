@@ -1,5 +1,4 @@
 import type { RegistrationInput } from '@corporate-card/core/schemas/onboarding';
-import { requiresState } from '@corporate-card/core/us-states';
 import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,23 +9,20 @@ import { FieldRow, Form } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { StandalonePage } from '../../ui/StandalonePage';
-import {
-  listCountryOptions,
-  listCurrencyOptions,
-  listStateOptions,
-  listTimeZoneOptions,
-} from './company-options';
-import type { useCompanyForm } from './registration-forms';
+import { AddressFields } from './AddressFields';
+import { listCurrencyOptions, listTimeZoneOptions } from './company-options';
+import type { CompanyForm } from './registration-forms';
 
 interface CompanyStepProps {
-  form: ReturnType<typeof useCompanyForm>;
+  form: CompanyForm;
   onSubmit: (company: RegistrationInput['company']) => void;
 }
 
-export function CompanyStep({ form: { control, handleSubmit, setValue }, onSubmit }: CompanyStepProps) {
+export function CompanyStep({ form, onSubmit }: CompanyStepProps) {
   const { t } = useTranslation(['onboarding', 'general']);
   const locale = useLocale();
-  const [companyName, country] = useWatch({ control, name: ['name', 'address.country'] });
+  const { control, handleSubmit } = form;
+  const companyName = useWatch({ control, name: 'name' });
   return (
     <StandalonePage
       title={t('company.title')}
@@ -46,50 +42,7 @@ export function CompanyStep({ form: { control, handleSubmit, setValue }, onSubmi
           autoComplete="organization"
           autoFocus
         />
-        <FieldRow>
-          <TextField
-            control={control}
-            name="address.line1"
-            label={t('company.line1')}
-            autoComplete="address-line1"
-          />
-          <TextField
-            control={control}
-            name="address.line2"
-            label={t('company.line2')}
-            autoComplete="address-line2"
-            isOptional
-          />
-        </FieldRow>
-        <FieldRow>
-          <TextField
-            control={control}
-            name="address.postalCode"
-            label={t('company.postalCode')}
-            autoComplete="postal-code"
-          />
-          <TextField
-            control={control}
-            name="address.city"
-            label={t('company.city')}
-            autoComplete="address-level2"
-          />
-        </FieldRow>
-        <SelectField
-          control={control}
-          name="address.country"
-          label={t('company.country')}
-          options={listCountryOptions(locale)}
-          onChange={() => setValue('address.state', undefined)}
-        />
-        {requiresState(country) && (
-          <SelectField
-            control={control}
-            name="address.state"
-            label={t('company.state')}
-            options={listStateOptions()}
-          />
-        )}
+        <AddressFields form={form} />
         <FieldRow>
           <SelectField
             control={control}

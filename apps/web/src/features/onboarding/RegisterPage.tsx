@@ -30,8 +30,7 @@ export function RegisterPage() {
       <AdminStep
         form={adminForm}
         companyName={company.name}
-        isSubmitting={registration.isPending}
-        error={registration.error}
+        submission={registration}
         onSubmit={(admin) => registration.mutate({ company, admin, locale })}
         onBack={() => setCompany(null)}
       />

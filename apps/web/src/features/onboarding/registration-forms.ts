@@ -26,9 +26,13 @@ export function useCompanyForm() {
   });
 }
 
+export type CompanyForm = ReturnType<typeof useCompanyForm>;
+
 export function useAdminForm() {
   return useForm({
     resolver: zodResolver(registrationSchema.shape.admin),
     defaultValues: { firstName: '', lastName: '', phoneNumber: '', email: '' },
   });
 }
+
+export type AdminForm = ReturnType<typeof useAdminForm>;

@@ -34,7 +34,7 @@ export const onboardingTexts = defineTexts({
     sent: {
       title: 'Check your email',
       description: 'We sent a link to {{email}}. It works for 24 hours.',
-      repeat: 'Change the address or send again',
+      repeat: 'Change address or resend',
     },
     confirm: {
       title: 'Choose your password',
@@ -109,9 +109,9 @@ export const onboardingTexts = defineTexts({
       phoneNumberHint: 'Damit bestätigt der Kartenherausgeber Online-Zahlungen.',
     },
     sent: {
-      title: 'Sieh in dein Postfach',
+      title: 'Schau in dein Postfach',
       description: 'Wir haben einen Link an {{email}} gesendet. Er gilt 24 Stunden.',
-      repeat: 'Adresse ändern oder erneut senden',
+      repeat: 'Ändern oder erneut senden',
     },
     confirm: {
       title: 'Wähle dein Passwort',
@@ -123,7 +123,7 @@ export const onboardingTexts = defineTexts({
     },
     review: {
       title: 'Dein Unternehmen wird geprüft',
-      description: 'Wir schreiben an {{email}}, sobald {{companyName}} freigegeben ist.',
+      description: 'Wir schreiben an {{email}}, sobald {{companyName}} freigeschaltet ist.',
     },
     steps: {
       confirmation: {

@@ -5,8 +5,9 @@
   span {
     display: grid;
     flex: 1;
+    min-width: 0;
     place-items: center;
-    height: 4.25rem;
+    height: min(4.25rem, 20vw);
     border: 1px solid var(--color-control-border);
     border-radius: var(--radius-field);
     background: var(--color-surface);

@@ -1,9 +1,5 @@
-.email {
-  display: block;
-  color: var(--color-text);
-}
 .actions {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
 }

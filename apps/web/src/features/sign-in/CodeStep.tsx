@@ -1,3 +1,4 @@
+import { isServerUnreachable } from '@corporate-card/core/client/api-error';
 import { requestSignInCode } from '@corporate-card/core/client/sign-in';
 import { SIGN_IN_CODE_LENGTH } from '@corporate-card/core/limits';
 import type { Challenge, LoginInput } from '@corporate-card/core/schemas/sign-in';
@@ -24,14 +25,20 @@ export function CodeStep({ credentials, firstChallenge, returnPath, onBack }: Co
   const [code, setCode] = useState('');
   const verification = useMutation({
     mutationFn: (enteredCode: string) => signIn({ challengeId, code: enteredCode }, returnPath),
-    onError: () => setCode(''),
+    onError(error) {
+      if (!isServerUnreachable(error)) setCode('');
+    },
   });
   const resend = useMutation({
     mutationFn: () => requestSignInCode(publicApi, credentials),
     onMutate: verification.reset,
-    onSuccess: setChallenge,
+    onSuccess(challenge) {
+      setChallenge(challenge);
+      setCode('');
+    },
   });
   const isSigningIn = verification.isPending || verification.isSuccess;
+  const canRepeatCode = verification.isError && code.length === SIGN_IN_CODE_LENGTH;
 
   function changeCode(newCode: string): void {
     setCode(newCode);
@@ -41,15 +48,10 @@ export function CodeStep({ credentials, firstChallenge, returnPath, onBack }: Co
   }
 
   return (
-    <StandalonePage
-      title={t('checkEmail')}
-      description={
-        <>
-          {t('code.sentTo')} <strong className={styles.email}>{credentials.email}</strong>
-        </>
-      }
-    >
+    <StandalonePage title={t('checkEmail')} description={t('code.sentTo', { email: credentials.email })}>
+      {/* A new challenge mounts the field again, which gives it the focus. */}
       <CodeField
+        key={challengeId}
         value={code}
         isReadOnly={isSigningIn}
         isInvalid={verification.isError && code === ''}
@@ -59,6 +61,7 @@ export function CodeStep({ credentials, firstChallenge, returnPath, onBack }: Co
       {isSigningIn && <Notice>{t('code.checking')}</Notice>}
       {resend.isSuccess && <Notice tone="positive">{t('code.resent')}</Notice>}
       <div className={styles.actions}>
+        {canRepeatCode && <Button onClick={() => verification.mutate(code)}>{t('general:retry')}</Button>}
         <Button variant="secondary" isLoading={resend.isPending} onClick={() => resend.mutate()}>
           {t('code.resend')}
         </Button>

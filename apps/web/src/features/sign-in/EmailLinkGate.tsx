@@ -10,7 +10,6 @@ import { Link, useLocation } from 'react-router';
 import { SplashScreen } from '../../app/SplashScreen';
 import { publicApi } from '../../session/session';
 import { LinkButton } from '../../ui/Button';
-import { ErrorState } from '../../ui/QueryContent';
 import { StandalonePage } from '../../ui/StandalonePage';
 
 export interface EmailLink {
@@ -40,7 +39,7 @@ export function EmailLinkGate({ previewLink, Step, recovery }: EmailLinkGateProp
 
   if (query.data) return <Step key={token} token={token} preview={query.data} />;
   if (!hasErrorCode(query.error, 'link_invalid', 'validation_failed')) {
-    return <SplashScreen>{query.error && <ErrorState error={query.error} />}</SplashScreen>;
+    return <SplashScreen error={query.error} />;
   }
   return (
     <StandalonePage

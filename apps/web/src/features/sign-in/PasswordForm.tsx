@@ -2,10 +2,9 @@ import { passwordLinkSchema, type PasswordLinkInput } from '@corporate-card/core
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../ui/Button';
 import { Form } from '../../ui/form/Form';
 import { NewPasswordField } from '../../ui/form/PasswordField';
-import { ErrorNotice } from '../../ui/Notice';
+import { SubmitButton } from '../../ui/form/SubmitButton';
 
 interface PasswordFormProps {
   token: string;
@@ -24,10 +23,7 @@ export function PasswordForm({ token, email, fieldLabel, submitLabel, mutation }
   return (
     <Form onSubmit={handleSubmit((input) => mutation.mutate(input))}>
       <NewPasswordField control={control} name="password" label={fieldLabel} email={email} autoFocus />
-      <ErrorNotice error={mutation.error} />
-      <Button type="submit" size="large" isLoading={mutation.isPending}>
-        {submitLabel}
-      </Button>
+      <SubmitButton submission={mutation}>{submitLabel}</SubmitButton>
     </Form>
   );
 }

@@ -11,7 +11,7 @@ import { publicApi } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { EmailField } from '../../ui/form/EmailField';
 import { Form } from '../../ui/form/Form';
-import { ErrorNotice } from '../../ui/Notice';
+import { SubmitButton } from '../../ui/form/SubmitButton';
 import { StandalonePage } from '../../ui/StandalonePage';
 import { useSignInState } from './sign-in-state';
 
@@ -43,10 +43,7 @@ export function ResetPasswordPage() {
     <StandalonePage title={t('reset.title')} description={t('reset.description')} footer={footer}>
       <Form onSubmit={handleSubmit(({ email }) => request.mutate(email))}>
         <EmailField control={control} name="email" autoFocus />
-        <ErrorNotice error={request.error} />
-        <Button type="submit" size="large" isLoading={request.isPending}>
-          {t('reset.submit')}
-        </Button>
+        <SubmitButton submission={request}>{t('reset.submit')}</SubmitButton>
       </Form>
     </StandalonePage>
   );

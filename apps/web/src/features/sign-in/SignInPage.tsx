@@ -7,11 +7,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { publicApi } from '../../session/session';
-import { Button } from '../../ui/Button';
 import { EmailField } from '../../ui/form/EmailField';
 import { Form } from '../../ui/form/Form';
 import { PasswordField } from '../../ui/form/PasswordField';
-import { ErrorNotice } from '../../ui/Notice';
+import { SubmitButton } from '../../ui/form/SubmitButton';
 import { StandalonePage } from '../../ui/StandalonePage';
 import { CodeStep } from './CodeStep';
 import { useSignInState } from './sign-in-state';
@@ -58,10 +57,7 @@ export function SignInPage() {
         <Link className={styles.resetLink} to={WEB_PATHS.resetPassword} state={{ email }}>
           {t('forgotPassword')}
         </Link>
-        <ErrorNotice error={login.error} />
-        <Button type="submit" size="large" isLoading={login.isPending}>
-          {t('continue')}
-        </Button>
+        <SubmitButton submission={login}>{t('continue')}</SubmitButton>
       </Form>
     </StandalonePage>
   );

@@ -8,8 +8,9 @@
 }
 .balance {
   composes: physical from '../../ui/face.module.css';
+  --color-muted: var(--face-physical-overlay);
   display: grid;
-  grid-template-rows: auto 1fr auto;
+  grid-template: auto 1fr auto / minmax(0, 1fr);
   gap: 8px;
   min-height: 11rem;
   padding: 24px;
@@ -19,12 +20,13 @@
   }
 }
 .amount {
-  font-size: clamp(1.75rem, 9vw, 2.5rem);
+  font-size: min(2.5rem, 10vw);
   font-weight: 600;
   line-height: 1.15;
   letter-spacing: -0.025em;
 }
 .breakdown {
   padding: 12px 24px;
+  font-variant-numeric: tabular-nums;
   background: var(--color-surface);
 }

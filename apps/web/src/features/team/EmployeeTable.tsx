@@ -4,6 +4,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useProfile } from '../../session/profile';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
+import { EmailAddress } from '../../ui/EmailAddress';
 import { NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { InvitationActions } from './InvitationActions';
 
@@ -29,10 +30,10 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
       renderCell: (employee) => (
         <TitleCell
           leading={<Avatar name={employee.displayName} isCurrentUser={employee.id === user.id} />}
-          title={employee.displayName}
+          title={employee.fullName || <EmailAddress address={employee.email} />}
           subtitle={
             <>
-              {employee.fullName && employee.email}
+              {employee.fullName && <EmailAddress address={employee.email} />}
               {employee.status !== 'active' && (
                 <NarrowTableDetail>{renderStatus(employee)}</NarrowTableDetail>
               )}
@@ -41,7 +42,7 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
         />
       ),
     },
-    { title: t('columns.role'), minTableWidth: 'medium', renderCell: ({ role }) => t(`roles.${role}.label`) },
+    { title: t('columns.role'), minTableWidth: 'wide', renderCell: ({ role }) => t(`roles.${role}.label`) },
     { title: t('columns.status'), minTableWidth: 'medium', renderCell: renderStatus },
     {
       title: t('columns.spend'),

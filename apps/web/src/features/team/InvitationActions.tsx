@@ -1,40 +1,37 @@
 import { resendInvitation, revokeInvitation } from '@corporate-card/core/client/invitations';
 import type { Employee } from '@corporate-card/core/schemas/employees';
 import { useMutation } from '@tanstack/react-query';
-import { Check } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
-import { ConfirmationDialog, FailureDialog } from '../../ui/Dialog';
+import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
+import { FailureDialog } from '../../ui/FailureDialog';
 import { ActionsCell } from '../../ui/Table';
+import { useShowToast } from '../../ui/toast-context';
 import { refetchEmployees } from './queries';
 
 export function InvitationActions({ invitee }: { invitee: Employee }) {
   const { t } = useTranslation('team');
+  const showToast = useShowToast();
   const [isRevoking, setIsRevoking] = useState(false);
   const resend = useMutation({
     mutationFn: () => resendInvitation(api, invitee.id),
-    onSuccess: refetchEmployees,
+    onSuccess: () => showToast(t('resend.done')),
+    onSettled: refetchEmployees,
   });
   const revocation = useMutation({
     mutationFn: () => revokeInvitation(api, invitee.id),
+    onSuccess: () => showToast(t('revoke.done')),
     onSettled: refetchEmployees,
   });
   return (
     <ActionsCell>
+      <Button variant="secondary" size="small" isLoading={resend.isPending} onClick={() => resend.mutate()}>
+        {t('resend.label')}
+      </Button>
       <Button variant="plain" size="small" onClick={() => setIsRevoking(true)}>
         {t('revoke.open')}
-      </Button>
-      <Button
-        variant="secondary"
-        size="small"
-        aria-live="polite"
-        icon={resend.isSuccess ? Check : undefined}
-        isLoading={resend.isPending}
-        onClick={() => resend.mutate()}
-      >
-        {t(resend.isSuccess ? 'resend.done' : 'resend.label')}
       </Button>
       {resend.isError && (
         <FailureDialog

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Dialog, DialogActions } from '../../ui/Dialog';
-import styles from './InviteDialog.module.css';
+import { EmailAddress } from '../../ui/EmailAddress';
+import styles from './InvitationResultsDialog.module.css';
 
 const OUTCOME_TONES = {
   invited: 'positive',
@@ -30,7 +31,7 @@ export function InvitationResultsDialog({
       <ul className={styles.results}>
         {results.map(({ email, outcome }) => (
           <li key={email}>
-            {email}
+            <EmailAddress address={email} />
             <Badge tone={OUTCOME_TONES[outcome]}>{t(`outcomes.${outcome}`)}</Badge>
           </li>
         ))}

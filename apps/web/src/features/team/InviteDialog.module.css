@@ -6,13 +6,3 @@
     max-width: 100%;
   }
 }
-.results li {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 4px 12px;
-  padding: 12px 0;
-  border-top: 1px solid var(--color-border);
-  overflow-wrap: anywhere;
-}

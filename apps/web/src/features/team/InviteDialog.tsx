@@ -32,7 +32,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
     onSuccess: refetchEmployees,
   });
 
-  function validateText(value: string): string | undefined {
+  function getErrorText(value: string): string | undefined {
     const list = parseEmailList(value);
     if (list.invalidEntries.length > 0) {
       return t('invite.invalidEntries', {
@@ -47,11 +47,15 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
   return (
     <Dialog title={t('invite.open')} description={t('invite.description')} onClose={requestClose}>
       <Form onSubmit={handleSubmit(({ role }) => invitation.mutate(role))}>
-        <Field label={t('invite.label')} hint={t('invite.hint')} errorText={formState.errors.text?.message}>
+        <Field
+          label={t('invite.label')}
+          hint={t('invite.hint')}
+          errorText={formState.errors.text && getErrorText(text)}
+        >
           {(attributes) => (
             <textarea
               {...attributes}
-              {...register('text', { validate: validateText })}
+              {...register('text', { validate: getErrorText })}
               rows={4}
               spellCheck={false}
               autoCapitalize="none"

@@ -1,28 +1,28 @@
-import { listEmployees } from '@corporate-card/core/client/employees';
-import { MAX_PAGE_SIZE } from '@corporate-card/core/limits';
 import { UserPlus, Users } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../app/use-paged-query';
-import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
-import { PagedList } from '../../ui/QueryContent';
+import { PagedList } from '../../ui/PagedList';
+import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { EmployeeTable } from './EmployeeTable';
 import { InviteDialog } from './InviteDialog';
-import { EMPLOYEES_QUERY_KEY } from './queries';
+import { useEmployees } from './queries';
 
 export function TeamPage() {
   const { t } = useTranslation(['team', 'general']);
   const [isInviting, setIsInviting] = useState(false);
-  const query = usePagedQuery(EMPLOYEES_QUERY_KEY, (cursor) =>
-    listEmployees(api, { cursor, pageSize: MAX_PAGE_SIZE }),
-  );
+  const query = useEmployees();
   const inviteButton = (
     <Button icon={UserPlus} onClick={() => setIsInviting(true)}>
       {t('invite.open')}
     </Button>
+  );
+  const skeleton = (
+    <Skeleton>
+      <SkeletonRows rowCount={5} leading="avatar" hasHeader />
+    </Skeleton>
   );
   const emptyState = (
     <EmptyState icon={Users} title={t('empty.title')} description={t('empty.description')} />
@@ -30,7 +30,7 @@ export function TeamPage() {
 
   return (
     <Page title={t('general:navigation.team')} description={t('description')} actions={inviteButton}>
-      <PagedList query={query} emptyState={emptyState}>
+      <PagedList query={query} skeleton={skeleton} emptyState={emptyState}>
         {(employees) => (
           <>
             <EmployeeTable employees={employees} />

@@ -6,9 +6,10 @@
 }
 .label {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: 8px;
+  gap: 0 8px;
   label {
     font-size: 0.875rem;
     font-weight: 500;
@@ -43,11 +44,14 @@
       color: var(--color-secondary);
     }
     &:not(:last-child) {
-      padding-right: 44px;
+      padding-right: 2.75rem;
     }
   }
   > textarea {
-    resize: vertical;
+    min-height: calc(4lh + 24px);
+    max-height: calc(10lh + 24px);
+    field-sizing: content;
+    resize: none;
   }
 }
 .trailing {
@@ -55,7 +59,7 @@
   inset: 0 2px 0 auto;
   display: grid;
   place-items: center;
-  min-width: 44px;
+  min-width: 2.75rem;
   color: var(--color-secondary);
   pointer-events: none;
   button {

@@ -2,11 +2,11 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 12rem), 1fr));
   gap: 12px;
-  legend {
-    margin-bottom: 6px;
-    padding: 0;
-    font-size: 0.875rem;
-    font-weight: 500;
+  /* Three columns would leave the fourth option alone in its row. */
+  @media (32rem <= width < 74rem) {
+    &:has(> label:nth-of-type(4):last-child) {
+      grid-template-columns: repeat(2, minmax(0, 1fr));
+    }
   }
 }
 .card {
@@ -30,20 +30,23 @@
     color: var(--color-secondary);
     cursor: not-allowed;
   }
+  > span {
+    min-width: 0;
+  }
   small {
     display: block;
     margin-top: 2px;
   }
   input {
     flex: none;
-    width: 20px;
-    height: 20px;
+    width: 1.25rem;
+    height: 1.25rem;
     margin: 0;
     border: 1px solid var(--color-control-border);
     border-radius: 50%;
     appearance: none;
     &:checked {
-      border: 6px solid var(--color-primary);
+      border: 0.375rem solid var(--color-primary);
     }
     &:disabled {
       border-color: var(--color-border);

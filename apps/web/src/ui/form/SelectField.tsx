@@ -39,7 +39,11 @@ export function SelectField<Values extends FieldValues, Output>({
           value={hasSelection ? field.value : ''}
           onChange={(event) => selectOption(event.target.value)}
         >
-          {!hasSelection && <option value="" disabled />}
+          {!hasSelection && (
+            <option value="" disabled>
+              {t('field.placeholder')}
+            </option>
+          )}
           {options.map(({ value, label }) => (
             <option key={value} value={value}>
               {label}

@@ -5,20 +5,11 @@ import {
   createAccountingCompany,
   createCompletePurchase,
   createPurchaseWithoutReceipt,
-  DATEV_SETTINGS,
   listMonthItems,
   runExport,
-  saveSettings,
 } from '../support/accounting/accounting-company.ts';
 import { createTestPdf } from '../support/receipts.ts';
-import {
-  clickButton,
-  downloadFile,
-  fillFields,
-  useWebApp,
-  waitForHeading,
-  waitForText,
-} from '../support/web-app.ts';
+import { clickButton, fillFields, useWebApp, waitForHeading, waitForText } from '../support/web-app.ts';
 import { assignInvalidAccount } from './invalid-account.ts';
 
 const { server, openPage } = await useWebApp();
@@ -31,13 +22,10 @@ async function openBooking(company) {
   return page.getByRole('dialog', { name: DINNER.merchantName });
 }
 
-async function getSettings({ admin }) {
-  return (await admin.get('/accounting/settings')).body;
-}
-
-async function saveSetup(page) {
-  await clickButton(page, 'Save');
-  await waitForText(page, 'All changes are saved.');
+async function openDinnerBooking() {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, DINNER);
+  return openBooking(company);
 }
 
 describe('booking', () => {
@@ -65,22 +53,43 @@ describe('booking', () => {
   });
 
   test('rejects VAT lines that do not add up', async () => {
-    const company = await createAccountingCompany(server);
-    await createCompletePurchase(company, DINNER);
-    const dialog = await openBooking(company);
+    const dialog = await openDinnerBooking();
     await clickButton(dialog, 'Add VAT line');
     await fillFields(dialog, { 'Gross amount 1': '100' });
 
     await clickButton(dialog, 'Save');
 
     await waitForText(dialog, 'The VAT lines must add up');
-    await waitForText(dialog, '€30.80 left to assign');
   });
 
-  test('Escape asks before it discards an edit, and a second Escape keeps it', async () => {
-    const company = await createAccountingCompany(server);
-    await createCompletePurchase(company, DINNER);
-    const dialog = await openBooking(company);
+  test('names the amount that no VAT line covers yet', async () => {
+    const dialog = await openDinnerBooking();
+    await clickButton(dialog, 'Add VAT line');
+
+    await fillFields(dialog, { 'Gross amount 1': '100' });
+
+    await waitForText(dialog.getByRole('status'), '€30.80 left to assign');
+  });
+
+  test('announces a saved booking', async () => {
+    const dialog = await openDinnerBooking();
+
+    await clickButton(dialog, 'Save');
+
+    await waitForText(dialog.page().getByRole('status'), 'Booking saved');
+  });
+
+  test('Escape asks before it discards an edit', async () => {
+    const dialog = await openDinnerBooking();
+    await fillFields(dialog, { 'Cost centre': 'Sales' });
+
+    await dialog.page().keyboard.press('Escape');
+
+    await waitForHeading(dialog, 'Discard your changes?');
+  });
+
+  test('a second Escape keeps the edit', async () => {
+    const dialog = await openDinnerBooking();
     await fillFields(dialog, { 'Cost centre': 'Sales' });
     await dialog.page().keyboard.press('Escape');
     await waitForHeading(dialog, 'Discard your changes?');
@@ -202,110 +211,45 @@ describe('month end', () => {
   });
 });
 
-describe('setup', () => {
-  test('choosing SKR04 fills in its accounts, which the admin can change', async () => {
+describe('a queued export', () => {
+  async function openMonthWithQueuedExport() {
     const company = await createAccountingCompany(server);
-    const page = await openPage('/accounting-setup', { user: company.admin });
-    await page.getByLabel('Chart of accounts').selectOption('SKR04');
-    await fillFields(page, { Software: '6838' });
-
-    await saveSetup(page);
-
-    expect(await getSettings(company)).toMatchObject({
-      chartOfAccounts: 'SKR04',
-      categoryAccounts: { office: '6815', software: '6838' },
-    });
-  });
-
-  test('asks before leaving with unsaved changes', async () => {
-    const company = await createAccountingCompany(server);
-    const page = await openPage('/accounting-setup', { user: company.admin });
-    await fillFields(page, { Software: '4965' });
-
-    await page.getByRole('link', { name: 'Team' }).click();
-
-    await waitForHeading(page, 'Discard your changes?');
-  });
-
-  test('does not offer DATEV to a company that pays in pounds', async () => {
-    const company = await createAccountingCompany(server, { currency: 'GBP', settings: null });
-
-    const page = await openPage('/accounting-setup', { user: company.admin });
-
-    expect(await page.getByRole('radio', { name: /^DATEV/ }).isDisabled()).toBe(true);
-  });
-});
-
-test('downloads a past export', async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company);
-  const { files } = await runExport(company);
-  const { name, downloadPath } = files.find((file) => file.name.endsWith('.csv'));
-  const page = await openPage('/exports', { user: company.admin });
-
-  const file = await downloadFile(page, /^Bookings/);
-
-  expect(file).toEqual({
-    name,
-    content: (await company.admin.get(downloadPath)).body,
-  });
-});
-
-describe('a scheduled export of two months', () => {
-  async function openExports({ hasInvalidAccount = false } = {}) {
-    const company = await createAccountingCompany(server);
-    const januaryPurchase = await createCompletePurchase(company, DINNER);
-    if (hasInvalidAccount) await assignInvalidAccount(company, januaryPurchase);
-    await saveSettings(company, { ...DATEV_SETTINGS, schedule: 'monthly' });
-    server.clock.set('2027-02-10T10:00:00Z');
-    await createCompletePurchase(company);
-    server.clock.set('2027-03-05T10:00:00Z');
-    await server.runJobs();
-    return openPage('/exports', { user: company.admin });
+    await createCompletePurchase(company, DINNER);
+    const page = await openPage('/month-end', { user: company.admin });
+    await clickButton(page, 'Export now');
+    await clickButton(page, 'Export 1 booking');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    return page;
   }
 
-  test('offers each of its files', async () => {
-    const page = await openExports();
+  test('shows its booking as exporting', async () => {
+    const page = await openMonthWithQueuedExport();
 
-    const names = [];
-    for (const label of [/^Bookings 1/, /^Receipts 1/, /^Bookings 2/, /^Receipts 2/])
-      names.push((await downloadFile(page, label)).name);
-
-    expect(names).toEqual([
-      expect.stringMatching(/^EXTF_.*2027-01/),
-      expect.stringMatching(/^Belege_2027-01/),
-      expect.stringMatching(/^EXTF_.*2027-02/),
-      expect.stringMatching(/^Belege_2027-02/),
-    ]);
+    expect(await page.getByRole('row', { name: DINNER.merchantName }).innerText()).toContain('Exporting…');
   });
 
-  test('leads to the month of its failed booking', async () => {
-    const page = await openExports({ hasInvalidAccount: true });
+  test('does not count as exported', async () => {
+    const page = await openMonthWithQueuedExport();
 
-    await page.getByRole('link', { name: 'Review' }).click();
-
-    await waitForText(page, DINNER.merchantName);
+    expect(
+      await page
+        .getByRole('button', { name: /^Exported/ })
+        .locator('strong')
+        .innerText(),
+    ).toBe('0');
   });
-});
 
-test('downloads a statement as a PDF', async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company);
-  const page = await openPage('/monthly-statements', { user: company.admin });
+  test('shows its booking as exported once it has finished', async () => {
+    const page = await openMonthWithQueuedExport();
 
-  const { name, content } = await downloadFile(page, /^PDF/);
+    await server.runJobs();
 
-  expect(name).toBe('statement-2027-01.pdf');
-  expect(content.subarray(0, 5).toString()).toBe('%PDF-');
-});
+    await waitForText(page.getByRole('row', { name: DINNER.merchantName }), 'Exported');
+  });
 
-test("subtracts refunds from the purchases in a statement's row", async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company, { amountMinor: 100_00 });
-  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
+  test('leaves the focus on the disabled export button', async () => {
+    const page = await openMonthWithQueuedExport();
 
-  const page = await openPage('/monthly-statements', { user: company.admin });
-
-  const cells = page.getByRole('row', { name: /January 2027/ }).getByRole('cell');
-  expect(await cells.nth(1).innerText()).toBe('€70.00');
+    expect(await page.locator(':focus[aria-disabled]').innerText()).toBe('Export now');
+  });
 });

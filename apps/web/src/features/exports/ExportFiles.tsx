@@ -1,0 +1,27 @@
+import { downloadExportFile } from '@corporate-card/core/client/accounting';
+import type { AccountingExport } from '@corporate-card/core/schemas/accounting';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../session/session';
+import { DownloadButton } from '../../ui/DownloadButton';
+
+function getFileKind(fileName: string): 'receipts' | 'bookings' {
+  return fileName.endsWith('.zip') ? 'receipts' : 'bookings';
+}
+
+/** A download button for each file. Several files of one kind are numbered. */
+export function ExportFiles({ files }: Pick<AccountingExport, 'files'>) {
+  const { t } = useTranslation('exports');
+  return files.map((file) => {
+    const kind = getFileKind(file.name);
+    const sameKindFiles = files.filter(({ name }) => getFileKind(name) === kind);
+    const label = t(`files.${kind}`);
+    return (
+      <DownloadButton
+        key={file.name}
+        label={sameKindFiles.length > 1 ? `${label} ${sameKindFiles.indexOf(file) + 1}` : label}
+        fileName={file.name}
+        getContent={() => downloadExportFile(api, file.downloadPath)}
+      />
+    );
+  });
+}

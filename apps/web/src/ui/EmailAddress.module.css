@@ -1,0 +1,4 @@
+.address {
+  display: inline-block;
+  max-width: 100%;
+}

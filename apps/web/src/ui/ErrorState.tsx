@@ -1,0 +1,38 @@
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
+import { CircleAlert, CloudOff } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { retryFailedQueries } from '../app/query-client';
+import { useErrorText } from '../i18n/use-error-text';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+
+/** Replaces content whose first load failed. */
+export function ErrorState({ error, isCompact = false }: { error: Error; isCompact?: boolean }) {
+  const { t } = useTranslation();
+  const getErrorText = useErrorText();
+  const retry = () => void retryFailedQueries();
+
+  if (isCompact) {
+    const action = (
+      <Button variant="secondary" size="small" onClick={retry}>
+        {t('retry')}
+      </Button>
+    );
+    return (
+      <Notice tone="danger" action={action}>
+        {getErrorText(error)}
+      </Notice>
+    );
+  }
+  const isOffline = hasErrorCode(error, 'network_error');
+  return (
+    <EmptyState
+      isError
+      icon={isOffline ? CloudOff : CircleAlert}
+      title={t(isOffline ? 'offline' : 'loadFailed')}
+      description={getErrorText(error)}
+      action={<Button onClick={retry}>{t('retry')}</Button>}
+    />
+  );
+}
