@@ -45,3 +45,14 @@ test('numbers each page of a table', async () => {
 
   expect(pageTexts.map((text) => text.match(/Page \d+/g))).toEqual([['Page 1'], ['Page 2'], ['Page 3']]);
 });
+
+test('moves a note that does not fit to the next page as a whole', async () => {
+  const pageFiller = { type: 'paragraph', text: 'line\n'.repeat(35) };
+
+  const pageTexts = await renderPageTexts([
+    pageFiller,
+    { type: 'note', text: `first${'\nmiddle'.repeat(8)}\nlast` },
+  ]);
+
+  expect(pageTexts[1]).toMatch(/first[^]*last/);
+});

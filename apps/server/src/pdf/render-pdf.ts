@@ -36,14 +36,14 @@ const PRODUCT_NAME = 'Corporate Card';
 const BLOCK_GAP = 20;
 /** A block that starts lower on the page would leave its heading or first line alone there. */
 const MIN_BLOCK_HEIGHT = 100;
+const TEXT_OPTIONS = { width: CONTENT_WIDTH, lineGap: 3 };
 const FIELD_COLUMNS: PdfTable['columns'] = [
   { title: '', weight: 1, style: 'label' },
   { title: '', weight: 2.4 },
 ];
 
 function drawText(document: PDFKit.PDFDocument, style: TextStyle, text: string): void {
-  const options = { width: CONTENT_WIDTH, lineGap: 3 };
-  applyTextStyle(document, style).text(toPrintableText(text), PAGE.margin, document.y, options);
+  applyTextStyle(document, style).text(toPrintableText(text), PAGE.margin, document.y, TEXT_OPTIONS);
 }
 
 function drawHeader(document: PDFKit.PDFDocument, { title, subtitle, letterhead = [] }: PdfContent): void {
@@ -111,6 +111,12 @@ function drawBlock(document: PDFKit.PDFDocument, block: PdfBlock, footer: PdfFoo
   }
 }
 
+/** The space that `block` needs to start on the current page. A note is never split. */
+function measureMinHeight(document: PDFKit.PDFDocument, block: PdfBlock): number {
+  if (block.type !== 'note') return MIN_BLOCK_HEIGHT;
+  return applyTextStyle(document, 'caption').heightOfString(toPrintableText(block.text), TEXT_OPTIONS);
+}
+
 /**
  * Renders an A4 document in the product's look. Text wraps, and blocks continue across pages.
  * The layout blocks the event loop, so call it in a worker process.
@@ -128,7 +134,7 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
   drawHeader(document, content);
   for (const [index, block] of content.blocks.entries()) {
     const followsHeading = content.blocks[index - 1]?.type === 'heading';
-    const minHeight = block.type === 'note' || followsHeading ? 0 : MIN_BLOCK_HEIGHT;
+    const minHeight = followsHeading ? 0 : measureMinHeight(document, block);
     document.y += followsHeading ? 4 : BLOCK_GAP;
     if (document.y + minHeight > document.page.maxY()) document.addPage();
     drawBlock(document, block, content);
