@@ -19,7 +19,6 @@ await runProcess(async () => {
   const preview = await startPreview({
     port: configuration.previewPort,
     apiUrl,
-    webUrl: configuration.webUrl,
     pushRelayUrl: pushRelay.url,
   });
 

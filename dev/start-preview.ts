@@ -11,7 +11,6 @@ const POLL_INTERVAL_MS = 200;
 interface PreviewOptions {
   port: number;
   apiUrl: string;
-  webUrl: string;
   pushRelayUrl: string;
 }
 
@@ -26,7 +25,7 @@ async function isMetroRunning(url: string): Promise<boolean> {
 }
 
 /** Starts Metro for the browser preview, on loopback. It bundles the app on the first page load. */
-export async function startPreview({ port, apiUrl, webUrl, pushRelayUrl }: PreviewOptions): Promise<Preview> {
+export async function startPreview({ port, apiUrl, pushRelayUrl }: PreviewOptions): Promise<Preview> {
   const url = `http://localhost:${port}`;
   const metro = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port)], {
     cwd: PREVIEW_DIRECTORY,
@@ -37,7 +36,6 @@ export async function startPreview({ port, apiUrl, webUrl, pushRelayUrl }: Previ
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
-      EXPO_PUBLIC_WEB_URL: webUrl,
       EXPO_PUBLIC_PUSH_RELAY_URL: pushRelayUrl,
     },
   });

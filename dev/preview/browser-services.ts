@@ -48,7 +48,7 @@ export function createBrowserServices() {
     appLifecycle: createFakeAppLifecycle(),
     biometrics: createFakeBiometrics(openLocalStorageStore('keychain')),
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
-    configuration: { apiUrl, webUrl: process.env.EXPO_PUBLIC_WEB_URL ?? apiUrl },
+    configuration: { apiUrl },
     deepLinks: createFakeDeepLinks(new URLSearchParams(window.location.search).get('link')),
     device: {
       name: 'Browser preview',

@@ -18,7 +18,7 @@ export function createFakeServices({ languageCode = 'en', timeZone = 'Europe/Ber
     appLifecycle: createFakeAppLifecycle(),
     biometrics: createFakeBiometrics(createMemoryStore()),
     clipboard: { copyText: jest.fn(() => Promise.resolve()) },
-    configuration: { apiUrl: server.apiUrl, webUrl: 'https://cards.example' },
+    configuration: { apiUrl: server.apiUrl },
     deepLinks: createFakeDeepLinks(),
     device: {
       name: 'Test phone',

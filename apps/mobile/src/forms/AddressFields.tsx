@@ -19,7 +19,7 @@ export function AddressFields() {
   const { control, setFocus, setValue } = useFormContext<{ address: AddressValues }>();
   const { field: countryField } = useController({ control, name: 'address.country' });
   const hasState = requiresState(countryField.value);
-  const lineProps = { control, returnKeyType: 'next', submitBehavior: 'submit', autoCorrect: false } as const;
+  const lineProps = { control, autoCorrect: false, autoCapitalize: 'words', returnKeyType: 'done' } as const;
 
   async function chooseCountry() {
     const country = await choose({
@@ -39,16 +39,14 @@ export function AddressFields() {
         name="address.line1"
         label={t('address.line1')}
         autoComplete="address-line1"
-        autoCapitalize="words"
-        onSubmitEditing={() => setFocus('address.line2')}
+        onNext={() => setFocus('address.line2')}
       />
       <FormTextField
         {...lineProps}
         name="address.line2"
         label={t('address.line2')}
         autoComplete="address-line2"
-        autoCapitalize="words"
-        onSubmitEditing={() => setFocus('address.postalCode')}
+        onNext={() => setFocus('address.postalCode')}
       />
       <View style={styles.columns}>
         <View style={styles.postalCode}>
@@ -58,33 +56,27 @@ export function AddressFields() {
             label={t('address.postalCode')}
             autoComplete="postal-code"
             autoCapitalize="characters"
-            onSubmitEditing={() => setFocus('address.city')}
+            onNext={() => setFocus('address.city')}
           />
         </View>
         <View style={styles.city}>
           <FormTextField
-            control={control}
+            {...lineProps}
             name="address.city"
             label={t('address.city')}
             autoComplete="postal-address-locality"
             textContentType="addressCity"
-            autoCapitalize="words"
-            returnKeyType={hasState ? 'next' : 'done'}
-            submitBehavior={hasState ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={hasState ? () => setFocus('address.state') : undefined}
+            onNext={hasState ? () => setFocus('address.state') : undefined}
           />
         </View>
       </View>
       {hasState && (
         <FormTextField
-          control={control}
+          {...lineProps}
           name="address.state"
           label={t('address.state')}
           autoComplete="postal-address-region"
           textContentType="addressState"
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
         />
       )}
       <Group>

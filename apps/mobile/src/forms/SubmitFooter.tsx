@@ -8,16 +8,27 @@ interface SubmitFooterProps {
   mutation: { isPending: boolean; error: Error | null };
   /** Replaces the general text of the mutation's error. */
   errorText?: string | null;
+  /** The mutation's error is shown beside a field instead. */
+  isFieldError?: boolean;
   disabledReason?: string | null;
   onSubmit: () => Promise<void>;
 }
 
 /** A FormScreen's primary button, with the error of the last attempt above it. */
-export function SubmitFooter({ label, mutation, errorText, disabledReason, onSubmit }: SubmitFooterProps) {
+export function SubmitFooter({
+  label,
+  mutation,
+  errorText,
+  isFieldError,
+  disabledReason,
+  onSubmit,
+}: SubmitFooterProps) {
   const getErrorText = useErrorText();
   return (
     <View style={styles.footer}>
-      {mutation.error && <Notice tone="danger" message={errorText ?? getErrorText(mutation.error)} />}
+      {mutation.error && !isFieldError && (
+        <Notice tone="danger" message={errorText ?? getErrorText(mutation.error)} />
+      )}
       <Button
         label={label}
         isLoading={mutation.isPending}

@@ -19,8 +19,6 @@ import type { WalletService } from './wallet';
 export interface Configuration {
   /** Origin of the API, without a trailing slash. */
   apiUrl: string;
-  /** Origin of the web app, without a trailing slash. */
-  webUrl: string;
 }
 
 /** Everything outside the app's own code. Each entry point passes its implementations to `<App>`. */

@@ -14,6 +14,7 @@ export function SpendPanel({ overview }: { overview: AdminOverview }) {
   const { formatAmount, formatDate } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
   const { currency, currentMonth, previousMonth, availableCreditMinor } = overview;
+  const hasSpend = currentMonth.spentMinor !== 0 || previousMonth.spentMinor !== 0;
   const isCreditExceeded = availableCreditMinor < 0;
 
   const title = t('companySpend', { month: formatDate(currentMonth.month, 'month') });
@@ -36,17 +37,19 @@ export function SpendPanel({ overview }: { overview: AdminOverview }) {
           {title}
         </Text>
         <Amount variant="amount" amountMinor={currentMonth.spentMinor} currency={currency} />
-        <SpendChart overview={overview} />
+        {hasSpend && <SpendChart overview={overview} />}
         <View style={styles.footer}>
           <Text variant="secondary" color={isCreditExceeded ? 'danger' : 'secondary'} style={styles.credit}>
             {credit}
           </Text>
-          <View style={styles.legend}>
-            <PreviousMonthSwatch />
-            <Text variant="secondary" color="secondary">
-              {isNarrowScreen ? formatDate(previousMonth.month, 'monthShort') : previousMonthName}
-            </Text>
-          </View>
+          {hasSpend && (
+            <View style={styles.legend}>
+              <PreviousMonthSwatch />
+              <Text variant="secondary" color="secondary">
+                {isNarrowScreen ? formatDate(previousMonth.month, 'monthShort') : previousMonthName}
+              </Text>
+            </View>
+          )}
         </View>
       </Panel>
     </View>

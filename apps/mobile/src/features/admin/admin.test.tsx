@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
 import { createCompanyWithCard } from '../../../test/card-steps';
-import { enterText, openTab, pressButton, renderApp } from '../../../test/render-app';
+import { chooseOption, enterText, openTab, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 
 async function listEmails(address) {
@@ -96,7 +96,7 @@ describe('the Admin tab', () => {
     const { company, card } = await createCompanyWithCard();
     await server.authorizePayment(card, { merchantName: 'Earlier Taxi' });
     await renderAdminTab(company);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Company feed' }));
+    await chooseOption('Company feed');
     await screen.findByText('Earlier Taxi');
 
     await server.authorizePayment(card, { merchantName: 'Hotel Alsterblick' });
@@ -109,7 +109,7 @@ describe('the Admin tab', () => {
     await server.authorizePayment(card, { merchantName: 'Pending Taxi' });
     await server.settlePurchase(company, card, { merchantName: 'Settled Lunch' });
     await renderAdminTab(company);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Company feed' }));
+    await chooseOption('Company feed');
     await screen.findByText('Pending Taxi');
 
     await pressButton('Missing receipt');
@@ -161,7 +161,7 @@ describe('Employee detail', () => {
     await renderEmployeeDetail(await server.createCompany());
 
     await pressButton('Role, Cardholder');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Admin' }));
+    await chooseOption('Admin');
 
     expect(await screen.findByRole('button', { name: 'Role, Admin' })).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe('Employee detail', () => {
     await pressButton(/^Mara Albers, /);
 
     await pressButton('Role, Admin');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Cardholder' }));
+    await chooseOption('Cardholder');
     await pressButton('Give up role');
 
     expect(await screen.findByText('Your company needs at least one active admin.')).toBeOnTheScreen();

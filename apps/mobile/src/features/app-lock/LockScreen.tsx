@@ -1,13 +1,16 @@
 import { verifyPassword } from '@corporate-card/core/client/profile';
 import { useMutation } from '@tanstack/react-query';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useAppLifecycleState } from '../../app/use-app-lifecycle-state';
 import { useServices } from '../../services/ServicesContext';
 import { useApi } from '../../session/SessionContext';
 import { useSignOut } from '../../session/use-sign-out';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { PasswordConfirmationForm } from '../sign-in/PasswordConfirmationForm';
 import { BiometricPromptLayout } from './BiometricPromptLayout';
 import { usePromptTexts } from './use-biometrics';
@@ -18,12 +21,24 @@ interface LockScreenProps {
   onUnlock: () => void;
 }
 
-function BiometricUnlock({ onUnlock, onFallback }: LockScreenProps & { onFallback: () => void }) {
+interface BiometricUnlockProps extends LockScreenProps {
+  failureCount: number;
+  onPasswordChosen: () => void;
+  onFailure: () => void;
+  onUnavailable: () => void;
+}
+
+function BiometricUnlock({
+  failureCount,
+  onUnlock,
+  onPasswordChosen,
+  onFailure,
+  onUnavailable,
+}: BiometricUnlockProps) {
   const { t } = useTranslation('appLock');
   const { biometrics } = useServices();
   const createPromptTexts = usePromptTexts();
   const isActive = useAppLifecycleState() === 'active';
-  const [failureCount, setFailureCount] = useState(0);
 
   const {
     mutate: showPrompt,
@@ -33,11 +48,10 @@ function BiometricUnlock({ onUnlock, onFallback }: LockScreenProps & { onFallbac
     mutationFn: () => biometrics.authenticate(createPromptTexts(t('lock.prompt'))),
     onSuccess(result) {
       if (result === 'success') onUnlock();
-      if (result === 'failure') setFailureCount(failureCount + 1);
-      const isLastFailure = result === 'failure' && failureCount + 1 === MAX_FAILURE_COUNT;
-      if (isLastFailure || result === 'unavailable') onFallback();
+      if (result === 'failure') onFailure();
+      if (result === 'unavailable') onUnavailable();
     },
-    onError: onFallback,
+    onError: onUnavailable,
   });
 
   // The system rejects a prompt from an app that is not in the foreground.
@@ -52,7 +66,7 @@ function BiometricUnlock({ onUnlock, onFallback }: LockScreenProps & { onFallbac
       hasFailed={failureCount > 0 && !isPending}
     >
       <Button label={t('lock.unlock')} isLoading={isPending} onPress={showPrompt} />
-      <Button label={t('usePassword')} variant="plain" onPress={onFallback} />
+      <Button label={t('usePassword')} variant="plain" onPress={onPasswordChosen} />
     </BiometricPromptLayout>
   );
 }
@@ -61,7 +75,9 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
   const { t } = useTranslation('appLock');
   const api = useApi();
   const signOut = useSignOut();
-  const [isPasswordRequired, setIsPasswordRequired] = useState(false);
+  const [failureCount, setFailureCount] = useState(0);
+  const [isPasswordChosen, setIsPasswordChosen] = useState(false);
+  const isPasswordRequired = failureCount >= MAX_FAILURE_COUNT;
 
   // Android's back button would otherwise navigate in the hidden screens.
   useEffect(() => {
@@ -73,11 +89,31 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
     return () => subscription.remove();
   }, []);
 
-  if (!isPasswordRequired)
-    return <BiometricUnlock onUnlock={onUnlock} onFallback={() => setIsPasswordRequired(true)} />;
+  if (!isPasswordRequired && !isPasswordChosen) {
+    return (
+      <BiometricUnlock
+        failureCount={failureCount}
+        onUnlock={onUnlock}
+        onPasswordChosen={() => setIsPasswordChosen(true)}
+        onFailure={() => setFailureCount(failureCount + 1)}
+        onUnavailable={() => setFailureCount(MAX_FAILURE_COUNT)}
+      />
+    );
+  }
   return (
     <PasswordConfirmationForm
-      hasTopInset
+      header={
+        <View style={styles.header}>
+          {/* The password needs a connection, so an offline user must be able to return to the prompt. */}
+          {!isPasswordRequired && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('lock.back')}
+              onPress={() => setIsPasswordChosen(false)}
+            />
+          )}
+        </View>
+      }
       title={t('lock.passwordTitle')}
       message={t('lock.passwordMessage')}
       submitLabel={t('lock.unlock')}
@@ -86,3 +122,5 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { alignItems: 'flex-start', minHeight: MIN_TOUCH_SIZE } });

@@ -105,6 +105,39 @@ test('falls back to the password after three failures', async () => {
   expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
 });
 
+test('returns from the chosen password to the prompt', async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('cancelled');
+  await app.restart();
+  await pressButton('Use password');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
+});
+
+test("offers no return to the prompt after the system's lockout", async () => {
+  const { app, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('unavailable');
+
+  await app.restart();
+
+  await screen.findByText('Enter your password');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
+test('sends a reset link from the lock screen', async () => {
+  const { app, holder, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('unavailable');
+  await app.restart();
+
+  await pressButton('Forgot password?');
+
+  expect(
+    await screen.findByText(`We sent a link to ${holder.email}. It works for one hour.`),
+  ).toBeOnTheScreen();
+});
+
 test('stays locked after a wrong password', async () => {
   const { app, biometrics } = await renderAppWithLock();
   biometrics.nextResults.push('unavailable');

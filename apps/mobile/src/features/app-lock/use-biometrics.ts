@@ -9,6 +9,8 @@ export function useBiometricMethod(): BiometricMethod | null | undefined {
   const query = useQuery({
     queryKey: ['biometric-method'],
     queryFn: biometrics.getMethod,
+    // The user can set biometrics up in the system settings at any time.
+    staleTime: 0,
     meta: { persist: false },
   });
   return query.isError ? null : query.data;

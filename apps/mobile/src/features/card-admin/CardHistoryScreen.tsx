@@ -93,7 +93,7 @@ export function CardHistoryScreen({ route }: RootScreenProps<'CardHistory'>) {
       query={query}
       header={
         <>
-          <ConnectionNotice />
+          {query.data && <ConnectionNotice />}
           {card && <CardCaption card={card} />}
         </>
       }

@@ -1,10 +1,9 @@
-import { CATEGORIES, type Category } from '@corporate-card/core/categories';
+import { CATEGORIES } from '@corporate-card/core/categories';
 import { updateCard } from '@corporate-card/core/client/cards';
 import type { Card, UpdateCardInput } from '@corporate-card/core/schemas/cards';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { array, boolean, object, string } from 'yup';
 import { LimitField } from '../../forms/LimitField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
@@ -12,50 +11,18 @@ import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useLimitInput } from '../../forms/use-limit-input';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useApi } from '../../session/SessionContext';
-import { Chip } from '../../ui/Chip';
-import { FieldError } from '../../ui/FieldError';
+import { Footnote } from '../../ui/Footnote';
 import { FormScreen } from '../../ui/FormScreen';
-import { Group, Panel } from '../../ui/Group';
-import { Notice } from '../../ui/Notice';
+import { Group } from '../../ui/Group';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { showToast } from '../../ui/toast-store';
 import { CardLoader } from '../cards/CardLoader';
 import { useCardAction } from '../cards/use-card-action';
 import { CardCaption } from './CardCaption';
+import { CategoryChips } from './CategoryChips';
 
 const MAXIMUM_PRESETS_MINOR = [50_00, 100_00, 250_00, 1000_00];
 const DEFAULT_MAXIMUM_MINOR = 250_00;
-
-interface CategoryChipsProps {
-  value: Category[];
-  onChange: (categories: Category[]) => void;
-  errorText?: string;
-}
-
-function CategoryChips({ value, onChange, errorText }: CategoryChipsProps) {
-  const { t } = useTranslation('ui');
-
-  function toggleCategory(toggledCategory: Category) {
-    onChange(CATEGORIES.filter((category) => value.includes(category) !== (category === toggledCategory)));
-  }
-
-  return (
-    <Panel>
-      {errorText ? <FieldError message={errorText} /> : null}
-      <View style={styles.chips}>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={t(`categories.${category}`)}
-            isOnSurface
-            isSelected={value.includes(category)}
-            onPress={() => toggleCategory(category)}
-          />
-        ))}
-      </View>
-    </Panel>
-  );
-}
 
 function EditRulesForm({ card }: { card: Card }) {
   const { t } = useTranslation('cardAdmin');
@@ -73,15 +40,14 @@ function EditRulesForm({ card }: { card: Card }) {
         hasMaximum: boolean().defined(),
         maximum: limitSchema.when('hasMaximum', { is: false, then: () => string() }),
         isRestricted: boolean().defined(),
-        categories: array(string().oneOf(CATEGORIES).defined())
-          .defined()
-          .when('isRestricted', { is: true, then: (schema) => schema.min(1, t('rules.categoryMissing')) }),
+        categories: array(string().oneOf(CATEGORIES).defined()).defined(),
       }),
     ),
   });
   const { field: hasMaximum } = useController({ control, name: 'hasMaximum' });
   const { field: isRestricted } = useController({ control, name: 'isRestricted' });
-  const { field: categories, fieldState: categoriesState } = useController({ control, name: 'categories' });
+  const { field: categories } = useController({ control, name: 'categories' });
+  const isCategoryMissing = isRestricted.value && categories.value.length === 0;
   const closeSavedForm = useDiscardConfirmation(formState.isDirty);
   const mutation = useCardAction((input: UpdateCardInput) => updateCard(api, card.id, input));
 
@@ -97,7 +63,16 @@ function EditRulesForm({ card }: { card: Card }) {
   });
 
   return (
-    <FormScreen footer={<SubmitFooter label={t('rules.submit')} mutation={mutation} onSubmit={submitForm} />}>
+    <FormScreen
+      footer={
+        <SubmitFooter
+          label={t('rules.submit')}
+          mutation={mutation}
+          disabledReason={isCategoryMissing ? t('rules.categoryMissing') : null}
+          onSubmit={submitForm}
+        />
+      }
+    >
       <CardCaption card={card} />
       <Group>
         <SwitchRow
@@ -123,14 +98,8 @@ function EditRulesForm({ card }: { card: Card }) {
           onValueChange={isRestricted.onChange}
         />
       </Group>
-      {isRestricted.value && (
-        <CategoryChips
-          value={categories.value}
-          onChange={categories.onChange}
-          errorText={categoriesState.error?.message}
-        />
-      )}
-      <Notice message={t('rules.hint')} />
+      {isRestricted.value && <CategoryChips value={categories.value} onChange={categories.onChange} />}
+      <Footnote>{t('rules.hint')}</Footnote>
     </FormScreen>
   );
 }
@@ -138,5 +107,3 @@ function EditRulesForm({ card }: { card: Card }) {
 export function EditRulesScreen({ route }: RootScreenProps<'EditRules'>) {
   return <CardLoader cardId={route.params.cardId}>{(card) => <EditRulesForm card={card} />}</CardLoader>;
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } });

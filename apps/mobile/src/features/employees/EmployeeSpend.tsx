@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { useProfile } from '../../session/use-profile';
 import { Amount } from '../../ui/Amount';
+import { Banner } from '../../ui/Banner';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -56,15 +57,17 @@ export function EmployeeSpend({ employee }: { employee: Employee }) {
         />
       </Group>
       {missingReceiptCount > 0 && (
+        <Banner
+          icon={ReceiptText}
+          label={t('missingReceipts', { count: missingReceiptCount })}
+          onPress={() =>
+            navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
+          }
+        />
+      )}
+      {missingReceiptCount > 0 && canRemind && (
         <Group>
-          <Row
-            icon={ReceiptText}
-            title={t('missingReceipts', { count: missingReceiptCount })}
-            onPress={() =>
-              navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
-            }
-          />
-          {canRemind && <RemindRow employee={employee} />}
+          <RemindRow employee={employee} />
         </Group>
       )}
     </>

@@ -9,13 +9,14 @@ import { toAddress, toAddressValues, useAddressSchema, type AddressValues } from
 import { AddressFields } from '../../forms/AddressFields';
 import { FormTextField } from '../../forms/FormTextField';
 import { LimitField } from '../../forms/LimitField';
+import { NoteField } from '../../forms/NoteField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { DEFAULT_LIMIT_MINOR, useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
 import { useProfile } from '../../session/use-profile';
+import { Footnote } from '../../ui/Footnote';
 import { FormScreen } from '../../ui/FormScreen';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Text } from '../../ui/Text';
 import { CardTypeControl } from '../cards/CardTypeControl';
 import { CardRequestStatuses } from './CardRequestStatuses';
 import { useSendRequest } from './use-send-request';
@@ -63,20 +64,16 @@ export function RequestCardScreen() {
       <FormScreen footer={<SubmitFooter label={t('send')} mutation={mutation} onSubmit={submitForm} />}>
         {mutation.isIdle && <CardRequestStatuses />}
         <CardTypeControl value={cardType} onChange={setCardType} />
-        <Text variant="secondary" color="secondary">
-          {t(`card.${cardType}`)}
-        </Text>
+        <Footnote>{t(`card.${cardType}`)}</Footnote>
         <LimitField control={form.control} name="limit" label={t('card.limit')} />
         <FormTextField
           control={form.control}
           name="label"
           label={t('card.label')}
           placeholder={t('card.labelExample')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('reason')}
+          onNext={() => form.setFocus('reason')}
         />
-        <FormTextField control={form.control} name="reason" label={t('reason')} returnKeyType="done" />
+        <NoteField control={form.control} name="reason" label={t('reason')} />
         {isPhysical && (
           <>
             <SectionHeader title={t('card.address')} />

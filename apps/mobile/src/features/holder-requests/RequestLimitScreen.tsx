@@ -4,8 +4,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { FormTextField } from '../../forms/FormTextField';
 import { LimitField } from '../../forms/LimitField';
+import { NoteField } from '../../forms/NoteField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
@@ -68,13 +68,7 @@ function RequestLimitForm({ card, declinedPayment }: RequestLimitFormProps) {
           />
         )}
       </Group>
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('reason')}
-        hint={t('limit.hint')}
-        returnKeyType="done"
-      />
+      <NoteField control={control} name="reason" label={t('reason')} hint={t('limit.hint')} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createCompanyWithCard, renderCardDetail } from '../../../test/card-steps';
-import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { chooseOption, enterText, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 import { listSuggestedLimits } from './required-limit';
 
@@ -116,7 +116,7 @@ describe('requesting a card', () => {
     await renderApp({ user: company.holder });
     await pressButton('Request a card');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Physical' }));
+    await chooseOption('Physical');
     await enterText(/^Street/, 'Am Sandtorkai 1');
     await sendRequest();
 

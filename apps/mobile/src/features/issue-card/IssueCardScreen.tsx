@@ -13,11 +13,10 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../session/use-profile';
 import { CardFace } from '../../ui/CardFace';
 import { DetailRow } from '../../ui/DetailRow';
-import { FieldError } from '../../ui/FieldError';
+import { Footnote } from '../../ui/Footnote';
 import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
 import { CardTypeControl } from '../cards/CardTypeControl';
 import { useIssuerUnavailableReason } from '../cards/use-card-action';
@@ -32,7 +31,6 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
   const { form, submitDraft } = useIssueCardForm(holder);
   const { control, formState } = form;
   const { field: typeField } = useController({ control, name: 'type' });
-  const { fieldState: holderState } = useController({ control, name: 'holderId' });
   const [nameOnCard, label] = useWatch({ control, name: ['nameOnCard', 'label'] });
   const type = typeField.value;
   const mutation = useIssueCard();
@@ -51,7 +49,7 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
           label={t(`submit.${type}`)}
           mutation={mutation}
           errorText={hasErrorCode(mutation.error, 'conflict') ? t('alreadyIssued') : null}
-          disabledReason={issuerReason}
+          disabledReason={issuerReason ?? (holder ? null : t('holderMissing'))}
           onSubmit={() => submitDraft((draft) => mutation.mutate(draft, { onSuccess: handleIssued }))}
         />
       }
@@ -64,7 +62,6 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
           />
         </View>
         <CardTypeControl value={type} onChange={typeField.onChange} />
-        {holderState.error?.message ? <FieldError message={holderState.error.message} /> : null}
         <Group>
           <DetailRow
             label={t('holder')}
@@ -82,9 +79,7 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
           />
         </Group>
         <LimitField control={control} name="limit" label={t('limit')} />
-        <Text variant="secondary" color="secondary" style={styles.hint}>
-          {t(`hints.${type}`)}
-        </Text>
+        <Footnote>{t(`hints.${type}`)}</Footnote>
         {type === 'physical' && (
           <>
             <SectionHeader title={t('address')} />
@@ -98,5 +93,4 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
 
 const styles = StyleSheet.create({
   preview: { width: '100%', maxWidth: 284, alignSelf: 'center', marginBottom: 8 },
-  hint: { paddingHorizontal: 4 },
 });

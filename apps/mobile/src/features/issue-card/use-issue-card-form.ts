@@ -3,7 +3,6 @@ import { transliterateName } from '@corporate-card/core/printed-name';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string, type InferType } from 'yup';
 import { toAddress, toAddressValues, useAddressSchema } from '../../forms/address-input';
 import { DEFAULT_LIMIT_MINOR, useLimitInput } from '../../forms/use-limit-input';
@@ -14,13 +13,11 @@ import type { CardDraft } from './use-issue-card';
 import { useNameOnCardSchema } from './use-name-on-card-schema';
 
 export function useIssueCardForm(holder: { id: string; name: string } | undefined) {
-  const { t } = useTranslation('issueCard');
   const { company } = useProfile();
   const { limitSchema, parseLimit, toLimitText } = useLimitInput();
   const { createOptionalLineSchema } = useTextSchemas();
   const schema = object({
     type: string().oneOf(CARD_TYPES).required(),
-    holderId: string().required(t('holderMissing')),
     nameOnCard: useNameOnCardSchema(),
     label: createOptionalLineSchema(MAX_CARD_LABEL_LENGTH),
     limit: limitSchema,
@@ -32,7 +29,6 @@ export function useIssueCardForm(holder: { id: string; name: string } | undefine
     mode: 'onTouched',
     defaultValues: {
       type: 'virtual',
-      holderId: '',
       nameOnCard: '',
       label: '',
       limit: toLimitText(DEFAULT_LIMIT_MINOR),
@@ -44,16 +40,17 @@ export function useIssueCardForm(holder: { id: string; name: string } | undefine
   const { id: holderId, name: holderName } = holder ?? {};
   useEffect(() => {
     if (!holderId || !holderName) return;
-    resetField('holderId', { defaultValue: holderId });
     resetField('nameOnCard', { defaultValue: transliterateName(holderName) });
     void trigger('nameOnCard');
   }, [holderId, holderName, resetField, trigger]);
 
   /** Validates the form and calls `onValid` with the card that it describes. */
-  function submitDraft(onValid: (draft: CardDraft) => void): Promise<void> {
-    return form.handleSubmit(({ label, limit, address, ...values }) =>
+  async function submitDraft(onValid: (draft: CardDraft) => void): Promise<void> {
+    if (!holderId) return;
+    await form.handleSubmit(({ label, limit, address, ...values }) =>
       onValid({
         ...values,
+        holderId,
         label: label || null,
         monthlyLimitMinor: parseLimit(limit),
         shippingAddress: values.type === 'physical' ? toAddress(address) : null,

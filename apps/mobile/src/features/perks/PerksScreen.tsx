@@ -65,7 +65,7 @@ export function PerksScreen() {
 
   return (
     <ScrollContent onRefresh={query.refetch}>
-      <ConnectionNotice />
+      {query.data && <ConnectionNotice />}
       {renderContent()}
     </ScrollContent>
   );

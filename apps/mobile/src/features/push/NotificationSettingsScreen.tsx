@@ -5,12 +5,11 @@ import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
 import { useProfileUpdate } from '../../session/use-profile-update';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
+import { Footnote } from '../../ui/Footnote';
 import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { Text } from '../../ui/Text';
-import { GROUP_PADDING } from '../../ui/theme';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { usePushPermission } from './use-push-permission';
 
@@ -67,9 +66,7 @@ export function NotificationSettingsScreen() {
           <NotificationSwitch key={kind} kind={kind} />
         ))}
       </Group>
-      <Text variant="secondary" color="secondary" style={{ paddingHorizontal: GROUP_PADDING }}>
-        {t('scope')}
-      </Text>
+      <Footnote>{t('scope')}</Footnote>
     </ScrollContent>
   );
 }

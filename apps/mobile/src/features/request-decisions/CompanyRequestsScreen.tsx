@@ -56,7 +56,7 @@ export function CompanyRequestsScreen() {
       query={query}
       header={
         <>
-          <ConnectionNotice />
+          {query.data && <ConnectionNotice />}
           <SegmentedControl
             label={t('listTitle')}
             options={STATES.map((value) => ({ value, label: t(`states.${value}`) }))}
@@ -68,7 +68,7 @@ export function CompanyRequestsScreen() {
       renderRow={(request) => <RequestRow request={request} />}
       empty={
         <EmptyState
-          illustration="done"
+          illustration="mail"
           title={t(`empty.${state}.title`)}
           message={t(`empty.${state}.message`)}
         />

@@ -6,24 +6,21 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
-import { FormTextField } from '../../forms/FormTextField';
 import { LimitField } from '../../forms/LimitField';
+import { NoteField } from '../../forms/NoteField';
 import { useLimitInput } from '../../forms/use-limit-input';
 import { useTextSchemas } from '../../forms/use-text-schemas';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
-import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
-import { Notice } from '../../ui/Notice';
-import { SECTION_GAP, useIsLargeText } from '../../ui/theme';
 import { LimitDurationControl } from '../card-admin/LimitDurationControl';
 import { LimitEffect } from '../card-admin/LimitEffect';
+import { useIssuerUnavailableReason } from '../cards/use-card-action';
 import { NameOnCardRow } from '../issue-card/NameOnCardRow';
 import { useNameOnCardSchema } from '../issue-card/use-name-on-card-schema';
 import { CardUsage } from './CardUsage';
+import { DecisionFooter } from './DecisionFooter';
 import { RequestedCardRows } from './RequestedCardRows';
 import { RequestHeader } from './RequestHeader';
 import { useDecision } from './use-decision';
@@ -63,16 +60,15 @@ function useDecisionForm({ request, card }: DecisionFormProps) {
 
 export function DecisionForm({ request, card }: DecisionFormProps) {
   const { t } = useTranslation(['requestDecisions', 'errors', 'issueCard']);
-  const getErrorText = useErrorText();
-  const isLargeText = useIsLargeText();
+  const issuerReason = useIssuerUnavailableReason();
   const { parseLimit, tryParseLimit } = useLimitInput();
   const [duration, setDuration] = useState<LimitDuration>('this_month');
   const { form, getNote } = useDecisionForm({ request, card });
   const { control } = form;
   const limitMinor = tryParseLimit(useWatch({ control, name: 'limit' }));
   const decision = useDecision(request.id, form.formState.isDirty);
-  const pendingAction = decision.isPending ? decision.variables.action : null;
   const isTerminated = card?.status === 'terminated';
+  const terminatedReason = isTerminated ? t('errors:card_terminated') : null;
 
   const approveRequest = form.handleSubmit(({ limit, nameOnCard, note }) => {
     const input = { limitMinor: parseLimit(limit), note, ...(card ? { duration } : { nameOnCard }) };
@@ -84,38 +80,20 @@ export function DecisionForm({ request, card }: DecisionFormProps) {
       decision.mutate({ action: 'reject', input: { note: getNote() } });
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      {decision.error && <Notice tone="danger" message={getErrorText(decision.error)} />}
-      <View style={isLargeText ? styles.footer : styles.buttons}>
-        <View style={!isLargeText && styles.button}>
-          <Button
-            variant="secondary"
-            label={t('reject')}
-            isLoading={pendingAction === 'reject'}
-            isDisabled={pendingAction === 'approve'}
-            onPress={() => void rejectRequest()}
-          />
-        </View>
-        <View style={!isLargeText && styles.primaryButton}>
-          <Button
-            label={t('approve')}
-            isLoading={pendingAction === 'approve'}
-            isDisabled={pendingAction === 'reject' || isTerminated}
-            onPress={() => void approveRequest()}
-          />
-        </View>
-      </View>
-    </View>
-  );
-
   return (
-    <FormScreen footer={footer}>
+    <FormScreen
+      footer={
+        <DecisionFooter
+          decision={decision}
+          approvalDisabledReason={card ? terminatedReason : issuerReason}
+          onApprove={approveRequest}
+          onReject={rejectRequest}
+        />
+      }
+    >
       <FormProvider {...form}>
         <RequestHeader request={request} />
-        {isTerminated ? (
-          <Notice tone="warning" message={t('errors:card_terminated')} />
-        ) : (
+        {!isTerminated && (
           <LimitField
             control={control}
             name="limit"
@@ -134,15 +112,13 @@ export function DecisionForm({ request, card }: DecisionFormProps) {
             <NameOnCardRow />
           </Group>
         )}
-        <FormTextField control={control} name="note" label={t('note')} returnKeyType="done" />
+        <NoteField
+          control={control}
+          name="note"
+          label={t('note')}
+          hint={t('noteHint', { name: request.holderName })}
+        />
       </FormProvider>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SECTION_GAP },
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flexGrow: 1 },
-  primaryButton: { flexGrow: 2 },
-});

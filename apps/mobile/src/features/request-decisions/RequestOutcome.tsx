@@ -1,5 +1,6 @@
 import type { CardRequest } from '@corporate-card/core/schemas/card-requests';
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/Button';
@@ -52,7 +53,11 @@ export function RequestOutcome({ request }: { request: CardRequest }) {
         </Group>
       )}
       {decisionNote ? (
-        <Notice title={deciderName ?? undefined} message={t('quote', { text: decisionNote })} />
+        <Notice
+          icon={MessageSquareQuote}
+          title={deciderName ?? undefined}
+          message={t('quote', { text: decisionNote })}
+        />
       ) : null}
     </FormScreen>
   );

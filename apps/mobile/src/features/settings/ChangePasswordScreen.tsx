@@ -1,33 +1,30 @@
 import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { changePassword } from '@corporate-card/core/client/profile';
 import { MIN_PASSWORD_LENGTH } from '@corporate-card/core/limits';
+import type { ChangePasswordInput } from '@corporate-card/core/schemas/profile';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { object, string } from 'yup';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useErrorText } from '../../i18n/use-error-text';
-import { useApi } from '../../session/SessionContext';
-import { Button } from '../../ui/Button';
+import { useSession } from '../../session/SessionContext';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toast-store';
-import { ForgotPasswordButton } from '../sign-in/ForgotPasswordButton';
+import { OwnPasswordReset } from '../sign-in/OwnPasswordReset';
 import { PasswordField } from '../sign-in/PasswordField';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation(['settings', 'signIn']);
-  const api = useApi();
+  const { api, services } = useSession();
   const getErrorText = useErrorText();
   const lengthRule = t('password.rule', { min: MIN_PASSWORD_LENGTH });
 
-  const {
-    control,
-    handleSubmit,
-    setError,
-    setFocus,
-    formState: { errors, isDirty, isSubmitting },
-  } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
     resolver: yupResolver(
       object({
@@ -36,33 +33,45 @@ export function ChangePasswordScreen() {
       }),
     ),
   });
-  const closeSavedForm = useDiscardConfirmation(isDirty);
+  const closeSavedForm = useDiscardConfirmation(formState.isDirty);
 
-  const savePassword = handleSubmit(async (values) => {
-    try {
-      await changePassword(api, values);
+  const mutation = useMutation({
+    mutationFn: (input: ChangePasswordInput) => changePassword(api, input),
+    onSuccess() {
       closeSavedForm();
       showToast({ message: t('password.changed'), tone: 'success' });
-    } catch (error) {
-      const field = hasErrorCode(error, 'wrong_password') ? 'currentPassword' : 'root';
-      setError(field, { message: getErrorText(error) });
-    }
+    },
+    onError(error) {
+      services.haptics.play('error');
+      if (hasErrorCode(error, 'wrong_password'))
+        setError('currentPassword', { message: getErrorText(error) });
+    },
   });
 
-  function submitForm() {
-    if (!isSubmitting) void savePassword();
+  async function submitForm() {
+    if (!mutation.isPending) await handleSubmit((values) => mutation.mutate(values))();
   }
 
   return (
-    <FormScreen footer={<Button label={t('password.title')} isLoading={isSubmitting} onPress={submitForm} />}>
-      <PasswordField
-        control={control}
-        name="currentPassword"
-        label={t('password.current')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('newPassword')}
-      />
+    <FormScreen
+      footer={
+        <SubmitFooter
+          label={t('password.title')}
+          mutation={mutation}
+          isFieldError={hasErrorCode(mutation.error, 'wrong_password')}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <View>
+        <PasswordField
+          control={control}
+          name="currentPassword"
+          label={t('password.current')}
+          onNext={() => setFocus('newPassword')}
+        />
+        <OwnPasswordReset />
+      </View>
       <PasswordField
         control={control}
         name="newPassword"
@@ -70,14 +79,9 @@ export function ChangePasswordScreen() {
         hint={lengthRule}
         autoComplete="new-password"
         passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={() => void submitForm()}
       />
-      {errors.root?.message ? (
-        <Notice tone="danger" message={errors.root.message} />
-      ) : (
-        <Notice message={t('password.consequence')} />
-      )}
-      <ForgotPasswordButton />
+      <Notice message={t('password.consequence')} />
     </FormScreen>
   );
 }

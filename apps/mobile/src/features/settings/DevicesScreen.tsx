@@ -8,14 +8,14 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { ErrorState } from '../../ui/ErrorState';
+import { Footnote } from '../../ui/Footnote';
 import { Group } from '../../ui/Group';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { GROUP_PADDING } from '../../ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { useConfirmation } from '../../ui/use-prompt';
@@ -30,6 +30,8 @@ function DeviceRow({ device }: { device: Device }) {
   const confirm = useConfirmation();
   const showErrorToast = useErrorToast();
   const { formatInstant } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const name =
     device.deviceName ?? t(device.platform ? `devices.platforms.${device.platform}` : 'devices.unknown');
 
@@ -50,7 +52,7 @@ function DeviceRow({ device }: { device: Device }) {
     if (isConfirmed) signOut.mutate();
   }
 
-  const tile = (
+  const tile = !isNarrowScreen && !isLargeText && (
     <IconTile
       icon={device.platform === 'web' ? Monitor : Smartphone}
       tint={device.isCurrent ? 'green' : 'slate'}
@@ -62,14 +64,16 @@ function DeviceRow({ device }: { device: Device }) {
       leading={tile}
       title={name}
       subtitle={t('devices.lastActive', { time: formatInstant(device.lastActiveAt) })}
+      isLoading={signOut.isPending}
       trailing={
-        <TextButton
-          label={t('signOut.action')}
-          accessibilityLabel={t('devices.signOutLabel', { name })}
-          color="danger"
-          isDisabled={signOut.isPending}
-          onPress={() => void confirmSignOut()}
-        />
+        !signOut.isPending && (
+          <TextButton
+            label={t('signOut.action')}
+            accessibilityLabel={t('devices.signOutLabel', { name })}
+            color="danger"
+            onPress={() => void confirmSignOut()}
+          />
+        )
       }
     />
   );
@@ -101,9 +105,7 @@ export function DevicesScreen() {
           <DeviceRow key={device.id} device={device} />
         ))}
       </Group>
-      <Text variant="secondary" color="secondary" style={{ paddingHorizontal: GROUP_PADDING }}>
-        {t('devices.advice')}
-      </Text>
+      <Footnote>{t('devices.advice')}</Footnote>
     </ScrollContent>
   );
 }

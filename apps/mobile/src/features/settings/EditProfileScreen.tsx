@@ -6,30 +6,25 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormTextField } from '../../forms/FormTextField';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useTextSchemas } from '../../forms/use-text-schemas';
 import { useErrorText } from '../../i18n/use-error-text';
+import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
 import { useProfileUpdate } from '../../session/use-profile-update';
-import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
-import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toast-store';
 
 export function EditProfileScreen() {
   const { t } = useTranslation(['settings', 'general']);
   const { user } = useProfile();
   const getErrorText = useErrorText();
+  const { haptics } = useServices();
   const update = useProfileUpdate();
   const { createLineSchema } = useTextSchemas();
 
-  const {
-    control,
-    handleSubmit,
-    setError,
-    setFocus,
-    formState: { errors, isDirty, isSubmitting },
-  } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: {
       firstName: user.firstName,
       lastName: user.lastName,
@@ -43,23 +38,31 @@ export function EditProfileScreen() {
       }),
     ),
   });
-  const closeSavedForm = useDiscardConfirmation(isDirty);
+  const closeSavedForm = useDiscardConfirmation(formState.isDirty);
 
-  const saveProfile = handleSubmit(async (values) => {
-    try {
-      await update.mutateAsync(values);
-      closeSavedForm();
-      showToast({ message: t('profile.saved'), tone: 'success' });
-    } catch (error) {
-      const field = hasErrorCode(error, 'phone_number_invalid') ? 'phoneNumber' : 'root';
-      setError(field, { message: getErrorText(error) });
-    }
-  });
+  const saveProfile = handleSubmit((values) =>
+    update.mutate(values, {
+      onSuccess() {
+        closeSavedForm();
+        showToast({ message: t('profile.saved'), tone: 'success' });
+      },
+      onError(error) {
+        haptics.play('error');
+        if (hasErrorCode(error, 'phone_number_invalid'))
+          setError('phoneNumber', { message: getErrorText(error) });
+      },
+    }),
+  );
 
   return (
     <FormScreen
       footer={
-        <Button label={t('general:save')} isLoading={isSubmitting} onPress={() => void saveProfile()} />
+        <SubmitFooter
+          label={t('general:save')}
+          mutation={update}
+          isFieldError={hasErrorCode(update.error, 'phone_number_invalid')}
+          onSubmit={saveProfile}
+        />
       }
     >
       <FormTextField
@@ -67,18 +70,18 @@ export function EditProfileScreen() {
         name="firstName"
         label={t('profile.firstName')}
         autoComplete="given-name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('lastName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onNext={() => setFocus('lastName')}
       />
       <FormTextField
         control={control}
         name="lastName"
         label={t('profile.lastName')}
         autoComplete="family-name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phoneNumber')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onNext={() => setFocus('phoneNumber')}
       />
       <FormTextField
         control={control}
@@ -87,8 +90,8 @@ export function EditProfileScreen() {
         hint={t('profile.phoneHint')}
         autoComplete="tel"
         inputMode="tel"
+        returnKeyType="done"
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
     </FormScreen>
   );
 }

@@ -13,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { ForwardingAddressSection } from '../inbox/ForwardingAddressSection';
 import { AppLockSwitch } from './AppLockSwitch';
 import { LanguageRow } from './LanguageRow';
@@ -21,16 +22,17 @@ import { SignOutRow } from './SignOutRow';
 function ProfileHeader() {
   const { t } = useTranslation('settings');
   const { user, company } = useProfile();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.header}>
-      <Avatar name={user.fullName} size={64} isCurrentUser />
+      {!isLargeText && <Avatar name={user.fullName} size={64} isCurrentUser />}
       <View style={styles.identity}>
         <Text variant="subtitle">{user.fullName}</Text>
         <Text variant="secondary" color="secondary" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <Text variant="secondary" color="secondary">
-          {`${t(`roles.${user.role}`)} · ${company.name}`}
+          {user.role === 'admin' ? t('adminOf', { company: company.name }) : company.name}
         </Text>
       </View>
     </View>

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fake-services';
-import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { chooseOption, enterText, pressButton, renderApp, setSwitch } from '../../../test/render-app';
 import { signInUser, submitCredentials } from '../../../test/sign-in-user';
 import { server } from '../../../test/test-server';
 
@@ -19,10 +19,6 @@ async function openSettings(services?) {
   const fixture = await renderHome(services);
   await pressButton('Settings');
   return fixture;
-}
-
-async function setSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 }
 
 async function signOut() {
@@ -78,7 +74,7 @@ describe('profile', () => {
 describe('language', () => {
   async function chooseGerman() {
     await pressButton(/^Language/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+    await chooseOption('Deutsch');
     await screen.findByText('Sicherheit');
   }
 

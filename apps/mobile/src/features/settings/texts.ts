@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const settingsTexts = defineTexts({
   en: {
     title: 'Settings',
-    roles: { admin: 'Admin', cardholder: 'Cardholder' },
+    adminOf: 'Admin · {{company}}',
     language: 'Language',
     deviceLanguage: 'Same as phone',
     security: 'Security',
@@ -49,7 +49,7 @@ export const settingsTexts = defineTexts({
   },
   de: {
     title: 'Einstellungen',
-    roles: { admin: 'Admin', cardholder: 'Teammitglied' },
+    adminOf: 'Admin · {{company}}',
     language: 'Sprache',
     deviceLanguage: 'Wie auf dem Handy',
     security: 'Sicherheit',

@@ -14,6 +14,8 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { FormHeading } from './FormHeading';
 import { ResendCodeButton } from './ResendCodeButton';
 import type { SignInScreenProps } from './SignInNavigator';
 import { useSignInErrorText } from './use-sign-in-error-text';
@@ -54,6 +56,7 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
       verification.reset();
       setCode('');
     },
+    onError: () => haptics.play('error'),
   });
 
   function changeCode(digits: string) {
@@ -64,20 +67,16 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
     if (digits.length === SIGN_IN_CODE_LENGTH) verification.mutate(digits);
   }
 
+  useAnnouncement(resend.isSuccess ? t('code.resent') : null);
+
   const isRejected = isCodeRejected(verification.error);
   return (
     <FormScreen>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {t('code.title')}
+      <FormHeading title={t('code.title')} message={t('code.sentTo')}>
+        <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
+          {credentials.email}
         </Text>
-        <View accessible>
-          <Text color="secondary">{t('code.sentTo')}</Text>
-          <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
-            {credentials.email}
-          </Text>
-        </View>
-      </View>
+      </FormHeading>
       <DigitInput
         autoFocus
         autoComplete="one-time-code"
@@ -111,6 +110,5 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 8, marginTop: 8, marginBottom: 16 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -1,17 +1,15 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
+import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../ui/TextButton';
 
-export function ForgotPasswordButton() {
+export function ForgotPasswordButton(props: Omit<ComponentProps<typeof TextButton>, 'label'>) {
   const { t } = useTranslation('signIn');
-  const { links, configuration } = useServices();
   return (
-    <View style={{ alignSelf: 'flex-start' }}>
-      <TextButton
-        label={t('forgotPassword')}
-        onPress={() => links.openUrl(`${configuration.webUrl}/reset-password`)}
-      />
+    <View style={styles.button}>
+      <TextButton label={t('forgotPassword')} {...props} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });

@@ -2,14 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { object, string } from 'yup';
 import { useErrorText } from '../../i18n/use-error-text';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
-import { Text } from '../../ui/Text';
-import { ForgotPasswordButton } from './ForgotPasswordButton';
+import { FormHeading } from './FormHeading';
+import { OwnPasswordReset } from './OwnPasswordReset';
 import { PasswordField } from './PasswordField';
 
 interface PasswordConfirmationFormProps {
@@ -17,7 +17,8 @@ interface PasswordConfirmationFormProps {
   message: string;
   submitLabel: string;
   secondaryAction?: ReactNode;
-  hasTopInset?: boolean;
+  /** Replaces the navigation header on a screen outside the navigator. */
+  header?: ReactNode;
   /** A rejection is shown beside the field. */
   onSubmit: (password: string) => Promise<void>;
 }
@@ -28,7 +29,7 @@ export function PasswordConfirmationForm({
   message,
   submitLabel,
   secondaryAction,
-  hasTopInset,
+  header,
   onSubmit,
 }: PasswordConfirmationFormProps) {
   const { t } = useTranslation('signIn');
@@ -55,7 +56,7 @@ export function PasswordConfirmationForm({
 
   return (
     <FormScreen
-      hasTopInset={hasTopInset}
+      hasTopInset={header !== undefined}
       footer={
         <>
           <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
@@ -63,12 +64,8 @@ export function PasswordConfirmationForm({
         </>
       }
     >
-      <View style={[styles.heading, hasTopInset && styles.headingWithoutHeader]}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="secondary">{message}</Text>
-      </View>
+      {header}
+      <FormHeading title={title} message={message} />
       <View>
         <PasswordField
           autoFocus
@@ -77,13 +74,8 @@ export function PasswordConfirmationForm({
           label={t('password')}
           onSubmitEditing={submitForm}
         />
-        <ForgotPasswordButton />
+        <OwnPasswordReset />
       </View>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: 8, marginVertical: 8 },
-  headingWithoutHeader: { marginTop: 52 },
-});

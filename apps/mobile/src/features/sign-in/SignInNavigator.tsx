@@ -6,12 +6,14 @@ import { createQueryClient } from '../../cache/query-client';
 import { useScreenOptions } from '../../navigation/screen-options';
 import { ThemedNavigationContainer } from '../../navigation/ThemedNavigationContainer';
 import { CodeScreen } from './CodeScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 
 // The navigation state is never persisted, so `credentials` stays in memory. A new code needs them.
 type SignInParamList = {
   SignIn: undefined;
   Code: { credentials: LoginInput; challengeId: string };
+  ResetPassword: { email: string };
 };
 
 export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackScreenProps<
@@ -31,6 +33,7 @@ export function SignInNavigator() {
         <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />
           <Stack.Screen name="Code" component={CodeScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Navigator>
       </ThemedNavigationContainer>
     </QueryClientProvider>

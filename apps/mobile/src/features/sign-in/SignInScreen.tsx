@@ -5,16 +5,16 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../app/runtime';
-import { FormTextField } from '../../forms/FormTextField';
-import { Button } from '../../ui/Button';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { EmailField, useEmailSchema } from './EmailField';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
+import { FormHeading } from './FormHeading';
 import { PasswordField } from './PasswordField';
 import { SignInArtwork } from './SignInArtwork';
 import type { SignInScreenProps } from './SignInNavigator';
@@ -30,11 +30,11 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
   const getErrorText = useSignInErrorText();
 
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { email: preferencesStore.getState().lastEmail, password: '' },
     resolver: yupResolver(
       object({
-        email: string().trim().required(t('emailInvalid')).email(t('emailInvalid')),
+        email: useEmailSchema(),
         password: string().required(t('passwordMissing')),
       }),
     ),
@@ -58,50 +58,38 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
     'invalid_credentials',
   );
 
-  function submitForm() {
-    if (!login.isPending) void handleSubmit((credentials) => login.mutate(credentials))();
+  async function submitForm() {
+    if (!login.isPending) await handleSubmit((credentials) => login.mutate(credentials))();
   }
 
   return (
     <FormScreen
       hasTopInset
       footer={
-        <View style={styles.footer}>
-          {login.isError && !isFieldError && <Notice tone="danger" message={getErrorText(login.error)} />}
-          <Button label={t('continue', { ns: 'general' })} isLoading={login.isPending} onPress={submitForm} />
-        </View>
+        <SubmitFooter
+          label={t('continue', { ns: 'general' })}
+          mutation={login}
+          errorText={getErrorText(login.error)}
+          isFieldError={isFieldError}
+          onSubmit={submitForm}
+        />
       }
     >
       {hasArtwork && <SignInArtwork />}
-      <View style={[styles.heading, !hasArtwork && styles.topHeading]}>
-        <Text role="heading" variant="title">
-          {t('title')}
-        </Text>
-        <Text color="secondary">{t('subtitle')}</Text>
-      </View>
-      {hasSessionExpired && <Notice message={t('sessionExpired')} />}
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('email')}
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        inputMode="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <FormHeading title={t('title')} message={t('subtitle')} />
+      {hasSessionExpired && login.isIdle && <Notice message={t('sessionExpired')} />}
+      <EmailField control={control} name="email" onNext={() => setFocus('password')} />
       <View>
-        <PasswordField control={control} name="password" label={t('password')} onSubmitEditing={submitForm} />
-        <ForgotPasswordButton />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('password')}
+          onSubmitEditing={() => void submitForm()}
+        />
+        <ForgotPasswordButton
+          onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+        />
       </View>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: 6, marginBottom: 8 },
-  topHeading: { marginTop: 24 },
-  footer: { gap: 12 },
-});

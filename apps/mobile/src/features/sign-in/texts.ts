@@ -13,6 +13,15 @@ export const signInTexts = defineTexts({
     forgotPassword: 'Forgot password?',
     unreachable: "Can't reach sign-in, try again",
     sessionExpired: 'Your session has ended. Sign in again.',
+    reset: {
+      title: 'Reset your password',
+      message: 'We’ll email you a link to choose a new one.',
+      submit: 'Send link',
+      sent: 'We sent a link to {{email}}. It works for one hour.',
+      sentIfKnown: 'If {{email}} has an account, a link is on its way. It works for one hour.',
+      back: 'Back to sign-in',
+      repeat: 'Didn’t get it?',
+    },
     code: {
       title: 'Check your email',
       sentTo: 'We sent a six-digit code to',
@@ -35,6 +44,15 @@ export const signInTexts = defineTexts({
     forgotPassword: 'Passwort vergessen?',
     unreachable: 'Anmeldung nicht erreichbar, versuche es erneut',
     sessionExpired: 'Deine Sitzung ist beendet. Melde dich erneut an.',
+    reset: {
+      title: 'Neues Passwort',
+      message: 'Wir senden dir einen Link, mit dem du ein neues Passwort wählst.',
+      submit: 'Link senden',
+      sent: 'Ein Link an {{email}} ist unterwegs. Er gilt eine Stunde.',
+      sentIfKnown: 'Falls es für {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt eine Stunde.',
+      back: 'Zur Anmeldung',
+      repeat: 'Nichts erhalten?',
+    },
     code: {
       title: 'Sieh in dein Postfach',
       sentTo: 'Dein sechsstelliger Code ging an',

@@ -1,3 +1,4 @@
+import { RADII } from '@corporate-card/core/design-tokens';
 import type { Card } from '@corporate-card/core/schemas/cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ function WalletOffer({ card, walletName, onAdded, onEditProfile }: WalletOfferPr
   if (isFetching) {
     return (
       <Skeleton>
-        <SkeletonBlock height={BUTTON_HEIGHT} />
+        <SkeletonBlock height={BUTTON_HEIGHT} borderRadius={RADII.pill} />
       </Skeleton>
     );
   }
