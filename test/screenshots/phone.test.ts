@@ -5,12 +5,17 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { writeContactSheets } from './contact-sheet.ts';
 import * as accountTours from './phone/account-tours.ts';
 import * as adminTours from './phone/admin-tours.ts';
+import * as cardAdminTours from './phone/card-admin-tours.ts';
 import * as cardTours from './phone/card-tours.ts';
 import * as failureTours from './phone/failure-tours.ts';
 import * as inboxTours from './phone/inbox-tours.ts';
+import * as perkTours from './phone/perk-tours.ts';
 import { usePhonePreview } from './phone/phone-preview.ts';
 import * as receiptTours from './phone/receipt-tours.ts';
+import * as requestTours from './phone/request-tours.ts';
+import * as settingsTours from './phone/settings-tours.ts';
 import * as spendingTours from './phone/spending-tours.ts';
+import * as walletTours from './phone/wallet-tours.ts';
 
 const SOURCE_PATTERN = path.join(import.meta.dirname, '../../apps/mobile/src/**/*.tsx');
 const COLUMN_COUNT = 5;
@@ -27,6 +32,11 @@ const TOURS = [
   cardTours,
   receiptTours,
   adminTours,
+  cardAdminTours,
+  requestTours,
+  settingsTours,
+  perkTours,
+  walletTours,
   failureTours,
 ].flatMap(Object.values);
 

@@ -1,77 +1,123 @@
-import { createFixtureSession } from '@corporate-card/dev/fixtures';
 import { createTestCompany } from '../../support/fixtures.ts';
-import { readSignInCode } from '../../support/sign-in.ts';
+
+const MINUTE_MS = 60_000;
+
+async function submitCredentials(phone, { email, password }) {
+  await phone.fill('signIn:email', email);
+  await phone.fill('signIn:password', password);
+  await phone.press('general:continue');
+}
+
+async function advanceClock(phone, durationMs) {
+  await phone.page.clock.setSystemTime((await phone.page.evaluate('Date.now()')) + durationMs);
+}
 
 export async function tourSignIn({ server, startApp }) {
-  const { holder } = await createTestCompany(server);
-  const phone = await startApp();
+  const { holder, admin } = await createTestCompany(server);
+  let phone = await startApp();
   await phone.waitForText('signIn:subtitle');
   await phone.captureScreen('SignIn');
   await phone.press('general:continue');
   await phone.captureScreen('SignIn', 'field errors');
-  await phone.fill('signIn:email', holder.email);
-  await phone.fill('signIn:password', 'wrong password');
-  await phone.captureWithKeyboard('SignIn');
-  await phone.press('general:continue');
+  await submitCredentials(phone, { ...holder, email: `unknown.${holder.email}` });
+  await phone.captureScreen('SignIn', 'unknown email');
+  await submitCredentials(phone, { ...holder, password: 'wrong password' });
   await phone.captureScreen('SignIn', 'wrong password');
   await phone.fill('signIn:password', holder.password);
+  await phone.captureWithKeyboard('SignIn');
+  await phone.setOffline(true);
   await phone.press('general:continue');
+  await phone.waitForText('signIn:unreachable');
+  await phone.captureScreen('SignIn', 'offline');
+  await phone.setOffline(false);
+  await phone.stallRequests(/\/auth\/login$/);
+  await phone.press('general:continue');
+  await phone.captureScreen('SignIn', 'submitting');
+
+  phone = await startApp(holder);
+  await phone.waitUntilIdle();
+  await admin.patch(`/employees/${holder.id}`, { status: 'disabled' });
+  await phone.waitForText('signIn:sessionExpired');
+  await phone.captureScreen('SignIn', 'session ended');
+  await submitCredentials(phone, holder);
+  await phone.captureScreen('SignIn', 'account disabled');
+}
+
+export async function tourSignInCode({ server, devConsole, startApp }) {
+  const { holder } = await createTestCompany(server);
+  const phone = await startApp();
+  await submitCredentials(phone, holder);
   await phone.fill('signIn:code.label', '407');
   await phone.captureScreen('Code');
+  await phone.captureWithKeyboard('Code');
   await phone.fill('signIn:code.label', '000000');
   await phone.captureScreen('Code', 'wrong code');
-  await phone.fill('signIn:code.label', readSignInCode(server, holder.email));
+  await advanceClock(phone, MINUTE_MS);
+  await phone.press('signIn:code.resend');
+  await phone.captureScreen('Code', 'sent again');
+  const code = await devConsole.readSignInCode(holder);
+  await phone.setOffline(true);
+  await phone.fill('signIn:code.label', code);
+  await phone.waitForText('signIn:unreachable');
+  await phone.captureScreen('Code', 'offline');
+  await phone.setOffline(false);
+  await phone.stallRequests(/\/auth\/verify$/);
+  await phone.press('general:retry');
+  await phone.captureScreen('Code', 'submitting');
+}
+
+export async function tourPasswordReset({ server, startApp }) {
+  const { holder } = await createTestCompany(server);
+  const phone = await startApp();
+  await phone.press('signIn:forgotPassword');
+  await phone.press('signIn:reset.submit');
+  await phone.captureScreen('ResetPassword', 'field error');
+  await phone.fill('signIn:email', holder.email);
+  await phone.captureWithKeyboard('ResetPassword');
+  await phone.captureSubmitStates('ResetPassword', /\/password-resets$/, () =>
+    phone.press('signIn:reset.submit'),
+  );
+  await phone.press('signIn:reset.submit');
+  await phone.captureScreen('ResetPassword', 'sent');
+}
+
+export async function tourAppLock({ server, devConsole, startApp }) {
+  const { holder } = await createTestCompany(server);
+  const phone = await startApp();
+  const addPromptResult = (result) =>
+    phone.page.evaluate(`services.biometrics.nextResults.push('${result}')`);
+  await submitCredentials(phone, holder);
+  await phone.waitForText('signIn:code.title');
+  await phone.fill('signIn:code.label', await devConsole.readSignInCode(holder));
   await phone.waitForText('appLock:optIn.message');
   await phone.captureScreen('BiometricOptIn');
+  await addPromptResult('failure');
+  await phone.press('appLock:optIn.enable');
+  await phone.captureScreen('BiometricOptIn', 'not recognised');
   await phone.press('appLock:optIn.enable');
   await phone.waitForText('general:tabs.home');
 
-  await phone.page.evaluate(() => {
-    const { appLifecycle, biometrics } = globalThis.services;
-    biometrics.nextResults.push('failure');
-    appLifecycle.setState('background');
-  });
+  await phone.page.evaluate('services.appLifecycle.setState("background")');
   await phone.captureScreen('AppSwitcher');
-  await phone.page.clock.setSystemTime(Date.now() + 10 * 60_000);
+  await advanceClock(phone, 10 * MINUTE_MS);
+  await addPromptResult('cancelled');
   await phone.page.evaluate('services.appLifecycle.setState("active")');
+  await phone.captureScreen('AppLock');
+  await addPromptResult('failure');
+  await phone.press('appLock:lock.unlock');
   await phone.captureScreen('AppLock', 'not recognised');
   await phone.press('appLock:usePassword');
-  await phone.captureScreen('AppLock', 'password');
-}
-
-export async function tourSettings({ server, startApp }) {
-  const { holder } = await createTestCompany(server);
-  await createFixtureSession(server, holder.id);
-  const phone = await startApp(holder);
-  await phone.waitUntilIdle();
-  await phone.page.evaluate('services.push.permission = "denied"');
-  await phone.page.evaluate('services.appLifecycle.setState("background")');
-  await phone.page.evaluate('services.appLifecycle.setState("active")');
-  await phone.press(/settings|Einstellungen/i);
-  await phone.captureScreen('Settings');
-  await phone.press('settings:language');
-  await phone.captureScreen('Prompt', 'language');
-  await phone.dismissSheet();
-  await phone.press('settings:profile.title');
-  await phone.captureScreen('EditProfile');
-  await phone.fill('settings:profile.firstName', '');
-  await phone.fill('settings:profile.phoneNumber', '0151');
-  await phone.press('general:save');
-  await phone.captureScreen('EditProfile', 'field errors');
-  await phone.close();
-  await phone.captureScreen('Prompt', 'discard');
-  await phone.press('forms:discard.confirm');
-  await phone.press('push:title');
-  await phone.captureScreen('NotificationSettings', 'permission denied');
-  await phone.goBack();
-  await phone.press('settings:password.title');
-  await phone.captureScreen('ChangePassword');
-  await phone.close();
-  await phone.press('settings:devices.title');
-  await phone.captureScreen('Devices');
-  await phone.goBack();
-  await phone.scrollContent();
-  await phone.captureScreen('Settings', 'end');
-  await phone.press('settings:signOut.action');
-  await phone.captureScreen('Prompt', 'sign out');
+  await phone.captureWithKeyboard('AppLock');
+  await phone.fill('signIn:password', 'wrong password');
+  await phone.press('appLock:lock.unlock');
+  await phone.captureScreen('AppLock', 'wrong password');
+  await phone.press('signIn:forgotPassword');
+  await phone.captureScreen('AppLock', 'reset link sent');
+  await phone.setOffline(true);
+  await phone.press('appLock:lock.unlock');
+  await phone.captureScreen('AppLock', 'offline');
+  await phone.setOffline(false);
+  await phone.stallRequests(/\/password\/verify$/);
+  await phone.press('appLock:lock.unlock');
+  await phone.captureScreen('AppLock', 'submitting');
 }
