@@ -81,7 +81,52 @@ describe('listing', () => {
   });
 });
 
+describe('suggestions', () => {
+  async function createPurchaseOn(date, payment = {}) {
+    const receiptTime = server.clock.now();
+    server.clock.set(`${date}T12:00:00Z`);
+    const purchase = await createPurchase(company, payment);
+    server.clock.set(receiptTime);
+    return purchase;
+  }
+
+  test('belong to each receipt of a page', async () => {
+    const smallPurchase = await createPurchaseOn('2026-03-01', { amountMinor: 10_00 });
+    const largePurchase = await createPurchaseOn('2026-03-01', { amountMinor: 90_00 });
+    await processReceipt(company, await createReceiptPdf({ totalMinor: 10_00 }));
+    await processReceipt(company, await createReceiptPdf({ totalMinor: 90_00 }));
+
+    const { body } = await company.holder.get('/inbox');
+
+    expect(body.items).toMatchObject([
+      { suggestions: [{ transaction: { id: largePurchase.id } }] },
+      { suggestions: [{ transaction: { id: smallPurchase.id } }] },
+    ]);
+  });
+
+  test.each([
+    ['2026-01-26', 1],
+    ['2026-01-20', 0],
+  ])('for 12 March and an equal payment on %s have the length %i', async (date, suggestionCount) => {
+    await createPurchaseOn(date);
+
+    const item = await processReceipt(company);
+
+    expect(item.suggestions).toHaveLength(suggestionCount);
+  });
+});
+
 describe('duplicates', () => {
+  test('marks only the copy among the receipts of a page', async () => {
+    await processReceipt(company);
+    await processReceipt(company);
+    await processReceipt(company, await createReceiptPdf({ totalMinor: 10_00 }));
+
+    const { body } = await company.holder.get('/inbox');
+
+    expect(body.items.map(({ state }) => state)).toEqual(['unmatched', 'duplicate', 'unmatched']);
+  });
+
   test('recognizes the same file as an attached receipt', async () => {
     const purchase = await createPurchase(company);
     const original = await processReceipt(company);

@@ -61,13 +61,13 @@ function selectCandidates(database: Database, receipts: ReceiptWithExtraction[])
     .select('occurredAt')
     .where('holderId', '=', sql.ref<string>('searches.ownerId'))
     .where(IS_CHARGED)
-    .where(({ or }) =>
-      or([
+    .where((row) =>
+      row.or([
         occursNear('receiptMidnight', SEARCH_DAY_DISTANCE),
         occursNear('uploadMidnight', SEARCH_DAY_DISTANCE),
       ]),
     )
-    .where(({ or }) => or([HAS_STATED_AMOUNT, occursNear('receiptMidnight', MAX_INVOICE_DAY_DISTANCE)]))
+    .where((row) => row.or([HAS_STATED_AMOUNT, occursNear('receiptMidnight', MAX_INVOICE_DAY_DISTANCE)]))
     .orderBy(HAS_STATED_AMOUNT, 'desc')
     .orderBy(sql`abs(spend_date - searches.date)`)
     .orderBy('occurredAt', 'desc')
