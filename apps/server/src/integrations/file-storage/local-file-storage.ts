@@ -22,6 +22,10 @@ async function writeAndSyncFile(
   await handle.sync();
 }
 
+function getTemporaryName(filePath: string, writeId: string): string {
+  return `.${path.basename(filePath)}.${writeId}.tmp`;
+}
+
 export function createLocalFileStorage(storageDirectory: string): FileStorage {
   const rootDirectory = path.resolve(storageDirectory);
 
@@ -50,7 +54,7 @@ export function createLocalFileStorage(storageDirectory: string): FileStorage {
   return {
     async writeFile(storagePath, content) {
       const filePath = resolvePath(storagePath);
-      const temporaryPath = path.join(path.dirname(filePath), `.${randomUUID()}.tmp`);
+      const temporaryPath = path.join(path.dirname(filePath), getTemporaryName(filePath, randomUUID()));
       await fs.mkdir(path.dirname(filePath), { recursive: true, mode: DIRECTORY_MODE });
       try {
         await writeAndSyncFile(temporaryPath, content);
@@ -73,7 +77,13 @@ export function createLocalFileStorage(storageDirectory: string): FileStorage {
     },
 
     async deleteFile(storagePath) {
-      await fs.rm(resolvePath(storagePath), { force: true });
+      const filePath = resolvePath(storagePath);
+      const directory = path.dirname(filePath);
+      // A crash during writeFile leaves its temporary file.
+      for await (const name of fs.glob(getTemporaryName(filePath, '*'), { cwd: directory })) {
+        await fs.rm(path.join(directory, name), { force: true });
+      }
+      await fs.rm(filePath, { force: true });
     },
   };
 }
