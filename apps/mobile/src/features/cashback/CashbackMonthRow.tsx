@@ -5,13 +5,24 @@ import { Amount } from '../../ui/Amount';
 import { Row } from '../../ui/Row';
 import { useIsNarrowScreen } from '../../ui/theme';
 
-export function CashbackMonthRow({ entry, currency }: { entry: CashbackMonth; currency: string }) {
+interface CashbackMonthRowProps {
+  entry: CashbackMonth;
+  currentMonth: string;
+  currency: string;
+}
+
+function getStatusKey({ month, status, amountMinor }: CashbackMonth, currentMonth: string) {
+  if (status === 'credited') return amountMinor < 0 ? 'debited' : 'credited';
+  return month === currentMonth ? 'accruing' : 'scheduled';
+}
+
+export function CashbackMonthRow({ entry, currentMonth, currency }: CashbackMonthRowProps) {
   const { t } = useTranslation('cashback');
   const { formatDate, formatAmount } = useFormatters();
   const dateStyle = useIsNarrowScreen() ? 'dayMonthShort' : 'dayMonth';
-  const { amountMinor, status } = entry;
+  const { amountMinor } = entry;
   const title = formatDate(entry.month, 'monthYear');
-  const statusKey = status === 'credited' && amountMinor < 0 ? 'debited' : status;
+  const statusKey = getStatusKey(entry, currentMonth);
   const subtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, dateStyle) });
 
   return (

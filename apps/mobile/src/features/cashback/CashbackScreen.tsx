@@ -43,7 +43,12 @@ function CashbackSections({ cashback }: { cashback: Cashback }) {
       <SectionHeader title={t('byMonth')} />
       <Group>
         {months.map((entry) => (
-          <CashbackMonthRow key={entry.month} entry={entry} currency={currency} />
+          <CashbackMonthRow
+            key={entry.month}
+            entry={entry}
+            currentMonth={cashback.currentMonth}
+            currency={currency}
+          />
         ))}
       </Group>
     </>

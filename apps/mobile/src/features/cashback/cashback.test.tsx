@@ -40,6 +40,18 @@ test('acceptance check 9: the month total shows 2.00 cashback on 200.00 until th
   expect(await screen.findByLabelText(/so far: €0.00\./)).toBeVisible();
 });
 
+test('gives the credit date of a month that has ended and is not credited yet', async () => {
+  await server.setClock('2026-03-20T12:00:00Z');
+  const { company, card } = await createCompanyWithCard();
+  await server.settlePurchase(company, card, { amountMinor: 500_00 });
+  await server.setClock('2026-04-02T12:00:00Z');
+  await renderApp({ user: company.holder });
+
+  await openTab('Cashback');
+
+  expect(await screen.findByLabelText('March 2026, €5.00, Scheduled for 5 April')).toBeVisible();
+});
+
 test('lists a month as credited after the 5th of the next', async () => {
   await server.setClock('2026-03-20T12:00:00Z');
   const { company, card } = await createCompanyWithCard();

@@ -7,7 +7,12 @@ export const cashbackTexts = defineTexts({
     creditNotice: { company: 'Credited on {{date}}', own: 'Credited to your company on {{date}}' },
     lifetime: { company: 'Earned in total', own: 'Earned by your cards' },
     byMonth: 'By month',
-    statuses: { accruing: 'Accruing', credited: 'Credited {{date}}', debited: 'Debited {{date}}' },
+    statuses: {
+      accruing: 'Accruing',
+      scheduled: 'Scheduled for {{date}}',
+      credited: 'Credited {{date}}',
+      debited: 'Debited {{date}}',
+    },
     empty: { title: 'No cashback yet', message: 'Each settled payment earns cashback.' },
   },
   de: {
@@ -18,6 +23,7 @@ export const cashbackTexts = defineTexts({
     byMonth: 'Nach Monat',
     statuses: {
       accruing: 'Wird gesammelt',
+      scheduled: 'Folgt am {{date}}',
       credited: 'Gutschrift am {{date}}',
       debited: 'Belastung am {{date}}',
     },
