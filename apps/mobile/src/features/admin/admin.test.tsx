@@ -128,6 +128,18 @@ describe('the Admin tab', () => {
 
     expect(await screen.findByText('1 person reminded')).toBeOnTheScreen();
   });
+
+  test('"Remind all" says what to do about the receipts of a disabled employee', async () => {
+    const { company, card } = await createCompanyWithCard();
+    await server.settlePurchase(company, card);
+    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { status: 'disabled' });
+    await renderAdminTab(company);
+
+    await pressButton('1 Receipt missing');
+    await pressButton('Remind all');
+
+    expect(await screen.findByText(/Add their receipts yourself/)).toBeOnTheScreen();
+  });
 });
 
 describe('Employee detail', () => {
@@ -155,6 +167,16 @@ describe('Employee detail', () => {
     await pressButton('Enable');
     await screen.findByText('Employee enabled');
     expect(await server.authorizePayment(card)).toMatchObject({ approved: true });
+  });
+
+  test('disabling warns of the receipts that the employee can no longer add', async () => {
+    const { company, card } = await createCompanyWithCard();
+    await server.settlePurchase(company, card);
+    await renderEmployeeDetail(company);
+
+    await pressButton('Disable employee');
+
+    expect(await screen.findByText(/1 receipt is still missing/)).toBeOnTheScreen();
   });
 
   test('an employee can be made an admin', async () => {

@@ -118,3 +118,27 @@ test('the history shows a change with its old value, new value and actor', async
     await screen.findByLabelText(/^Card changed, Monthly limit: €1,000 → €2,500, Mara Albers/),
   ).toBeOnTheScreen();
 });
+
+describe("a disabled employee's card", () => {
+  async function renderDisabledHolderCard({ isTerminated = false } = {}) {
+    const { company, card } = await createCompanyWithCard();
+    const { admin, holder } = company;
+    if (isTerminated) await server.callApi(admin, 'POST', `/cards/${card.id}/terminate`, { reason: 'admin' });
+    await server.callApi(admin, 'PATCH', `/employees/${holder.id}`, { status: 'disabled' });
+    await renderEmployeeDetail(company);
+    await pressButton(/^Virtual card, /);
+  }
+
+  test('an active card says that its payments are declined', async () => {
+    await renderDisabledHolderCard();
+
+    expect(await screen.findByText(/because the account of Lena Brandt is disabled/)).toBeOnTheScreen();
+  });
+
+  test('a terminated card offers no replacement', async () => {
+    await renderDisabledHolderCard({ isTerminated: true });
+
+    await screen.findByText('Terminated by an admin');
+    expect(screen.queryByRole('button', { name: 'Order a replacement' })).toBeNull();
+  });
+});

@@ -2,6 +2,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const cardAdminTexts = defineTexts({
   en: {
+    holderDisabled: 'Payments are declined because the account of {{name}} is disabled.',
     limit: {
       title: 'Edit limit',
       duration: 'Applies to',
@@ -81,6 +82,7 @@ export const cardAdminTexts = defineTexts({
     },
   },
   de: {
+    holderDisabled: 'Zahlungen werden abgelehnt, weil das Konto von {{name}} deaktiviert ist.',
     limit: {
       title: 'Limit ändern',
       duration: 'Gilt für',

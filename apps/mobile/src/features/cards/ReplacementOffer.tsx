@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../session/use-profile';
 import { Button } from '../../ui/Button';
+import { useIsHolderDisabled } from '../card-admin/use-is-holder-disabled';
 import { useCardActionBlock } from './use-card-action';
 
 /** For a terminated card: the link to its replacement, or the offer to order one. */
@@ -11,6 +12,7 @@ export function ReplacementOffer({ card }: { card: Card }) {
   const navigation = useNavigation();
   const { user } = useProfile();
   const disabledReason = useCardActionBlock();
+  const isHolderDisabled = useIsHolderDisabled(card);
   const { replacementCardId } = card;
 
   if (replacementCardId) {
@@ -21,7 +23,7 @@ export function ReplacementOffer({ card }: { card: Card }) {
       />
     );
   }
-  if (card.isAdminTermination && user.role !== 'admin') return null;
+  if (isHolderDisabled || (card.isAdminTermination && user.role !== 'admin')) return null;
   return (
     <Button
       label={t('replacement.title')}

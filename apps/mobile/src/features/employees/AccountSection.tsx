@@ -61,10 +61,16 @@ function StatusRow({ employee }: { employee: Employee }) {
     t(`${action}.done`),
   );
 
+  function getConfirmationMessage(): string {
+    const message = t(`${action}.message`);
+    const count = employee.missingReceiptCount;
+    return isActive && count > 0 ? `${message}\n\n${t('disable.missingReceipts', { count })}` : message;
+  }
+
   async function toggleStatus() {
     const isConfirmed = await confirm({
       title: t(`${action}.title`, { name: employee.displayName }),
-      message: t(`${action}.message`),
+      message: getConfirmationMessage(),
       confirmLabel: t(`${action}.confirm`),
       isDestructive: isActive,
     });

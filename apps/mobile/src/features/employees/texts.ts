@@ -34,6 +34,8 @@ export const employeesTexts = defineTexts({
       title: 'Disable {{name}}?',
       message:
         'They’ll be signed out everywhere, and their cards stop working at once. Their transactions and receipts stay. You can undo this.',
+      missingReceipts_one: '1 receipt is still missing, which they can then no longer add.',
+      missingReceipts_other: '{{count}} receipts are still missing, which they can then no longer add.',
       confirm: 'Disable',
       done: 'Employee disabled',
       notice: 'Signed out everywhere. Payments with these cards are declined.',
@@ -115,6 +117,8 @@ export const employeesTexts = defineTexts({
       title: '{{name}} deaktivieren?',
       message:
         'Die Person wird überall abgemeldet und ihre Karten werden sofort abgelehnt. Umsätze und Belege bleiben erhalten. Du kannst das rückgängig machen.',
+      missingReceipts_one: 'Es fehlt noch 1 Beleg, den sie dann nicht mehr nachreichen kann.',
+      missingReceipts_other: 'Es fehlen noch {{count}} Belege, die sie dann nicht mehr nachreichen kann.',
       confirm: 'Deaktivieren',
       done: 'Konto deaktiviert',
       notice: 'Überall abgemeldet. Zahlungen mit diesen Karten werden abgelehnt.',

@@ -21,13 +21,14 @@ export function useEmployeeList(filter: Pick<ListEmployeesQuery, 'search' | 'sta
 }
 
 /** Starts from the employee's row in a loaded list. */
-export function useEmployee(employeeId: string) {
+export function useEmployee(employeeId: string, { isEnabled = true } = {}) {
   const { api, queryClient } = useSession();
   return useQuery({
     queryKey: [...EMPLOYEES_QUERY_KEY, 'detail', employeeId],
     queryFn: () => getEmployee(api, employeeId),
     initialData: () => findListedItem<Employee>(queryClient, LIST_QUERY_KEY, employeeId),
     initialDataUpdatedAt: 0,
+    enabled: isEnabled,
     meta: { persist: false },
   });
 }
