@@ -28,6 +28,19 @@ async function saveSetup(page) {
   await waitForText(page, 'All changes are saved.');
 }
 
+test('a link opens the page at its top after an earlier visit scrolled down', async () => {
+  const { admin } = await createAccountingCompany(server);
+  const page = await openPage('/accounting-setup', { user: admin });
+  await page.getByLabel('Other', { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByRole('link', { name: 'Team' }).click();
+  await waitForHeading(page, 'Team');
+
+  await page.getByRole('link', { name: 'Accounting' }).click();
+
+  await page.getByLabel('Other', { exact: true }).waitFor();
+  expect(await page.evaluate(() => globalThis.scrollY)).toBe(0);
+});
+
 describe('DATEV', () => {
   test('choosing SKR04 fills in its accounts, which the admin can change', async () => {
     const company = await createAccountingCompany(server);
@@ -107,6 +120,15 @@ describe('Xero', () => {
     await clickButton(page, 'Connect Xero');
 
     await waitForText(page, 'Connected to Demo Company');
+  });
+
+  test('asks for another bank account when the organisation lacks the saved one', async () => {
+    const { admin, organisation } = await createXeroCompany(server);
+    organisation.accounts[0].AccountID = crypto.randomUUID();
+
+    const page = await openPage('/accounting-setup', { user: admin });
+
+    await waitForText(page, 'The saved bank account isn’t in this organisation.');
   });
 
   test('disconnects after a confirmation', async () => {

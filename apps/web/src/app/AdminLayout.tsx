@@ -17,7 +17,7 @@ export function AdminLayout() {
           <Outlet />
         </ToastProvider>
       </main>
-      <ScrollRestoration getKey={({ pathname }) => pathname} />
+      <ScrollRestoration />
     </div>
   );
 }

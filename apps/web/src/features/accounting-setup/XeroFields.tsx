@@ -3,10 +3,11 @@ import {
   selectXeroOrganisation,
   startXeroAuthorization,
 } from '@corporate-card/core/client/xero';
-import type { XeroConnection } from '@corporate-card/core/schemas/xero';
+import type { XeroAccounts, XeroConnection } from '@corporate-card/core/schemas/xero';
 import { useMutation } from '@tanstack/react-query';
 import { Link2 } from 'lucide-react';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
@@ -104,21 +105,26 @@ function OrganisationPrompt({ organisations }: Pick<XeroConnection, 'organisatio
 function BankAccountField({ control }: Pick<SetupForm, 'control'>) {
   const { t } = useTranslation('accountingSetup');
   const query = useXeroAccounts(true);
+  const selectedId = useWatch({ control, name: 'xeroBankAccountId' });
+  function renderAccounts({ bankAccounts }: XeroAccounts) {
+    if (bankAccounts.length === 0) return <Notice tone="warning">{t('xero.noBankAccount')}</Notice>;
+    const isSelectionMissing = Boolean(selectedId) && !bankAccounts.some(({ id }) => id === selectedId);
+    return (
+      <>
+        {isSelectionMissing && <Notice tone="warning">{t('xero.bankAccountMissing')}</Notice>}
+        <SelectField
+          control={control}
+          name="xeroBankAccountId"
+          label={t('xero.bankAccount')}
+          hint={t('xero.bankAccountHint')}
+          options={bankAccounts.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      </>
+    );
+  }
   return (
     <QueryContent query={query} skeleton={<FieldSkeleton />} isCompact>
-      {({ bankAccounts }) =>
-        bankAccounts.length === 0 ? (
-          <Notice tone="warning">{t('xero.noBankAccount')}</Notice>
-        ) : (
-          <SelectField
-            control={control}
-            name="xeroBankAccountId"
-            label={t('xero.bankAccount')}
-            hint={t('xero.bankAccountHint')}
-            options={bankAccounts.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )
-      }
+      {renderAccounts}
     </QueryContent>
   );
 }

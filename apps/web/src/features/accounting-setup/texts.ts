@@ -38,6 +38,8 @@ export const accountingSetupTexts = defineTexts({
       disconnectDescription: 'Exports stop until you connect again. Existing bookings stay in Xero.',
       bankAccount: 'Bank account in Xero',
       bankAccountHint: 'Card payments are booked to this account. Exports start once you’ve chosen one.',
+      bankAccountMissing:
+        'The saved bank account isn’t in this organisation. Choose one and save, or exports will fail.',
       noBankAccount: 'Add a credit card account in your company’s currency in Xero, then reload this page.',
       notConnected: 'Xero isn’t connected',
       declined: 'Access wasn’t granted in Xero. Nothing has changed.',
@@ -103,6 +105,8 @@ export const accountingSetupTexts = defineTexts({
       bankAccount: 'Bankkonto in Xero',
       bankAccountHint:
         'Auf dieses Konto werden Kartenzahlungen gebucht. Exporte starten, sobald du eines gewählt hast.',
+      bankAccountMissing:
+        'Das gespeicherte Bankkonto gibt es in dieser Organisation nicht. Wähle eines und speichere, sonst schlagen Exporte fehl.',
       noBankAccount:
         'Lege in Xero ein Kreditkartenkonto in deiner Firmenwährung an und lade diese Seite neu.',
       notConnected: 'Xero ist nicht verbunden',

@@ -19,8 +19,8 @@ export function useMonthFilter() {
     month,
     currentMonth,
     status: filterSchemas.status.safeParse(searchParams.get('status')).data,
-    setMonth: (newMonth: string) => setSearchParams({ month: newMonth }),
+    setMonth: (newMonth: string) => setSearchParams({ month: newMonth }, { preventScrollReset: true }),
     setStatus: (status: AccountingStatus | undefined) =>
-      setSearchParams(status ? { month, status } : { month }, { replace: true }),
+      setSearchParams(status ? { month, status } : { month }, { replace: true, preventScrollReset: true }),
   };
 }
