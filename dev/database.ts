@@ -110,3 +110,10 @@ export function createTemporaryDatabaseUrl(purpose: string): string {
     `corporate_card_${purpose}_${crypto.randomUUID().slice(0, 8)}`,
   );
 }
+
+/** A temporary database whose commits do not wait for the disk. Not for benchmarks. */
+export function createTestDatabaseUrl(): string {
+  const url = new URL(createTemporaryDatabaseUrl('test'));
+  url.searchParams.set('options', '--synchronous_commit=off');
+  return url.href;
+}

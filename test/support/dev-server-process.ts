@@ -1,14 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTemporaryDatabaseUrl, dropDatabase } from '@corporate-card/dev/database';
+import { createTestDatabaseUrl, dropDatabase } from '@corporate-card/dev/database';
 import { startServerProcess } from '@corporate-card/dev/server-process';
 
 /** Runs the dev server as a child process, with a temporary database and storage directory. */
-export async function spawnDevServer({ port = 0 } = {}) {
-  const databaseUrl = createTemporaryDatabaseUrl('app_test');
+export async function spawnDevServer() {
+  const databaseUrl = createTestDatabaseUrl();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'corporate-card-storage-'));
-  const server = await startServerProcess({ databaseUrl, storageDirectory }, { PORT: String(port) });
+  const server = await startServerProcess({ databaseUrl, storageDirectory });
 
   async function stopServer() {
     await server.stop();

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from '@corporate-card/dev/database';
+import { createTestDatabaseUrl, dropDatabase, prepareDevDatabase } from '@corporate-card/dev/database';
 import { startDevServer, type DevServer, type DevServerOptions } from '@corporate-card/dev/dev-server';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { createHttpClient } from './http-client.ts';
@@ -19,7 +19,7 @@ export function useTestServer(overrides: Partial<DevServerOptions> = {}): TestSe
 
   beforeAll(async () => {
     const options: DevServerOptions = {
-      databaseUrl: createTemporaryDatabaseUrl('test'),
+      databaseUrl: createTestDatabaseUrl(),
       storageDirectory: await mkdtemp(path.join(tmpdir(), 'corporate-card-')),
       logLevel: process.env.LOG_LEVEL ?? 'error',
       ...overrides,

@@ -61,8 +61,9 @@ export async function renderApp({ user = undefined, services = createFakeService
   };
 }
 
+/** userEvent would hold each press for 130 ms of real time, and a slow render would make it a long press. */
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function chooseOption(name: string | RegExp) {
@@ -73,7 +74,6 @@ export async function setSwitch(name: string, value: boolean) {
   await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 }
 
-/** With userEvent, a slow render between press and release would turn the tap into a long press. */
 export async function openTab(name: string) {
   await fireEvent.press(await screen.findByLabelText(name));
 }

@@ -1,7 +1,7 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+const FRAME_DURATION_MS = 16;
 const mockListSize = { x: 0, y: 0, width: 390, height: 844 };
 
 jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings', () => ({
@@ -24,17 +24,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
+// React reads the time for each component, and the preset's mock would record every call.
+performance.now = Date.now;
+
+// The preset requests frames without a delay, so each animation would occupy a core.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), FRAME_DURATION_MS);
+
 // Hermes lacks these, so the app must work without them.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'])
   Reflect.deleteProperty(Intl, name);
-
-// The query cache's garbage collection timers must not keep the worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timeout) => clearTimeout(timeout),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (interval) => clearInterval(interval),
-});
 
 configure({ asyncUtilTimeout: 20_000 });
 
