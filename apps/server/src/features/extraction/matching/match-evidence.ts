@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../../durations.ts';
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
 import { isDollarCurrency } from '../text/find-currency.ts';
-import { mentionsMerchant, type ReceiptWords } from './merchant-match.ts';
+import { mentionsMerchant, type TokenizedText } from './merchant-match.ts';
 
 const MAX_TIP_RATIO = 0.3;
 
@@ -69,7 +69,7 @@ export function getDayDistance(firstDate: string, secondDate: string): number {
 
 export function collectEvidence(
   receipt: ExtractedReceipt,
-  words: ReceiptWords,
+  receiptText: TokenizedText,
   candidate: MatchCandidate,
 ): MatchEvidence {
   const { date, time } = receipt;
@@ -82,6 +82,6 @@ export function collectEvidence(
     isAlternativeDate:
       receipt.alternativeDates.includes(candidate.localDate) ||
       (!receipt.isDateConfirmed && differsInOneCharacter(date ?? '', candidate.localDate)),
-    isMerchantMentioned: mentionsMerchant(words, candidate.merchantName),
+    isMerchantMentioned: mentionsMerchant(receiptText, candidate.merchantName),
   };
 }

@@ -7,7 +7,7 @@ import {
   type MatchCandidate,
   type MatchEvidence,
 } from './match-evidence.ts';
-import { splitReceiptWords } from './merchant-match.ts';
+import { tokenizeSearchText } from './merchant-match.ts';
 
 // Less than half a week, so that the window never reaches a weekly payment's neighbour.
 export const MAX_INVOICE_DAY_DISTANCE = 3;
@@ -141,10 +141,10 @@ export function matchReceipt<Candidate extends MatchCandidate>(
   receipt: ExtractedReceipt,
   candidates: Candidate[],
 ): MatchResult<Candidate> {
-  const words = splitReceiptWords(receipt.searchText);
+  const receiptText = tokenizeSearchText(receipt.searchText);
   const comparisons = candidates.map((candidate) => ({
     candidate,
-    evidence: collectEvidence(receipt, words, candidate),
+    evidence: collectEvidence(receipt, receiptText, candidate),
   }));
   // Beside a payment of the same amount, one that shares only the date is noise.
   const hasAmountMatch = comparisons.some(({ evidence }) => hasEqualAmount(evidence));

@@ -12,17 +12,17 @@ const GENERIC_TOKENS = new Set(
   ).split(' '),
 );
 
-export interface ReceiptWords {
+export interface TokenizedText {
   tokens: string[];
   textWithoutSpaces: string;
 }
 
 /** A receipt is compared with many merchants, so its searchText is split once. */
-export function splitReceiptWords(searchText: string): ReceiptWords {
+export function tokenizeSearchText(searchText: string): TokenizedText {
   return { tokens: searchText.split(' '), textWithoutSpaces: searchText.replaceAll(' ', '') };
 }
 
-function containsToken({ tokens, textWithoutSpaces }: ReceiptWords, expectedToken: string): boolean {
+function containsToken({ tokens, textWithoutSpaces }: TokenizedText, expectedToken: string): boolean {
   if (tokens.some((token) => isSimilarToken(token, expectedToken))) return true;
   // Card descriptors drop spaces, and OCR adds them.
   return expectedToken.length >= MIN_SUBSTRING_LENGTH && textWithoutSpaces.includes(expectedToken);
@@ -32,7 +32,7 @@ function containsToken({ tokens, textWithoutSpaces }: ReceiptWords, expectedToke
  * True if a receipt names the merchant of a card transaction: by the first distinctive word, which is
  * the brand, or by all of the words after it. One later word is often the town, which every receipt there has.
  */
-export function mentionsMerchant(words: ReceiptWords, merchantName: string): boolean {
+export function mentionsMerchant(receiptText: TokenizedText, merchantName: string): boolean {
   const tokens = createSearchText(merchantName.replace(FACILITATOR_PATTERN, ''))
     .split(' ')
     .filter((token) => token.length >= 2);
@@ -42,7 +42,7 @@ export function mentionsMerchant(words: ReceiptWords, merchantName: string): boo
   );
   const [brandToken, ...laterTokens] = tokens.slice(brandIndex);
   if (!brandToken) return false;
-  if (containsToken(words, brandToken)) return true;
+  if (containsToken(receiptText, brandToken)) return true;
   const longTokens = laterTokens.filter((token) => token.length >= MIN_SUBSTRING_LENGTH);
-  return longTokens.length >= 2 && longTokens.every((token) => containsToken(words, token));
+  return longTokens.length >= 2 && longTokens.every((token) => containsToken(receiptText, token));
 }
