@@ -8,7 +8,7 @@ export function createFakeNetwork() {
   let mode: NetworkMode = 'online';
   let connections = new AbortController();
   let lostResponse: { pattern: RegExp; onLoss?: () => void } | null = null;
-  const stubbedResponses: { pattern: RegExp; body: unknown }[] = [];
+  const stubbedResponses: { pattern: RegExp; body: unknown; status: number }[] = [];
   /** Every request so far, as "GET /cards?scope=own". */
   const requests: string[] = [];
 
@@ -20,7 +20,7 @@ export function createFakeNetwork() {
     if (mode === 'stalled') await once(connections.signal, 'abort');
     if (mode !== 'online') throw new TypeError('Network request failed');
     const stub = stubbedResponses.find(({ pattern }) => pattern.test(requestLine));
-    if (stub) return Response.json(stub.body);
+    if (stub) return Response.json(stub.body, { status: stub.status });
 
     const signals = [connections.signal, init?.signal ?? input.signal].filter(Boolean);
     const response = await fetch(request, { signal: AbortSignal.any(signals) });
@@ -58,8 +58,8 @@ export function createFakeNetwork() {
       lostResponse = { pattern, onLoss };
     },
     /** For a response that the fake issuer cannot cause. */
-    stubResponse(pattern: RegExp, body: unknown) {
-      stubbedResponses.push({ pattern, body });
+    stubResponse(pattern: RegExp, body: unknown, status = 200) {
+      stubbedResponses.push({ pattern, body, status });
     },
   };
 }

@@ -8,14 +8,16 @@ import { Text } from './Text';
 interface DetailRowProps {
   label: string;
   value: string;
+  /** Replaces `value` for screen readers. */
+  spokenValue?: string;
   valueColor?: keyof Colors;
   onPress?: () => void;
 }
 
 /** A label with its value. The value moves to a second line when both do not fit. */
-export function DetailRow({ label, value, valueColor, onPress }: DetailRowProps) {
+export function DetailRow({ label, value, spokenValue = value, valueColor, onPress }: DetailRowProps) {
   return (
-    <RowFrame aria-label={`${label}, ${value}`} onPress={onPress}>
+    <RowFrame aria-label={`${label}, ${spokenValue}`} onPress={onPress}>
       <View style={styles.columns}>
         <Text color="secondary">{label}</Text>
         <Text weight={500} color={valueColor} style={styles.value}>

@@ -4,7 +4,10 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
 
-interface DigitInputProps extends Pick<TextInputProps, 'autoComplete' | 'autoFocus' | 'secureTextEntry'> {
+interface DigitInputProps extends Pick<
+  TextInputProps,
+  'autoComplete' | 'autoFocus' | 'secureTextEntry' | 'onSubmitEditing'
+> {
   /** Read by screen readers; not shown. */
   label: string;
   length: number;
@@ -13,7 +16,7 @@ interface DigitInputProps extends Pick<TextInputProps, 'autoComplete' | 'autoFoc
   onChange: (digits: string) => void;
 }
 
-const MASK = '•';
+const MASK = '●';
 
 /** One box for each digit, under a single transparent text input that takes typing, paste and autofill. */
 export function DigitInput({
@@ -55,6 +58,7 @@ export function DigitInput({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"
+        submitBehavior="submit"
         keyboardAppearance={scheme}
         caretHidden
         selectionColor="transparent"

@@ -3,6 +3,10 @@ import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
+import { useAnnouncement } from './use-announcement';
+
+// These answer a search or a request, while the screen reader's focus is elsewhere.
+const ANNOUNCED_ILLUSTRATIONS: IllustrationName[] = ['search', 'error'];
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -13,6 +17,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const isLargeText = useIsLargeText();
+  useAnnouncement(ANNOUNCED_ILLUSTRATIONS.includes(illustration) ? title : null);
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />

@@ -14,13 +14,17 @@ interface FormScreenProps {
   footer?: ReactNode;
   /** Set on a screen without a navigation header. */
   hasTopInset?: boolean;
+  onScroll?: (offset: number) => void;
 }
 
-export function FormScreen({ children, footer, hasTopInset = false }: FormScreenProps) {
+export function FormScreen({ children, footer, hasTopInset = false, onScroll }: FormScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = contentHeight - viewportHeight > contentPadding.paddingBottom;
 
   return (
     <View style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
@@ -29,6 +33,10 @@ export function FormScreen({ children, footer, hasTopInset = false }: FormScreen
         contentContainerStyle={[styles.content, contentPadding]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -36,7 +44,11 @@ export function FormScreen({ children, footer, hasTopInset = false }: FormScreen
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}
+            style={[
+              styles.footer,
+              isContentClipped && styles.dividedFooter,
+              { paddingBottom: insets.bottom + 12 },
+            ]}
           >
             {footer}
           </View>
@@ -49,5 +61,13 @@ export function FormScreen({ children, footer, hasTopInset = false }: FormScreen
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: SECTION_GAP },
-  footer: { gap: 8, paddingTop: 12, paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.background },
+  footer: {
+    gap: 8,
+    paddingTop: 11,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.border },
 }));

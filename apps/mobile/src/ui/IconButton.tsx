@@ -1,6 +1,6 @@
 import { RADII, type Colors } from '@corporate-card/core/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface IconButtonProps {
   color?: keyof Colors;
   hasBackground?: boolean;
   isDisabled?: boolean;
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -21,17 +22,23 @@ export function IconButton({
   onPress,
   color = 'text',
   hasBackground = true,
-  isDisabled,
+  isDisabled = false,
+  isLoading = false,
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, hasBackground && { backgroundColor: colors.surface }]}
     >
-      <Icon icon={icon} color={isDisabled ? 'controlBorder' : color} />
+      {isLoading ? (
+        <ActivityIndicator color={colors.secondary} />
+      ) : (
+        <Icon icon={icon} color={isDisabled ? 'controlBorder' : color} />
+      )}
     </Touchable>
   );
 }

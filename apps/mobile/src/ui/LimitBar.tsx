@@ -5,17 +5,20 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useFormatters } from '../i18n/use-formatters';
 import { getLimitUsage } from './limit-usage';
+import { SkeletonBlock } from './Skeleton';
 import { Text } from './Text';
 import { createStylesHook, FILL_DURATION_MS, useIsLargeText, useIsNarrowScreen, useTheme } from './theme';
 
+const TRACK_HEIGHT = 8;
 const LEVEL_COLORS = { normal: 'primary', near: 'warning', reached: 'danger', exceeded: 'danger' } as const;
 
 function Fill({ ratio, color, opacity }: { ratio: number; color: string; opacity: number }) {
   const styles = useStyles();
+  const minWidth = ratio > 0 ? TRACK_HEIGHT : 0;
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(`${ratio * 100}%` as const, { duration: FILL_DURATION_MS }),
   }));
-  return <Animated.View style={[styles.fill, { backgroundColor: color, opacity }, widthStyle]} />;
+  return <Animated.View style={[styles.fill, { minWidth, backgroundColor: color, opacity }, widthStyle]} />;
 }
 
 /** The month's available amount, and a bar of settled spend (solid) and holds (light) against the limit. */
@@ -26,8 +29,8 @@ export function LimitBar({ card }: { card: Card }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const isRenewalBelowBar = isLargeText || isNarrowScreen;
   const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
+  const isRenewalBelowBar = isLargeText || isNarrowScreen || level === 'exceeded';
   const color = LEVEL_COLORS[level];
 
   const remaining = formatAmount(Math.abs(remainingMinor), card.currency);
@@ -73,8 +76,19 @@ export function LimitBar({ card }: { card: Card }) {
   );
 }
 
+export function LimitBarSkeleton() {
+  return (
+    <View style={useStyles().skeleton}>
+      <SkeletonBlock width="50%" height={22} />
+      <SkeletonBlock height={TRACK_HEIGHT} />
+      <SkeletonBlock width="60%" height={14} />
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   container: { gap: 6 },
+  skeleton: { gap: 9, paddingVertical: 3 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -83,6 +97,11 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: 12,
   },
   remaining: { flexShrink: 1 },
-  track: { height: 8, overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: colors.border },
+  track: {
+    height: TRACK_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
   fill: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: RADII.pill },
 }));

@@ -58,8 +58,15 @@ export function PagedList<Item extends { id: string }>({
         </GroupItem>
       )}
       keyExtractor={(item) => item.id}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Adds a gap only below a header that renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponentStyle={!query.isPending && styles.empty}
       ListFooterComponent={
         <>
           <PageFooter query={query} />
@@ -78,6 +85,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SECTION_GAP, marginBottom: SECTION_GAP },
+  header: { gap: SECTION_GAP },
+  empty: { paddingTop: 24 },
   footer: { gap: SECTION_GAP, marginTop: SECTION_GAP },
 });

@@ -3,10 +3,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from './Icon';
+import { SkeletonBlock } from './Skeleton';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
+const CIRCLE_SIZE = 56;
 // Three actions share a row, and a longer word would break.
 const MAX_LABEL_FONT_SCALE = 1.35;
 
@@ -61,6 +63,15 @@ export function RoundAction({
   );
 }
 
+export function RoundActionSkeleton() {
+  return (
+    <View style={useStyles().action}>
+      <SkeletonBlock width={CIRCLE_SIZE} height={CIRCLE_SIZE} borderRadius={RADII.pill} />
+      <SkeletonBlock width={64} height={18} />
+    </View>
+  );
+}
+
 export function RoundActionRow({ children }: { children: ReactNode }) {
   return <View style={useStyles().row}>{children}</View>;
 }
@@ -69,8 +80,8 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', justifyContent: 'center', gap: 8, paddingVertical: 8 },
   action: { flex: 1, maxWidth: 140, alignItems: 'center', gap: 6 },
   circle: {
-    width: 56,
-    height: 56,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',

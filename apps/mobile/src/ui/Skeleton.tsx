@@ -53,4 +53,20 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
   );
 }
 
+/** For single-line rows without an icon. */
+export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
+  return (
+    <Group>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <RowFrame key={index}>
+          <View style={styles.rowTexts}>
+            <SkeletonBlock width={index % 2 === 0 ? '55%' : '40%'} height={14} />
+          </View>
+          <SkeletonBlock width={56} height={14} />
+        </RowFrame>
+      ))}
+    </Group>
+  );
+}
+
 const styles = StyleSheet.create({ skeleton: { gap: SECTION_GAP }, rowTexts: { flex: 1, gap: 8 } });

@@ -7,7 +7,7 @@ export const uiTexts = defineTexts({
     loadMore: 'Show more',
     clearSearch: 'Clear search',
     offline: { title: 'You’re offline', message: 'This shows up as soon as you’re connected again.' },
-    error: { title: 'This didn’t load', message: 'Something went wrong on our side. Try again in a moment.' },
+    error: { title: 'This didn’t load', message: 'Something went wrong on our side.' },
     connection: {
       offline: 'Offline',
       unreachable: 'Can’t reach the server',
@@ -42,7 +42,7 @@ export const uiTexts = defineTexts({
     offline: { title: 'Du bist offline', message: 'Sobald du wieder verbunden bist, geht es hier weiter.' },
     error: {
       title: 'Laden fehlgeschlagen',
-      message: 'Bei uns ist etwas schiefgelaufen. Versuche es gleich noch einmal.',
+      message: 'Bei uns ist etwas schiefgelaufen.',
     },
     connection: {
       offline: 'Offline',

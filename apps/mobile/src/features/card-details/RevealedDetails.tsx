@@ -9,6 +9,7 @@ import { Text, type TextProps } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, useIsNarrowScreen } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useSecondsUntil } from '../../ui/use-seconds-until';
 import type { RevealedCard } from './use-card-reveal';
 import { useScreenCaptureBlock } from './use-screen-capture-block';
@@ -49,6 +50,7 @@ export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: Re
   const isNarrow = useIsNarrowScreen();
   const isCaptureBlocked = useScreenCaptureBlock();
   const seconds = useSecondsUntil(hidesAt);
+  useAnnouncement(t('shown'));
 
   useEffect(() => {
     if (seconds === 0) onTimeout();

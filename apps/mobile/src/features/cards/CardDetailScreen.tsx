@@ -17,6 +17,7 @@ import { LimitRequestStatus } from '../holder-requests/LimitRequestStatus';
 import { DeliverySection } from '../physical-cards/DeliverySection';
 import { SetPinAction } from '../physical-cards/SetPinAction';
 import { WalletAction } from '../wallet/WalletAction';
+import { CardDetailSkeleton } from './CardDetailSkeleton';
 import { CardLoader } from './CardLoader';
 import { CardMenu } from './CardMenu';
 import { CardStatusNotice } from './CardStatusNotice';
@@ -64,5 +65,9 @@ function CardDetail({ card }: { card: Card }) {
 }
 
 export function CardDetailScreen({ route }: RootScreenProps<'CardDetail'>) {
-  return <CardLoader cardId={route.params.cardId}>{(card) => <CardDetail card={card} />}</CardLoader>;
+  return (
+    <CardLoader cardId={route.params.cardId} skeleton={<CardDetailSkeleton />}>
+      {(card) => <CardDetail card={card} />}
+    </CardLoader>
+  );
 }

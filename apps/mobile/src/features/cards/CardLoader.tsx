@@ -1,18 +1,19 @@
-import { CARD_ASPECT_RATIO, RADII } from '@corporate-card/core/design-tokens';
 import type { Card } from '@corporate-card/core/schemas/cards';
 import type { ReactNode } from 'react';
 import { ErrorState } from '../../ui/ErrorState';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonDetailRows } from '../../ui/Skeleton';
 import { useCard } from './use-cards';
 
 interface CardLoaderProps {
   cardId: string;
+  /** The content of the Skeleton. Default: three rows. */
+  skeleton?: ReactNode;
   children: (card: Card) => ReactNode;
 }
 
 /** Renders `children` with the stored card, and a loading or error screen until there is one. */
-export function CardLoader({ cardId, children }: CardLoaderProps) {
+export function CardLoader({ cardId, skeleton, children }: CardLoaderProps) {
   const { card, query } = useCard(cardId);
   if (card) return children(card);
   return (
@@ -20,10 +21,7 @@ export function CardLoader({ cardId, children }: CardLoaderProps) {
       {query.isError ? (
         <ErrorState query={query} />
       ) : (
-        <Skeleton>
-          <SkeletonBlock aspectRatio={CARD_ASPECT_RATIO} borderRadius={RADII.group} />
-          <SkeletonRows rowCount={3} />
-        </Skeleton>
+        <Skeleton>{skeleton ?? <SkeletonDetailRows rowCount={3} />}</Skeleton>
       )}
     </ScrollContent>
   );

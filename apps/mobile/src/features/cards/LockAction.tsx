@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { lockCard, unlockCard } from '@corporate-card/core/client/cards';
 import type { Card } from '@corporate-card/core/schemas/cards';
 import { useNavigation } from '@react-navigation/native';
@@ -19,9 +20,21 @@ export function LockAction({ card }: { card: Card }) {
   const { user } = useProfile();
   const showErrorToast = useErrorToast();
   const issuerReason = useIssuerUnavailableReason();
-  const mutation = useCardAction((shouldLock: boolean) =>
-    shouldLock ? lockCard(api, card.id) : unlockCard(api, card.id),
-  );
+
+  async function setLocked(shouldLock: boolean) {
+    const updatedCard = await (shouldLock ? lockCard(api, card.id) : unlockCard(api, card.id));
+    showToast({ tone: 'success', message: t(shouldLock ? 'lock.locked' : 'lock.unlocked') });
+    return updatedCard;
+  }
+
+  function reportError(error: Error, shouldLock: boolean) {
+    // The server stores such a lock and retries it, so the user must not be asked to try again.
+    const isUnconfirmedLock = shouldLock && hasErrorCode(error, 'issuer_unavailable');
+    if (isUnconfirmedLock) showToast({ tone: 'error', message: t('lock.unconfirmed') });
+    else showErrorToast(error);
+  }
+
+  const mutation = useCardAction(setLocked, reportError);
 
   // A live event can change the status before the response arrives.
   const isLocked = mutation.isPending ? !mutation.variables : card.status === 'locked';
@@ -33,9 +46,7 @@ export function LockAction({ card }: { card: Card }) {
       navigation.navigate('AdminLock', { cardId: card.id });
       return;
     }
-    // The callbacks of `mutate` would not run after the user has left the screen.
-    const message = t(isLocked ? 'lock.unlocked' : 'lock.locked');
-    mutation.mutateAsync(!isLocked).then(() => showToast({ tone: 'success', message }), showErrorToast);
+    mutation.mutate(!isLocked);
   }
 
   return (

@@ -15,12 +15,18 @@ export function ReportCardSheet({ route }: RootScreenProps<'ReportCard'>) {
   const { t } = useTranslation('cards');
   const api = useApi();
   const { card } = useCard(cardId);
-  const [reason, setReason] = useState<(typeof REASONS)[number]>('stolen');
+  // A requested card shows no digits and cannot be locked. State keeps the texts while the sheet closes.
+  const [activatedCard] = useState(card?.status === 'requested' ? undefined : card);
+  const [reason, setReason] = useState<(typeof REASONS)[number]>(activatedCard ? 'stolen' : 'lost');
 
   return (
     <RestrictCardSheet
-      title={t('report.title', { number: card ? formatMaskedNumber(card) : '' })}
-      message={t('report.message')}
+      title={
+        activatedCard
+          ? t('report.title', { number: formatMaskedNumber(activatedCard) })
+          : t('report.undelivered.title')
+      }
+      message={t(activatedCard ? 'report.message' : 'report.undelivered.message')}
       confirmLabel={t('report.confirm')}
       isDestructive
       successMessage={t('report.done')}

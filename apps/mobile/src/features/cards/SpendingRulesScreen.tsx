@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CategoryIcon } from '../../ui/CategoryIcon';
+import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { DetailRow } from '../../ui/DetailRow';
+import { Footnote } from '../../ui/Footnote';
 import { Group } from '../../ui/Group';
 import { IconTile } from '../../ui/IconTile';
-import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -22,6 +23,7 @@ function SpendingRules({ card }: { card: Card }) {
 
   return (
     <ScrollContent>
+      <ConnectionNotice />
       <Group>
         <DetailRow label={t('rules.monthlyLimit')} value={formatLimit(card.monthlyLimitMinor, currency)} />
         {temporaryLimitMinor !== null && (
@@ -47,7 +49,7 @@ function SpendingRules({ card }: { card: Card }) {
           />
         )) ?? <Row title={t('rules.allCategories')} leading={<IconTile icon={Shapes} tint="green" />} />}
       </Group>
-      <Notice message={t('rules.explanation')} />
+      <Footnote>{t('rules.explanation')}</Footnote>
     </ScrollContent>
   );
 }

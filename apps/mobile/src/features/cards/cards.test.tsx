@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitUntilAnnounced } from '../../../test/announcements';
 import {
   createCompanyWithCard,
   findCardFace,
@@ -85,6 +86,17 @@ describe('locking', () => {
     await waitFor(() => expect(app.services.haptics.play).toHaveBeenCalledWith('success'));
   });
 
+  test('plays one error haptic when the lock fails', async () => {
+    const { company } = await createCompanyWithCard();
+    const app = await renderCardDetail(company);
+    await app.setNetworkMode('offline');
+
+    await pressButton('Lock');
+
+    await screen.findByText('Needs connection');
+    await waitFor(() => expect(app.services.haptics.play.mock.calls).toEqual([['error']]));
+  });
+
   test('disables Unlock when an admin sets an admin-only lock', async () => {
     const { company, card } = await createCompanyWithCard();
     await renderCardDetail(company);
@@ -105,6 +117,7 @@ describe('locking', () => {
     await pressButton('Lock');
 
     expect(await screen.findByText('Not confirmed yet')).toBeVisible();
+    expect(screen.getByText('The issuer hasn’t confirmed the lock yet.')).toBeOnTheScreen();
     expect(screen.queryByText('Card locked')).toBeNull();
   });
 });
@@ -232,6 +245,17 @@ describe('a requested physical card', () => {
     expect(screen.getByRole('button', { name: 'Report stolen or lost' })).toBeEnabled();
   });
 
+  test('is reported as lost in two taps when its delivery fails', async () => {
+    const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
+    await server.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status: 'failed' });
+    await renderCardDetail(company);
+
+    await pressButton('Report as lost');
+    await pressButton('Terminate card');
+
+    expect(await screen.findByText('Reported lost')).toBeVisible();
+  });
+
   test('becomes active with its last four digits', async () => {
     const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
     await renderCardDetail(company);
@@ -241,6 +265,24 @@ describe('a requested physical card', () => {
     await pressButton('Activate');
 
     expect(await findCardFace('Active')).toBeVisible();
+  });
+
+  test("is activated with the keypad's return key", async () => {
+    const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
+    await renderCardDetail(company);
+    await pressButton('Activate card');
+    await enterText('Last four digits', card.last4);
+
+    await fireEvent(screen.getByLabelText('Last four digits'), 'submitEditing');
+
+    expect(await findCardFace('Active')).toBeVisible();
+  });
+
+  test('tells a screen reader which delivery steps are done', async () => {
+    await renderCardDetail((await createCompanyWithCard(PHYSICAL_CARD)).company);
+
+    expect(screen.getByLabelText(/^Ordered, .*, done$/)).toBeVisible();
+    expect(screen.getByLabelText(/^Being printed, .*, not done yet$/)).toBeVisible();
   });
 
   test('rejects other digits with the reason', async () => {
@@ -276,6 +318,16 @@ describe('setting the PIN', () => {
     expect(await findCardFace('Active')).toBeVisible();
     const history = await server.callApi(company.admin, 'GET', `/cards/${card.id}/history`);
     expect(history.items[0]).toMatchObject({ action: 'card.pin_set' });
+  });
+
+  test('announces the second step', async () => {
+    await renderCardDetail((await createCompanyWithActivatedCard()).company);
+    await pressButton('Set PIN');
+    await enterText('Choose a PIN', '7305');
+
+    await pressButton('Continue');
+
+    await waitUntilAnnounced('Repeat your PIN');
   });
 
   test('starts again when the repeated PIN differs', async () => {

@@ -10,6 +10,7 @@ export const cardsTexts = defineTexts({
       locked: 'Card locked',
       explanation: 'While the card is locked, payments are declined and it can’t be added to a wallet.',
       unlocked: 'Card unlocked',
+      unconfirmed: 'The issuer hasn’t confirmed the lock yet.',
       byAdmin: 'Locked by an admin',
     },
     unconfirmed: {
@@ -30,6 +31,10 @@ export const cardsTexts = defineTexts({
       action: 'Report stolen or lost',
       title: 'Report card {{number}}',
       message: 'The card stops working at once and for good. If it may turn up, keep it locked instead.',
+      undelivered: {
+        title: 'Report this card',
+        message: 'It can then never be activated, and you can order a replacement.',
+      },
       reason: 'Reason',
       stolen: { label: 'Stolen', description: 'Someone else has it' },
       lost: { label: 'Lost', description: 'I can’t find it' },
@@ -68,6 +73,7 @@ export const cardsTexts = defineTexts({
       explanation:
         'Solange die Karte gesperrt ist, werden Zahlungen abgelehnt und sie lässt sich keinem Wallet hinzufügen.',
       unlocked: 'Karte entsperrt',
+      unconfirmed: 'Die Sperre ist noch nicht bestätigt.',
       byAdmin: 'Von einem Admin gesperrt',
     },
     unconfirmed: {
@@ -91,6 +97,10 @@ export const cardsTexts = defineTexts({
       title: 'Karte {{number}} melden',
       message:
         'Die Karte wird sofort und dauerhaft ungültig. Falls sie wieder auftauchen könnte, sperre sie lieber.',
+      undelivered: {
+        title: 'Diese Karte melden',
+        message: 'Sie lässt sich dann nie mehr aktivieren, und du kannst Ersatz bestellen.',
+      },
       reason: 'Grund',
       stolen: { label: 'Gestohlen', description: 'Jemand anderes hat sie' },
       lost: { label: 'Verloren', description: 'Ich finde sie nicht' },

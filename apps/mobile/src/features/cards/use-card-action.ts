@@ -32,8 +32,14 @@ export function useCardActionBlock(): string | null {
   return useConnectionStatus() === 'offline' ? t('network_error') : issuerReason;
 }
 
-/** A mutation that stores the card which the server returns. It is never optimistic and never queued. */
-export function useCardAction<Input = void>(request: (input: Input) => Promise<Card>) {
+/**
+ * A mutation that stores the card which the server returns. It is never optimistic and never queued.
+ * `reportError` replaces the error haptic, and runs even after the user has left the screen.
+ */
+export function useCardAction<Input = void>(
+  request: (input: Input) => Promise<Card>,
+  reportError?: (error: Error, input: Input) => void,
+) {
   const { queryClient, services } = useSession();
   const saveCard = useSaveCard();
   const isOffline = useConnectionStatus() === 'offline';
@@ -43,8 +49,9 @@ export function useCardAction<Input = void>(request: (input: Input) => Promise<C
       return request(input);
     },
     onSuccess: saveCard,
-    onError: () => {
-      services.haptics.play('error');
+    onError: (error, input) => {
+      if (reportError) reportError(error, input);
+      else services.haptics.play('error');
       // A lock or termination is stored even when the issuer did not confirm it.
       if (!isOffline) void queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY });
     },

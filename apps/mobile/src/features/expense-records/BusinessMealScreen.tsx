@@ -13,9 +13,9 @@ import { RecordForm } from './RecordForm';
 import { useBusinessMealForm } from './use-business-meal-form';
 import { useSaveRecord } from './use-save-record';
 
-type FormControl = ReturnType<typeof useBusinessMealForm>['form']['control'];
+type MealForm = ReturnType<typeof useBusinessMealForm>['form'];
 
-function AttendeeFields({ control }: { control: FormControl }) {
+function AttendeeFields({ control, setFocus }: Pick<MealForm, 'control' | 'setFocus'>) {
   const { t } = useTranslation('expenseRecords', { keyPrefix: 'meal' });
   const { fields, append, remove } = useFieldArray({ control, name: 'attendees' });
   return (
@@ -29,7 +29,9 @@ function AttendeeFields({ control }: { control: FormControl }) {
           placeholder={t('attendeePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
-          returnKeyType="done"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus(index + 1 < fields.length ? `attendees.${index + 1}.name` : 'tip')}
           trailing={
             fields.length > 1 && (
               <IconButton
@@ -56,7 +58,7 @@ function AttendeeFields({ control }: { control: FormControl }) {
   );
 }
 
-function TipFields({ control, currency }: { control: FormControl; currency: string }) {
+function TipFields({ control, currency }: { control: MealForm['control']; currency: string }) {
   const { t } = useTranslation('expenseRecords', { keyPrefix: 'meal' });
   const hasTip = useWatch({ control, name: 'tip' }).trim() !== '';
   const { field: tipMethod } = useController({ control, name: 'tipMethod' });
@@ -119,7 +121,7 @@ export function BusinessMealScreen({ route }: RootScreenProps<'BusinessMeal'>) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('attendees.0.name')}
       />
-      <AttendeeFields control={control} />
+      <AttendeeFields control={control} setFocus={form.setFocus} />
       <TipFields control={control} currency={transaction.currency} />
     </RecordForm>
   );

@@ -46,7 +46,7 @@ export function HomeScreen() {
       }
     >
       <ScrollContent onRefresh={refreshHome}>
-        <ConnectionNotice />
+        {(hasCards || query.data) && <ConnectionNotice />}
         {hasCards && <CardCarousel cards={cards} />}
         {hasCards && <MissingReceiptsBanner />}
         <InboxBanner />

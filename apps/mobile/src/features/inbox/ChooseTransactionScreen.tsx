@@ -15,16 +15,20 @@ export function ChooseTransactionScreen({ navigation, route }: RootScreenProps<'
   const attachment = useAttachment(receiptId);
 
   function attachTo(transaction: Transaction) {
-    if (transaction.status === 'declined') showToast({ tone: 'error', message: t('declined') });
-    else if (!attachment.isPending)
-      attachment.mutate(transaction, { onSuccess: () => navigation.popTo('Inbox') });
+    if (attachment.isPending) return;
+    if (transaction.status === 'declined') {
+      showToast({ tone: 'error', message: t('declined') });
+      return;
+    }
+    showToast({ message: t('attaching') });
+    attachment.mutate(transaction, { onSuccess: () => navigation.popTo('Inbox') });
   }
 
   return (
     <FilteredTransactionFeed
       scope="own"
       summary={item && <InboxItemHeader item={item} />}
-      header={<ConnectionNotice />}
+      notice={<ConnectionNotice />}
       onSelect={attachTo}
     />
   );

@@ -7,14 +7,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useErrorText } from '../../i18n/use-error-text';
 import { useSession } from '../../session/SessionContext';
 import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { RowFrame } from '../../ui/RowFrame';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonDetailRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
@@ -80,7 +79,6 @@ function AddressRows({ address }: { address: string }) {
 export function ForwardingAddressSection() {
   const { t } = useTranslation(['inbox', 'general']);
   const { api } = useSession();
-  const getErrorText = useErrorText();
   const { data, error, refetch } = useQuery({
     queryKey: ADDRESS_KEY,
     queryFn: () => getForwardingAddress(api),
@@ -89,10 +87,10 @@ export function ForwardingAddressSection() {
 
   function renderPlaceholder() {
     const action = { label: t('general:retry'), onPress: () => void refetch() };
-    if (error) return <Notice message={getErrorText(error)} action={action} />;
+    if (error) return <Notice message={t('forwarding.loadFailed')} action={action} />;
     return (
       <Skeleton>
-        <SkeletonRows rowCount={3} />
+        <SkeletonDetailRows rowCount={3} />
       </Skeleton>
     );
   }

@@ -32,16 +32,18 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
       renderRow={(item) => <InboxRow item={item} />}
       header={
         <>
-          <ConnectionNotice />
+          {query.data && <ConnectionNotice />}
           <QueuedReceipts receipts={queuedReceipts} />
         </>
       }
       empty={queuedReceipts.length === 0 ? emptyState : null}
       footer={
-        <>
-          <RecentMatches />
-          <ForwardingAddressSection />
-        </>
+        query.data && (
+          <>
+            <RecentMatches />
+            <ForwardingAddressSection />
+          </>
+        )
       }
       onRefresh={() => queryClient.invalidateQueries({ queryKey: INBOX_KEY })}
     />

@@ -1,14 +1,14 @@
 import type { InboxItem } from '@corporate-card/core/schemas/inbox';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Group } from '../../ui/Group';
+import { InlineIcon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { TransactionRow } from '../transactions/TransactionRow';
 import { useTransactionTextValues } from './use-attachment';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface SuggestionProps {
   suggestion: InboxItem['suggestions'][number];
@@ -27,10 +27,15 @@ export function Suggestion({ suggestion, isBest, isAttaching, onAttach }: Sugges
     <Group>
       <TransactionRow transaction={transaction} subtitle="time" />
       <RowFrame>
-        <View style={styles.signals}>
-          <Text variant="secondary" color="positive" weight={500}>
-            {signals.map((signal) => t(`signals.${signal}`).replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
-          </Text>
+        <View accessible style={styles.signals}>
+          {signals.map((signal) => (
+            <View key={signal} style={styles.signal}>
+              <InlineIcon icon={Check} size={13} color="positive" />
+              <Text variant="label" color="positive" style={styles.signalText}>
+                {t(`signals.${signal}`)}
+              </Text>
+            </View>
+          ))}
         </View>
         <Button
           size="small"
@@ -45,4 +50,8 @@ export function Suggestion({ suggestion, isBest, isAttaching, onAttach }: Sugges
   );
 }
 
-const styles = StyleSheet.create({ signals: { flex: 1 } });
+const styles = StyleSheet.create({
+  signals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
+  signal: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  signalText: { flexShrink: 1 },
+});

@@ -22,9 +22,10 @@ function sendEmail(user, email = {}) {
 async function renderInboxItem(user, email = {}) {
   await sendEmail(user, email);
   await server.runJobs();
-  await renderApp({ user });
+  const app = await renderApp({ user });
   await pressButton('1 receipt in your inbox');
   await pressButton(/^(Trattoria Luna|Receipt), .*(suggestions?|yet|read)$/);
+  return app;
 }
 
 async function countAttachedReceipts(user) {
@@ -110,6 +111,19 @@ describe('a waiting receipt', () => {
     await pressButton(/^Büro Meister/);
 
     expect(await screen.findByText('Receipt attached to Büro Meister, €9.00')).toBeOnTheScreen();
+  });
+
+  test('shows progress while it is attached to the chosen transaction', async () => {
+    const { company, card, user } = await createAccount();
+    await server.settlePurchase(company, card, { merchantName: 'Büro Meister', amountMinor: 9_00 });
+    const app = await renderInboxItem(user);
+    await pressButton(/^Choose (a|another) transaction/);
+    await screen.findByText('Büro Meister');
+    await app.setNetworkMode('stalled');
+
+    await pressButton(/^Büro Meister/);
+
+    expect(await screen.findByText('Attaching the receipt…')).toBeOnTheScreen();
   });
 
   test('says why it could not be read', async () => {

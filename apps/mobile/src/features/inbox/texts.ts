@@ -51,6 +51,7 @@ export const inboxTexts = defineTexts({
     },
     attach: 'Attach',
     attachTo: 'Attach to {{merchant}}, {{amount}}',
+    attaching: 'Attaching the receipt…',
     attached: 'Receipt attached to {{merchant}}, {{amount}}',
     undo: 'Undo',
     undoFor: 'Undo for {{merchant}}, {{amount}}',
@@ -64,6 +65,7 @@ export const inboxTexts = defineTexts({
     forwarding: {
       title: 'Forward receipts by email',
       hint: 'Receipts sent to this address land in your inbox. Keep the address private.',
+      loadFailed: 'Your address didn’t load.',
       copy: 'Copy address',
       copied: 'Address copied',
       replace: 'Replace address',
@@ -124,6 +126,7 @@ export const inboxTexts = defineTexts({
     },
     attach: 'Zuordnen',
     attachTo: 'Zuordnen zu {{merchant}}, {{amount}}',
+    attaching: 'Beleg wird zugeordnet …',
     attached: 'Beleg zugeordnet: {{merchant}}, {{amount}}',
     undo: 'Rückgängig',
     undoFor: 'Rückgängig für {{merchant}}, {{amount}}',
@@ -137,6 +140,7 @@ export const inboxTexts = defineTexts({
     forwarding: {
       title: 'Belege per E-Mail weiterleiten',
       hint: 'Belege an diese Adresse landen in deinem Belegeingang. Gib die Adresse nicht weiter.',
+      loadFailed: 'Deine Adresse wurde nicht geladen.',
       copy: 'Adresse kopieren',
       copied: 'Adresse kopiert',
       replace: 'Adresse ersetzen',

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { activateCard } from '@corporate-card/core/client/cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,8 @@ export function ActivateCardScreen({ route, navigation }: RootScreenProps<'Activ
   const getErrorText = useErrorText();
   const [last4, setLast4] = useState('');
   const mutation = useCardAction(() => activateCard(api, cardId, last4));
+  const errorText = mutation.error && getErrorText(mutation.error);
+  const isMismatch = hasErrorCode(mutation.error, 'last4_mismatch');
 
   function submitDigits() {
     mutation.mutate(undefined, {
@@ -37,7 +40,8 @@ export function ActivateCardScreen({ route, navigation }: RootScreenProps<'Activ
         if (mutation.isError) mutation.reset();
         setLast4(digits);
       }}
-      errorText={mutation.error && getErrorText(mutation.error)}
+      errorText={isMismatch ? errorText : null}
+      failureText={isMismatch ? null : errorText}
       submitLabel={t('activation.submit')}
       isLoading={mutation.isPending}
       onSubmit={submitDigits}

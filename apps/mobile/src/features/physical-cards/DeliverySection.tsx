@@ -3,6 +3,7 @@ import type { Card } from '@corporate-card/core/schemas/cards';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useSession } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
@@ -44,13 +45,21 @@ export function DeliverySection({ card }: { card: Card }) {
   const disabledReason = useCardActionBlock();
   const steps = useSteps(card);
   const trackingUrl = card.shipment?.trackingUrl;
+  const hasFailed = card.shipment?.status === 'failed';
 
   return (
     <>
-      {card.shipment?.status === 'failed' ? (
-        <Notice tone="warning" title={t('delivery.failedTitle')} message={t('delivery.failedMessage')} />
+      {hasFailed ? (
+        <>
+          <Notice tone="warning" title={t('delivery.failedTitle')} message={t('delivery.failedMessage')} />
+          <Button
+            label={t('delivery.reportLost')}
+            disabledReason={disabledReason}
+            onPress={() => navigation.navigate('ReportCard', { cardId: card.id })}
+          />
+        </>
       ) : (
-        <Panel style={{ gap: 16 }}>
+        <Panel style={styles.panel}>
           <ShipmentSteps steps={steps} />
           {trackingUrl ? (
             <Button
@@ -66,6 +75,7 @@ export function DeliverySection({ card }: { card: Card }) {
       {card.holderId === userId && (
         <Button
           label={t('activation.title')}
+          variant={getDisplayStatus(card) === 'shipped' ? 'primary' : 'secondary'}
           disabledReason={disabledReason}
           onPress={() => navigation.navigate('ActivateCard', { cardId: card.id })}
         />
@@ -73,3 +83,5 @@ export function DeliverySection({ card }: { card: Card }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: 16 } });

@@ -18,12 +18,7 @@ export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
   const runWithDeviceSecret = useDeviceSecretGate();
   const [chosenPin, setChosenPin] = useState<string | null>(null);
   const [digits, setDigits] = useState('');
-  const [errorText, setErrorText] = useState<string | null>(null);
-
-  function showError(text: string) {
-    services.haptics.play('error');
-    setErrorText(text);
-  }
+  const [isMismatch, setIsMismatch] = useState(false);
 
   const mutation = useMutation({
     mutationFn: () =>
@@ -35,18 +30,18 @@ export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
       if (navigation.isFocused()) navigation.goBack();
       showToast({ tone: 'success', message: t('pin.done') });
     },
-    onError: (error) => showError(getErrorText(error)),
+    onError: () => services.haptics.play('error'),
   });
 
   function submitDigits() {
-    setErrorText(null);
     if (chosenPin === null) {
       setChosenPin(digits);
       setDigits('');
     } else if (digits === chosenPin) {
       mutation.mutate();
     } else {
-      showError(t('pin.mismatch'));
+      services.haptics.play('error');
+      setIsMismatch(true);
       setChosenPin(null);
       setDigits('');
     }
@@ -61,10 +56,12 @@ export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
       secureTextEntry
       value={digits}
       onChange={(text) => {
-        setErrorText(null);
+        if (mutation.isError) mutation.reset();
+        setIsMismatch(false);
         setDigits(text);
       }}
-      errorText={errorText}
+      errorText={isMismatch ? t('pin.mismatch') : null}
+      failureText={mutation.error && getErrorText(mutation.error)}
       submitLabel={t(step === 'choose' ? 'general:continue' : 'pin.submit')}
       isLoading={mutation.isPending}
       onSubmit={submitDigits}

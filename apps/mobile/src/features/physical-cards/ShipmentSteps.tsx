@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -13,13 +14,20 @@ interface Step {
 }
 
 export function ShipmentSteps({ steps }: { steps: Step[] }) {
+  const { t } = useTranslation('physicalCards');
   const styles = useStyles();
   return (
     <View>
       {steps.map(({ title, detail, isDone }, index) => {
         const nextStep = steps[index + 1];
+        const state = t(isDone ? 'delivery.stepDone' : 'delivery.stepOpen');
         return (
-          <View key={title} accessible style={styles.step}>
+          <View
+            key={title}
+            accessible
+            aria-label={[title, detail, state].filter(Boolean).join(', ')}
+            style={styles.step}
+          >
             <View style={styles.rail}>
               <View style={[styles.marker, isDone && styles.doneMarker]}>
                 {isDone && <Icon icon={Check} size={14} color="onPrimary" />}

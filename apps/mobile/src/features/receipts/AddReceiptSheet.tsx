@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { Group } from '../../ui/Group';
@@ -12,7 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SheetContent } from '../../ui/SheetContent';
-import { GROUP_PADDING, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { GROUP_PADDING, SCREEN_MARGIN } from '../../ui/theme';
 import { useAddReceipts, type AddReceiptProblem, type ReceiptSource } from './use-add-receipts';
 
 const SOURCES = [
@@ -40,7 +40,7 @@ function ProblemNotice({ problem }: { problem: AddReceiptProblem }) {
 export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddReceipt'>) {
   const { t } = useTranslation(['receipts', 'inbox']);
   const isForInbox = route.params.transactionId === null;
-  const { colors } = useTheme();
+  const isAboveInbox = navigation.getState().routes.some(({ name }) => name === 'Inbox');
   const { haptics } = useServices();
   const addReceipts = useAddReceipts();
   const [activeSource, setActiveSource] = useState<ReceiptSource | null>(null);
@@ -76,11 +76,11 @@ export function AddReceiptSheet({ navigation, route }: RootScreenProps<'AddRecei
               leading={<IconTile icon={icon} tint={tint} />}
               title={t(`sources.${source}`)}
               subtitle={source === 'document' ? t('documentHint') : null}
-              trailing={source === activeSource && <ActivityIndicator color={colors.secondary} />}
+              isLoading={source === activeSource}
               onPress={() => void addFromSource(source)}
             />
           ))}
-          {isForInbox && (
+          {isForInbox && !isAboveInbox && (
             <Row
               leading={<IconTile icon={Inbox} tint="violet" />}
               title={t('inbox:title')}

@@ -12,7 +12,7 @@ export function MissingReceiptsScreen({ navigation }: RootScreenProps<'MissingRe
   return (
     <TransactionFeed
       query={{ scope: 'own', missingReceipt: true }}
-      header={<ConnectionNotice />}
+      notice={<ConnectionNotice />}
       empty={
         <EmptyState
           illustration="done"

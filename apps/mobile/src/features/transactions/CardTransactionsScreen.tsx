@@ -12,7 +12,7 @@ export function CardTransactionsScreen({ route }: RootScreenProps<'CardTransacti
         <FilteredTransactionFeed
           scope={card.holderId === userId ? 'own' : 'company'}
           cardId={card.id}
-          header={<ConnectionNotice />}
+          notice={<ConnectionNotice />}
         />
       )}
     </CardLoader>

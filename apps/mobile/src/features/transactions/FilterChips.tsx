@@ -17,7 +17,7 @@ interface FilterProps {
 }
 
 function CardChip({ filter, onChange }: FilterProps) {
-  const { t } = useTranslation('transactions');
+  const { t } = useTranslation(['transactions', 'ui']);
   const choose = useChoice();
   const getCardName = useCardName();
   const { cards } = useHolderCards(useSession().userId);
@@ -36,6 +36,9 @@ function CardChip({ filter, onChange }: FilterProps) {
     <Chip
       hasMenu
       label={selectedCard ? formatMaskedNumber(selectedCard) : t('filters.allCards')}
+      accessibilityLabel={
+        selectedCard && `${t('filters.card')}, ${t('ui:endingIn', { last4: selectedCard.last4 })}`
+      }
       isSelected={Boolean(selectedCard)}
       onPress={() => void chooseCard()}
     />

@@ -15,6 +15,8 @@ interface FilteredTransactionFeedProps extends Pick<FeedFilter, 'scope' | 'cardI
   summary?: ReactNode;
   /** Shown above the search field. */
   header?: ReactNode;
+  /** Shown below the filter chips. */
+  notice?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   /** Replaces opening Transaction detail. */
   onSelect?: (transaction: Transaction) => void;
@@ -28,6 +30,7 @@ export function FilteredTransactionFeed({
   missingReceipt,
   summary,
   header,
+  notice,
   onRefresh,
   onSelect,
 }: FilteredTransactionFeedProps) {
@@ -68,6 +71,7 @@ export function FilteredTransactionFeed({
           <FilterChips filter={filter} onChange={setFilter} hasCardFilter={scope === 'own' && !cardId} />
         </>
       }
+      notice={notice}
       empty={renderEmptyState()}
       onRefresh={onRefresh}
       onSelect={onSelect}

@@ -1,33 +1,24 @@
-import { RADII } from '@corporate-card/core/design-tokens';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import Clock from 'lucide-react-native/icons/clock';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { ErrorState } from '../../ui/ErrorState';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { CommentSection } from '../comments/CommentSection';
 import { ExpenseRecordsSection } from '../expense-records/ExpenseRecordsSection';
 import { ReceiptsSection } from '../receipts/ReceiptsSection';
 import { DeclineExplanation } from './DeclineExplanation';
 import { getStatusKey } from './status-key';
+import { TransactionDetailSkeleton } from './TransactionDetailSkeleton';
 import { TransactionFacts } from './TransactionFacts';
 import { TransactionHeader } from './TransactionHeader';
 import { useTransactionDetail } from './use-transactions';
 
-function DetailSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock alignSelf="center" width={60} height={60} borderRadius={RADII.group} />
-      <SkeletonBlock alignSelf="center" width={140} height={18} />
-      <SkeletonBlock alignSelf="center" width={180} height={40} />
-      <SkeletonBlock alignSelf="center" width={200} height={14} />
-      <SkeletonRows rowCount={3} />
-    </Skeleton>
-  );
-}
+// Below this offset, the merchant's name has scrolled under the navigation header.
+const TITLE_SCROLL_OFFSET = 96;
 
 function DetailSections({ transaction }: { transaction: TransactionDetail }) {
   const { t } = useTranslation('transactions');
@@ -47,11 +38,15 @@ function DetailSections({ transaction }: { transaction: TransactionDetail }) {
   );
 }
 
-export function TransactionDetailScreen({ route }: RootScreenProps<'TransactionDetail'>) {
+export function TransactionDetailScreen({ navigation, route }: RootScreenProps<'TransactionDetail'>) {
   const query = useTransactionDetail(route.params.transactionId);
-  const placeholder = query.isError ? <ErrorState query={query} /> : <DetailSkeleton />;
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+  const title = isTitleVisible && query.data ? query.data.merchantName : '';
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const placeholder = query.isError ? <ErrorState query={query} /> : <TransactionDetailSkeleton />;
   return (
-    <FormScreen>
+    <FormScreen onScroll={(offset) => setIsTitleVisible(offset > TITLE_SCROLL_OFFSET)}>
       {query.data ? <DetailSections key={query.data.id} transaction={query.data} /> : placeholder}
     </FormScreen>
   );

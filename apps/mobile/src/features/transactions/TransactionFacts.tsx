@@ -15,6 +15,7 @@ export function TransactionFacts({ transaction }: { transaction: Transaction }) 
   const { currency, authorizedMinor, heldMinor, refundedMinor, settledAt, exportedAt, linkedPurchaseId } =
     transaction;
   const original = getOriginalAmount(transaction);
+  const cardType = t(`ui:cardTypes.${transaction.cardType}`);
   const hasAmountChanged =
     settledAt !== null && authorizedMinor !== null && authorizedMinor !== transaction.amountMinor;
 
@@ -32,7 +33,8 @@ export function TransactionFacts({ transaction }: { transaction: Transaction }) 
       <DetailRow label={t('detail.category')} value={t(`ui:categories.${transaction.merchantCategory}`)} />
       <DetailRow
         label={t('detail.card')}
-        value={`${t(`ui:cardTypes.${transaction.cardType}`)} •••• ${transaction.cardLast4}`}
+        value={`${cardType} •••• ${transaction.cardLast4}`}
+        spokenValue={`${cardType}, ${t('ui:endingIn', { last4: transaction.cardLast4 })}`}
         onPress={() => navigation.navigate('CardDetail', { cardId: transaction.cardId })}
       />
       {hasAmountChanged && (

@@ -1,10 +1,13 @@
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConnectionStatus } from '../../connectivity/use-connectivity';
 import { useDeviceCalendar } from '../../i18n/use-device-calendar';
 import { ErrorState } from '../../ui/ErrorState';
+import { Notice } from '../../ui/Notice';
 import { loadNextPage, PageFooter } from '../../ui/PageFooter';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
@@ -16,12 +19,18 @@ import type { FeedFilter } from './feed-filter';
 import { FeedRow } from './FeedRow';
 import { useTransactionFeed } from './use-transactions';
 
-const TOP_THRESHOLD = 8;
+// FlashList keeps the first visible item in place when items are inserted. While the header is in view, that
+// is this item, so new rows appear below it. Further down, the row being read stays where it is.
+const TOP_ANCHOR = { type: 'anchor', key: 'anchor' } as const;
+
+type ListItem = FeedItem | typeof TOP_ANCHOR;
 
 interface TransactionFeedProps {
   query: FeedFilter;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** Shown below the header, unless the feed failed or is loading. */
+  notice?: ReactNode;
   /** Shown when the server has no matching transaction. */
   empty: ReactElement;
   /** Refreshes the header's data together with the list. */
@@ -46,10 +55,20 @@ function FeedPlaceholder({ query }: { query: FeedQuery }) {
   );
 }
 
+/** Says that the rows are only cached matches. Without a connection, ConnectionNotice does. */
+function CachedRowsNotice({ query }: { query: FeedQuery }) {
+  const { t } = useTranslation(['transactions', 'general']);
+  const isOnline = useConnectionStatus() === 'online';
+  if (!query.isLoadingError || !isOnline) return null;
+  const action = { label: t('general:retry'), onPress: () => void query.refetch() };
+  return <Notice tone="warning" message={t('incomplete')} action={action} />;
+}
+
 /** A virtualized, live list of transactions, grouped by day. */
 export function TransactionFeed({
   query: filter,
   header,
+  notice,
   empty,
   onRefresh,
   onSelect,
@@ -59,13 +78,14 @@ export function TransactionFeed({
   const { timeZone } = useDeviceCalendar();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(() => Promise.all([refreshFeed(), onRefresh?.()]));
-  const [isAtTop, setIsAtTop] = useState(true);
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
 
+  const feedItems = groupByDay(transactions ?? [], timeZone, isComplete);
   const subtitle = filter.scope === 'company' && !filter.holderId && !filter.cardId ? 'holder' : 'category';
 
-  function renderItem({ item }: { item: FeedItem }) {
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'anchor') return <View style={styles.anchor} />;
     if (item.type === 'day')
       return <DayHeader date={item.date} totalMinor={item.totalMinor} currency={item.currency} />;
     return (
@@ -83,19 +103,22 @@ export function TransactionFeed({
   return (
     <FlashList
       ref={listRef}
-      data={groupByDay(transactions ?? [], timeZone, isComplete)}
+      data={feedItems.length > 0 ? [TOP_ANCHOR, ...feedItems] : []}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {transactions && notice}
+          {transactions && <CachedRowsNotice query={query} />}
+        </View>
+      }
       ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
-      ListEmptyComponentStyle={isComplete && styles.empty}
+      ListEmptyComponentStyle={(isComplete || query.isError) && styles.empty}
       ListFooterComponent={<PageFooter query={query} />}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
-      // At the top, keeping the position would leave a live row hidden above the viewport.
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
-      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD)}
       refreshControl={refreshControl}
       contentContainerStyle={contentPadding}
       keyboardDismissMode="on-drag"
@@ -106,6 +129,7 @@ export function TransactionFeed({
 
 const styles = StyleSheet.create({
   header: { gap: SECTION_GAP },
+  anchor: { height: 1 },
   empty: { paddingTop: 48 },
   skeleton: { paddingTop: 20 },
 });

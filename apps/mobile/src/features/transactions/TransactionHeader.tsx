@@ -7,6 +7,7 @@ import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { CategoryIcon } from '../../ui/CategoryIcon';
 import { Text } from '../../ui/Text';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { getStatusKey } from './status-key';
 import { getSpendAmountProps, isUncharged } from './transaction-amounts';
 
@@ -14,6 +15,8 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
   const { t } = useTranslation('transactions');
   const { formatAmount, formatDate } = useFormatters();
   const { status, amountMinor, cashbackMinor, currency, occurredAt } = transaction;
+  const statusText = t(`statuses.${getStatusKey(transaction)}`);
+  useChangeAnnouncement(`${formatAmount(Math.abs(amountMinor), currency)}, ${statusText}`);
 
   return (
     <View style={styles.header}>
@@ -35,7 +38,7 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
       </View>
       <View style={styles.badges}>
         <Badge
-          label={t(`statuses.${getStatusKey(transaction)}`)}
+          label={statusText}
           tone={status === 'declined' ? 'danger' : 'neutral'}
           icon={status === 'pending' ? Clock : undefined}
         />

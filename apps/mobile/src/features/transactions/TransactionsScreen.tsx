@@ -7,7 +7,7 @@ export function TransactionsScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen title={t('tabs.transactions')}>
-      <FilteredTransactionFeed scope="own" header={<ConnectionNotice />} />
+      <FilteredTransactionFeed scope="own" notice={<ConnectionNotice />} />
     </TabScreen>
   );
 }

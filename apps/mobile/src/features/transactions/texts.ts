@@ -5,6 +5,7 @@ export const transactionsTexts = defineTexts({
     search: 'Search merchants',
     empty: { title: 'No transactions yet', message: 'Pay with a card, and it shows up here within seconds.' },
     noMatches: { title: 'No matching transactions', message: 'Check the spelling or remove a filter.' },
+    incomplete: 'This list didn’t load completely.',
     noneMissing: 'No receipts missing',
     filters: {
       card: 'Card',
@@ -87,6 +88,7 @@ export const transactionsTexts = defineTexts({
       title: 'Keine passenden Umsätze',
       message: 'Prüfe die Schreibweise oder entferne einen Filter.',
     },
+    incomplete: 'Die Liste wurde nicht vollständig geladen.',
     noneMissing: 'Es fehlt kein Beleg',
     filters: {
       card: 'Karte',

@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { waitUntilAnnounced } from '../../../test/announcements';
 import { createCompanyWithCard } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { enterText, openTab, pressButton, renderApp } from '../../../test/render-app';
@@ -88,11 +88,19 @@ describe('live rows', () => {
 
     await server.authorizePayment(card, { amountMinor: 24_00, merchantName: 'Taxi Hamburg' });
 
-    await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-        expect.stringMatching(/^Taxi Hamburg, €24.00, Pending/),
-      ),
-    );
+    await waitUntilAnnounced(expect.stringMatching(/^Taxi Hamburg, €24.00, Pending/));
+  });
+
+  test('announces the settlement of the open transaction', async () => {
+    const { company, card } = await createCompanyWithCard();
+    const { issuerRef } = await server.authorizePayment(card, { amountMinor: 130_00 });
+    await renderApp({ user: company.holder });
+    await pressButton(/^Café Einstein/);
+    await screen.findByText(/^This amount is reserved/);
+
+    await server.callConsole('POST', `/issuer/authorizations/${issuerRef}/capture`, { amountMinor: 142_50 });
+
+    await waitUntilAnnounced('€142.50, Settled');
   });
 
   test('shows a payment that was made while the device was offline', async () => {
@@ -289,6 +297,25 @@ describe('search and filters', () => {
     await pressButton('Show all transactions');
 
     expect(await findRow('Deutsche Bahn')).toBeVisible();
+  });
+
+  test('announces a search without results', async () => {
+    await renderTransactionsTab((await createCompanyWithPayments()).company);
+
+    await enterText('Search merchants', 'zzz');
+
+    await waitUntilAnnounced('No matching transactions');
+  });
+
+  test('marks the cached matches as incomplete when the search fails', async () => {
+    const app = await renderTransactionsTab((await createCompanyWithPayments()).company);
+    await findRow('Deutsche Bahn');
+    app.services.network.stubResponse(/search=bahn/, { code: 'internal_error' }, 500);
+
+    await enterText('Search merchants', 'bahn');
+
+    expect(await screen.findByText('This list didn’t load completely.')).toBeVisible();
+    expect(listMerchants()).toEqual(['Deutsche Bahn']);
   });
 
   test('searches the cached rows offline', async () => {

@@ -3,14 +3,14 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorText } from '../../../i18n/use-error-text';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../session/SessionContext';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
-import { SCREEN_MARGIN, useTheme } from '../../../ui/theme';
+import { SCREEN_MARGIN } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast-store';
 import { useConfirmation } from '../../../ui/use-prompt';
 import type { QueuedReceipt, UploadStoreState } from '../../upload-queue/upload-store';
@@ -27,9 +27,8 @@ function findQueuedReceipt({ items }: UploadStoreState, receiptId: string): Queu
 export function ReceiptViewerScreen({ navigation, route }: RootScreenProps<'ReceiptViewer'>) {
   const { receiptId, isReadOnly } = route.params;
   const { t } = useTranslation(['receipts', 'general']);
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { api, queryClient } = useSession();
+  const { api, queryClient, services } = useSession();
   const queue = useUploadQueue();
   const confirm = useConfirmation();
   const getErrorText = useErrorText();
@@ -47,6 +46,7 @@ export function ReceiptViewerScreen({ navigation, route }: RootScreenProps<'Rece
       if (navigation.isFocused()) navigation.goBack();
       showToast({ tone: 'success', message: t('viewer.deleted') });
     },
+    onError: () => services.haptics.play('error'),
   });
 
   const queuedReceipt = useUploadStore((state) => findQueuedReceipt(state, receiptId));
@@ -73,19 +73,19 @@ export function ReceiptViewerScreen({ navigation, route }: RootScreenProps<'Rece
 
   useLayoutEffect(() => {
     function renderDeleteButton() {
-      if (isDeleting || isUploading) return <ActivityIndicator color={colors.secondary} />;
       return (
         <IconButton
           icon={Trash}
           label={t('viewer.delete')}
           color="danger"
           hasBackground={false}
+          isLoading={isDeleting || isUploading}
           onPress={() => void confirmDeletion()}
         />
       );
     }
     navigation.setOptions({ title, headerRight: isReadOnly ? undefined : renderDeleteButton });
-  }, [navigation, title, isReadOnly, isDeleting, isUploading, colors, t]);
+  }, [navigation, title, isReadOnly, isDeleting, isUploading, t]);
 
   function renderPages() {
     if (receiptQuery.data) return <StoredReceiptPages receipt={receiptQuery.data} />;
