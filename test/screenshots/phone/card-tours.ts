@@ -1,22 +1,28 @@
-import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
+import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
 
-export async function tourVirtualCard({ server, startApp }) {
+const SOFTWARE = { merchantName: 'Typeface Studio', mcc: '5734', amountMinor: 144_00 };
+
+async function submitPin(phone, pin, step) {
+  await phone.fill(`physicalCards:pin.${step}`, pin);
+  await phone.press(step === 'choose' ? 'general:continue' : 'physicalCards:pin.submit');
+}
+
+export async function tourVirtualCard({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
   const card = await createTestCard(company, {
     label: 'Software',
     monthlyLimitMinor: 500_00,
     allowedCategories: ['software'],
   });
-  await createTestPurchase(company, card, {
-    merchantName: 'Typeface Studio',
-    mcc: '5734',
-    amountMinor: 144_00,
-  });
+  await devConsole.settlePurchase(company, card, SOFTWARE);
   const phone = await startApp(company.holder);
   await phone.press('ui:cardTitles.virtual');
   await phone.captureScreen('CardDetail', 'active');
   await phone.press('cardDetails:show');
   await phone.captureScreen('ConfirmPassword');
+  await phone.fill('signIn:password', 'wrong password');
+  await phone.press('general:continue');
+  await phone.captureScreen('ConfirmPassword', 'wrong password');
   await phone.fill('signIn:password', company.holder.password);
   await phone.press('general:continue');
   await phone.waitForText('cardDetails:cvc');
@@ -33,51 +39,101 @@ export async function tourVirtualCard({ server, startApp }) {
   await phone.goBack();
   await phone.press('holderRequests:limit.title');
   await phone.captureScreen('RequestLimit');
+  await phone.fill('holderRequests:limit.newLimit', '400');
+  await phone.press('holderRequests:send');
+  await phone.captureScreen('RequestLimit', 'field error');
   await phone.close();
-  await server.issuer.simulateAuthorization(card, {
-    merchantName: 'Render Cloud',
-    mcc: '5734',
-    amountMinor: 330_00,
-  });
+  await phone.press('forms:discard.confirm');
+  await devConsole.authorizePayment(card, { ...SOFTWARE, merchantName: 'Render Cloud', amountMinor: 330_00 });
   await phone.scrollContent(-10_000);
   await phone.captureScreen('CardDetail', 'near the limit');
   await phone.press('cards:lock.lock');
   await phone.captureScreen('CardDetail', 'locked');
   await company.admin.post(`/cards/${card.id}/lock`, { isAdminLock: true });
-  await phone.restart();
-  await phone.press('ui:cardTitles.virtual');
+  await phone.waitForText('cards:lock.byAdmin');
   await phone.captureScreen('CardDetail', 'locked by an admin');
 }
 
-export async function tourPhysicalCard({ server, startApp }) {
+export async function tourCardLoadStates({ server, devConsole, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+  await devConsole.settlePurchase(company, card, SOFTWARE);
+  const phone = await startApp(company.holder);
+  const openCard = () => phone.openNotification(company.holder, { type: 'card', cardId: card.id });
+  await phone.captureLoadStates('CardDetail', /\/cards\b/, openCard);
+  await phone.captureLoadStates('CardTransactions', /\/transactions\?/, async () => {
+    await openCard();
+    await phone.press('general:tabs.transactions');
+  });
+}
+
+export async function tourPhysicalCard({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
   const card = await createTestCard(company, { type: 'physical', monthlyLimitMinor: 3_000_00 });
+  const setShipment = (status) =>
+    devConsole.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status });
   const phone = await startApp(company.holder);
   await phone.captureScreen('Home', 'card ordered');
   await phone.press('ui:cardTitles.physical');
   await phone.captureScreen('CardDetail', 'requested');
-  await server.issuer.simulateShipment(card, 'shipped');
+  await setShipment('shipped');
   await phone.waitForText('physicalCards:delivery.track');
   await phone.captureScreen('CardDetail', 'shipped');
+  await setShipment('failed');
+  await phone.waitForText('physicalCards:delivery.failedTitle');
+  await phone.captureScreen('CardDetail', 'delivery failed');
+  await phone.press('physicalCards:delivery.reportLost');
+  await phone.captureScreen('ReportCard', 'not delivered');
+  await phone.dismissSheet();
+
   await phone.press('physicalCards:activation.title');
   await phone.fill('physicalCards:activation.label', card.last4 === '0000' ? '1111' : '0000');
-  await phone.press('physicalCards:activation.submit');
+  const submitDigits = () => phone.press('physicalCards:activation.submit');
+  await submitDigits();
   await phone.captureScreen('ActivateCard', 'wrong digits');
   await phone.fill('physicalCards:activation.label', card.last4);
-  await phone.press('physicalCards:activation.submit');
+  await phone.captureSubmitStates('ActivateCard', /\/activate$/, submitDigits);
+  await submitDigits();
   await phone.captureScreen('CardDetail', 'activated');
+
   await phone.press('physicalCards:pin.title');
   await phone.waitForText('physicalCards:pin.chooseMessage');
   await phone.captureWithKeyboard('SetPin');
-  await phone.close();
+  await submitPin(phone, '4821', 'choose');
+  await submitPin(phone, '4812', 'repeat');
+  await phone.captureScreen('SetPin', 'mismatch');
+  await submitPin(phone, '4821', 'choose');
+  await phone.captureSubmitStates('SetPin', /\/pin$/, async () => {
+    await submitPin(phone, '4821', 'repeat');
+    await phone.fill('signIn:password', company.holder.password);
+    await phone.press('general:continue');
+  });
+}
+
+export async function tourStolenCard({ server, startApp }) {
+  const company = await createTestCompany(server);
+  const { id, last4 } = await createTestCard(company, { type: 'physical' });
+  await company.holder.post(`/cards/${id}/activate`, { last4 });
+  const phone = await startApp(company.holder);
+  await phone.press('ui:cardTitles.physical');
   await phone.press('cards:report.action');
   await phone.captureScreen('ReportCard');
-  await phone.press('cards:report.stolen.label', 'radio');
-  await phone.press('cards:report.confirm');
+  const confirmReport = () => phone.press('cards:report.confirm');
+  await phone.captureSubmitStates('ReportCard', /\/terminate$/, confirmReport);
+  await confirmReport();
   await phone.captureScreen('CardDetail', 'terminated');
+  await phone.goBack();
+  await phone.captureScreen('Home', 'terminated card');
+
+  await phone.press('ui:cardTitles.physical');
   await phone.press('cards:replacement.title');
   await phone.captureScreen('ReplaceCard');
-  await phone.stallRequests(/\/cards\/.*\/replace/);
-  await phone.press('cards:replacement.physical.submit');
-  await phone.captureScreen('ReplaceCard', 'submitting');
+  const orderCard = () => phone.press('cards:replacement.physical.submit');
+  await phone.fill('forms:address.city', '');
+  await orderCard();
+  await phone.captureScreen('ReplaceCard', 'field error');
+  await phone.fill('forms:address.city', 'Hamburg');
+  await phone.captureSubmitStates('ReplaceCard', /\/replacement$/, orderCard);
+  await orderCard();
+  await phone.captureScreen('CardDetail', 'replaced');
 }

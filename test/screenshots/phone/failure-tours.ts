@@ -3,8 +3,6 @@ import { getDemoUser } from '../demo-data.ts';
 
 export async function tourTabLoadStates({ server, startApp }) {
   const phone = await startApp(await getDemoUser(server, 'Mara'));
-  await phone.captureLoadStates('Home', /\/(cards|transactions)\b/);
-  await phone.captureLoadStates('Transactions', /\/transactions\b/, () => phone.openTab('transactions'));
   await phone.captureLoadStates('Cashback', /\/cashback\b/, () => phone.openTab('cashback'));
   await phone.captureLoadStates('Admin', /\/(admin|employees)\b/, () => phone.openTab('admin'));
 }
@@ -21,12 +19,16 @@ export async function tourRenderError({ server, startApp }) {
 
 export async function tourIssuerOutage({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
-  await createTestCard(company);
+  const firstCard = await createTestCard(company);
+  const secondCard = await createTestCard(company);
   let phone = await startApp(company.holder);
-  await phone.press('ui:cardTitles.virtual');
+  await phone.openNotification(company.holder, { type: 'card', cardId: firstCard.id });
   await phone.captureSubmitStates('CardDetail', /\/lock$/, () => phone.press('cards:lock.lock'));
   await devConsole.setIssuerAvailability('unreachable');
   await phone.press('cards:lock.lock');
+  await phone.captureScreen('CardDetail', 'lock not confirmed');
+  await phone.openNotification(company.holder, { type: 'card', cardId: secondCard.id });
+  await phone.waitForText('cards:issuerUnavailable.message');
   await phone.captureScreen('CardDetail', 'issuer unavailable');
 
   phone = await startApp(company.admin);

@@ -32,6 +32,13 @@ function findVisibleRouteName() {
   return fiber?.memoizedProps.route.name ?? null;
 }
 
+/** Runs in the page. Leaves the margin that FormScreen keeps below the caret on a phone. */
+function scrollFocusedFieldIntoView() {
+  const field = globalThis.document.activeElement;
+  field.style.scrollMarginBottom = '56px';
+  field.scrollIntoView({ block: 'nearest' });
+}
+
 /** Runs in the page, before the app starts. */
 function clearCache() {
   const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('cache/'));
@@ -175,7 +182,7 @@ export function createPhoneDriver(page, locale, addScreenshot) {
       const viewport = page.viewportSize();
       await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
       await waitUntilIdle();
-      await page.evaluate('document.activeElement.scrollIntoView({ block: "nearest" })');
+      await page.evaluate(scrollFocusedFieldIntoView);
       await captureScreen(routeName, 'keyboard');
       await page.setViewportSize(viewport);
     },

@@ -1,8 +1,9 @@
 import { drawReceipt } from '@corporate-card/dev/demo/draw-receipt';
-import { createTestCard, createTestCompany, createTestPurchase } from '../../support/fixtures.ts';
-import { createTestPdf } from '../../support/receipts.ts';
+import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
+import { createTestPdf, createTestReceipt } from '../../support/receipts.ts';
 
 const UPLOAD_URL_PATTERN = /\/receipts\/.*transactionId/;
+const TRAIN = { merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 };
 const DINNER = { merchantName: 'Trattoria Sole', mcc: '5812', amountMinor: 142_50 };
 
 async function createPhoto(variant) {
@@ -21,11 +22,10 @@ async function addReceipt(phone, source, file) {
   await phone.waitUntilIdle();
 }
 
-async function openMissingReceipts({ server, startApp }) {
+async function openMissingReceipts({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
   const card = await createTestCard(company);
-  await createTestPurchase(company, card, { merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 });
-  await createTestPurchase(company, card, DINNER);
+  for (const payment of [TRAIN, DINNER]) await devConsole.settlePurchase(company, card, payment);
   const phone = await startApp(company.holder);
   await phone.waitUntilIdle();
   await phone.press('receipts:missing.banner');
@@ -48,7 +48,11 @@ export async function tourReceipts(tourContext) {
   await phone.captureScreen('ReceiptViewer', 'photo');
   await phone.press('receipts:viewer.delete');
   await phone.captureScreen('Prompt', 'delete receipt');
-  await phone.press('general:cancel');
+  await phone.dismissSheet();
+  await phone.captureSubmitStates('ReceiptViewer', /\/receipts\//, async () => {
+    await phone.press('receipts:viewer.delete');
+    await phone.press('general:delete');
+  });
   await phone.close();
   await phone.press(/^(Receipt|Beleg) 2,/);
   await phone.captureScreen('ReceiptViewer', 'PDF');
@@ -64,12 +68,18 @@ export async function tourReceipts(tourContext) {
 export async function tourUploadQueue(tourContext) {
   const phone = await openMissingReceipts(tourContext);
   await phone.press(/^Trattoria/);
+  await phone.fill('comments:title', 'Dinner after the workshop. '.repeat(20));
+  await phone.scrollContent();
+  await phone.captureScreen('TransactionDetail', 'comment too long');
+  await phone.press('comments:discard');
   await addReceipt(phone, 'document', await createDocument({ encryption: { userPassword: 'secret' } }));
   await phone.waitForText('uploads:states.invalid');
   await phone.captureScreen('TransactionDetail', 'not accepted');
   await phone.press('receipts:failure.remove');
   await phone.setOffline(true);
   await addReceipt(phone, 'camera', await createPhoto(0));
+  await phone.fill('comments:title', 'Dinner after the workshop.');
+  await phone.press('comments:save');
   await phone.captureScreen('TransactionDetail', 'queued');
   await phone.stallRequests(UPLOAD_URL_PATTERN);
   await phone.setOffline(false);
@@ -98,4 +108,20 @@ export async function tourUploadQueue(tourContext) {
   await phone.press(/settings|Einstellungen/i);
   await phone.press('settings:signOut.action');
   await phone.captureScreen('SignOutWithUploads');
+}
+
+export async function tourReceiptLoadStates({ server, devConsole, startApp }) {
+  const company = await createTestCompany(server);
+  const card = await createTestCard(company);
+  await devConsole.settlePurchase(company, card, TRAIN);
+  const transaction = await devConsole.settlePurchase(company, card, DINNER);
+  await createTestReceipt(company.holder, { transaction, content: (await createPhoto(0)).buffer });
+  const phone = await startApp(company.holder);
+  await phone.captureLoadStates('MissingReceipts', /\/transactions\?/, () =>
+    phone.press('receipts:missing.banner'),
+  );
+  await phone.captureLoadStates('ReceiptViewer', /\/receipts\/.*\/pages\//, async () => {
+    await phone.press(/^Trattoria/);
+    await phone.press(/^(Receipt|Beleg) 1,/);
+  });
 }
