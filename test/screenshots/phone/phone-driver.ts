@@ -70,7 +70,8 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     if (routeName !== null && routeName !== screenName) {
       throw new Error(`Expected route ${screenName}, but ${routeName} is visible`);
     }
-    addScreenshot({ routeName, name: `${screenName} ${state}`.trim(), image: await page.screenshot() });
+    const image = await page.screenshot({ animations: 'disabled' });
+    addScreenshot({ routeName, name: `${screenName} ${state}`.trim(), image });
     // A tap dismisses a toast, which would otherwise cover the next states.
     await page.getByRole('alert').evaluateAll((alerts) => alerts.forEach((alert) => alert.click()));
   }

@@ -43,6 +43,7 @@ export async function tourReceipts(tourContext) {
   await phone.captureWithKeyboard('TransactionDetail');
   await phone.press('comments:save');
   await addReceipt(phone, 'document', await createDocument({ pageCount: 3 }));
+  await phone.page.getByLabel(/PDF, (Uploaded|Hochgeladen)$/).waitFor();
   await phone.captureScreen('TransactionDetail', 'photo and PDF');
   await phone.press(/^(Receipt|Beleg) 1,/);
   await phone.captureScreen('ReceiptViewer', 'photo');

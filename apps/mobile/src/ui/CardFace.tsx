@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardSurface } from './CardSurface';
 import { Text } from './Text';
+import { useIsNarrowScreen } from './theme';
 
 // The face has a fixed aspect ratio, so its text cannot grow far. Screen readers get the whole label.
 const MAX_FACE_FONT_SCALE = 1.2;
@@ -63,17 +64,19 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
   const last4 = getVisibleLast4(card);
   const caption = [t(`cardTypes.${card.type}`), card.label].filter(Boolean).join(' · ');
   const label = useCardFaceLabel(card);
+  const isNarrowScreen = useIsNarrowScreen();
+  const nameVariant = isNarrowScreen ? 'secondary' : 'body';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FACE_FONT_SCALE };
 
   return (
     <View accessible role="img" aria-label={label}>
       <CardSurface face={isLocked ? card.type : getFaceName(card)} isLocked={isLocked}>
         <View style={styles.row}>
-          <Text {...textProps} weight={600} style={[styles.name, { color: face.text }]}>
+          <Text {...textProps} variant={nameVariant} weight={600} style={[styles.name, { color: face.text }]}>
             {companyName}
           </Text>
           <View style={[styles.badge, { backgroundColor: face.overlay }]}>
-            {StatusIcon && <StatusIcon size={12} color={face.text} />}
+            {StatusIcon && !isNarrowScreen && <StatusIcon size={12} color={face.text} />}
             <Text {...textProps} variant="label" weight={600} style={{ color: face.text }}>
               {statusText}
             </Text>
@@ -84,12 +87,17 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
             {caption}
           </Text>
           <View style={styles.row}>
-            <Text {...textProps} weight={500} style={[styles.name, { color: face.text }]}>
+            <Text
+              {...textProps}
+              variant={nameVariant}
+              weight={500}
+              style={[styles.name, { color: face.text }]}
+            >
               {card.nameOnCard}
             </Text>
             <Text
               {...textProps}
-              variant="heading"
+              variant={isNarrowScreen ? 'body' : 'heading'}
               weight={500}
               isTabular
               style={[styles.number, { color: face.text }]}

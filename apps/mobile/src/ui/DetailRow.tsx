@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 
 interface DetailRowProps {
   label: string;
@@ -16,9 +17,10 @@ interface DetailRowProps {
 
 /** A label with its value. The value moves to a second line when both do not fit. */
 export function DetailRow({ label, value, spokenValue = value, valueColor, onPress }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <RowFrame aria-label={`${label}, ${spokenValue}`} onPress={onPress}>
-      <View style={styles.columns}>
+      <View style={isLargeText ? styles.stackedColumns : styles.columns}>
         <Text color="secondary">{label}</Text>
         <Text weight={500} color={valueColor} style={styles.value}>
           {value}
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 16,
   },
+  stackedColumns: { flex: 1 },
   value: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ export function ErrorState({ query }: ErrorStateProps) {
   const cause = useConnectionStatus() === 'offline' ? 'offline' : 'error';
 
   if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
-    return <EmptyState illustration="search" title={getErrorText(query.error)} />;
+    return <EmptyState illustration="search" title={t('unavailable')} message={getErrorText(query.error)} />;
   }
   return (
     <EmptyState

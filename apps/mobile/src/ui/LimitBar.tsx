@@ -30,7 +30,7 @@ export function LimitBar({ card }: { card: Card }) {
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
   const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
-  const isRenewalBelowBar = isLargeText || isNarrowScreen || level === 'exceeded';
+  const isRenewalBelowBar = isLargeText || isNarrowScreen;
   const color = LEVEL_COLORS[level];
 
   const remaining = formatAmount(Math.abs(remainingMinor), card.currency);

@@ -39,9 +39,12 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View style={styles.icon}>
-        <InlineIcon icon={icon} size={17} color={messageColor} />
-      </View>
+      {/* Large text needs the icon's width: long words would break. */}
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <InlineIcon icon={icon} size={17} color={messageColor} />
+        </View>
+      )}
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.texts}>
           {title ? (

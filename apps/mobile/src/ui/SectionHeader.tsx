@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -10,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 });

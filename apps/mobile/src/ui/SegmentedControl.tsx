@@ -2,7 +2,7 @@ import { RADII } from '@corporate-card/core/design-tokens';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Text } from './Text';
-import { createStylesHook, FADE_DURATION_MS } from './theme';
+import { createStylesHook, FADE_DURATION_MS, useTheme } from './theme';
 
 // The segments share one line, and a longer word would break.
 const MAX_LABEL_FONT_SCALE = 1.5;
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isDark = useTheme().scheme === 'dark';
   const widthPercent = 100 / options.length;
   const leftPercent = widthPercent * options.findIndex((option) => option.value === value);
   const thumbStyle = useAnimatedStyle(() => ({
@@ -31,7 +32,9 @@ export function SegmentedControl<Value extends string>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       <View style={styles.segments}>
-        <Animated.View style={[styles.thumb, { width: `${widthPercent}%` }, thumbStyle]} />
+        <Animated.View
+          style={[styles.thumb, isDark && styles.darkThumb, { width: `${widthPercent}%` }, thumbStyle]}
+        />
         {options.map((option) => (
           <Pressable
             key={option.value}
@@ -67,6 +70,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.field - 3,
     backgroundColor: colors.surface,
   },
+  // In dark mode, the surface colour is darker than the track and would look pressed in.
+  darkThumb: { opacity: 0.5, backgroundColor: colors.controlBorder },
   segment: { flex: 1, minHeight: 38, padding: 6, justifyContent: 'center' },
   pressedSegment: { opacity: 0.6 },
 }));

@@ -8,6 +8,7 @@ export const uiTexts = defineTexts({
     clearSearch: 'Clear search',
     offline: { title: 'You’re offline', message: 'This shows up as soon as you’re connected again.' },
     error: { title: 'This didn’t load', message: 'Something went wrong on our side.' },
+    unavailable: 'Nothing to show',
     connection: {
       offline: 'Offline',
       unreachable: 'Can’t reach the server',
@@ -44,6 +45,7 @@ export const uiTexts = defineTexts({
       title: 'Laden fehlgeschlagen',
       message: 'Bei uns ist etwas schiefgelaufen.',
     },
+    unavailable: 'Nichts anzuzeigen',
     connection: {
       offline: 'Offline',
       unreachable: 'Server nicht erreichbar',

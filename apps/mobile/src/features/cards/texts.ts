@@ -70,8 +70,7 @@ export const cardsTexts = defineTexts({
       lock: 'Sperren',
       unlock: 'Entsperren',
       locked: 'Karte gesperrt',
-      explanation:
-        'Solange die Karte gesperrt ist, werden Zahlungen abgelehnt und sie lässt sich keinem Wallet hinzufügen.',
+      explanation: 'Eine gesperrte Karte kann weder zahlen noch ins Wallet.',
       unlocked: 'Karte entsperrt',
       unconfirmed: 'Die Sperre ist noch nicht bestätigt.',
       byAdmin: 'Von einem Admin gesperrt',

@@ -9,5 +9,5 @@ export function useCardName(): (card: Pick<Card, 'label' | 'type'>) => string {
 }
 
 export function formatMaskedNumber(card: Pick<Card, 'last4' | 'status'>): string {
-  return `•••• ${getVisibleLast4(card) ?? '••••'}`;
+  return `••••\u00A0${getVisibleLast4(card) ?? '••••'}`;
 }

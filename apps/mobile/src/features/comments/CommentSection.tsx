@@ -97,7 +97,13 @@ export function CommentSection({ transaction }: { transaction: Transaction }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 12 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   input: {
     ...getTextStyle('body'),
     minHeight: MIN_TOUCH_SIZE,

@@ -29,9 +29,7 @@ function AttendeeFields({ control, setFocus }: Pick<MealForm, 'control' | 'setFo
           placeholder={t('attendeePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus(index + 1 < fields.length ? `attendees.${index + 1}.name` : 'tip')}
+          onNext={() => setFocus(index + 1 < fields.length ? `attendees.${index + 1}.name` : 'tip')}
           trailing={
             fields.length > 1 && (
               <IconButton
@@ -107,9 +105,7 @@ export function BusinessMealScreen({ route }: RootScreenProps<'BusinessMeal'>) {
         label={t('meal.occasion')}
         placeholder={t('meal.occasionPlaceholder')}
         hint={t('meal.occasionHint')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('restaurantAddress')}
+        onNext={() => form.setFocus('restaurantAddress')}
       />
       <FormTextField
         control={control}
@@ -117,9 +113,7 @@ export function BusinessMealScreen({ route }: RootScreenProps<'BusinessMeal'>) {
         label={t('meal.address')}
         placeholder={t('addressPlaceholder')}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('attendees.0.name')}
+        onNext={() => form.setFocus('attendees.0.name')}
       />
       <AttendeeFields control={control} setFocus={form.setFocus} />
       <TipFields control={control} currency={transaction.currency} />

@@ -44,9 +44,7 @@ export function LostReceiptScreen({ route }: RootScreenProps<'LostReceipt'>) {
         name="description"
         label={t('declaration.description')}
         placeholder={t('declaration.descriptionPlaceholder')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('payeeAddress')}
+        onNext={() => setFocus('payeeAddress')}
       />
       <FormTextField
         control={control}

@@ -27,11 +27,11 @@ export function RequestCardTile() {
 
 const useStyles = createStylesHook((colors) => ({
   tile: {
-    width: 132,
+    width: 152,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 28,
+    paddingHorizontal: 32,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,

@@ -18,7 +18,7 @@ export const homeTexts = defineTexts({
   },
   de: {
     cards: 'Deine Karten',
-    cardStates: { requested: 'Verfolgen und aktivieren', terminated: 'Diese Karte gilt nicht mehr' },
+    cardStates: { requested: 'Versand & Aktivierung', terminated: 'Nicht mehr gültig' },
     emptyAdmin: {
       title: 'Du hast noch keine Karte',
       message: 'Im Admin-Bereich stellst du Karten für dich und dein Team aus.',

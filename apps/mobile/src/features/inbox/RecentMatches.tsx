@@ -8,7 +8,7 @@ import { RowFrame } from '../../ui/RowFrame';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { MIN_TOUCH_SIZE, useIsLargeText } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 import { useTransactionTextValues, useUndoAttachment } from './use-attachment';
@@ -19,6 +19,8 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isStacked = isLargeText || isNarrowScreen;
   const undo = useUndoAttachment();
   const textValues = useTransactionTextValues()(transaction);
   const undoButton = (
@@ -44,9 +46,9 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
             {`${textValues.amount} · ${formatDate(transaction.occurredAt, 'dayMonthShort')}`}
           </Text>
         </Touchable>
-        {isLargeText && undoButton}
+        {isStacked && undoButton}
       </View>
-      {!isLargeText && undoButton}
+      {!isStacked && undoButton}
     </RowFrame>
   );
 }

@@ -7,6 +7,7 @@ import { Group } from '../../ui/Group';
 import { InlineIcon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { TransactionRow } from '../transactions/TransactionRow';
 import { useTransactionTextValues } from './use-attachment';
 
@@ -19,6 +20,7 @@ interface SuggestionProps {
 
 export function Suggestion({ suggestion, isBest, isAttaching, onAttach }: SuggestionProps) {
   const { t } = useTranslation('inbox');
+  const isLargeText = useIsLargeText();
   const { transaction, signals } = suggestion;
   const isAmountMatch = signals.includes('amount') || signals.includes('tip');
   const textValues = useTransactionTextValues()(transaction);
@@ -27,31 +29,36 @@ export function Suggestion({ suggestion, isBest, isAttaching, onAttach }: Sugges
     <Group>
       <TransactionRow transaction={transaction} subtitle="time" />
       <RowFrame>
-        <View accessible style={styles.signals}>
-          {signals.map((signal) => (
-            <View key={signal} style={styles.signal}>
-              <InlineIcon icon={Check} size={13} color="positive" />
-              <Text variant="label" color="positive" style={styles.signalText}>
-                {t(`signals.${signal}`)}
-              </Text>
-            </View>
-          ))}
+        <View style={isLargeText ? styles.stackedColumns : styles.columns}>
+          <View accessible style={[styles.signals, !isLargeText && styles.signalsColumn]}>
+            {signals.map((signal) => (
+              <View key={signal} style={styles.signal}>
+                <InlineIcon icon={Check} size={13} color="positive" />
+                <Text variant="label" color="positive" style={styles.signalText}>
+                  {t(`signals.${signal}`)}
+                </Text>
+              </View>
+            ))}
+          </View>
+          <Button
+            size={isLargeText ? 'regular' : 'small'}
+            variant={isBest && isAmountMatch ? 'primary' : 'secondary'}
+            label={t('attach')}
+            accessibilityLabel={t('attachTo', textValues)}
+            isLoading={isAttaching}
+            onPress={onAttach}
+          />
         </View>
-        <Button
-          size="small"
-          variant={isBest && isAmountMatch ? 'primary' : 'secondary'}
-          label={t('attach')}
-          accessibilityLabel={t('attachTo', textValues)}
-          isLoading={isAttaching}
-          onPress={onAttach}
-        />
       </RowFrame>
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
-  signals: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stackedColumns: { flex: 1, gap: 12 },
+  signalsColumn: { flex: 1 },
+  signals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   signal: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   signalText: { flexShrink: 1 },
 });

@@ -57,7 +57,7 @@ describe('scanning', () => {
 
     await app.setNetworkMode('online');
 
-    await waitFor(() => expect(screen.getAllByText('Reading…')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByRole('button', { name: /^Receipt, Added / })).toHaveLength(2));
   });
 });
 

@@ -104,7 +104,6 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
         <Icon icon={formatLabel ? FileText : ImageIcon} size={24} color="secondary" />
       )}
       {uri && <ThumbnailImage uri={uri} />}
-      <View style={styles.outline} />
       {state === 'done' ? (
         <View style={styles.check}>
           <Icon icon={Check} size={14} color="surface" />
@@ -112,6 +111,7 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
       ) : (
         <StateOverlay state={state} label={stateLabel} />
       )}
+      <View style={styles.outline} />
       {formatLabel && !queuedReceipt?.errorCode && (
         <View style={styles.format}>
           <Text

@@ -27,9 +27,10 @@ interface TransactionRowProps {
 
 function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): string {
   const { t } = useTranslation('ui');
-  const { formatAmount, formatInstant } = useFormatters();
+  const { formatAmount, formatInstant, formatShortDay } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
-  if (subtitle === 'time') return formatInstant(transaction.occurredAt);
+  const { occurredAt } = transaction;
+  if (subtitle === 'time') return isNarrowScreen ? formatShortDay(occurredAt) : formatInstant(occurredAt);
   if (subtitle === 'holder') return transaction.holderName;
   const original = getOriginalAmount(transaction);
   const detail = original
@@ -67,7 +68,11 @@ export const TransactionRow = memo(function TransactionRow({
     <LiveArrival transaction={transaction} announcement={label}>
       <RowFrame
         aria-label={label}
-        leading={hasSpaceForIcon && <CategoryIcon category={transaction.merchantCategory} />}
+        leading={
+          hasSpaceForIcon && (
+            <CategoryIcon category={transaction.merchantCategory} size={isNarrowScreen ? 32 : 40} />
+          )
+        }
         onPress={handlePress}
       >
         <View style={styles.lines}>

@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const transactionsTexts = defineTexts({
   en: {
     search: 'Search merchants',
-    empty: { title: 'No transactions yet', message: 'Pay with a card, and it shows up here within seconds.' },
+    empty: { title: 'No transactions yet', message: 'Each card payment shows up here within seconds.' },
     noMatches: { title: 'No matching transactions', message: 'Check the spelling or remove a filter.' },
     incomplete: 'This list didn’t load completely.',
     noneMissing: 'No receipts missing',
