@@ -83,6 +83,29 @@ export const TINTS: Record<ColorScheme, Record<TintName, { foreground: string; b
   },
 };
 
+/** Lucide's component names. Each app imports just these icons from its own Lucide package. */
+export const CATEGORY_ICON_NAMES = {
+  restaurants: 'Utensils',
+  groceries: 'ShoppingBasket',
+  hotels: 'BedDouble',
+  flights: 'Plane',
+  travel: 'TrainFront',
+  taxi: 'CarTaxiFront',
+  vehicle: 'Fuel',
+  software: 'AppWindow',
+  advertising: 'Megaphone',
+  office: 'Package',
+  electronics: 'Laptop',
+  telecom: 'Smartphone',
+  shipping: 'Truck',
+  education: 'GraduationCap',
+  services: 'BriefcaseBusiness',
+  shopping: 'ShoppingBag',
+  entertainment: 'Ticket',
+  cash: 'Banknote',
+  other: 'CircleEllipsis',
+} as const satisfies Record<Category, string>;
+
 export const CATEGORY_TINTS: Record<Category, TintName> = {
   restaurants: 'orange',
   groceries: 'green',

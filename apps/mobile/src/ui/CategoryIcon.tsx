@@ -1,6 +1,5 @@
 import type { Category } from '@corporate-card/core/categories';
-import { CATEGORY_TINTS } from '@corporate-card/core/design-tokens';
-import type { LucideIcon } from 'lucide-react-native';
+import { CATEGORY_ICON_NAMES, CATEGORY_TINTS } from '@corporate-card/core/design-tokens';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -22,28 +21,28 @@ import Truck from 'lucide-react-native/icons/truck';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { IconTile } from './IconTile';
 
-const CATEGORY_ICONS: Record<Category, LucideIcon> = {
-  restaurants: Utensils,
-  groceries: ShoppingBasket,
-  hotels: BedDouble,
-  flights: Plane,
-  travel: TrainFront,
-  taxi: CarTaxiFront,
-  vehicle: Fuel,
-  software: AppWindow,
-  advertising: Megaphone,
-  office: Package,
-  electronics: Laptop,
-  telecom: Smartphone,
-  shipping: Truck,
-  education: GraduationCap,
-  services: BriefcaseBusiness,
-  shopping: ShoppingBag,
-  entertainment: Ticket,
-  cash: Banknote,
-  other: CircleEllipsis,
+const ICONS = {
+  AppWindow,
+  Banknote,
+  BedDouble,
+  BriefcaseBusiness,
+  CarTaxiFront,
+  CircleEllipsis,
+  Fuel,
+  GraduationCap,
+  Laptop,
+  Megaphone,
+  Package,
+  Plane,
+  ShoppingBag,
+  ShoppingBasket,
+  Smartphone,
+  Ticket,
+  TrainFront,
+  Truck,
+  Utensils,
 };
 
 export function CategoryIcon({ category, size }: { category: Category; size?: number }) {
-  return <IconTile icon={CATEGORY_ICONS[category]} tint={CATEGORY_TINTS[category]} size={size} />;
+  return <IconTile icon={ICONS[CATEGORY_ICON_NAMES[category]]} tint={CATEGORY_TINTS[category]} size={size} />;
 }

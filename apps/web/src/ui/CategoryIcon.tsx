@@ -1,5 +1,5 @@
 import type { Category } from '@corporate-card/core/categories';
-import { CATEGORY_TINTS } from '@corporate-card/core/design-tokens';
+import { CATEGORY_ICON_NAMES, CATEGORY_TINTS } from '@corporate-card/core/design-tokens';
 import {
   AppWindow,
   Banknote,
@@ -20,32 +20,31 @@ import {
   TrainFront,
   Truck,
   Utensils,
-  type LucideIcon,
 } from 'lucide-react';
 import { IconTile } from './IconTile';
 
-const CATEGORY_ICONS: Record<Category, LucideIcon> = {
-  restaurants: Utensils,
-  groceries: ShoppingBasket,
-  hotels: BedDouble,
-  flights: Plane,
-  travel: TrainFront,
-  taxi: CarTaxiFront,
-  vehicle: Fuel,
-  software: AppWindow,
-  advertising: Megaphone,
-  office: Package,
-  electronics: Laptop,
-  telecom: Smartphone,
-  shipping: Truck,
-  education: GraduationCap,
-  services: BriefcaseBusiness,
-  shopping: ShoppingBag,
-  entertainment: Ticket,
-  cash: Banknote,
-  other: CircleEllipsis,
+const ICONS = {
+  AppWindow,
+  Banknote,
+  BedDouble,
+  BriefcaseBusiness,
+  CarTaxiFront,
+  CircleEllipsis,
+  Fuel,
+  GraduationCap,
+  Laptop,
+  Megaphone,
+  Package,
+  Plane,
+  ShoppingBag,
+  ShoppingBasket,
+  Smartphone,
+  Ticket,
+  TrainFront,
+  Truck,
+  Utensils,
 };
 
 export function CategoryIcon({ category }: { category: Category }) {
-  return <IconTile icon={CATEGORY_ICONS[category]} tint={CATEGORY_TINTS[category]} />;
+  return <IconTile icon={ICONS[CATEGORY_ICON_NAMES[category]]} tint={CATEGORY_TINTS[category]} />;
 }
