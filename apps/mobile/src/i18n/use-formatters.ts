@@ -20,6 +20,9 @@ export function useFormatters() {
     return formatLocalDate(calendarDate, isThisYear ? thisYearStyle : otherYearStyle);
   }
 
+  const formatShortDay = (instant: string) =>
+    formatRelativeDate(getCalendarDate(new Date(instant), timeZone), 'dayMonthShort', 'dateShort');
+
   return {
     formatAmount: (amountMinor: number, currency: string, options?: MoneyFormatOptions) =>
       formatMoney(amountMinor, currency, locale, options),
@@ -29,16 +32,12 @@ export function useFormatters() {
     /** A no-break space keeps the day on the line of its month. */
     formatDate: (value: string, style: DateStyle) =>
       formatLocalDate(value, style).replace(/^(\d+\.?) /, '$1\u00A0'),
-    /** "Today", "Yesterday" or "Mon, 11 January". */
-    formatDay: (calendarDate: string) => formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate'),
+    /** "Today", "Yesterday" or "Mon, 11 January". Intl omits the comma in English dates without a year. */
+    formatDay: (calendarDate: string) =>
+      formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate').replace(/^(\w+) /, '$1, '),
     /** "Today, 08:12" or "11 Jan, 20:47". */
-    formatInstant: (instant: string) => {
-      const day = formatRelativeDate(
-        getCalendarDate(new Date(instant), timeZone),
-        'dayMonthShort',
-        'dateShort',
-      );
-      return `${day}, ${formatLocalDate(instant, 'time')}`;
-    },
+    formatInstant: (instant: string) => `${formatShortDay(instant)}, ${formatLocalDate(instant, 'time')}`,
+    /** "Today" or "11 Jan". */
+    formatShortDay,
   };
 }

@@ -4,8 +4,6 @@ import type { HapticFeedback, HapticsService } from '../services/haptics';
 const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
-  selection: () => Haptics.selectionAsync(),
-  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
 };
 
 export const haptics: HapticsService = {

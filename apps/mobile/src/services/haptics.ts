@@ -1,4 +1,4 @@
-export type HapticFeedback = 'success' | 'error' | 'selection' | 'impact';
+export type HapticFeedback = 'success' | 'error';
 
 export interface HapticsService {
   play: (feedback: HapticFeedback) => void;

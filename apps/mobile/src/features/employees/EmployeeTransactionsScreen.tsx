@@ -9,7 +9,7 @@ export function EmployeeTransactionsScreen({ route }: RootScreenProps<'EmployeeT
       scope="company"
       holderId={employeeId}
       missingReceipt={missingReceipt}
-      header={<ConnectionNotice />}
+      notice={<ConnectionNotice />}
     />
   );
 }
