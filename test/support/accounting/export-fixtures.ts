@@ -21,6 +21,7 @@ export function createBooking({ payment = {}, ...fields } = {}) {
     costCentre: null,
     vatLines: [],
     receiptStatus: 'attached',
+    hasBusinessMealRecord: false,
     payment: payment && {
       paidOn: '2027-01-13',
       holderName: 'Jonas Keller',

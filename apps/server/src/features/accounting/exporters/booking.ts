@@ -15,6 +15,8 @@ export interface Booking {
   costCentre: string | null;
   vatLines: VatLine[];
   receiptStatus: 'attached' | 'declaration' | 'missing' | 'not_required';
+  /** The record is exported also when the restaurant's bill is missing. */
+  hasBusinessMealRecord: boolean;
   /** null for cashback. */
   payment: {
     paidOn: string;
@@ -55,8 +57,8 @@ export function getBookingLines({ amountMinor, vatLines }: Booking): BookingLine
   }));
 }
 
-export function hasReceipts({ receiptStatus }: Booking): boolean {
-  return receiptStatus === 'attached' || receiptStatus === 'declaration';
+export function hasReceipts({ receiptStatus, hasBusinessMealRecord }: Booking): boolean {
+  return receiptStatus === 'attached' || receiptStatus === 'declaration' || hasBusinessMealRecord;
 }
 
 /** Starts with the receipt status when there is no real receipt, so that truncation never removes it. */

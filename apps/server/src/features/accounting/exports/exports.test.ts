@@ -82,6 +82,17 @@ describe('an export started by an admin', () => {
     expect((await company.holder.get('/transactions/summary')).body.missingReceiptCount).toBe(1);
   });
 
+  test("includes the meal record of a purchase that is exported without the restaurant's bill", async () => {
+    const company = await createAccountingCompany(server);
+    const purchase = await createPurchaseWithoutReceipt(company);
+    await addReceipt(company, purchase, { kind: 'business_meal_record' });
+
+    const accountingExport = await runExport(company, { includeIncomplete: true });
+
+    const [archive] = await downloadFiles(company, accountingExport, '.zip');
+    expect([...(await readZip(archive)).keys()]).toContainEqual(expect.stringContaining(purchase.id));
+  });
+
   test('never takes a hold, a released hold or a decline', async () => {
     const { admin, card } = await createAccountingCompany(server);
     await server.issuer.simulateAuthorization(card, { amountMinor: 20_00 });
@@ -305,6 +316,19 @@ describe('a scheduled export', () => {
       .listEmails(company.admin.email)
       .find(({ subject }) => subject.includes('export'));
     expect(email.text).toContain('/month-end?month=2027-01&status=failed');
+  });
+
+  test("the email says that its count of missing receipts goes beyond the export's month", async () => {
+    const company = await createScheduledCompany('monthly');
+    await createCompletePurchase(company);
+    server.clock.set('2027-02-02T10:00:00Z');
+    await createPurchaseWithoutReceipt(company);
+
+    await runJobsAt('2027-02-05T10:00:00Z');
+    await server.runJobs();
+
+    const [email] = server.smtpSink.listEmails(company.admin.email);
+    expect(email.text).toContain('Receipts missing, all months: 1');
   });
 
   test('sends the admin one email with a link to the download', async () => {

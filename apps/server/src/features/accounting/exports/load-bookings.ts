@@ -19,7 +19,7 @@ function getReceiptStatus({ transaction }: AccountingTransaction): Booking['rece
 }
 
 function toBooking(item: AccountingTransaction, timeZone: string): Booking {
-  const { transaction, postedOn, account, costCentre, vatLines } = item;
+  const { transaction, postedOn, account, costCentre, vatLines, hasBusinessMealRecord } = item;
   const {
     id,
     kind,
@@ -43,6 +43,7 @@ function toBooking(item: AccountingTransaction, timeZone: string): Booking {
     costCentre,
     vatLines,
     receiptStatus: getReceiptStatus(item),
+    hasBusinessMealRecord,
     payment: {
       paidOn: getCalendarDate(new Date(transaction.occurredAt), timeZone),
       holderName,
@@ -93,6 +94,7 @@ export async function loadNextBookings(
       costCentre: null,
       vatLines: [],
       receiptStatus: 'not_required',
+      hasBusinessMealRecord: false,
       payment: null,
     });
   }
