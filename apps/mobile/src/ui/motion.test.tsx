@@ -61,6 +61,15 @@ describe('the card face', () => {
 });
 
 describe('Home', () => {
+  test('dims a button while it is held', async () => {
+    await renderApp({ user: (await createCompanyWithCard()).company.holder });
+    const button = await screen.findByRole('button', { name: 'Scan a receipt' });
+
+    await fireEvent(button, 'pressIn');
+
+    await waitFor(() => expect(getAnimatedStyle(button).opacity).toBe(0.85));
+  });
+
   test('grows the limit bar to a new hold', async () => {
     const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 1_000_00 });
     await renderApp({ user: company.holder });

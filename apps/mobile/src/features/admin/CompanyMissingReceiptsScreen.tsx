@@ -57,7 +57,7 @@ export function CompanyMissingReceiptsScreen() {
   const missingCount = overview?.missingReceiptCount ?? 0;
   return (
     <TransactionFeed
-      query={{ scope: 'company', missingReceipt: true }}
+      filter={{ scope: 'company', missingReceipt: true }}
       header={
         <>
           <ConnectionNotice />

@@ -1,5 +1,6 @@
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { showToast } from '../../ui/toast-store';
@@ -16,6 +17,8 @@ export function ChooseTransactionScreen({ navigation, route }: RootScreenProps<'
 
   function attachTo(transaction: Transaction) {
     if (attachment.isPending) return;
+    // After a search, the keyboard would cover the toast.
+    Keyboard.dismiss();
     if (transaction.status === 'declined') {
       showToast({ tone: 'error', message: t('declined') });
       return;

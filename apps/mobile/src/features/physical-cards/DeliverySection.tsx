@@ -13,7 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { useCardActionBlock } from '../cards/use-card-action';
 import { ShipmentSteps } from './ShipmentSteps';
 
-function useSteps(card: Card) {
+function useShipmentSteps(card: Card) {
   const { t } = useTranslation('physicalCards');
   const { formatDate } = useFormatters();
   const { shipment, shippingAddress: address } = card;
@@ -43,7 +43,7 @@ export function DeliverySection({ card }: { card: Card }) {
   const navigation = useNavigation();
   const { userId, services } = useSession();
   const disabledReason = useCardActionBlock();
-  const steps = useSteps(card);
+  const steps = useShipmentSteps(card);
   const trackingUrl = card.shipment?.trackingUrl;
   const hasFailed = card.shipment?.status === 'failed';
 

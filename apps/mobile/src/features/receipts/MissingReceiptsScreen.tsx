@@ -11,7 +11,7 @@ export function MissingReceiptsScreen({ navigation }: RootScreenProps<'MissingRe
 
   return (
     <TransactionFeed
-      query={{ scope: 'own', missingReceipt: true }}
+      filter={{ scope: 'own', missingReceipt: true }}
       notice={<ConnectionNotice />}
       empty={
         <EmptyState

@@ -17,7 +17,7 @@ export function DeclineExplanation({ transaction }: { transaction: Transaction }
   const reason = transaction.declineReason ?? 'issuer';
   const amount = formatAmount(transaction.shortfallMinor ?? 0, currency);
 
-  function renderWayOut() {
+  function renderResolution() {
     if (reason === 'credit' || reason === 'issuer') return null;
     // An admin changes the limit and the rules on the card.
     if (reason === 'locked' || isAdmin)
@@ -43,7 +43,7 @@ export function DeclineExplanation({ transaction }: { transaction: Transaction }
         title={t(`declines.${reason}.title`)}
         message={t(`declines.${reason}.message`, { amount })}
       />
-      {renderWayOut()}
+      {renderResolution()}
     </>
   );
 }

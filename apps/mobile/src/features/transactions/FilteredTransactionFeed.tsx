@@ -62,7 +62,7 @@ export function FilteredTransactionFeed({
 
   return (
     <TransactionFeed
-      query={{ ...filter, search: search.term }}
+      filter={{ ...filter, search: search.term }}
       header={
         <>
           {!search.isActive && summary}

@@ -26,7 +26,7 @@ const TOP_ANCHOR = { type: 'anchor', key: 'anchor' } as const;
 type ListItem = FeedItem | typeof TOP_ANCHOR;
 
 interface TransactionFeedProps {
-  query: FeedFilter;
+  filter: FeedFilter;
   /** Scrolls with the list. */
   header?: ReactNode;
   /** Shown below the header, unless the feed failed or is loading. */
@@ -66,7 +66,7 @@ function CachedRowsNotice({ query }: { query: FeedQuery }) {
 
 /** A virtualized, live list of transactions, grouped by day. */
 export function TransactionFeed({
-  query: filter,
+  filter,
   header,
   notice,
   empty,
