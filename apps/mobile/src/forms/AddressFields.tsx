@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n/use-locale';
 import { DetailRow } from '../ui/DetailRow';
 import { Group } from '../ui/Group';
-import { SECTION_GAP } from '../ui/theme';
+import { SECTION_GAP, useIsLargeText } from '../ui/theme';
 import { useChoice } from '../ui/use-prompt';
 import type { AddressValues } from './address-input';
 import { FormTextField } from './FormTextField';
@@ -15,6 +15,7 @@ import { FormTextField } from './FormTextField';
 export function AddressFields() {
   const { t } = useTranslation('forms');
   const locale = useLocale();
+  const isLargeText = useIsLargeText();
   const choose = useChoice();
   const { control, setFocus, setValue } = useFormContext<{ address: AddressValues }>();
   const { field: countryField } = useController({ control, name: 'address.country' });
@@ -48,8 +49,8 @@ export function AddressFields() {
         autoComplete="address-line2"
         onNext={() => setFocus('address.postalCode')}
       />
-      <View style={styles.columns}>
-        <View style={styles.postalCode}>
+      <View style={isLargeText ? styles.fields : styles.columns}>
+        <View style={!isLargeText && styles.postalCode}>
           <FormTextField
             {...lineProps}
             name="address.postalCode"
@@ -59,7 +60,7 @@ export function AddressFields() {
             onNext={() => setFocus('address.city')}
           />
         </View>
-        <View style={styles.city}>
+        <View style={!isLargeText && styles.city}>
           <FormTextField
             {...lineProps}
             name="address.city"

@@ -7,7 +7,7 @@ import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Panel } from '../ui/Group';
 import { Text } from '../ui/Text';
-import { useIsNarrowScreen } from '../ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '../ui/theme';
 import { AmountInput } from './AmountInput';
 import { useLimitInput } from './use-limit-input';
 
@@ -32,6 +32,7 @@ export function LimitField<Values extends FieldValues>({
   children,
 }: LimitFieldProps<Values>) {
   const presetCount = useIsNarrowScreen() ? NARROW_SCREEN_PRESET_COUNT : presetsMinor.length;
+  const isLargeText = useIsLargeText();
   const { currency } = useProfile().company;
   const { formatLimit } = useFormatters();
   const { tryParseLimit, toLimitText } = useLimitInput();
@@ -67,7 +68,7 @@ export function LimitField<Values extends FieldValues>({
       {presetsMinor.length > 0 && (
         <View style={styles.presets}>
           {presetsMinor.slice(0, presetCount).map((presetMinor) => (
-            <View key={presetMinor} style={styles.preset}>
+            <View key={presetMinor} style={[styles.preset, isLargeText && styles.largePreset]}>
               <Chip
                 label={formatLimit(presetMinor, currency)}
                 isOnSurface
@@ -86,4 +87,5 @@ export function LimitField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   preset: { flexGrow: 1 },
+  largePreset: { flexBasis: '40%' },
 });

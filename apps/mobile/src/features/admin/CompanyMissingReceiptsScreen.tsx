@@ -10,6 +10,7 @@ import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { EmptyState } from '../../ui/EmptyState';
 import { Panel } from '../../ui/Group';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { TransactionFeed } from '../transactions/TransactionFeed';
@@ -18,6 +19,7 @@ import { useAdminOverview } from './use-admin-overview';
 function RemindAllPanel({ missingCount }: { missingCount: number }) {
   const { t } = useTranslation('admin');
   const api = useApi();
+  const isLargeText = useIsLargeText();
   const showErrorToast = useErrorToast();
 
   function showResult({ remindedCount, skippedCount }: ReminderResult) {
@@ -41,7 +43,7 @@ function RemindAllPanel({ missingCount }: { missingCount: number }) {
         </Text>
       </View>
       <Button
-        size="small"
+        size={isLargeText ? 'regular' : 'small'}
         icon={BellRing}
         label={t('missing.remindAll')}
         isLoading={mutation.isPending}

@@ -150,7 +150,7 @@ describe('Employee detail', () => {
 
     await pressButton('Remind');
 
-    expect(await screen.findByRole('button', { name: /^Remind, Reminded\. Possible again/ })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /^Reminded, Possible again/ })).toBeDisabled();
     expect(await listEmails(company.holder.email)).toMatchObject([{ subject: '1 receipt missing' }]);
   });
 

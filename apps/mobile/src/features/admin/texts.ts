@@ -50,13 +50,13 @@ export const adminTexts = defineTexts({
     underReview: {
       title: 'Dein Unternehmen wird geprüft',
       message:
-        'Nach der Freigabe bekommst du eine E-Mail. Dann kannst du dein Team einladen und Karten ausstellen.',
+        'Nach der Freigabe bekommst du eine E\u2011Mail. Dann kannst du dein Team einladen und Karten ausstellen.',
     },
     missing: {
       title: 'Fehlende Belege',
       summary_one: '{{count}} Beleg fehlt',
       summary_other: '{{count}} Belege fehlen',
-      explanation: 'Jede Person bekommt eine Mitteilung oder E-Mail, höchstens einmal in 24 Stunden.',
+      explanation: 'Jede Person bekommt eine Mitteilung oder E\u2011Mail, höchstens einmal in 24 Stunden.',
       remindAll: 'Alle erinnern',
       reminded_one: '{{count}} Person erinnert',
       reminded_other: '{{count}} Personen erinnert',

@@ -10,7 +10,7 @@ import { useApi } from '../../session/SessionContext';
 import { useSignOut } from '../../session/use-sign-out';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { TextButton } from '../../ui/TextButton';
 import { PasswordConfirmationForm } from '../sign-in/PasswordConfirmationForm';
 import { BiometricPromptLayout } from './BiometricPromptLayout';
 import { usePromptTexts } from './use-biometrics';
@@ -112,15 +112,20 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
               onPress={() => setIsPasswordChosen(false)}
             />
           )}
+          <View style={styles.signOut}>
+            <TextButton label={t('lock.signOut')} onPress={signOut} />
+          </View>
         </View>
       }
       title={t('lock.passwordTitle')}
       message={t('lock.passwordMessage')}
       submitLabel={t('lock.unlock')}
-      secondaryAction={<Button label={t('lock.signOut')} variant="plain" onPress={signOut} />}
       onSubmit={(password) => verifyPassword(api, password).then(onUnlock)}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { alignItems: 'flex-start', minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  signOut: { marginLeft: 'auto' },
+});

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { enterText, pressButton, renderApp } from '../../../test/render-app';
 import { signInUser } from '../../../test/sign-in-user';
 import { server } from '../../../test/test-server';
@@ -127,15 +127,13 @@ test("offers no return to the prompt after the system's lockout", async () => {
 });
 
 test('sends a reset link from the lock screen', async () => {
-  const { app, holder, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderAppWithLock();
   biometrics.nextResults.push('unavailable');
   await app.restart();
 
   await pressButton('Forgot password?');
 
-  expect(
-    await screen.findByText(`We sent a link to ${holder.email}. It works for one hour.`),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^We emailed you a link/)).toBeOnTheScreen();
 });
 
 test('stays locked after a wrong password', async () => {
@@ -190,3 +188,18 @@ test('opens the camera for Add receipt only after the unlock', async () => {
   await endPrompt('success');
   await waitFor(() => expect(filePicker.takePhoto).toHaveBeenCalledTimes(1));
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leaves the locked app instead of closing a hidden screen', async () => {
+    const { app, biometrics } = await renderAppWithLock();
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await pressButton('Settings');
+    holdNextPrompt(biometrics);
+    await returnFromBackground(app, 6 * MINUTE_MS);
+    await screen.findByText(LOCK_TITLE);
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+}

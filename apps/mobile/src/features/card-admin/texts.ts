@@ -120,7 +120,7 @@ export const cardAdminTexts = defineTexts({
       action: 'Kündigen',
       title: 'Karte {{number}} kündigen?',
       message:
-        'Die Karte wird sofort und dauerhaft ungültig. Ersatz kann nur ein Admin bestellen. Für eine Pause sperre sie lieber.',
+        'Die Karte wird sofort und dauerhaft ungültig. Ersatz kann nur ein Admin bestellen. Zum Pausieren reicht eine Sperre.',
     },
     history: {
       title: 'Verlauf',

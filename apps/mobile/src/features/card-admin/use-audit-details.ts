@@ -35,7 +35,7 @@ export function useAuditDetails(event: CardAuditEvent): string[] {
     const change =
       oldValue === undefined
         ? formatValue(field, newValue)
-        : `${formatValue(field, oldValue)} → ${formatValue(field, newValue)}`;
+        : `${formatValue(field, oldValue)}\u00A0→\u00A0${formatValue(field, newValue)}`;
     return `${t(`history.fields.${field}`)}: ${change}`;
   }
 

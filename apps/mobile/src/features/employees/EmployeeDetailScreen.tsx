@@ -17,9 +17,11 @@ import { useEmployee } from './use-employees';
 function EmployeeDetail({ employee }: { employee: Employee }) {
   const { t } = useTranslation('employees');
   const { displayName, fullName, email, status, isInvitationExpired } = employee;
+  // A zero-width space lets a long address wrap before its domain.
+  const wrappableEmail = email.replace('@', '\u200B@');
   return (
     <>
-      <PersonHeader name={displayName} subtitle={fullName ? email : undefined}>
+      <PersonHeader name={displayName} subtitle={fullName ? wrappableEmail : undefined}>
         {status !== 'active' && (
           <Badge
             label={t(`statuses.${isInvitationExpired ? 'expired' : status}`)}

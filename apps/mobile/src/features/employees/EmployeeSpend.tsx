@@ -25,7 +25,7 @@ function RemindRow({ employee: { id, nextReminderAt } }: { employee: Employee })
   return (
     <Row
       icon={BellRing}
-      title={t('reminder.action')}
+      title={t(nextReminderAt ? 'reminder.done' : 'reminder.action')}
       hasChevron={false}
       isLoading={mutation.isPending}
       disabledReason={nextReminderAt && t('reminder.next', { time: formatInstant(nextReminderAt) })}

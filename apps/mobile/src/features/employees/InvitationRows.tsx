@@ -9,7 +9,7 @@ import { Row } from '../../ui/Row';
 import { useConfirmation } from '../../ui/use-prompt';
 import { useEmployeeAction } from './use-employees';
 
-export function InvitationRows({ employee: { id, email } }: { employee: Employee }) {
+export function InvitationRows({ employee: { id } }: { employee: Employee }) {
   const { t } = useTranslation('employees');
   const api = useApi();
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function InvitationRows({ employee: { id, email } }: { employee: Employee
   async function confirmRevocation() {
     const isConfirmed = await confirm({
       title: t('invitation.revokeTitle'),
-      message: t('invitation.revokeMessage', { email }),
+      message: t('invitation.revokeMessage'),
       confirmLabel: t('invitation.confirmRevoke'),
       isDestructive: true,
     });

@@ -9,6 +9,7 @@ import { FormTextRow } from '../../forms/FormTextRow';
 import { LimitField } from '../../forms/LimitField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
+import { useHasArtwork } from '../../forms/use-has-artwork';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useProfile } from '../../session/use-profile';
 import { CardFace } from '../../ui/CardFace';
@@ -33,6 +34,7 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
   const { field: typeField } = useController({ control, name: 'type' });
   const [nameOnCard, label] = useWatch({ control, name: ['nameOnCard', 'label'] });
   const type = typeField.value;
+  const hasArtwork = useHasArtwork();
   const mutation = useIssueCard();
   const issuerReason = useIssuerUnavailableReason();
   const closeSavedForm = useDiscardConfirmation(formState.isDirty);
@@ -55,12 +57,19 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
       }
     >
       <FormProvider {...form}>
-        <View style={styles.preview}>
-          <CardFace
-            card={{ type, status: 'active', nameOnCard: transliterateName(nameOnCard), label: label.trim() }}
-            companyName={company.name}
-          />
-        </View>
+        {hasArtwork && (
+          <View style={styles.preview}>
+            <CardFace
+              card={{
+                type,
+                status: 'active',
+                nameOnCard: transliterateName(nameOnCard),
+                label: label.trim(),
+              }}
+              companyName={company.name}
+            />
+          </View>
+        )}
         <CardTypeControl value={type} onChange={typeField.onChange} />
         <Group>
           <DetailRow

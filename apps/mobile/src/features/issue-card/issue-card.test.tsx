@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
 import { listHolderCards } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
@@ -94,7 +95,7 @@ test('previews and issues the transliterated name', async () => {
   const { company } = await renderIssueForm();
 
   await enterText('Name on card', 'Jürgen Weiß');
-  expect(screen.getByText('Juergen Weiss')).toBeOnTheScreen();
+  expect(screen.getByText('Printed as “Juergen Weiss”')).toBeOnTheScreen();
   await pressButton('Issue virtual card');
 
   await screen.findByText('Card issued to Lena Brandt');
@@ -204,3 +205,14 @@ test('keeps the typed values when the admin decides against closing the form', a
 
   expect(await screen.findByLabelText('Label')).toHaveDisplayValue('Trade fair');
 });
+
+if (Platform.OS === 'android') {
+  test('the back button asks before it discards typed values', async () => {
+    await renderIssueForm();
+    await enterText('Label', 'Trade fair');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+}

@@ -43,10 +43,10 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
         </View>
         <Badge tone="positive" label={benefit} />
       </View>
+      {promoCode ? <PromoCode code={promoCode} /> : null}
       <Panel>
         <Text>{description}</Text>
       </Panel>
-      {promoCode ? <PromoCode code={promoCode} /> : null}
       {validUntil && <Footnote>{t('validUntil', { date: formatDate(validUntil, 'date') })}</Footnote>}
     </FormScreen>
   );

@@ -14,15 +14,17 @@ import { RowFrame } from '../../ui/RowFrame';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { usePerks } from './use-perks';
 
 function PerkRow({ perk }: { perk: Perk }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { title, benefit } = perk.texts[useLocale()];
   return (
     <RowFrame
       aria-label={`${perk.partnerName}, ${title}, ${benefit}`}
-      leading={<CategoryIcon category={perk.category} size={48} />}
+      leading={!isLargeText && <CategoryIcon category={perk.category} size={48} />}
       onPress={() => navigation.navigate('PerkDetail', { perkId: perk.id })}
     >
       <View style={styles.texts}>

@@ -47,7 +47,7 @@ export const pushTexts = defineTexts({
       title: 'Mitteilungen sind auf diesem Handy aus',
       message: 'Erlaube sie, um jede Zahlung sofort zu sehen.',
       allow: 'Mitteilungen erlauben',
-      openSettings: 'Systemeinstellungen öffnen',
+      openSettings: 'Einstellungen öffnen',
     },
     scope: 'Diese Auswahl gilt für alle deine Geräte.',
   },

@@ -44,7 +44,7 @@ export function ChangePasswordScreen() {
     onError(error) {
       services.haptics.play('error');
       if (hasErrorCode(error, 'wrong_password'))
-        setError('currentPassword', { message: getErrorText(error) });
+        setError('currentPassword', { message: getErrorText(error) }, { shouldFocus: true });
     },
   });
 

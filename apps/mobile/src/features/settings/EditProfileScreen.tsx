@@ -49,7 +49,7 @@ export function EditProfileScreen() {
       onError(error) {
         haptics.play('error');
         if (hasErrorCode(error, 'phone_number_invalid'))
-          setError('phoneNumber', { message: getErrorText(error) });
+          setError('phoneNumber', { message: getErrorText(error) }, { shouldFocus: true });
       },
     }),
   );

@@ -135,6 +135,19 @@ describe('security', () => {
     expect(await screen.findByText('That password isn’t right.')).toBeOnTheScreen();
   });
 
+  test('a failed password change plays the error haptic', async () => {
+    const { app, holder } = await openSettings();
+    await pressButton('Change password');
+    await enterText('Current password', holder.password);
+    await enterText('New password', 'correct horse battery');
+    await app.setNetworkMode('offline');
+
+    await pressButton('Change password');
+
+    await screen.findByText('Needs connection');
+    expect(app.services.haptics.play).toHaveBeenCalledWith('error');
+  });
+
   test('signing out another device ends its session', async () => {
     const { holder } = await openSettings();
     await getProfile(holder);

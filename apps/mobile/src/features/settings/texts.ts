@@ -10,7 +10,7 @@ export const settingsTexts = defineTexts({
     appLock: {
       title: 'App lock',
       description: 'Unlock with {{method}}',
-      unavailable: 'Set up face or fingerprint recognition on your phone first.',
+      unavailable: 'Set up face or fingerprint unlock on your phone first.',
     },
     signOut: {
       action: 'Sign out',
@@ -56,7 +56,7 @@ export const settingsTexts = defineTexts({
     appLock: {
       title: 'App-Sperre',
       description: 'Mit {{method}} entsperren',
-      unavailable: 'Richte zuerst Gesichts- oder Fingerabdruckerkennung auf deinem Handy ein.',
+      unavailable: 'Richte zuerst Biometrie auf dem Handy ein.',
     },
     signOut: {
       action: 'Abmelden',
@@ -81,11 +81,11 @@ export const settingsTexts = defineTexts({
       changed: 'Passwort geändert',
     },
     devices: {
-      title: 'Angemeldete Geräte',
+      title: 'Geräte',
       platforms: { ios: 'iPhone', android: 'Android-Handy', web: 'Webbrowser' },
       unknown: 'Unbekanntes Gerät',
       current: 'Dieses Handy',
-      lastActive: 'Zuletzt aktiv: {{time}}',
+      lastActive: 'Aktiv: {{time}}',
       signOutLabel: '{{name}} abmelden',
       confirmTitle: '{{name}} abmelden?',
       confirmMessage: 'Das Gerät verliert den Zugriff auf dein Konto und erhält keine Mitteilungen mehr.',

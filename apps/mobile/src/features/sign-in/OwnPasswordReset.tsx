@@ -14,7 +14,7 @@ export function OwnPasswordReset() {
   const { email } = useProfile().user;
   const getErrorText = useErrorText();
   const reset = usePasswordReset();
-  const sentMessage = reset.isSuccess ? t('reset.sent', { email }) : null;
+  const sentMessage = reset.isSuccess ? t('reset.sent') : null;
   useAnnouncement(sentMessage);
 
   if (sentMessage) {

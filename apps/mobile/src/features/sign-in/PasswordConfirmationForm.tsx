@@ -16,7 +16,6 @@ interface PasswordConfirmationFormProps {
   title: string;
   message: string;
   submitLabel: string;
-  secondaryAction?: ReactNode;
   /** Replaces the navigation header on a screen outside the navigator. */
   header?: ReactNode;
   /** A rejection is shown beside the field. */
@@ -28,7 +27,6 @@ export function PasswordConfirmationForm({
   title,
   message,
   submitLabel,
-  secondaryAction,
   header,
   onSubmit,
 }: PasswordConfirmationFormProps) {
@@ -47,7 +45,7 @@ export function PasswordConfirmationForm({
 
   function showError(error: unknown) {
     haptics.play('error');
-    setError('password', { message: getErrorText(error) });
+    setError('password', { message: getErrorText(error) }, { shouldFocus: true });
   }
 
   function submitForm() {
@@ -57,12 +55,7 @@ export function PasswordConfirmationForm({
   return (
     <FormScreen
       hasTopInset={header !== undefined}
-      footer={
-        <>
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-          {secondaryAction}
-        </>
-      }
+      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
     >
       {header}
       <FormHeading title={title} message={message} />

@@ -19,7 +19,7 @@ export function ResetPasswordScreen({ route, navigation }: SignInScreenProps<'Re
     defaultValues: { email: route.params.email },
     resolver: yupResolver(object({ email: useEmailSchema() })),
   });
-  const sentMessage = reset.isSuccess ? t('reset.sentIfKnown', { email: reset.variables }) : null;
+  const sentMessage = reset.isSuccess ? t('reset.sentIfKnown') : null;
   useAnnouncement(sentMessage);
 
   async function submitForm() {

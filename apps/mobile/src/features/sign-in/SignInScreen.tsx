@@ -5,11 +5,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../app/runtime';
 import { SubmitFooter } from '../../forms/SubmitFooter';
+import { useHasArtwork } from '../../forms/use-has-artwork';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { EmailField, useEmailSchema } from './EmailField';
@@ -20,14 +21,16 @@ import { SignInArtwork } from './SignInArtwork';
 import type { SignInScreenProps } from './SignInNavigator';
 import { useSignInErrorText } from './use-sign-in-error-text';
 
-/** In a lower window the artwork would push the password field out of view. */
-const MIN_ARTWORK_WINDOW_HEIGHT = 740;
+function getErrorField(error: unknown): keyof LoginInput | null {
+  if (hasErrorCode(error, 'account_not_found', 'validation_failed')) return 'email';
+  return hasErrorCode(error, 'invalid_credentials') ? 'password' : null;
+}
 
 export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   const { t } = useTranslation('signIn');
   const { publicApi, preferencesStore, sessionStore, services } = useRuntime();
   const hasSessionExpired = useStore(sessionStore, (state) => state.hasExpired);
-  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const hasArtwork = useHasArtwork();
   const getErrorText = useSignInErrorText();
 
   const { control, getValues, handleSubmit, setError, setFocus } = useForm({
@@ -45,18 +48,11 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
     onSuccess: ({ challengeId }, credentials) => navigation.navigate('Code', { credentials, challengeId }),
     onError(error) {
       services.haptics.play('error');
-      const message = getErrorText(error);
-      if (hasErrorCode(error, 'account_not_found')) setError('email', { message });
-      if (hasErrorCode(error, 'validation_failed')) setError('email', { message: t('emailInvalid') });
-      if (hasErrorCode(error, 'invalid_credentials')) setError('password', { message });
+      const field = getErrorField(error);
+      const message = hasErrorCode(error, 'validation_failed') ? t('emailInvalid') : getErrorText(error);
+      if (field) setError(field, { message }, { shouldFocus: true });
     },
   });
-  const isFieldError: boolean = hasErrorCode(
-    login.error,
-    'account_not_found',
-    'validation_failed',
-    'invalid_credentials',
-  );
 
   async function submitForm() {
     if (!login.isPending) await handleSubmit((credentials) => login.mutate(credentials))();
@@ -70,7 +66,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
           label={t('continue', { ns: 'general' })}
           mutation={login}
           errorText={getErrorText(login.error)}
-          isFieldError={isFieldError}
+          isFieldError={getErrorField(login.error) !== null}
           onSubmit={submitForm}
         />
       }
