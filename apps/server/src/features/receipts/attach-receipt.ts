@@ -2,8 +2,8 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
 import { changeTransactionReceipts, publishInboxChange } from './receipt-changes.ts';
+import { assertBelowReceiptLimit } from './receipt-count.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
-import { assertBelowReceiptLimit } from './transaction-edits.ts';
 
 interface Attachment {
   receiptId: string;

@@ -1,12 +1,9 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import { publishTransactionChange } from '../transactions/publish-transaction-change.ts';
+import { recordReceiptChange } from './receipt-count.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
-import {
-  assertNotExported,
-  lockTransaction,
-  publishTransactionChange,
-  recordReceiptChange,
-} from './transaction-edits.ts';
+import { assertNotExported, lockTransaction } from './transaction-edits.ts';
 
 export function publishInboxChange(
   { liveEvents }: ServerContext,

@@ -10,10 +10,11 @@ import { decodePage } from './decoding/decode-page.ts';
 import { claimPendingFiles, registerPendingFiles } from './pending-files.ts';
 import { changeTransactionReceipts, publishInboxChange } from './receipt-changes.ts';
 import { calculateDigest, type ContentDigest, readChunks, type ReceiptContent } from './receipt-content.ts';
+import { assertBelowReceiptLimit } from './receipt-count.ts';
 import { createStoragePath, getThumbnailPath } from './receipt-files.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { receiptStoredTopic } from './topics.ts';
-import { assertBelowReceiptLimit, assertNotExported } from './transaction-edits.ts';
+import { assertNotExported } from './transaction-edits.ts';
 
 interface NewReceipt {
   /** Storing the same id and content again returns the first receipt. */

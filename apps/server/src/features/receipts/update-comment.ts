@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../context.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { canAccess, type Actor } from '../access/actor.ts';
-import { assertNotExported, lockTransaction, publishTransactionChange } from './transaction-edits.ts';
+import { publishTransactionChange } from '../transactions/publish-transaction-change.ts';
+import { assertNotExported, lockTransaction } from './transaction-edits.ts';
 
 export async function updateComment(
   context: ServerContext,

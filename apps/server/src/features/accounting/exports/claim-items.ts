@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
-import { markTransactionsExported, type TransactionReference } from '../../receipts/transaction-edits.ts';
+import { markTransactionsExported } from '../../receipts/transaction-edits.ts';
+import type { TransactionReference } from '../../transactions/publish-transaction-change.ts';
 import { listCashbackCredits } from '../cashback-credits.ts';
 import type { PostingPeriod } from '../posting-period.ts';
 import { exportBatchDueTopic } from './topics.ts';

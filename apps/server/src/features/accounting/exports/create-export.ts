@@ -2,7 +2,7 @@ import type { AccountingExport, CreateExportInput } from '@corporate-card/core/s
 import type { ServerContext } from '../../../context.ts';
 import { DomainError } from '../../../errors.ts';
 import type { Actor } from '../../access/actor.ts';
-import { publishTransactionChanges } from '../../receipts/transaction-edits.ts';
+import { publishTransactionChanges } from '../../transactions/publish-transaction-change.ts';
 import { getMonthPeriod } from '../posting-period.ts';
 import { getXeroConnection } from '../xero/connection.ts';
 import { claimItems, lockAccountingSettings } from './claim-items.ts';

@@ -2,7 +2,7 @@ import { addDays, getCalendarDate, getMonthOfDate } from '@corporate-card/core/p
 import type { ServerContext } from '../../../context.ts';
 import { DAY_MS } from '../../../durations.ts';
 import { enqueueMessage } from '../../../jobs/outbox.ts';
-import { publishTransactionChanges } from '../../receipts/transaction-edits.ts';
+import { publishTransactionChanges } from '../../transactions/publish-transaction-change.ts';
 import { getNextExportDate } from '../export-schedule.ts';
 import { getMonthStart } from '../posting-period.ts';
 import { getXeroConnection } from '../xero/connection.ts';
