@@ -11,7 +11,7 @@ const MAX_UNWRAPPED_LENGTH = 14;
 const NOTE_STYLE = `font-size:14px;line-height:20px;color:${light.secondary}`;
 
 const STYLE_SHEET = `
-  @media (max-width: 480px) { .surface { padding: 28px 20px !important; } }
+  @media (max-width: 480px) { .page { padding: 16px 8px !important; } .surface { padding: 28px 20px !important; } }
   @media (prefers-color-scheme: dark) {
     .background { background: ${dark.background} !important; }
     .surface { background: ${dark.surface} !important; }
@@ -28,15 +28,16 @@ function escapeHtml(text: string): string {
 
 /** A short text such as an amount stays whole, so the longer text of its row wraps. */
 function getWrapStyle(text: string): string {
-  return text.length <= MAX_UNWRAPPED_LENGTH ? 'white-space:nowrap' : 'word-break:break-word';
+  return text.length <= MAX_UNWRAPPED_LENGTH ? 'white-space:nowrap' : 'word-break:break-word;hyphens:auto';
 }
 
+/** Each field is a table of its own, so that a long text does not narrow the other rows. */
 function renderField([label, value]: [string, string]): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
-  return `<tr>
+  return `<table ${TABLE_ATTRIBUTES} style="font-size:15px;line-height:22px"><tr>
     <td class="field secondary" style="${cellStyle};${getWrapStyle(label)};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
-    <td class="field" align="right" style="${cellStyle};${getWrapStyle(value)};font-weight:600">${escapeHtml(value)}</td>
-  </tr>`;
+    <td class="field text" align="right" style="${cellStyle};${getWrapStyle(value)};font-weight:600;color:${light.text}">${escapeHtml(value)}</td>
+  </tr></table>`;
 }
 
 function renderBlock(block: EmailBlock): string {
@@ -50,7 +51,7 @@ function renderBlock(block: EmailBlock): string {
     case 'button':
       return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.control}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
     case 'fields':
-      return `<table ${TABLE_ATTRIBUTES} class="text" style="margin:24px 0 0;font-size:15px;line-height:22px;color:${light.text}">${block.fields.map(renderField).join('')}</table>`;
+      return `<div style="margin:24px 0 0">${block.fields.map(renderField).join('')}</div>`;
   }
 }
 
@@ -72,7 +73,7 @@ export function renderEmailHtml({ locale, heading, blocks, footer }: EmailDocume
 <style>${STYLE_SHEET}</style>
 </head>
 <body class="background" style="margin:0;background:${light.background}">
-<table ${TABLE_ATTRIBUTES}><tr><td align="center" style="padding:32px 16px">
+<table ${TABLE_ATTRIBUTES}><tr><td class="page" align="center" style="padding:32px 16px">
 <table ${TABLE_ATTRIBUTES} style="max-width:520px;table-layout:fixed;font-family:${FONT_FAMILY};overflow-wrap:break-word">
   <tr><td style="padding:24px;border-radius:${RADII.group}px ${RADII.group}px 0 0;background:${light.primary};text-align:center;font-size:18px;line-height:24px;font-weight:600;letter-spacing:-0.2px;color:${light.onPrimary}">Corporate <span style="color:${light.accent}">Card</span></td></tr>
   <tr><td class="surface text" style="padding:36px 32px;border-radius:0 0 ${RADII.group}px ${RADII.group}px;background:${light.surface};font-size:16px;line-height:24px;color:${light.text}">
