@@ -63,7 +63,7 @@ async function tourBookingDialog({ server, openPage }, inspectState) {
   await inspectState(page, 'booking');
   await fillFields(page, { Account: 'abc', 'VAT rate 1': '70', 'Gross amount 2': '10' });
   await clickButton(page, 'Save');
-  await waitForText(page, 'Enter a rate from 0 to 50.');
+  await waitForText(page, 'Enter 0 to 50.');
   await inspectState(page, 'booking-field-errors');
   await fillFields(page, { Account: '4654', 'VAT rate 1': '7', 'Gross amount 2': '12' });
   await inspectSubmitStates(page, inspectState, {

@@ -22,16 +22,16 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
 
-  function close(): void {
+  function closeDialog(): void {
     mutation.reset();
     onClose();
   }
 
   return (
-    <Dialog title={title} description={description} onClose={close}>
+    <Dialog title={title} description={description} onClose={closeDialog}>
       <ErrorNotice error={mutation.error} />
       <DialogActions>
-        <Button variant="secondary" onClick={close}>
+        <Button variant="secondary" onClick={closeDialog}>
           {t('cancel')}
         </Button>
         <Button

@@ -5,6 +5,9 @@
     justify-content: space-between;
     gap: 0 24px;
     padding: 10px 0;
+    @media (width < 18rem) {
+      flex-direction: column;
+    }
     & + div {
       border-top: 1px solid var(--color-border);
     }

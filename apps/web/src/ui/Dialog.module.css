@@ -26,9 +26,15 @@
   }
   > hgroup {
     h2 {
-      padding-right: max(48px, 2.5rem);
       font-size: min(1.375rem, 8vw);
       letter-spacing: -0.02em;
+      /* Keeps the first line clear of the close button. */
+      &::before {
+        content: '';
+        float: right;
+        width: max(48px, 2.5rem);
+        height: max(32px, 1.5rem);
+      }
     }
     p {
       margin-top: 6px;

@@ -1,4 +1,4 @@
-.address {
+.wrapsAsUnit {
   display: inline-block;
   max-width: 100%;
 }

@@ -1,15 +1,25 @@
 import { Fragment } from 'react';
 import styles from './EmailAddress.module.css';
 
-/** An address that is longer than a line wraps before its at sign or a dot, and not inside a word. */
-export function EmailAddress({ address }: { address: string }) {
+function AddressPart({ text }: { text: string }) {
   return (
-    <span className={styles.address}>
-      {address.split(/(?=[@.]\w)/).map((part, index) => (
+    <span className={styles.wrapsAsUnit}>
+      {text.split(/(?=\.\w)/).map((part, index) => (
         <Fragment key={index}>
           {index > 0 && <wbr />}
           {part}
         </Fragment>
+      ))}
+    </span>
+  );
+}
+
+/** An address that is longer than a line wraps before its at sign, or else before a dot. */
+export function EmailAddress({ address }: { address: string }) {
+  return (
+    <span className={styles.wrapsAsUnit}>
+      {address.split(/(?=@)/).map((part, index) => (
+        <AddressPart key={index} text={part} />
       ))}
     </span>
   );

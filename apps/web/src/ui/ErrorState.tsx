@@ -11,11 +11,11 @@ import { Notice } from './Notice';
 export function ErrorState({ error, isCompact = false }: { error: Error; isCompact?: boolean }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const retry = () => void retryFailedQueries();
+  const retryQueries = () => void retryFailedQueries();
 
   if (isCompact) {
     const action = (
-      <Button variant="secondary" size="small" onClick={retry}>
+      <Button variant="secondary" size="small" onClick={retryQueries}>
         {t('retry')}
       </Button>
     );
@@ -32,7 +32,7 @@ export function ErrorState({ error, isCompact = false }: { error: Error; isCompa
       icon={isOffline ? CloudOff : CircleAlert}
       title={t(isOffline ? 'offline' : 'loadFailed')}
       description={getErrorText(error)}
-      action={<Button onClick={retry}>{t('retry')}</Button>}
+      action={<Button onClick={retryQueries}>{t('retry')}</Button>}
     />
   );
 }

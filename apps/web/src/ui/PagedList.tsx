@@ -8,7 +8,7 @@ import { QueryContent } from './QueryContent';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   skeleton: ReactNode;
-  emptyState: ReactNode;
+  emptyState?: ReactNode;
   children: (items: Item[]) => ReactNode;
 }
 

@@ -135,6 +135,7 @@
 }
 .actionsCell {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
   gap: 8px;
@@ -143,14 +144,21 @@
     white-space: nowrap;
   }
   @container (width < 38rem) {
-    flex-wrap: wrap;
     justify-content: flex-start;
-    gap: 8px 4px;
+    > button[data-variant='plain'] {
+      padding-inline: 8px;
+    }
   }
 }
 .narrowDetail {
   display: block;
+  &:empty {
+    display: none;
+  }
   margin-top: 4px;
+  > * + * {
+    margin-left: 6px;
+  }
   strong {
     color: var(--color-text);
     font-size: 0.9375rem;

@@ -14,10 +14,9 @@
 .page {
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
-  padding: 16px;
+  margin: 16px 16px 8px;
   overflow: auto;
-  border-radius: inherit;
-  outline-offset: -2px;
+  border-radius: var(--radius-small);
   img {
     display: block;
     width: 100%;

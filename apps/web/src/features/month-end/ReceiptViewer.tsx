@@ -1,21 +1,13 @@
-import { downloadReceiptImage } from '@corporate-card/core/client/receipts';
-import { getTransaction } from '@corporate-card/core/client/transactions';
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
-import { useQuery } from '@tanstack/react-query';
 import { ChevronLeft, ChevronRight, ReceiptText, ZoomIn, ZoomOut } from 'lucide-react';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../session/session';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryContent } from '../../ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { useReceiptImage, useReceiptPages, type ReceiptPage } from './receipt-queries';
 import styles from './ReceiptViewer.module.css';
-
-interface ReceiptPage {
-  receiptId: string;
-  pageNumber: number;
-}
 
 function PageSkeleton() {
   return (
@@ -39,26 +31,12 @@ function BlobImage({ content, description }: { content: Blob; description: strin
   return <img ref={showContent} alt={description} />;
 }
 
-function PageImage({ receiptId, pageNumber, description }: ReceiptPage & { description: string }) {
-  const query = useQuery({
-    queryKey: ['receipt-page', receiptId, pageNumber],
-    queryFn: async () =>
-      new Blob([await downloadReceiptImage(api, receiptId, pageNumber)], { type: 'image/jpeg' }),
-    staleTime: Infinity,
-  });
-  return (
-    <QueryContent query={query} skeleton={<PageSkeleton />}>
-      {(content) => <BlobImage content={content} description={description} />}
-    </QueryContent>
-  );
-}
-
 function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
   const { t } = useTranslation('monthEnd');
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const index = Math.min(requestedIndex, pages.length - 1);
-  const page = pages[index];
+  const imageQuery = useReceiptImage(pages[index]);
   const description = t('receipt.page', { number: index + 1, count: pages.length });
   return (
     <>
@@ -69,7 +47,9 @@ function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
         role="group"
         aria-label={t('receipt.title')}
       >
-        {page && <PageImage {...page} description={description} />}
+        <QueryContent query={imageQuery} skeleton={<PageSkeleton />}>
+          {(content) => <BlobImage content={content} description={description} />}
+        </QueryContent>
       </div>
       <div className={styles.toolbar}>
         {pages.length > 1 && (
@@ -97,6 +77,7 @@ function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
           variant="plain"
           size="small"
           icon={isZoomed ? ZoomOut : ZoomIn}
+          isDisabled={imageQuery.data === undefined}
           onClick={() => setIsZoomed(!isZoomed)}
         >
           {t(isZoomed ? 'receipt.zoomOut' : 'receipt.zoomIn')}
@@ -106,17 +87,10 @@ function PageBrowser({ pages }: { pages: ReceiptPage[] }) {
   );
 }
 
-/** Shows the pages of all receipts of a transaction in sequence. The server renders every file type as JPEG. */
+/** Shows the pages of all receipts of a transaction in sequence. */
 export function ReceiptViewer({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('monthEnd');
-  const query = useQuery({
-    queryKey: ['transaction', transaction.id],
-    queryFn: () => getTransaction(api, transaction.id),
-    select: ({ receipts }) =>
-      receipts.flatMap(({ id, pageCount }) =>
-        Array.from({ length: pageCount }, (_, index) => ({ receiptId: id, pageNumber: index + 1 })),
-      ),
-  });
+  const query = useReceiptPages(transaction.id);
 
   function getEmptyDescription(): string {
     if (transaction.exportedAt) return t('receipt.exportedWithout');

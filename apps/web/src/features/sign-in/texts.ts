@@ -47,7 +47,7 @@ export const signInTexts = defineTexts({
     checkEmail: 'Schau in dein Postfach',
     invalidLink: 'Dieser Link gilt nicht mehr',
     code: {
-      sentTo: 'Wir haben einen sechsstelligen Code an {{email}} gesendet.',
+      sentTo: 'Dein sechsstelliger Code ist unterwegs an {{email}}.',
       label: 'Sechsstelliger Code',
       checking: 'Du wirst angemeldet …',
       resend: 'Neuen Code senden',
@@ -58,7 +58,7 @@ export const signInTexts = defineTexts({
       description: 'Gib deine E-Mail-Adresse ein. Wir senden dir einen Link für ein neues Passwort.',
       submit: 'Link senden',
       sent: 'Falls es für {{email}} ein Konto gibt, ist ein Link unterwegs. Er gilt eine Stunde.',
-      repeat: 'Nichts erhalten? Erneut versuchen',
+      repeat: 'Link erneut anfordern',
     },
     newPassword: {
       title: 'Wähle ein neues Passwort',

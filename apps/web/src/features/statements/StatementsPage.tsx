@@ -1,9 +1,7 @@
 import { listStatements } from '@corporate-card/core/client/statements';
-import { FileText } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../app/use-paged-query';
 import { api } from '../../session/session';
-import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
 import { PagedList } from '../../ui/PagedList';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
@@ -20,14 +18,11 @@ export function StatementsPage() {
       <SkeletonRows rowCount={3} hasHeader />
     </Skeleton>
   );
-  const emptyState = (
-    <EmptyState icon={FileText} title={t('empty.title')} description={t('empty.description')} />
-  );
 
   return (
     <Page title={t('general:navigation.statements')} description={t('description')}>
       {latestStatement && <StatementSummary statement={latestStatement} />}
-      <PagedList query={query} skeleton={skeleton} emptyState={emptyState}>
+      <PagedList query={query} skeleton={skeleton}>
         {(statements) => <StatementTable statements={statements} />}
       </PagedList>
     </Page>

@@ -3,10 +3,6 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const statementTexts = defineTexts({
   en: {
     description: 'A statement covers a calendar month and is due on the 15th of the next.',
-    empty: {
-      title: 'No statements yet',
-      description: 'Your first statement appears with your first card payment.',
-    },
     finalTitle: 'Statement for {{month}}',
     provisionalTitle: '{{month}} so far',
     provisional: 'In progress',
@@ -25,10 +21,6 @@ export const statementTexts = defineTexts({
   },
   de: {
     description: 'Eine Abrechnung umfasst einen Kalendermonat und ist am 15. des Folgemonats fällig.',
-    empty: {
-      title: 'Noch keine Abrechnungen',
-      description: 'Die erste Abrechnung erscheint mit der ersten Kartenzahlung.',
-    },
     finalTitle: 'Abrechnung für {{month}}',
     provisionalTitle: '{{month}} bisher',
     provisional: 'Laufender Monat',

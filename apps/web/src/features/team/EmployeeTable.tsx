@@ -34,15 +34,16 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
           subtitle={
             <>
               {employee.fullName && <EmailAddress address={employee.email} />}
-              {employee.status !== 'active' && (
-                <NarrowTableDetail>{renderStatus(employee)}</NarrowTableDetail>
-              )}
+              <NarrowTableDetail>
+                {employee.role === 'admin' && <Badge>{t('roles.admin.label')}</Badge>}
+                {employee.status !== 'active' && renderStatus(employee)}
+              </NarrowTableDetail>
             </>
           }
         />
       ),
     },
-    { title: t('columns.role'), minTableWidth: 'wide', renderCell: ({ role }) => t(`roles.${role}.label`) },
+    { title: t('columns.role'), minTableWidth: 'medium', renderCell: ({ role }) => t(`roles.${role}.label`) },
     { title: t('columns.status'), minTableWidth: 'medium', renderCell: renderStatus },
     {
       title: t('columns.spend'),

@@ -24,17 +24,16 @@ export function TeamPage() {
       <SkeletonRows rowCount={5} leading="avatar" hasHeader />
     </Skeleton>
   );
-  const emptyState = (
-    <EmptyState icon={Users} title={t('empty.title')} description={t('empty.description')} />
-  );
 
   return (
     <Page title={t('general:navigation.team')} description={t('description')} actions={inviteButton}>
-      <PagedList query={query} skeleton={skeleton} emptyState={emptyState}>
+      <PagedList query={query} skeleton={skeleton}>
         {(employees) => (
           <>
             <EmployeeTable employees={employees} />
-            {employees.length === 1 && emptyState}
+            {employees.length === 1 && (
+              <EmptyState icon={Users} title={t('empty.title')} description={t('empty.description')} />
+            )}
           </>
         )}
       </PagedList>
