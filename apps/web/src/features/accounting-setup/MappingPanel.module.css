@@ -27,23 +27,31 @@
     }
   }
   :is(input, select) {
-    min-height: 44px;
+    min-height: 2.75rem;
     padding-block: 8px;
     font-variant-numeric: tabular-nums;
     font-weight: 400;
   }
-  @media (width < 26rem) {
+  @media (width < 30rem) {
+    --field-width: 6.75rem;
     li {
-      grid-template-columns: minmax(0, 1fr) min(var(--field-width), 55%);
+      grid-template-columns: minmax(0, 1fr) var(--field-width);
+      row-gap: 0;
     }
     li > :first-child {
       display: none;
+    }
+    li input {
+      padding-inline: 10px;
+    }
+    &[data-has-account-names='true'] li {
+      grid-template-columns: minmax(0, 1fr);
+      padding-block: 0 12px;
     }
   }
   @media (width < 18rem) {
     li {
       grid-template-columns: minmax(0, 1fr);
-      gap: 4px;
     }
   }
 }

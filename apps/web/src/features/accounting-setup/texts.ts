@@ -68,7 +68,7 @@ export const accountingSetupTexts = defineTexts({
   de: {
     description: 'Lege fest, wohin Buchungen und Belege gehen und auf welche Konten.',
     status: {
-      notConfigured: 'Nach dem Speichern kannst du exportieren.',
+      notConfigured: 'Noch nicht gespeichert.',
       invalid: 'Korrigiere die markierten Felder.',
       unsaved: 'Du hast ungespeicherte Änderungen.',
       saved: 'Alle Änderungen sind gespeichert.',

@@ -61,7 +61,7 @@ export const monthEndTexts = defineTexts({
       includeIncomplete_one: 'Also export 1 purchase without a receipt',
       includeIncomplete_other: 'Also export {{count}} purchases without a receipt',
       incompleteWarning:
-        'Their receipts can’t be added later, and without a receipt you may not be able to reclaim the VAT.',
+        'Receipts can’t be added later, and without one you may not be able to reclaim the VAT.',
       submit_zero: 'Nothing is ready',
       submit_one: 'Export 1 booking',
       submit_other: 'Export {{count}} bookings',
