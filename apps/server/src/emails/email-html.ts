@@ -35,7 +35,7 @@ function getWrapStyle(text: string): string {
 function renderField([label, value]: [string, string]): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
   return `<table ${TABLE_ATTRIBUTES} style="font-size:15px;line-height:22px"><tr>
-    <td class="field secondary" style="${cellStyle};${getWrapStyle(label)};padding-right:16px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field secondary" style="${cellStyle};${getWrapStyle(label)};padding-right:10px;color:${light.secondary}">${escapeHtml(label)}</td>
     <td class="field text" align="right" style="${cellStyle};${getWrapStyle(value)};font-weight:600;color:${light.text}">${escapeHtml(value)}</td>
   </tr></table>`;
 }

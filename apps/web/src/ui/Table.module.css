@@ -135,7 +135,6 @@
 }
 .actionsCell {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
   gap: 8px;
@@ -144,6 +143,7 @@
     white-space: nowrap;
   }
   @container (width < 38rem) {
+    flex-wrap: wrap;
     justify-content: flex-start;
     > button[data-variant='plain'] {
       padding-inline: 8px;
@@ -164,6 +164,11 @@
     font-size: 0.9375rem;
   }
   @container (width >= 38rem) {
+    &[data-hidden-from='medium'] {
+      display: none;
+    }
+  }
+  @container (width >= 54rem) {
     display: none;
   }
 }

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import styles from './Table.module.css';
 
+type TableWidth = 'medium' | 'wide';
+
 export interface Column<Row> {
   title: string;
   renderCell: (row: Row) => ReactNode;
   isAlignedRight?: boolean;
   isTitleHidden?: boolean;
   /** The smallest table width at which the column appears. */
-  minTableWidth?: 'medium' | 'wide';
+  minTableWidth?: TableWidth;
 }
 
 interface TableProps<Row> {
@@ -80,7 +82,17 @@ export function ActionsCell({ children }: { children: ReactNode }) {
   return <div className={styles.actionsCell}>{children}</div>;
 }
 
-/** Repeats, in a narrow table only, a value whose own column is hidden. */
-export function NarrowTableDetail({ children }: { children: ReactNode }) {
-  return <span className={styles.narrowDetail}>{children}</span>;
+interface NarrowTableDetailProps {
+  /** The `minTableWidth` of the value's own column. */
+  columnMinTableWidth: TableWidth;
+  children: ReactNode;
+}
+
+/** Repeats a value while the table is too narrow for its own column. */
+export function NarrowTableDetail({ columnMinTableWidth, children }: NarrowTableDetailProps) {
+  return (
+    <span className={styles.narrowDetail} data-hidden-from={columnMinTableWidth}>
+      {children}
+    </span>
+  );
 }

@@ -55,7 +55,7 @@ export function ItemTable(props: ItemRowSources) {
       renderCell: ({ amountMinor, status }) => (
         <>
           <strong className={amountMinor < 0 ? styles.credit : undefined}>{formatAmount(amountMinor)}</strong>
-          <NarrowTableDetail>
+          <NarrowTableDetail columnMinTableWidth="medium">
             <StatusBadge status={status} />
           </NarrowTableDetail>
         </>

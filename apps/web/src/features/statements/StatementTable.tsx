@@ -16,7 +16,7 @@ export function StatementTable({ statements }: { statements: Statement[] }) {
           subtitle={
             <>
               {isFinal ? t('dueOn', { date: formatDate(dueOn, 'dateShort') }) : t('provisional')}
-              <NarrowTableDetail>
+              <NarrowTableDetail columnMinTableWidth="medium">
                 <strong>{formatAmount(amountDueMinor)}</strong>
               </NarrowTableDetail>
             </>

@@ -34,7 +34,7 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
           subtitle={
             <>
               {employee.fullName && <EmailAddress address={employee.email} />}
-              <NarrowTableDetail>
+              <NarrowTableDetail columnMinTableWidth="wide">
                 {employee.role === 'admin' && <Badge>{t('roles.admin.label')}</Badge>}
                 {employee.status !== 'active' && renderStatus(employee)}
               </NarrowTableDetail>
@@ -43,8 +43,8 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
         />
       ),
     },
-    { title: t('columns.role'), minTableWidth: 'medium', renderCell: ({ role }) => t(`roles.${role}.label`) },
-    { title: t('columns.status'), minTableWidth: 'medium', renderCell: renderStatus },
+    { title: t('columns.role'), minTableWidth: 'wide', renderCell: ({ role }) => t(`roles.${role}.label`) },
+    { title: t('columns.status'), minTableWidth: 'wide', renderCell: renderStatus },
     {
       title: t('columns.spend'),
       isAlignedRight: true,
