@@ -61,7 +61,7 @@ describe('team', () => {
 
     await clickButton(page, 'Resend');
 
-    await expect.poll(() => page.getByRole('row', { name: email }).innerText()).toContain('Invited');
+    await waitForText(page.getByRole('row', { name: email }), 'Invited');
   });
 
   test('resends an invitation', async () => {

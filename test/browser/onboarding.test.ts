@@ -125,7 +125,7 @@ describe('registration', () => {
     await page.getByLabel('State', { exact: true }).selectOption('Texas');
     await clickButton(page, 'Continue');
 
-    await expect.poll(() => page.getByLabel('Mobile number').isVisible()).toBe(true);
+    await waitForHeading(page, 'About you');
   });
 
   test('keeps the entries when going back a step', async () => {

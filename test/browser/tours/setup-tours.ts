@@ -25,8 +25,10 @@ async function tourDatevSetup({ server, createPage }, inspectState) {
   await waitForText(page, 'Enter up to 5 digits.');
   await inspectState(page, 'setup-field-errors');
   await page.getByRole('link', { name: 'Team' }).click();
+  await waitForHeading(page, 'Discard your changes?');
   await inspectState(page, 'setup-discard');
   await clickButton(page, 'Keep editing');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   await fillFields(page, { 'Consultant number': '29098', 'Client number': '55003', Restaurants: '4654' });
   await inspectSubmitStates(page, inspectState, {
