@@ -1,4 +1,4 @@
-.wrapsAsUnit {
+.address {
   display: inline-block;
   max-width: 100%;
 }

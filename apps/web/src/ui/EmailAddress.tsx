@@ -1,25 +1,24 @@
 import { Fragment } from 'react';
 import styles from './EmailAddress.module.css';
 
-function AddressPart({ text }: { text: string }) {
+const MAX_UNSPLIT_PART_LENGTH = 20;
+
+/** Splits before the at sign, and splits a long part before each of its dots. */
+function splitAddress(address: string): string[] {
+  return address
+    .split(/(?=@)/)
+    .flatMap((part) => (part.length > MAX_UNSPLIT_PART_LENGTH ? part.split(/(?=\.\w)/) : part));
+}
+
+/** An address that is longer than a line wraps between its parts, and not inside a word. */
+export function EmailAddress({ address }: { address: string }) {
   return (
-    <span className={styles.wrapsAsUnit}>
-      {text.split(/(?=\.\w)/).map((part, index) => (
+    <span className={styles.address}>
+      {splitAddress(address).map((part, index) => (
         <Fragment key={index}>
           {index > 0 && <wbr />}
           {part}
         </Fragment>
-      ))}
-    </span>
-  );
-}
-
-/** An address that is longer than a line wraps before its at sign, or else before a dot. */
-export function EmailAddress({ address }: { address: string }) {
-  return (
-    <span className={styles.wrapsAsUnit}>
-      {address.split(/(?=@)/).map((part, index) => (
-        <AddressPart key={index} text={part} />
       ))}
     </span>
   );
