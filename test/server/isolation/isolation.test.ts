@@ -47,47 +47,55 @@ test('only the routes declared public are public', () => {
   );
 });
 
-describe.each(Object.entries(CASES).filter(([, routeCase]) => !routeCase.isPublic))(
+const PROTECTED_CASES = Object.entries(CASES).filter(([, routeCase]) => !routeCase.isPublic);
+
+/** Sends the route's request for a new victim's data as the intruder. */
+async function sendAsIntruder(route, intruderName) {
+  const [method] = route.split(' ');
+  const victim = await createVictim();
+  const intruder = await INTRUDERS[intruderName](victim);
+  const request = { ...(await CASES[route].createRequest(victim)), method };
+  const response = await (request.readResponse?.(intruder) ??
+    intruder.sendRequest(method, request.path, request.body));
+  const isForbidden = getAccess(route) === 'admin' && intruder.actor.role !== 'admin';
+  return { victim, request, response, isForbidden };
+}
+
+test.each(PROTECTED_CASES)('%s rejects a request without an access token', async (route) => {
+  const [method, pathPattern] = route.split(' ');
+
+  const response = await server.anonymous.sendRequest(method, pathPattern.replaceAll(':', ''));
+
+  expect(response.status).toBe(401);
+});
+
+describe.each(PROTECTED_CASES.filter(([, routeCase]) => routeCase.isScopedToCaller))('%s', (route) => {
+  test.each(Object.keys(INTRUDERS))("returns none of the victim's data to %s", async (intruderName) => {
+    const { victim, request, response, isForbidden } = await sendAsIntruder(route, intruderName);
+
+    const responseText = Buffer.isBuffer(response.body)
+      ? response.body.toString()
+      : JSON.stringify(response.body);
+    const { holder, card, transaction } = victim;
+    const secrets = [holder.id, holder.email, card.id, transaction.id, ...(request.secrets ?? [])];
+    expect(secrets.filter((secret) => responseText.includes(secret))).toEqual([]);
+    expect(response.status).toBeLessThan(500);
+    if (isForbidden) expect(response.status).toBe(403);
+  });
+});
+
+describe.each(PROTECTED_CASES.filter(([, routeCase]) => !routeCase.isScopedToCaller))(
   '%s',
   (route, routeCase) => {
-    const [method, pathPattern] = route.split(' ');
+    test.each(Object.keys(INTRUDERS))("rejects the owner's request from %s", async (intruderName) => {
+      const { victim, request, response, isForbidden } = await sendAsIntruder(route, intruderName);
 
-    test('rejects a request without an access token', async () => {
-      const response = await server.anonymous.sendRequest(method, pathPattern.replaceAll(':', ''));
-
-      expect(response.status).toBe(401);
-    });
-
-    test.each(Object.keys(INTRUDERS))('does not expose data to %s', async (intruderName) => {
-      const victim = await createVictim();
-      const intruder = await INTRUDERS[intruderName](victim);
-      const { path, body, secrets = [], ownerStatus, readResponse } = await routeCase.createRequest(victim);
-      const isForbidden = getAccess(route) === 'admin' && intruder.actor.role !== 'admin';
-
-      const response = await (readResponse
-        ? readResponse(intruder)
-        : intruder.sendRequest(method, path, body));
-
-      if (routeCase.isScopedToCaller) {
-        const responseText = Buffer.isBuffer(response.body)
-          ? response.body.toString()
-          : JSON.stringify(response.body);
-        const victimIds = [
-          victim.holder.id,
-          victim.holder.email,
-          victim.card.id,
-          victim.transaction.id,
-          ...secrets,
-        ];
-        expect(victimIds.filter((id) => responseText.includes(id))).toEqual([]);
-        expect(response.status).toBeLessThan(500);
-        if (isForbidden) expect(response.status).toBe(403);
-        return;
-      }
-      expect(response.status).toBe(isForbidden ? 403 : 404);
       const owner = routeCase.isAdminOwned || getAccess(route) === 'admin' ? victim.admin : victim.holder;
-      const ownerResponse = await owner.sendRequest(method, path, body);
-      expect(ownerStatus ? [ownerStatus] : [200, 201, 202, 204]).toContain(ownerResponse.status);
+      const ownerResponse = await owner.sendRequest(request.method, request.path, request.body);
+      expect(response.status).toBe(isForbidden ? 403 : 404);
+      expect(request.ownerStatus ? [request.ownerStatus] : [200, 201, 202, 204]).toContain(
+        ownerResponse.status,
+      );
     });
   },
 );
