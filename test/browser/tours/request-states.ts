@@ -10,7 +10,7 @@ function waitForRequest(page, path) {
   return page.waitForRequest((request) => matchPath(path)(new URL(request.url())));
 }
 
-/** Delays the requests to `path` until the returned function is called with a handler for them. */
+/** Delays the requests to `path` until the returned callback is called with a handler for them. */
 export async function holdRequests(page, path) {
   const handler = Promise.withResolvers();
   await page.route(matchPath(path), async (route) => {
