@@ -35,7 +35,7 @@ function findVisibleRouteName() {
 /** Runs in the page. Leaves the margin that FormScreen keeps below the caret on a phone. */
 function scrollFocusedFieldIntoView() {
   const field = globalThis.document.activeElement;
-  field.style.scrollMarginBottom = '56px';
+  field.style.scrollMarginBottom = '64px';
   field.scrollIntoView({ block: 'nearest' });
 }
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SCREEN_MARGIN, SECTION_GAP } from './theme';
 import { useContentPadding } from './use-content-padding';
 
-// Leaves room for a field's error text between the caret and the footer.
-const CARET_MARGIN = 56;
+// Leaves room below the caret for a field's error text, or for the comment's buttons.
+const CARET_MARGIN = 64;
 
 interface FormScreenProps {
   children: ReactNode;

@@ -70,7 +70,7 @@ export const cardsTexts = defineTexts({
       lock: 'Sperren',
       unlock: 'Entsperren',
       locked: 'Karte gesperrt',
-      explanation: 'Eine gesperrte Karte kann weder zahlen noch ins Wallet.',
+      explanation: 'Zahlungen werden abgelehnt. Auch das Hinzufügen zum Wallet ist gesperrt.',
       unlocked: 'Karte entsperrt',
       unconfirmed: 'Die Sperre ist noch nicht bestätigt.',
       byAdmin: 'Von einem Admin gesperrt',

@@ -30,7 +30,8 @@ function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): strin
   const { formatAmount, formatInstant, formatShortDay } = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
   const { occurredAt } = transaction;
-  if (subtitle === 'time') return isNarrowScreen ? formatShortDay(occurredAt) : formatInstant(occurredAt);
+  const hasSpaceForTime = !isNarrowScreen || transaction.status !== 'declined';
+  if (subtitle === 'time') return hasSpaceForTime ? formatInstant(occurredAt) : formatShortDay(occurredAt);
   if (subtitle === 'holder') return transaction.holderName;
   const original = getOriginalAmount(transaction);
   const detail = original
