@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -8,23 +7,35 @@ import { useProfile } from '../../session/use-profile';
 import { Button } from '../../ui/Button';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { EmptyState } from '../../ui/EmptyState';
+import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabScreen } from '../../ui/TabScreen';
 import { EmployeeList } from '../employees/EmployeeList';
+import { useEmployeeList } from '../employees/use-employees';
 import { FilteredTransactionFeed } from '../transactions/FilteredTransactionFeed';
 import { CompanyOverview } from './CompanyOverview';
 import { InviteTeamBanner } from './InviteTeamBanner';
-import { OVERVIEW_QUERY_KEY } from './use-admin-overview';
+import { useAdminOverview } from './use-admin-overview';
 
 const VIEWS = ['employees', 'companyFeed'] as const;
 
 function CompanyViews() {
   const { t } = useTranslation(['admin', 'employees']);
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const [view, setView] = useState<(typeof VIEWS)[number]>('employees');
+  const overviewQuery = useAdminOverview();
+  const employeesQuery = useEmployeeList({});
+
+  if (overviewQuery.isLoadingError && employeesQuery.isLoadingError) {
+    const refetch = () => Promise.all([overviewQuery.refetch(), employeesQuery.refetch()]);
+    return (
+      <ScrollContent>
+        <ErrorState query={{ error: overviewQuery.error, isFetching: overviewQuery.isFetching, refetch }} />
+      </ScrollContent>
+    );
+  }
 
   const listProps = {
     summary: (
@@ -42,7 +53,7 @@ function CompanyViews() {
         onChange={setView}
       />
     ),
-    onRefresh: () => queryClient.invalidateQueries({ queryKey: OVERVIEW_QUERY_KEY }),
+    onRefresh: overviewQuery.refetch,
   };
 
   if (view === 'companyFeed') return <FilteredTransactionFeed {...listProps} scope="company" />;

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
-import { useEmployeeList } from '../employees/use-employees';
 import { CountTile } from './CountTile';
 import { SpendPanel } from './SpendPanel';
 import { useAdminOverview } from './use-admin-overview';
@@ -32,10 +31,7 @@ export function CompanyOverview() {
   const { t } = useTranslation(['admin', 'general']);
   const navigation = useNavigation();
   const { data: overview, isError, refetch } = useAdminOverview();
-  const employeesQuery = useEmployeeList({});
 
-  // The list below already says that nothing could be loaded.
-  if (!overview && employeesQuery.isLoadingError) return null;
   if (!overview) {
     const action = { label: t('general:retry'), onPress: () => void refetch() };
     return isError ? (

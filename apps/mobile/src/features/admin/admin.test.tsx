@@ -82,6 +82,18 @@ describe('the Admin tab', () => {
     ).toBeOnTheScreen();
   });
 
+  test('shows one offline state when nothing is cached, and loads with the connection', async () => {
+    const app = await renderApp({ user: (await server.createCompany()).admin });
+    await app.setNetworkMode('offline');
+    await openTab('Admin');
+    await waitFor(() => expect(screen.queryByLabelText('Search employees')).toBeNull());
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+    await app.setNetworkMode('online');
+
+    expect(await screen.findByRole('button', { name: /^Lena Brandt, / })).toBeOnTheScreen();
+  });
+
   test('the search narrows the employee list', async () => {
     await renderAdminTab(await server.createCompany({ cardholderCount: 2 }));
     await screen.findByText('Lena Brandt');

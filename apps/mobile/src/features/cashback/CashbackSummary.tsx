@@ -65,9 +65,10 @@ const styles = StyleSheet.create({
   content: { gap: 20, padding: 20 },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // With large text the badge moves up, so that the label stays beside its amount.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 12,
+    gap: 12,
   },
 });

@@ -19,7 +19,7 @@ export const cashbackTexts = defineTexts({
     monthSoFar: '{{month}} bisher',
     rate: '{{percent}} % zurück',
     creditNotice: { company: 'Gutschrift am {{date}}', own: 'Geht am {{date}} an dein Unternehmen' },
-    lifetime: { company: 'Insgesamt', own: 'Mit deinen Karten' },
+    lifetime: { company: 'Insgesamt', own: 'Deine Karten gesamt' },
     byMonth: 'Nach Monat',
     statuses: {
       accruing: 'Wird gesammelt',
