@@ -131,6 +131,41 @@ describe('booking', () => {
   });
 });
 
+describe('a booking that is saved under the "Failed" filter', () => {
+  /** The list drops the booking before the month's totals have loaded again. */
+  async function saveFailedBooking() {
+    const company = await createAccountingCompany(server);
+    await assignInvalidAccount(company, await createCompletePurchase(company, DINNER));
+    await runExport(company);
+    const page = await openPage('/month-end?status=failed', { user: company.admin });
+    await clickButton(page, DINNER.merchantName);
+    await fillFields(page.getByRole('dialog'), { Account: '4650' });
+    await page.route('**/accounting/months/*', async (route) => {
+      await waitForHeading(page, 'Nothing has failed');
+      await route.continue();
+    });
+    await clickButton(page, 'Save and export again');
+    await page.getByRole('button', { name: /^Failed 0/ }).waitFor();
+    await page.unrouteAll({ behavior: 'wait' });
+    return page;
+  }
+
+  test('is announced', async () => {
+    const page = await saveFailedBooking();
+
+    await waitForText(page.getByRole('status'), 'Booking saved');
+  });
+
+  test('stays closed when the filter is removed', async () => {
+    const page = await saveFailedBooking();
+
+    await clickButton(page, 'Show all');
+
+    await waitForText(page, 'Exporting…');
+    expect(await page.getByRole('dialog').count()).toBe(0);
+  });
+});
+
 describe('month end', () => {
   test('filters the list by status', async () => {
     const company = await createAccountingCompany(server);

@@ -31,17 +31,12 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
   const { transaction, status, failure } = item;
   const { control, handleSubmit, formState } = useBookingForm(item, settings);
   const { requestClose, discardDialog } = useDiscardGuard(formState.isDirty, onClose);
-  const saving = useSaveBooking(item, settings);
   const showToast = useShowToast();
+  const saving = useSaveBooking(item, settings, () => showToast(t('booking.saved')));
 
   function getLockReason(): string {
     if (status === 'exporting') return t('booking.exporting');
     return t(status === 'failed' ? 'booking.locked' : 'booking.exported');
-  }
-
-  function handleSaved(): void {
-    showToast(t('booking.saved'));
-    onClose();
   }
 
   return (
@@ -57,7 +52,7 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
           {transaction.exportedAt ? (
             <Notice>{getLockReason()}</Notice>
           ) : (
-            <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: handleSaved }))}>
+            <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
               <FieldRow>
                 <AccountField
                   control={control}

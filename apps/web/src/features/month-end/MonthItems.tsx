@@ -29,6 +29,8 @@ export function MonthItems({ month, status, onClearStatus }: MonthItemsProps) {
   const { data: summary } = useAccountingMonth(month);
   const credits = summary?.cashbackCredits.filter((credit) => !status || credit.status === status) ?? [];
   const openItem = query.data?.find(({ transaction }) => transaction.id === openTransactionId);
+  // The dialog closes when its item leaves the filtered list, and must not reopen when the item returns.
+  if (openTransactionId !== null && !openItem) setOpenTransactionId(null);
   useRefetchAfterExport(query.data?.some((item) => item.status === 'exporting') ?? false);
 
   const skeleton = (

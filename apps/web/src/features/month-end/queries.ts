@@ -37,10 +37,14 @@ export function useCreateExport() {
   });
 }
 
-/** Saves the booking, and exports a failed transaction again. */
+/**
+ * Saves the booking, and exports a failed transaction again.
+ * `onSaved` also runs if the refetch has removed the item from a filtered list, and the caller with it.
+ */
 export function useSaveBooking(
   { transaction, status, postedOn }: AccountingTransaction,
   settings: AccountingSettings,
+  onSaved: () => void,
 ) {
   return useMutation({
     async mutationFn(coding: UpdateCodingInput) {
@@ -54,6 +58,10 @@ export function useSaveBooking(
         await createExport(api, { month: getMonthOfDate(postedOn), itemIds: [transaction.id] });
       }
     },
-    onSettled: refetchAccounting,
+    async onSuccess() {
+      await refetchAccounting();
+      onSaved();
+    },
+    onError: refetchAccounting,
   });
 }
