@@ -43,7 +43,8 @@ async function findEarlierUpload(
   const receipt = await database.selectFrom('receipts').selectAll().where('id', '=', id).executeTakeFirst();
   if (!receipt) return undefined;
   if (receipt.ownerId !== ownerId) throw createNotFoundError('Receipt', id);
-  const isRetry = receipt.sha256 === sha256 || receipt.inputSha256 === inputSha256;
+  const hasSameInput = inputSha256 !== undefined && receipt.inputSha256 === inputSha256;
+  const isRetry = receipt.sha256 === sha256 || hasSameInput;
   if (!isRetry) throw new DomainError('conflict', `Receipt ${id} exists with different content`);
   return receipt;
 }
