@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context.ts';
 import { findActors } from '../access/actor.ts';
 import { selectCards, toCard } from '../cards/card-queries.ts';
 import { selectTransactions, toTransaction } from '../transactions/transaction-queries.ts';
+import { createBatchQueue } from './batch-queue.ts';
 import type { LiveChange } from './publisher.ts';
 import type { EventStream, StreamRegistry } from './stream-registry.ts';
 
@@ -70,26 +71,19 @@ export function createDispatcher(
   context: ServerContext,
   registry: StreamRegistry,
 ): (changes: LiveChange[]) => void {
-  const pendingChanges: LiveChange[] = [];
-  let isDelivering = false;
-
-  async function deliverPendingChanges(): Promise<void> {
-    isDelivering = true;
-    while (pendingChanges.length > 0) {
-      const changes = pendingChanges.splice(0, MAX_BATCH_SIZE);
-      try {
-        await deliverChanges(context, registry, changes);
-      } catch (error) {
-        // A client refetches when it reconnects.
-        context.logger.warn(error, 'Delivering live events failed');
-        for (const stream of changes.flatMap((change) => registry.listRecipients(change))) stream.close();
-      }
+  const queue = createBatchQueue<LiveChange>(MAX_BATCH_SIZE, async (changes) => {
+    try {
+      await deliverChanges(context, registry, changes);
+    } catch (error) {
+      // A client refetches when it reconnects.
+      context.logger.warn(error, 'Delivering live events failed');
+      for (const stream of changes.flatMap((change) => registry.listRecipients(change))) stream.close();
     }
-    isDelivering = false;
-  }
+  });
 
   return (changes) => {
-    pendingChanges.push(...changes.filter((change) => registry.listRecipients(change).length > 0));
-    if (!isDelivering) void deliverPendingChanges();
+    for (const change of changes) {
+      if (registry.listRecipients(change).length > 0) queue.addItem(change);
+    }
   };
 }
