@@ -10,7 +10,10 @@ import { startMockStripeServer } from './stripe/mock-stripe-server.ts';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../apps/server/src');
 // As in `npm start` and `npm run worker`.
-const NODE_FLAGS = { 'main.ts': ['--max-semi-space-size=8'], 'worker-main.ts': [] };
+const NODE_FLAGS = {
+  'main.ts': ['--max-semi-space-size=8', '--max-old-space-size=1024'],
+  'worker-main.ts': [],
+};
 const MAX_LOG_LINE_COUNT = 1000;
 
 export interface ProductionProcess {
