@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SCREEN_MARGIN, SECTION_GAP } from './theme';
+import { useToastClearance } from './toast-clearance';
 import { useContentPadding } from './use-content-padding';
 
 // Leaves room below the caret for a field's error text, or for the comment's buttons.
@@ -25,6 +26,7 @@ export function FormScreen({ children, footer, hasTopInset = false, onScroll }: 
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isContentClipped = contentHeight - viewportHeight > contentPadding.paddingBottom;
+  useToastClearance(footer ? footerHeight : 0);
 
   return (
     <View style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>

@@ -1,8 +1,11 @@
+import { useTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { createStylesHook, MIN_TOUCH_SIZE, SCREEN_MARGIN } from './theme';
+import { useToastClearance } from './toast-clearance';
 
 interface TabScreenProps {
   title: string;
@@ -15,6 +18,8 @@ interface TabScreenProps {
 export function TabScreen({ title, actions, children }: TabScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useTabBarHeight();
+  useToastClearance(useIsFocused() ? tabBarHeight : 0);
   return (
     <View style={[styles.screen, { paddingTop: insets.top + 8 }]}>
       <View style={styles.header}>

@@ -12,19 +12,20 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { createStylesHook, FADE_DURATION_MS, GROUP_PADDING, SCREEN_MARGIN, useIsLargeText } from './theme';
+import { useBottomBarHeight } from './toast-clearance';
 import { dismissToast, useToastStore, type Toast } from './toast-store';
 import { useAnnouncement } from './use-announcement';
 import { WindowOverlay } from './WindowOverlay';
 
 const TIMEOUT_MS = 4_000;
 const ACTION_TIMEOUT_MS = 10_000;
-// Clears the tab bar and a form's footer button.
-const BOTTOM_OFFSET = 80;
+const BOTTOM_GAP = 12;
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert };
 
 function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useBottomBarHeight()) + BOTTOM_GAP;
   const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const isStacked = useIsLargeText() && action !== undefined;
   useAnnouncement(message);
@@ -33,11 +34,7 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={[
-        styles.toast,
-        isStacked && styles.stackedToast,
-        { maxWidth, bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+      style={[styles.toast, isStacked && styles.stackedToast, { maxWidth, bottom }]}
     >
       {!isStacked && <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />}
       <Pressable role="alert" onPress={dismissToast} style={styles.message}>
