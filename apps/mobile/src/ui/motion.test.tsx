@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { getAnimatedStyle, ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
+import { waitUntilAnnounced } from '../../test/announcements';
 import { createCompanyWithCard, findCardFace, renderCardDetail } from '../../test/card-steps';
 import { enterText, openTab, pressButton, renderApp } from '../../test/render-app';
 import { server } from '../../test/test-server';
+import { showToast } from './toast-store';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LIST_ITEM_HEIGHT = 64;
@@ -91,6 +94,79 @@ describe('Home', () => {
     await scrollTo(carousel, { x: carousel.props.snapToOffsets[1] });
 
     expect(await screen.findByText('€0 / €500 this month')).toBeVisible();
+  });
+});
+
+test('a toast moves down when its screen has no tab bar', async () => {
+  await renderApp({ user: (await createCompanyWithCard()).company.holder });
+  await screen.findByLabelText('Your cards');
+  showToast({ message: 'Saved', action: { label: 'Undo', onPress: jest.fn() } });
+  const getToastBottom = () => StyleSheet.flatten(screen.getByRole('alert').parent.props.style).bottom;
+  const bottomOnHome = await waitFor(getToastBottom);
+
+  await pressButton(/^Virtual card/);
+
+  await waitFor(() => expect(getToastBottom()).toBeLessThan(bottomOnHome));
+});
+
+describe('a live row', () => {
+  const FRAME_DURATION_MS = 16;
+  const FRAME_COUNT = 30;
+  let clockSpies = [];
+
+  afterEach(() => {
+    for (const spy of clockSpies) spy.mockRestore();
+  });
+
+  /** Advances the animation clock by frames instead of real time, so that a busy CPU skips none. */
+  function observeFrames(onFrame) {
+    const requestFrame = requestAnimationFrame;
+    let timestamp = Date.now();
+    clockSpies = [
+      jest.spyOn(globalThis, '_getAnimationTimestamp').mockImplementation(() => timestamp),
+      jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((callback) =>
+        requestFrame(() => {
+          timestamp += FRAME_DURATION_MS;
+          callback(timestamp);
+          onFrame();
+        }),
+      ),
+    ];
+  }
+
+  /** Returns the vertical offset of a new payment's row after each frame. */
+  async function recordArrivalOffsets() {
+    const { company, card } = await createCompanyWithCard();
+    await renderApp({ user: company.holder });
+    await screen.findByText('No transactions yet');
+    const offsets = [];
+    observeFrames(() => {
+      const merchant = screen.queryByText('Taxi Hamburg', { includeHiddenElements: true });
+      if (merchant) offsets.push(getAnimatedParentStyle(merchant).transform[0].translateY);
+    });
+
+    await server.authorizePayment(card, { merchantName: 'Taxi Hamburg' });
+    await waitUntilAnnounced(expect.stringMatching(/^Taxi Hamburg/));
+    for (let index = 0; index < FRAME_COUNT; index++) await new Promise(requestAnimationFrame);
+    return offsets;
+  }
+
+  test('slides in from above', async () => {
+    const offsets = await recordArrivalOffsets();
+
+    expect(Math.min(...offsets)).toBeLessThan(0);
+    expect(offsets.at(-1)).toBe(0);
+  });
+
+  test('does not move when the system reduces motion', async () => {
+    // Reanimated reads the system's setting once, on import. Its override logs a warning.
+    jest.mocked(console.warn).mockImplementationOnce(() => undefined);
+    await render(<ReducedMotionConfig mode={ReduceMotion.Always} />);
+    jest.mocked(console.warn).mockClear();
+
+    const offsets = await recordArrivalOffsets();
+
+    expect(Math.min(...offsets)).toBe(0);
   });
 });
 
