@@ -107,6 +107,26 @@ export async function tourPhysicalCard({ server, devConsole, startApp }) {
   });
 }
 
+export async function tourCardDelivery({ server, devConsole, startApp }) {
+  const company = await createTestCompany(server);
+  await createTestCard(company);
+  const card = await createTestCard(company, { type: 'physical' });
+  const setShipment = (status) =>
+    devConsole.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status });
+  await setShipment('delivered');
+  const phone = await startApp(company.holder);
+  await phone.captureScreen('Home', 'card delivered');
+  await phone.page.getByRole('button', { name: /^Physi/ }).scrollIntoViewIfNeeded();
+  await phone.waitForText('home:cardStates.delivered');
+  await phone.captureScreen('Home', 'delivered card in view');
+  await phone.press('ui:cardTitles.physical');
+  await phone.captureScreen('CardDetail', 'delivered');
+  await phone.goBack();
+  await setShipment('failed');
+  await phone.waitForText('home:cardStates.undelivered');
+  await phone.captureScreen('Home', 'delivery failed');
+}
+
 export async function tourStolenCard({ server, startApp }) {
   const company = await createTestCompany(server);
   const { id, last4 } = await createTestCard(company, { type: 'physical' });

@@ -46,6 +46,18 @@ export async function tourInbox({ server, devConsole, startApp }) {
   await phone.captureScreen('ChooseTransaction');
 }
 
+export async function tourDuplicateReceipt({ server, startApp }) {
+  const { holder } = await createTestCompany(server);
+  const content = await createReceiptPdf({ merchantName: 'Bäckerei Jansen', totalMinor: 8_40 });
+  await processReceipt(server.context, await storeInboxReceipt(server, holder, content));
+  await processReceipt(server.context, await storeInboxReceipt(server, holder, content));
+  const phone = await startApp(holder);
+  await phone.press('inbox:banner');
+  await phone.captureScreen('Inbox', 'duplicate');
+  await phone.press(/Duplicate|Doppelt/);
+  await phone.captureScreen('InboxItem', 'duplicate');
+}
+
 export async function tourInboxLoadStates({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
   await devConsole.settlePurchase(company, await createTestCard(company), TAXI);

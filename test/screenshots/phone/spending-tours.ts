@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
 import { exportTestTransaction } from '../../support/receipts.ts';
 import { getDemoUser } from '../demo-data.ts';
@@ -121,8 +122,36 @@ export async function tourDeclines({ server, devConsole, startApp }) {
   });
 }
 
+export async function tourCreditAndIssuerDeclines({ server, devConsole, startApp }) {
+  const company = await createTestCompany(server, { creditLimitMinor: 100_00 });
+  const card = await createTestCard(company);
+  await devConsole.authorizePayment(card, { merchantName: 'Render Cloud', mcc: '5734', amountMinor: 420_00 });
+  // The fake issuer never declines for a reason of its own, such as a wrong PIN.
+  await server.issuerEventHandlers.onPaymentEvent({
+    type: 'authorization',
+    authorizationRef: `iauth_${randomUUID()}`,
+    issuerCardId: card.issuerCardId,
+    merchant: { name: 'Trattoria Sole', mcc: '5812' },
+    occurredAt: server.clock.now(),
+    requests: [{ amountMinor: 46_00, declineReason: 'issuer', original: null }],
+    reversedMinor: 0,
+    isClosed: true,
+  });
+
+  const phone = await startApp(company.holder);
+  await phone.openTab('transactions');
+  await phone.captureScreen('Transactions', 'declines');
+  await captureTransaction(phone, /^Render/, 'declined: credit');
+  await captureTransaction(phone, /^Trattoria/, 'declined: issuer');
+}
+
 export async function tourLongValues({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
+  await server.context.database
+    .updateTable('companies')
+    .set({ name: 'Müller & Söhne Maschinenbau GmbH' })
+    .where('id', '=', company.companyId)
+    .execute();
   const name = { firstName: 'Maximiliane-Charlotte', lastName: 'Leutheusser-Schnarrenberger' };
   await company.holder.patch('/me', name);
   const card = await createTestCard(company, {

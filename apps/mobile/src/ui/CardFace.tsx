@@ -2,8 +2,10 @@ import { CARD_FACES, RADII, type CardFaceName } from '@corporate-card/core/desig
 import type { Card } from '@corporate-card/core/schemas/cards';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,11 +21,13 @@ const MASK = '••••';
 type FaceCard = Pick<Card, 'type' | 'status' | 'nameOnCard' | 'label'> &
   Partial<Pick<Card, 'last4' | 'isAdminLock' | 'shipment'>>;
 
-type DisplayStatus = Card['status'] | 'new' | 'shipped' | 'adminLocked';
+type DisplayStatus = Card['status'] | 'new' | 'shipped' | 'delivered' | 'undelivered' | 'adminLocked';
 
 const STATUS_ICONS: Partial<Record<DisplayStatus, LucideIcon>> = {
   requested: Clock,
   shipped: Truck,
+  delivered: MailCheck,
+  undelivered: CircleAlert,
   locked: Lock,
   adminLocked: Lock,
   terminated: Ban,
@@ -32,8 +36,9 @@ const STATUS_ICONS: Partial<Record<DisplayStatus, LucideIcon>> = {
 export function getDisplayStatus({ status, last4, isAdminLock, shipment }: FaceCard): DisplayStatus {
   if (last4 === undefined) return 'new';
   if (status === 'locked' && isAdminLock) return 'adminLocked';
-  const isShipped = shipment?.status === 'shipped' || shipment?.status === 'delivered';
-  return status === 'requested' && isShipped ? 'shipped' : status;
+  if (status !== 'requested') return status;
+  if (shipment?.status === 'shipped' || shipment?.status === 'delivered') return shipment.status;
+  return shipment?.status === 'failed' ? 'undelivered' : status;
 }
 
 export function getFaceName(card: Pick<Card, 'type' | 'status'>): CardFaceName {
@@ -71,8 +76,14 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
   return (
     <View accessible role="img" aria-label={label}>
       <CardSurface face={isLocked ? card.type : getFaceName(card)} isLocked={isLocked}>
-        <View style={styles.row}>
-          <Text {...textProps} variant={nameVariant} weight={600} style={[styles.name, { color: face.text }]}>
+        <View style={[styles.row, styles.top]}>
+          <Text
+            {...textProps}
+            numberOfLines={2}
+            variant={nameVariant}
+            weight={600}
+            style={[styles.companyName, { color: face.text }]}
+          >
             {companyName}
           </Text>
           <View style={[styles.badge, { backgroundColor: face.overlay }]}>
@@ -113,6 +124,8 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  top: { alignItems: 'flex-start' },
+  companyName: { flex: 1, paddingTop: 2 },
   name: { flex: 1 },
   badge: {
     flexDirection: 'row',

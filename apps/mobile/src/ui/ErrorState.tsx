@@ -15,7 +15,8 @@ export function ErrorState({ query }: ErrorStateProps) {
   const cause = useConnectionStatus() === 'offline' ? 'offline' : 'error';
 
   if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
-    return <EmptyState illustration="search" title={t('unavailable')} message={getErrorText(query.error)} />;
+    const title = t(hasErrorCode(query.error, 'forbidden') ? 'forbidden' : 'notFound');
+    return <EmptyState illustration="search" title={title} message={getErrorText(query.error)} />;
   }
   return (
     <EmptyState

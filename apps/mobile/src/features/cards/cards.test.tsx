@@ -235,6 +235,33 @@ describe('a requested physical card', () => {
     expect(app.services.links.openUrl).toHaveBeenCalledWith(shipment.trackingUrl);
   });
 
+  test.each([
+    { status: 'shipped', expectedStatus: 'Shipped' },
+    { status: 'delivered', expectedStatus: 'Delivered' },
+    { status: 'failed', expectedStatus: 'Not delivered' },
+  ])('shows a $status shipment as "$expectedStatus" on its face', async ({ status, expectedStatus }) => {
+    const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
+    await renderCardDetail(company);
+
+    await server.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status });
+
+    expect(await findCardFace(expectedStatus)).toBeVisible();
+  });
+
+  test('is activated from Home once it is delivered, while another card is in view', async () => {
+    const { company } = await createCompanyWithCard();
+    const card = await server.issueCard(company, PHYSICAL_CARD);
+    await server.callConsole('POST', `/issuer/cards/${card.id}/shipment`, { status: 'delivered' });
+    await renderApp({ user: company.holder });
+
+    await pressButton('Activate your new card');
+    await enterText('Last four digits', card.last4);
+    await pressButton('Activate');
+
+    expect(await screen.findByRole('button', { name: /^Physical card, .*, Active$/ })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Activate your new card' })).toBeNull();
+  });
+
   test('names the next step when its delivery fails', async () => {
     const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
     await renderCardDetail(company);

@@ -19,7 +19,7 @@ export const cardsTexts = defineTexts({
     },
     issuerUnavailable: {
       title: 'The card issuer isn’t responding',
-      message: 'This is the last known status. Card actions return as soon as the issuer does.',
+      message: 'This is the last known status. Card actions work again once it responds.',
     },
     terminated: {
       stolen: 'Reported stolen',

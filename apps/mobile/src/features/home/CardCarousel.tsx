@@ -12,7 +12,7 @@ import { RequestCardTile } from './RequestCardTile';
 
 const CARD_GAP = 12;
 // The part of the next card that shows that the list scrolls.
-const PEEK_WIDTH = 24;
+export const PEEK_WIDTH = 24;
 const MAX_CARD_WIDTH = 400;
 
 function CarouselCard({ card, width }: { card: Card; width: number }) {

@@ -4,18 +4,26 @@ import Ban from 'lucide-react-native/icons/ban';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
+import { getDisplayStatus } from '../../ui/CardFace';
 import { LimitBar } from '../../ui/LimitBar';
+
+function getSummaryState(card: Card) {
+  const status = getDisplayStatus(card);
+  if (status === 'terminated' || status === 'delivered' || status === 'undelivered') return status;
+  return 'requested';
+}
 
 /** The limit of a usable card. For any other card, a link to its next step. */
 export function CardSummary({ card }: { card: Card }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   if (card.status === 'active' || card.status === 'locked') return <LimitBar card={card} />;
+  const state = getSummaryState(card);
   return (
     <Banner
-      tone="neutral"
-      icon={card.status === 'requested' ? Truck : Ban}
-      label={t(`cardStates.${card.status}`)}
+      tone={state === 'undelivered' ? 'warning' : 'neutral'}
+      icon={state === 'terminated' ? Ban : Truck}
+      label={t(`cardStates.${state}`)}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
     />
   );

@@ -8,6 +8,7 @@ import { TabScreen } from '../../ui/TabScreen';
 import { useHolderCards } from '../cards/use-cards';
 import { InboxBanner } from '../inbox/InboxBanner';
 import { ScanButton } from '../inbox/ScanButton';
+import { ActivationBanner } from '../physical-cards/ActivationBanner';
 import { MissingReceiptsBanner } from '../receipts/MissingReceiptsBanner';
 import { SettingsButton } from '../settings/SettingsButton';
 import { LATEST_KEY, SUMMARY_KEY } from '../transactions/transaction-cache';
@@ -48,6 +49,7 @@ export function HomeScreen() {
       <ScrollContent onRefresh={refreshHome}>
         {(hasCards || query.data) && <ConnectionNotice />}
         {hasCards && <CardCarousel cards={cards} />}
+        <ActivationBanner cards={cards} />
         {hasCards && <MissingReceiptsBanner />}
         <InboxBanner />
         {hasCards ? <LatestTransactions /> : renderWithoutCards()}

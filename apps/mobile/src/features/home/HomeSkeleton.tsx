@@ -2,11 +2,14 @@ import { CARD_ASPECT_RATIO, RADII } from '@corporate-card/core/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { LimitBarSkeleton } from '../../ui/LimitBar';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { PEEK_WIDTH } from './CardCarousel';
 
 export function HomeSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock aspectRatio={CARD_ASPECT_RATIO} borderRadius={RADII.group} />
+      <View style={styles.card}>
+        <SkeletonBlock aspectRatio={CARD_ASPECT_RATIO} borderRadius={RADII.group} />
+      </View>
       <LimitBarSkeleton />
       <View style={styles.sectionHeader}>
         <SkeletonBlock width={72} height={18} />
@@ -16,4 +19,4 @@ export function HomeSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ sectionHeader: { paddingTop: 12 } });
+const styles = StyleSheet.create({ card: { paddingRight: PEEK_WIDTH }, sectionHeader: { paddingTop: 12 } });

@@ -3,7 +3,12 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const homeTexts = defineTexts({
   en: {
     cards: 'Your cards',
-    cardStates: { requested: 'Track and activate this card', terminated: 'This card no longer works' },
+    cardStates: {
+      requested: 'Track and activate this card',
+      delivered: 'Delivery details',
+      undelivered: 'Delivery failed',
+      terminated: 'This card no longer works',
+    },
     emptyAdmin: {
       title: 'You have no card yet',
       message: 'Issue one to yourself or to your team.',
@@ -18,7 +23,12 @@ export const homeTexts = defineTexts({
   },
   de: {
     cards: 'Deine Karten',
-    cardStates: { requested: 'Versand & Aktivierung', terminated: 'Nicht mehr gültig' },
+    cardStates: {
+      requested: 'Versand & Aktivierung',
+      delivered: 'Details zur Zustellung',
+      undelivered: 'Nicht zugestellt',
+      terminated: 'Nicht mehr gültig',
+    },
     emptyAdmin: {
       title: 'Du hast noch keine Karte',
       message: 'Im Admin-Bereich stellst du Karten für dich und dein Team aus.',
@@ -27,8 +37,8 @@ export const homeTexts = defineTexts({
     latest: 'Zuletzt',
     seeAll: 'Alle anzeigen',
     empty: {
-      title: 'Noch keine Karte – dein Admin kann eine ausstellen',
-      message: 'Sie erscheint hier, sobald sie bereit ist.',
+      title: 'Noch keine Karte',
+      message: 'Dein Admin kann dir eine ausstellen. Sie erscheint dann hier.',
     },
   },
 });

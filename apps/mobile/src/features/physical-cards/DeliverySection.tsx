@@ -7,17 +7,19 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useSession } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
-import { getDisplayStatus } from '../../ui/CardFace';
 import { Panel } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { useCardActionBlock } from '../cards/use-card-action';
 import { ShipmentSteps } from './ShipmentSteps';
 
+function hasShipped({ shipment }: Card): boolean {
+  return shipment?.status === 'shipped' || shipment?.status === 'delivered';
+}
+
 function useShipmentSteps(card: Card) {
   const { t } = useTranslation('physicalCards');
   const { formatDate } = useFormatters();
   const { shipment, shippingAddress: address } = card;
-  const isShipped = getDisplayStatus(card) === 'shipped';
   const isDelivered = shipment?.status === 'delivered';
   const tracking = [shipment?.carrier, shipment?.trackingNumber].filter(Boolean).join(' · ');
   const deliveryTitle = shipment?.estimatedDeliveryAt
@@ -26,7 +28,7 @@ function useShipmentSteps(card: Card) {
 
   return [
     { title: t('delivery.ordered'), detail: formatDate(card.createdAt, 'dayMonth'), isDone: true },
-    isShipped
+    hasShipped(card)
       ? { title: t('delivery.shipped'), detail: tracking || t('delivery.byPost'), isDone: true }
       : { title: t('delivery.printing'), detail: t('delivery.trackingFollows'), isDone: false },
     {
@@ -75,7 +77,7 @@ export function DeliverySection({ card }: { card: Card }) {
       {card.holderId === userId && (
         <Button
           label={t('activation.title')}
-          variant={getDisplayStatus(card) === 'shipped' ? 'primary' : 'secondary'}
+          variant={hasShipped(card) ? 'primary' : 'secondary'}
           disabledReason={disabledReason}
           onPress={() => navigation.navigate('ActivateCard', { cardId: card.id })}
         />

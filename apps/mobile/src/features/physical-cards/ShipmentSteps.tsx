@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { MAX_FONT_SCALE, Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 
 const MARKER_SIZE = 22;
@@ -16,6 +16,8 @@ interface Step {
 export function ShipmentSteps({ steps }: { steps: Step[] }) {
   const { t } = useTranslation('physicalCards');
   const styles = useStyles();
+  // Centres each marker on its title's first line, which is as high as the marker at font scale 1.
+  const railTop = (MARKER_SIZE * (Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) - 1)) / 2;
   return (
     <View>
       {steps.map(({ title, detail, isDone }, index) => {
@@ -28,7 +30,7 @@ export function ShipmentSteps({ steps }: { steps: Step[] }) {
             aria-label={[title, detail, state].filter(Boolean).join(', ')}
             style={styles.step}
           >
-            <View style={styles.rail}>
+            <View style={[styles.rail, { top: railTop }]}>
               <View style={[styles.marker, isDone && styles.doneMarker]}>
                 {isDone && <Icon icon={Check} size={14} color="onPrimary" />}
               </View>
