@@ -13,7 +13,7 @@ export const generalTexts = defineTexts({
     tabs: { home: 'Home', transactions: 'Transactions', cashback: 'Cashback', admin: 'Admin' },
     crash: {
       title: 'Something went wrong',
-      message: 'Your cards and your queued receipts are safe.',
+      message: 'Your cards and queued receipts are safe.',
       restart: 'Restart the app',
     },
   },

@@ -11,7 +11,7 @@ export const holderRequestsTexts = defineTexts({
       currentLimit: 'Current limit',
       missing: 'Shortfall for {{merchant}}',
       notHigher: 'Enter more than your current limit of {{limit}}.',
-      hint: 'Your admin can approve it for this month or for every month.',
+      hint: 'Your admin can raise it for this month or for good.',
       covered: 'Your limit now covers this amount. You can pay again.',
     },
     card: {

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   stackedColumns: { flex: 1, gap: 12 },
   signalsColumn: { flex: 1 },
-  signals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
-  signal: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  signals: { gap: 2 },
+  signal: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   signalText: { flexShrink: 1 },
 });

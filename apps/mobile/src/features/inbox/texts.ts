@@ -44,10 +44,10 @@ export const inboxTexts = defineTexts({
     viewTransaction: 'View transaction',
     suggestions: 'Suggested transactions',
     signals: {
-      amount: 'Same amount',
+      amount: 'Amount matches',
       tip: 'Amount plus tip',
       date: 'Date matches',
-      merchant: 'Same merchant',
+      merchant: 'Merchant matches',
     },
     attach: 'Attach',
     attachTo: 'Attach to {{merchant}}, {{amount}}',

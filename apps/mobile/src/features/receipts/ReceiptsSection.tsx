@@ -9,6 +9,7 @@ import { useConnectionStatus } from '../../connectivity/use-connectivity';
 import { Panel } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { isUncharged } from '../transactions/transaction-amounts';
 import { useQueuedReceipts, useUploadStore } from '../upload-queue/use-upload-queue';
 import { AddReceiptTile } from './AddReceiptTile';
 import { FailureNotice, RejectionNotice } from './ReceiptNotices';
@@ -38,6 +39,7 @@ export function ReceiptsSection({ transaction }: { transaction: TransactionDetai
   const isFull = count >= MAX_RECEIPT_COUNT;
   const isWaitingForConnection = !isOnline && queuedReceipts.some(({ errorCode }) => errorCode === null);
 
+  if (count === 0 && isUncharged(transaction)) return null;
   return (
     <>
       {isExported && <Notice icon={Lock} message={t('exported')} />}

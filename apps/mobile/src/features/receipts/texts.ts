@@ -83,7 +83,7 @@ export const receiptTexts = defineTexts({
       banner_one: '{{count}} receipt missing',
       banner_other: '{{count}} receipts missing',
       emptyTitle: 'All receipts are in',
-      emptyMessage: 'None of your payments needs a receipt right now.',
+      emptyMessage: 'No payment needs one right now.',
     },
   },
   de: {
@@ -164,7 +164,7 @@ export const receiptTexts = defineTexts({
       banner_one: '{{count}} Beleg fehlt',
       banner_other: '{{count}} Belege fehlen',
       emptyTitle: 'Alle Belege sind da',
-      emptyMessage: 'Gerade fehlt zu keiner deiner Zahlungen ein Beleg.',
+      emptyMessage: 'Du musst nichts nachreichen.',
     },
   },
 });

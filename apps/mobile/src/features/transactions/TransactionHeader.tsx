@@ -9,12 +9,13 @@ import { CategoryIcon } from '../../ui/CategoryIcon';
 import { Text } from '../../ui/Text';
 import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { getStatusKey } from './status-key';
-import { getSpendAmountProps, isUncharged } from './transaction-amounts';
+import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
 
 export function TransactionHeader({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('transactions');
   const { formatAmount, formatDate } = useFormatters();
   const { status, amountMinor, cashbackMinor, currency, occurredAt } = transaction;
+  const original = getOriginalAmount(transaction);
   const statusText = t(`statuses.${getStatusKey(transaction)}`);
   useChangeAnnouncement(`${formatAmount(Math.abs(amountMinor), currency)}, ${statusText}`);
 
@@ -32,6 +33,7 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
           currency={currency}
           isVoid={isUncharged(transaction)}
         />
+        {original && <Amount {...original} weight={500} color="secondary" isCentered />}
         <Text variant="secondary" color="secondary" isCentered>
           {`${formatDate(occurredAt, 'weekdayDate')}, ${formatDate(occurredAt, 'time')}`}
         </Text>
@@ -50,7 +52,6 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
             tone={cashbackMinor > 0 ? 'positive' : 'neutral'}
           />
         )}
-        {transaction.exportedAt && <Badge label={t('detail.exported')} />}
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const transactionsTexts = defineTexts({
   en: {
     search: 'Search merchants',
-    empty: { title: 'No transactions yet', message: 'Each card payment shows up here within seconds.' },
+    empty: { title: 'No transactions yet', message: 'Payments show up here within seconds.' },
     noMatches: { title: 'No matching transactions', message: 'Check the spelling or remove a filter.' },
     incomplete: 'This list didn’t load completely.',
     noneMissing: 'No receipts missing',
@@ -32,7 +32,6 @@ export const transactionsTexts = defineTexts({
     },
     detail: {
       cashback: '{{amount}} cashback',
-      exported: 'Exported',
       originalAmount: 'Original amount',
       holder: 'Cardholder',
       category: 'Category',
@@ -52,12 +51,12 @@ export const transactionsTexts = defineTexts({
       locked: {
         short: 'locked',
         title: 'The card was locked',
-        message: 'It was locked or not in use at the time. Once it’s active, pay again.',
+        message: 'Once it’s active, you can pay again.',
       },
       limit: {
         short: 'limit',
         title: 'Over the monthly limit',
-        message: 'This payment exceeded the card’s limit by {{amount}}.',
+        message: 'This payment was {{amount}} over the limit.',
       },
       transaction_limit: {
         short: 'maximum',
@@ -72,7 +71,7 @@ export const transactionsTexts = defineTexts({
       credit: {
         short: 'credit',
         title: 'Company credit used up',
-        message: 'The company’s credit line didn’t cover this payment. An admin can arrange a repayment.',
+        message: 'The credit line didn’t cover this payment. An admin can arrange a repayment.',
       },
       issuer: {
         short: 'issuer',
@@ -83,7 +82,7 @@ export const transactionsTexts = defineTexts({
   },
   de: {
     search: 'Händler suchen',
-    empty: { title: 'Noch keine Umsätze', message: 'Jede Kartenzahlung erscheint hier in Sekunden.' },
+    empty: { title: 'Noch keine Umsätze', message: 'Zahlungen erscheinen hier sofort.' },
     noMatches: {
       title: 'Keine passenden Umsätze',
       message: 'Prüfe die Schreibweise oder entferne einen Filter.',
@@ -115,7 +114,6 @@ export const transactionsTexts = defineTexts({
     },
     detail: {
       cashback: '{{amount}} Cashback',
-      exported: 'Exportiert',
       originalAmount: 'Originalbetrag',
       holder: 'Karte von',
       category: 'Kategorie',
@@ -135,7 +133,7 @@ export const transactionsTexts = defineTexts({
       locked: {
         short: 'Sperre',
         title: 'Die Karte war gesperrt',
-        message: 'Sie war zu dem Zeitpunkt gesperrt oder nicht aktiv. Zahle erneut, sobald sie aktiv ist.',
+        message: 'Sobald sie aktiv ist, kannst du erneut zahlen.',
       },
       limit: {
         short: 'Limit',
@@ -144,8 +142,8 @@ export const transactionsTexts = defineTexts({
       },
       transaction_limit: {
         short: 'Betrag',
-        title: 'Über dem Höchstbetrag pro Zahlung',
-        message: 'Ein Admin kann den Höchstbetrag dieser Karte erhöhen.',
+        title: 'Höchstbetrag überschritten',
+        message: 'Ein Admin kann den Höchstbetrag pro Zahlung erhöhen.',
       },
       category: {
         short: 'Kategorie',

@@ -189,6 +189,18 @@ describe('days and amounts', () => {
     expect(screen.getByText('+€30.00')).toBeVisible();
   });
 
+  test('asks for no receipt for a released hold', async () => {
+    const { company, card } = await createCompanyWithCard();
+    const { issuerRef } = await server.authorizePayment(card);
+    await server.callConsole('POST', `/issuer/authorizations/${issuerRef}/reverse`, {});
+    await renderApp({ user: company.holder });
+
+    await pressButton(/, Reversed, /);
+
+    await screen.findByText(/Nothing was charged/);
+    expect(screen.queryByRole('button', { name: 'Add receipt' })).toBeNull();
+  });
+
   test('explains a decline for the maximum per payment', async () => {
     const { company, card } = await createCompanyWithCard({ maxTransactionMinor: 50_00 });
     await server.authorizePayment(card, { amountMinor: 50_01 });

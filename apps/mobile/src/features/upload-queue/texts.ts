@@ -29,7 +29,7 @@ export const uploadTexts = defineTexts({
       queued: 'Wartet',
       uploading: 'Lädt hoch…',
       failed: 'Fehler – wiederholen',
-      invalid: 'Abgelehnt',
+      invalid: 'Ungültig',
       done: 'Hochgeladen',
     },
     uploadFailed: 'Upload-Fehler',
