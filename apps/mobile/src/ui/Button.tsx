@@ -59,18 +59,22 @@ export function Button({
         onPress={() => onPress()}
         style={[styles.button, styles[size], { backgroundColor: background }]}
       >
-        {isLoading && <ActivityIndicator size="small" color={colors[foreground]} />}
-        {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} />}
-        <Text
-          variant={size === 'small' ? 'secondary' : 'body'}
-          maxFontSizeMultiplier={size === 'small' ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
-          weight={600}
-          color={foreground}
-          isCentered
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        <View style={[styles.content, isLoading && styles.hiddenContent]}>
+          {icon && <Icon icon={icon} size={18} color={foreground} />}
+          <Text
+            variant={size === 'small' ? 'secondary' : 'body'}
+            maxFontSizeMultiplier={size === 'small' ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
+            weight={600}
+            color={foreground}
+            isCentered
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
+        {isLoading && (
+          <ActivityIndicator size="small" color={colors[foreground]} style={StyleSheet.absoluteFill} />
+        )}
       </Touchable>
       {disabledReason ? (
         <Text variant="secondary" color="secondary" isCentered>
@@ -83,14 +87,10 @@ export function Button({
 
 const styles = StyleSheet.create({
   container: { gap: 8 },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    paddingVertical: 8,
-    borderRadius: RADII.sheet,
-  },
+  button: { justifyContent: 'center', paddingVertical: 8, borderRadius: RADII.sheet },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  // The content stays in the layout, so the button keeps its size while it shows the spinner.
+  hiddenContent: { opacity: 0 },
   regular: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 24 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16 },
   label: { flexShrink: 1 },

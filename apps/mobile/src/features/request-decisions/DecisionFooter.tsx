@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { SECTION_GAP, useIsLargeText } from '../../ui/theme';
+import { SECTION_GAP } from '../../ui/theme';
 import type { useDecision } from './use-decision';
 
 interface DecisionFooterProps {
@@ -22,7 +22,6 @@ export function DecisionFooter({
 }: DecisionFooterProps) {
   const { t } = useTranslation('requestDecisions');
   const getErrorText = useErrorText();
-  const isLargeText = useIsLargeText();
   const pendingAction = decision.isPending ? decision.variables.action : null;
 
   return (
@@ -31,8 +30,8 @@ export function DecisionFooter({
       {approvalDisabledReason && !decision.error ? (
         <Notice tone="warning" message={approvalDisabledReason} />
       ) : null}
-      <View style={isLargeText ? styles.stackedButtons : styles.buttons}>
-        <View style={!isLargeText && styles.button}>
+      <View style={styles.buttons}>
+        <View style={styles.button}>
           <Button
             variant="secondary"
             label={t('reject')}
@@ -41,7 +40,7 @@ export function DecisionFooter({
             onPress={() => void onReject()}
           />
         </View>
-        <View style={!isLargeText && styles.primaryButton}>
+        <View style={styles.primaryButton}>
           <Button
             label={t('approve')}
             isLoading={pendingAction === 'approve'}
@@ -56,8 +55,8 @@ export function DecisionFooter({
 
 const styles = StyleSheet.create({
   footer: { gap: SECTION_GAP },
-  buttons: { flexDirection: 'row', gap: 8 },
-  stackedButtons: { flexDirection: 'column-reverse', gap: 8 },
+  // Buttons that do not fit side by side stack, with "Approve" on top.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 8 },
   button: { flexGrow: 1 },
   primaryButton: { flexGrow: 2 },
 });
