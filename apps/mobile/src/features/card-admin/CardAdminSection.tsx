@@ -32,7 +32,7 @@ function AdminLockRow({ card, disabledReason }: { card: Card; disabledReason: st
 }
 
 /** The part of Card detail that only admins see. */
-export function CardAdminSection({ card }: { card: Card }) {
+export function CardAdminSection({ card, hasHistoryRow }: { card: Card; hasHistoryRow: boolean }) {
   const { t } = useTranslation(['cardAdmin', 'general']);
   const navigation = useNavigation();
   const issuerReason = useIssuerUnavailableReason();
@@ -48,11 +48,13 @@ export function CardAdminSection({ card }: { card: Card }) {
           title={card.holderName}
           onPress={() => navigation.navigate('EmployeeDetail', { employeeId: card.holderId })}
         />
-        <Row
-          icon={History}
-          title={t('history.title')}
-          onPress={() => navigation.navigate('CardHistory', params)}
-        />
+        {hasHistoryRow && (
+          <Row
+            icon={History}
+            title={t('history.title')}
+            onPress={() => navigation.navigate('CardHistory', params)}
+          />
+        )}
         {card.status !== 'terminated' && (
           <Row
             icon={Ban}

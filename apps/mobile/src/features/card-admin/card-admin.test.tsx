@@ -15,7 +15,7 @@ async function renderEmployeeCard() {
 
 test('a limit below the spend is explained and then blocks payments', async () => {
   const { card } = await renderEmployeeCard();
-  await pressButton(/^Edit limit/);
+  await pressButton('Edit limit');
 
   await enterText('Monthly limit', '200');
   expect(screen.getByText(/^€300\.00 is already spent this month\. Those payments stay/)).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test('a limit below the spend is explained and then blocks payments', async () =
 
 test('a limit for this month leaves the monthly limit unchanged', async () => {
   const { company } = await renderEmployeeCard();
-  await pressButton(/^Edit limit/);
+  await pressButton('Edit limit');
 
   await chooseOption('This month only');
   await pressButton('€5,000');
@@ -45,7 +45,8 @@ test('a limit for this month leaves the monthly limit unchanged', async () => {
 test('a temporary limit can be ended', async () => {
   const { company, card } = await renderEmployeeCard();
   await server.callApi(company.admin, 'PATCH', `/cards/${card.id}`, { temporaryLimitMinor: 2000_00 });
-  await pressButton('Edit limit, €2,000');
+  await screen.findByText('€300.00 / €2,000 this month');
+  await pressButton('Edit limit');
 
   await pressButton('End temporary limit');
 

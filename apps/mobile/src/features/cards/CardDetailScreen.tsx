@@ -9,6 +9,7 @@ import { Panel } from '../../ui/Group';
 import { LimitBar } from '../../ui/LimitBar';
 import { RoundActionRow } from '../../ui/RoundAction';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { CardAdminActions } from '../card-admin/CardAdminActions';
 import { CardAdminSection } from '../card-admin/CardAdminSection';
 import { FlippingCard } from '../card-details/FlippingCard';
 import { ShowDetailsAction } from '../card-details/ShowDetailsAction';
@@ -34,6 +35,7 @@ function CardDetail({ card }: { card: Card }) {
   const isHolder = card.holderId === user.id;
   const title = useCardName()(card);
   const isActivated = card.status === 'active' || card.status === 'locked';
+  const hasAdminActions = isActivated && !isHolder;
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -41,12 +43,13 @@ function CardDetail({ card }: { card: Card }) {
     <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })}>
       <ConnectionNotice />
       <FlippingCard card={card} companyName={company.name} reveal={reveal} />
-      {isActivated && (
+      {hasAdminActions && <CardAdminActions card={card} />}
+      {isActivated && isHolder && (
         <RoundActionRow>
-          {isHolder && card.type === 'virtual' && <ShowDetailsAction reveal={reveal} />}
-          {isHolder && card.type === 'physical' && <SetPinAction cardId={card.id} />}
+          {card.type === 'virtual' && <ShowDetailsAction reveal={reveal} />}
+          {card.type === 'physical' && <SetPinAction cardId={card.id} />}
           <LockAction card={card} />
-          {isHolder && <WalletAction card={card} />}
+          <WalletAction card={card} />
         </RoundActionRow>
       )}
       <CardStatusNotice card={card} />
@@ -58,8 +61,8 @@ function CardDetail({ card }: { card: Card }) {
         </Panel>
       )}
       {isActivated && <LimitRequestStatus cardId={card.id} />}
-      <CardMenu card={card} />
-      {user.role === 'admin' && <CardAdminSection card={card} />}
+      <CardMenu card={card} hasEditLimitRow={!hasAdminActions} />
+      {user.role === 'admin' && <CardAdminSection card={card} hasHistoryRow={!hasAdminActions} />}
     </ScrollContent>
   );
 }

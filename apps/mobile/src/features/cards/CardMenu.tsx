@@ -22,7 +22,7 @@ function useRulesSummary({ allowedCategories, maxTransactionMinor, currency }: C
   return t('rules.maximumSummary', { amount: formatLimit(maxTransactionMinor, currency) });
 }
 
-export function CardMenu({ card }: { card: Card }) {
+export function CardMenu({ card, hasEditLimitRow }: { card: Card; hasEditLimitRow: boolean }) {
   const { t } = useTranslation(['cards', 'general']);
   const navigation = useNavigation();
   const { user } = useProfile();
@@ -36,7 +36,7 @@ export function CardMenu({ card }: { card: Card }) {
   return (
     <Group>
       {isActivated && !isAdmin && <RequestLimitRow cardId={card.id} />}
-      {!isTerminated && isAdmin && <EditLimitRow card={card} />}
+      {!isTerminated && isAdmin && hasEditLimitRow && <EditLimitRow card={card} />}
       {!isTerminated && (
         <Row
           icon={SlidersHorizontal}
