@@ -148,6 +148,19 @@ test('stays locked after a wrong password', async () => {
   expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
 });
 
+test('a missing connection is not reported as an error of the password', async () => {
+  const { app, holder, biometrics } = await renderAppWithLock();
+  biometrics.nextResults.push('unavailable');
+  await app.restart();
+  await enterText('Password', holder.password);
+  await app.setNetworkMode('offline');
+
+  await pressButton('Unlock');
+
+  await screen.findByText('Needs connection');
+  expect(screen.queryByHintText('Needs connection')).toBeNull();
+});
+
 test('hides the data in the app switcher', async () => {
   const { app } = await renderAppWithLock();
 

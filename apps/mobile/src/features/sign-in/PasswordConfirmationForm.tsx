@@ -1,12 +1,14 @@
+import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object, string } from 'yup';
+import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useErrorText } from '../../i18n/use-error-text';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { FormHeading } from './FormHeading';
 import { OwnPasswordReset } from './OwnPasswordReset';
@@ -18,7 +20,7 @@ interface PasswordConfirmationFormProps {
   submitLabel: string;
   /** Replaces the navigation header on a screen outside the navigator. */
   header?: ReactNode;
-  /** A rejection is shown beside the field. */
+  /** A `wrong_password` error is shown beside the field, and any other above the button. */
   onSubmit: (password: string) => Promise<void>;
 }
 
@@ -33,29 +35,35 @@ export function PasswordConfirmationForm({
   const { t } = useTranslation('signIn');
   const { haptics } = useServices();
   const getErrorText = useErrorText();
-  const {
-    control,
-    handleSubmit,
-    setError,
-    formState: { isSubmitting },
-  } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: { password: '' },
     resolver: yupResolver(object({ password: string().required(t('passwordMissing')) })),
   });
 
-  function showError(error: unknown) {
-    haptics.play('error');
-    setError('password', { message: getErrorText(error) }, { shouldFocus: true });
-  }
+  const mutation = useMutation({
+    mutationFn: (password: string) => onSubmit(password),
+    onError(error) {
+      haptics.play('error');
+      if (hasErrorCode(error, 'wrong_password'))
+        setError('password', { message: getErrorText(error) }, { shouldFocus: true });
+    },
+  });
 
-  function submitForm() {
-    if (!isSubmitting) void handleSubmit(({ password }) => onSubmit(password).catch(showError))();
+  async function submitForm() {
+    if (!mutation.isPending) await handleSubmit(({ password }) => mutation.mutate(password))();
   }
 
   return (
     <FormScreen
       hasTopInset={header !== undefined}
-      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          label={submitLabel}
+          mutation={mutation}
+          isFieldError={hasErrorCode(mutation.error, 'wrong_password')}
+          onSubmit={submitForm}
+        />
+      }
     >
       {header}
       <FormHeading title={title} message={message} />
@@ -65,7 +73,7 @@ export function PasswordConfirmationForm({
           control={control}
           name="password"
           label={t('password')}
-          onSubmitEditing={submitForm}
+          onSubmitEditing={() => void submitForm()}
         />
         <OwnPasswordReset />
       </View>
