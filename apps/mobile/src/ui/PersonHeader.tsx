@@ -11,16 +11,17 @@ const AVATAR_SIZE = 56;
 interface PersonHeaderProps {
   name: string;
   subtitle?: string;
+  isCurrentUser?: boolean;
   /** A Badge below the texts. */
   children?: ReactNode;
 }
 
 /** Opens a screen that is about one person. */
-export function PersonHeader({ name, subtitle, children }: PersonHeaderProps) {
+export function PersonHeader({ name, subtitle, isCurrentUser, children }: PersonHeaderProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} />}
+      {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} isCurrentUser={isCurrentUser} />}
       <View style={styles.texts}>
         <Text role="heading" variant="subtitle">
           {name}

@@ -8,10 +8,11 @@ interface ScrollContentProps {
   children: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  onScroll?: (offset: number) => void;
 }
 
 /** The scrolling body of a screen without text fields. */
-export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
+export function ScrollContent({ children, onRefresh, onScroll }: ScrollContentProps) {
   const styles = useStyles();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
@@ -21,6 +22,8 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
       contentContainerStyle={[styles.content, contentPadding]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+      scrollEventThrottle={16}
     >
       {children}
     </ScrollView>

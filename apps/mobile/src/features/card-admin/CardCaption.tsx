@@ -4,8 +4,7 @@ import { formatMaskedNumber, useCardName } from '../cards/use-card-name';
 
 /** Names the card that a screen is about: "Lena Brandt · Travel •••• 4821". */
 export function CardCaption({ card, hasHolderName = true }: { card: Card; hasHolderName?: boolean }) {
-  const nonBreakingNumber = formatMaskedNumber(card).replace(' ', '\u00A0');
-  const cardName = `${useCardName()(card)} ${nonBreakingNumber}`;
+  const cardName = `${useCardName()(card)} ${formatMaskedNumber(card)}`;
   return (
     <Text variant="secondary" color="secondary">
       {hasHolderName ? `${card.holderName} · ${cardName}` : cardName}

@@ -27,6 +27,7 @@ import { IconTile } from '../../ui/IconTile';
 import { PagedList } from '../../ui/PagedList';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { useCard } from '../cards/use-cards';
 import { CardCaption } from './CardCaption';
 import { useAuditDetails } from './use-audit-details';
@@ -48,6 +49,7 @@ const ACTION_ICONS: Record<CardAuditAction, { icon: LucideIcon; tint: TintName }
 function HistoryRow({ event }: { event: CardAuditEvent }) {
   const { t } = useTranslation('cardAdmin');
   const { formatInstant } = useFormatters();
+  const isLargeText = useIsLargeText();
   const title = t(`history.actions.${event.action}`);
   const details = useAuditDetails(event);
   const origin = `${event.actorName ?? t('history.issuer')} · ${formatInstant(event.at)}`;
@@ -55,7 +57,7 @@ function HistoryRow({ event }: { event: CardAuditEvent }) {
   return (
     <RowFrame
       aria-label={[title, ...details, origin].join(', ')}
-      leading={<IconTile {...ACTION_ICONS[event.action]} />}
+      leading={!isLargeText && <IconTile {...ACTION_ICONS[event.action]} />}
     >
       <View style={styles.texts}>
         <Text weight={500}>{title}</Text>

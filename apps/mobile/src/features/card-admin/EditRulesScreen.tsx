@@ -81,15 +81,15 @@ function EditRulesForm({ card }: { card: Card }) {
           value={hasMaximum.value}
           onValueChange={hasMaximum.onChange}
         />
+        {hasMaximum.value && (
+          <LimitField
+            control={control}
+            name="maximum"
+            label={t('rules.maximum')}
+            presetsMinor={MAXIMUM_PRESETS_MINOR}
+          />
+        )}
       </Group>
-      {hasMaximum.value && (
-        <LimitField
-          control={control}
-          name="maximum"
-          label={t('rules.maximum')}
-          presetsMinor={MAXIMUM_PRESETS_MINOR}
-        />
-      )}
       <Group>
         <SwitchRow
           title={t('rules.isRestricted')}
@@ -97,8 +97,8 @@ function EditRulesForm({ card }: { card: Card }) {
           value={isRestricted.value}
           onValueChange={isRestricted.onChange}
         />
+        {isRestricted.value && <CategoryChips value={categories.value} onChange={categories.onChange} />}
       </Group>
-      {isRestricted.value && <CategoryChips value={categories.value} onChange={categories.onChange} />}
       <Footnote>{t('rules.hint')}</Footnote>
     </FormScreen>
   );

@@ -40,7 +40,7 @@ export const cardAdminTexts = defineTexts({
       action: 'Terminate',
       title: 'Terminate card {{number}}?',
       message:
-        'The card stops working at once and for good. Only an admin can order a replacement. To pause it, lock it instead.',
+        'The card stops working at once and for good, and only an admin can replace it. To pause the card, lock it instead.',
     },
     history: {
       title: 'History',
@@ -106,7 +106,7 @@ export const cardAdminTexts = defineTexts({
       isRestricted: 'Nur bestimmte Kategorien',
       isRestrictedDescription: 'Andere Zahlungen werden abgelehnt',
       categoryMissing: 'Wähle mindestens eine Kategorie.',
-      hint: 'Die Regeln sind an der Karte sichtbar und gelten ab der nächsten Zahlung.',
+      hint: 'Wer die Karte nutzt, sieht diese Regeln. Sie gelten ab der nächsten Zahlung.',
       submit: 'Regeln speichern',
       saved: 'Ausgaberegeln gespeichert',
     },

@@ -8,13 +8,15 @@ import { CardBackground } from '../../ui/CardBackground';
 import { getDisplayStatus, getFaceName } from '../../ui/CardFace';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { useIsNarrowScreen } from '../../ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { formatMaskedNumber, useCardName } from './use-card-name';
 
 export function CardRow({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'ui']);
   const navigation = useNavigation();
-  const hasThumbnail = !useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const hasThumbnail = !isNarrowScreen && !isLargeText;
   const { formatAmount, formatLimit } = useFormatters();
   const name = useCardName()(card);
   const subtitle = `${formatMaskedNumber(card)} · ${t(`ui:cardStatuses.${getDisplayStatus(card)}`)}`;

@@ -64,7 +64,7 @@ test('lists a month as credited after the 5th of the next', async () => {
 
   expect(await screen.findByLabelText('March 2026, €5.00, Credited 5 April')).toBeVisible();
   expect(screen.getByLabelText('April 2026, €0.00, Accruing')).toBeVisible();
-  expect(screen.getByLabelText('Earned by your cards, €5.00')).toBeVisible();
+  expect(screen.getByLabelText('Total from your cards, €5.00')).toBeVisible();
 });
 
 describe('perks', () => {

@@ -5,7 +5,7 @@ export const cashbackTexts = defineTexts({
     monthSoFar: '{{month}} so far',
     rate: '{{percent}}% back',
     creditNotice: { company: 'Credited on {{date}}', own: 'Credited to your company on {{date}}' },
-    lifetime: { company: 'Earned in total', own: 'Earned by your cards' },
+    lifetime: { company: 'Earned in total', own: 'Total from your cards' },
     byMonth: 'By month',
     statuses: {
       accruing: 'Accruing',

@@ -8,20 +8,23 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Notice } from '../../ui/Notice';
 import { PersonHeader, PersonSkeleton } from '../../ui/PersonHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { useScrollTitle } from '../../ui/use-scroll-title';
+import { toWrappableEmail } from '../../ui/wrappable-email';
 import { CARDS_QUERY_KEY } from '../cards/use-cards';
 import { AccountSection } from './AccountSection';
 import { EmployeeCards } from './EmployeeCards';
 import { EmployeeSpend } from './EmployeeSpend';
 import { useEmployee } from './use-employees';
 
+// Below this offset, the employee's name has scrolled under the navigation header.
+const TITLE_SCROLL_OFFSET = 40;
+
 function EmployeeDetail({ employee }: { employee: Employee }) {
   const { t } = useTranslation('employees');
   const { displayName, fullName, email, status, isInvitationExpired } = employee;
-  // A zero-width space lets a long address wrap before its domain.
-  const wrappableEmail = email.replace('@', '\u200B@');
   return (
     <>
-      <PersonHeader name={displayName} subtitle={fullName ? wrappableEmail : undefined}>
+      <PersonHeader name={displayName} subtitle={fullName ? toWrappableEmail(email) : undefined}>
         {status !== 'active' && (
           <Badge
             label={t(`statuses.${isInvitationExpired ? 'expired' : status}`)}
@@ -46,13 +49,14 @@ function EmployeeDetail({ employee }: { employee: Employee }) {
 export function EmployeeDetailScreen({ route }: RootScreenProps<'EmployeeDetail'>) {
   const queryClient = useQueryClient();
   const query = useEmployee(route.params.employeeId);
+  const handleScroll = useScrollTitle(query.data?.displayName, TITLE_SCROLL_OFFSET);
   const refreshEmployee = () =>
     Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })]);
 
   if (!query.data)
     return <ScrollContent>{query.isError ? <ErrorState query={query} /> : <PersonSkeleton />}</ScrollContent>;
   return (
-    <ScrollContent onRefresh={refreshEmployee}>
+    <ScrollContent onRefresh={refreshEmployee} onScroll={handleScroll}>
       <ConnectionNotice />
       <EmployeeDetail employee={query.data} />
     </ScrollContent>

@@ -6,6 +6,7 @@ import { Amount } from '../../ui/Amount';
 import { Avatar } from '../../ui/Avatar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 
 function useSubtitle({ status, isInvitationExpired, role, cardCount }: Employee): string {
   const { t } = useTranslation('employees');
@@ -19,6 +20,7 @@ export function EmployeeRow({ employee, onPress }: { employee: Employee; onPress
   const { t } = useTranslation('employees');
   const { currency } = useProfile().company;
   const { formatAmount } = useFormatters();
+  const isLargeText = useIsLargeText();
   const subtitle = useSubtitle(employee);
   const { displayName, cardCount, spentThisPeriodMinor, missingReceiptCount: count } = employee;
   const hasTotals = cardCount > 0 || spentThisPeriodMinor > 0 || count > 0;
@@ -34,7 +36,7 @@ export function EmployeeRow({ employee, onPress }: { employee: Employee; onPress
       title={displayName}
       subtitle={subtitle}
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      leading={<Avatar name={displayName} />}
+      leading={!isLargeText && <Avatar name={displayName} />}
       hasChevron={false}
       trailing={
         hasTotals && (

@@ -5,7 +5,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useApi } from '../../session/SessionContext';
 import { useProfile } from '../../session/use-profile';
@@ -14,7 +14,7 @@ import { Banner } from '../../ui/Banner';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { GROUP_PADDING } from '../../ui/theme';
+import { createStylesHook, GROUP_PADDING } from '../../ui/theme';
 import { useEmployeeAction } from './use-employees';
 
 function RemindRow({ employee: { id, nextReminderAt } }: { employee: Employee }) {
@@ -22,13 +22,15 @@ function RemindRow({ employee: { id, nextReminderAt } }: { employee: Employee })
   const api = useApi();
   const { formatInstant } = useFormatters();
   const mutation = useEmployeeAction(() => remindEmployee(api, id), t('reminder.sent'));
+  // No-break spaces keep the date and the time on one line.
+  const time = nextReminderAt && formatInstant(nextReminderAt).replaceAll(' ', '\u00A0');
   return (
     <Row
       icon={BellRing}
       title={t(nextReminderAt ? 'reminder.done' : 'reminder.action')}
       hasChevron={false}
       isLoading={mutation.isPending}
-      disabledReason={nextReminderAt && t('reminder.next', { time: formatInstant(nextReminderAt) })}
+      disabledReason={time && t('reminder.next', { time })}
       onPress={mutation.mutate}
     />
   );
@@ -36,6 +38,7 @@ function RemindRow({ employee: { id, nextReminderAt } }: { employee: Employee })
 
 export function EmployeeSpend({ employee }: { employee: Employee }) {
   const { t } = useTranslation(['employees', 'general']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const { user, company } = useProfile();
   const { id: employeeId, displayName: name, missingReceiptCount } = employee;
@@ -57,21 +60,25 @@ export function EmployeeSpend({ employee }: { employee: Employee }) {
         />
       </Group>
       {missingReceiptCount > 0 && (
-        <Banner
-          icon={ReceiptText}
-          label={t('missingReceipts', { count: missingReceiptCount })}
-          onPress={() =>
-            navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
-          }
-        />
-      )}
-      {missingReceiptCount > 0 && canRemind && (
         <Group>
-          <RemindRow employee={employee} />
+          <View style={styles.banner}>
+            <Banner
+              icon={ReceiptText}
+              label={t('missingReceipts', { count: missingReceiptCount })}
+              onPress={() =>
+                navigation.navigate('EmployeeTransactions', { employeeId, name, missingReceipt: true })
+              }
+            />
+          </View>
+          {canRemind && <RemindRow employee={employee} />}
         </Group>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ spend: { padding: GROUP_PADDING, paddingBottom: 12 } });
+const useStyles = createStylesHook((colors) => ({
+  spend: { padding: GROUP_PADDING, paddingBottom: 12 },
+  // Fills the banner's corners. The negative margin lets it replace the next row's separator.
+  banner: { zIndex: 1, marginBottom: -1, paddingVertical: 2, backgroundColor: colors.warningBackground },
+}));

@@ -1,5 +1,5 @@
 import { createInvitations } from '@corporate-card/core/client/invitations';
-import { MAX_INVITEE_COUNT, parseEmailList } from '@corporate-card/core/email-list';
+import { MAX_INVITEE_COUNT, parseEmailList, type EmailListEntry } from '@corporate-card/core/email-list';
 import type { Role } from '@corporate-card/core/schemas/accounts';
 import type { InvitationResult } from '@corporate-card/core/schemas/onboarding';
 import { yupResolver } from '@hookform/resolvers/yup';
@@ -37,7 +37,7 @@ export function InviteEmployeesScreen() {
   const closeSavedForm = useDiscardConfirmation(formState.isDirty && !results);
 
   const mutation = useMutation({
-    mutationFn: () => createInvitations(api, { invitees, role }),
+    mutationFn: (entries: EmailListEntry[]) => createInvitations(api, { invitees: entries, role }),
     onSuccess(newResults) {
       void queryClient.invalidateQueries({ queryKey: EMPLOYEES_QUERY_KEY });
       if (newResults.some((result) => result.outcome !== 'invited')) {
@@ -50,14 +50,15 @@ export function InviteEmployeesScreen() {
     onError: () => services.haptics.play('error'),
   });
 
-  if (results) return <InvitationResults results={results} onDone={closeSavedForm} />;
+  if (results && mutation.variables)
+    return <InvitationResults invitees={mutation.variables} results={results} onDone={closeSavedForm} />;
   return (
     <FormScreen
       footer={
         <SubmitFooter
           label={t('invite.submit', { count: Math.max(1, invitees.length) })}
           mutation={mutation}
-          onSubmit={handleSubmit(() => mutation.mutate())}
+          onSubmit={handleSubmit(() => mutation.mutate(invitees))}
         />
       }
     >
@@ -82,14 +83,9 @@ export function InviteEmployeesScreen() {
       </Group>
       {invitees.length > 0 && (
         <Group>
-          {invitees.slice(0, MAX_INVITEE_COUNT).map(({ email, firstName, lastName }) => {
-            const name = `${firstName} ${lastName}`.trim();
-            return name ? (
-              <InviteeRow key={email} title={name} subtitle={email} />
-            ) : (
-              <InviteeRow key={email} title={email} />
-            );
-          })}
+          {invitees.slice(0, MAX_INVITEE_COUNT).map((invitee) => (
+            <InviteeRow key={invitee.email} invitee={invitee} />
+          ))}
         </Group>
       )}
       <Footnote>{t('invite.explanation')}</Footnote>

@@ -1,27 +1,34 @@
+import type { EmailListEntry } from '@corporate-card/core/email-list';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
+import { toWrappableEmail } from '../../ui/wrappable-email';
 
-/** Either text can be an email address, which has no place to wrap, so both are shortened in the middle. */
-export function InviteeRow({ title, subtitle }: { title: string; subtitle?: string }) {
+interface InviteeRowProps {
+  invitee: EmailListEntry;
+  /** Why the invitee got no invitation. */
+  skipReason?: string;
+}
+
+export function InviteeRow({ invitee: { email, firstName, lastName }, skipReason }: InviteeRowProps) {
   const isLargeText = useIsLargeText();
-  const lineProps = { numberOfLines: isLargeText ? undefined : 1, ellipsizeMode: 'middle' } as const;
+  const name = `${firstName} ${lastName}`.trim();
+  const wrappableEmail = toWrappableEmail(email);
+  const details = [name && wrappableEmail, skipReason].filter(Boolean);
   return (
     <RowFrame
-      aria-label={[title, subtitle].filter(Boolean).join(', ')}
-      leading={!isLargeText && <Avatar name={title} />}
+      aria-label={[name, email, skipReason].filter(Boolean).join(', ')}
+      leading={!isLargeText && <Avatar name={name || email} />}
     >
       <View style={styles.texts}>
-        <Text weight={500} {...lineProps}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="secondary" {...lineProps}>
-            {subtitle}
+        <Text weight={500}>{name || wrappableEmail}</Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="secondary" color="secondary">
+            {detail}
           </Text>
-        ) : null}
+        ))}
       </View>
     </RowFrame>
   );

@@ -17,7 +17,12 @@ export const employeesTexts = defineTexts({
     noCardsYet: 'No cards yet',
     cardsFailed: 'The cards didn’t load.',
     account: 'Account',
-    reminder: { action: 'Remind', done: 'Reminded', sent: 'Reminder sent', next: 'Possible again: {{time}}' },
+    reminder: {
+      action: 'Send reminder',
+      done: 'Reminded',
+      sent: 'Reminder sent',
+      next: 'Available again: {{time}}',
+    },
     role: {
       title: 'Role',
       changed: 'Role changed',
@@ -34,8 +39,8 @@ export const employeesTexts = defineTexts({
       title: 'Disable {{name}}?',
       message:
         'They’ll be signed out everywhere, and their cards stop working at once. Their transactions and receipts stay. You can undo this.',
-      missingReceipts_one: '1 receipt is still missing, which they can then no longer add.',
-      missingReceipts_other: '{{count}} receipts are still missing, which they can then no longer add.',
+      missingReceipts_one: '1 receipt is still missing. They won’t be able to add it.',
+      missingReceipts_other: '{{count}} receipts are still missing. They won’t be able to add them.',
       confirm: 'Disable',
       done: 'Employee disabled',
       notice: 'Signed out everywhere. Payments with these cards are declined.',
@@ -73,8 +78,7 @@ export const employeesTexts = defineTexts({
       sent_other: '{{count}} invitations sent',
       skipped_one: '{{count}} person wasn’t invited',
       skipped_other: '{{count}} people weren’t invited',
-      outcomes: {
-        invited: 'Invited',
+      skipReasons: {
         already_invited: 'Already invited',
         already_member: 'Already in your company',
         email_taken: 'Belongs to another company',
@@ -101,10 +105,10 @@ export const employeesTexts = defineTexts({
     cardsFailed: 'Die Karten ließen sich nicht laden.',
     account: 'Konto',
     reminder: {
-      action: 'Erinnern',
+      action: 'Erinnerung senden',
       done: 'Erinnert',
       sent: 'Erinnerung gesendet',
-      next: 'Wieder ab {{time}}',
+      next: 'Wieder möglich: {{time}}',
     },
     role: {
       title: 'Rolle',
@@ -161,8 +165,7 @@ export const employeesTexts = defineTexts({
       sent_other: '{{count}} Einladungen gesendet',
       skipped_one: '{{count}} Person wurde nicht eingeladen',
       skipped_other: '{{count}} Personen wurden nicht eingeladen',
-      outcomes: {
-        invited: 'Eingeladen',
+      skipReasons: {
         already_invited: 'Bereits eingeladen',
         already_member: 'Schon im Team',
         email_taken: 'In einem anderen Unternehmen',

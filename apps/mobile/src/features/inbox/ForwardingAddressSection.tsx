@@ -21,6 +21,8 @@ import { useConfirmation } from '../../ui/use-prompt';
 import { INBOX_KEY } from './use-inbox';
 
 const ADDRESS_KEY = [...INBOX_KEY, 'forwarding-address'];
+// The local part has no place to wrap.
+const MAX_ADDRESS_FONT_SCALE = 1.5;
 
 function AddressRows({ address }: { address: string }) {
   const { t } = useTranslation('inbox', { keyPrefix: 'forwarding' });
@@ -55,8 +57,10 @@ function AddressRows({ address }: { address: string }) {
       <RowFrame>
         <View style={styles.texts}>
           <View accessible aria-label={address}>
-            <Text weight={600}>{localPart}</Text>
-            <Text>{`@${domain}`}</Text>
+            <Text weight={600} maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>
+              {localPart}
+            </Text>
+            <Text maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>{`@${domain}`}</Text>
           </View>
           <Text variant="secondary" color="secondary">
             {t('hint')}

@@ -16,7 +16,7 @@ export const issueCardTexts = defineTexts({
     limit: 'Monthly limit',
     address: 'Shipping address',
     hints: {
-      virtual: 'Ready to use at once. Renews on the 1st.',
+      virtual: 'Ready at once. The limit renews on the 1st.',
       physical: 'Sent by post. The holder activates it with its last four digits.',
     },
     submit: { virtual: 'Issue virtual card', physical: 'Order physical card' },

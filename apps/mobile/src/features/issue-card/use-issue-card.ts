@@ -4,6 +4,7 @@ import type { Card, IssueCardInput } from '@corporate-card/core/schemas/cards';
 import { useState } from 'react';
 import { useSession } from '../../session/SessionContext';
 import { useCardAction } from '../cards/use-card-action';
+import { EMPLOYEES_QUERY_KEY } from '../employees/use-employees';
 
 export type CardDraft = Omit<IssueCardInput, 'id'>;
 
@@ -21,7 +22,7 @@ function matchesDraft(card: Card, { label, monthlyLimitMinor, shippingAddress }:
  * Fails with `conflict` if an earlier attempt issued the card with other values.
  */
 export function useIssueCard() {
-  const { api, services } = useSession();
+  const { api, queryClient, services } = useSession();
   const [id, setId] = useState(() => services.device.createUuid());
 
   return useCardAction(async (draft: CardDraft) => {
@@ -30,6 +31,7 @@ export function useIssueCard() {
       if (hasErrorCode(error, 'issuer_rejected')) setId(services.device.createUuid());
       throw error;
     });
+    void queryClient.invalidateQueries({ queryKey: EMPLOYEES_QUERY_KEY });
     if (!matchesDraft(card, draft)) throw new ApiError('conflict', `Card ${id} exists with other values`);
     return card;
   });

@@ -20,7 +20,7 @@ export const pushTexts = defineTexts({
     },
     permission: {
       title: 'Notifications are off on this phone',
-      message: 'Allow them to see each payment as it happens.',
+      message: 'Turn them on to see each payment as it happens.',
       allow: 'Allow notifications',
       openSettings: 'Open system settings',
     },
@@ -45,7 +45,7 @@ export const pushTexts = defineTexts({
     },
     permission: {
       title: 'Mitteilungen sind auf diesem Handy aus',
-      message: 'Erlaube sie, um jede Zahlung sofort zu sehen.',
+      message: 'Schalte sie ein, um jede Zahlung sofort zu sehen.',
       allow: 'Mitteilungen erlauben',
       openSettings: 'Einstellungen öffnen',
     },

@@ -11,6 +11,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Row } from '../../ui/Row';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { TONE_COLORS } from '../../ui/tones';
 import { REQUEST_TONES } from './request-tones';
 import { useCompanyRequests } from './use-requests';
@@ -21,6 +22,7 @@ function RequestRow({ request }: { request: CardRequest }) {
   const { t } = useTranslation('requestDecisions');
   const navigation = useNavigation();
   const { formatLimit, formatInstant } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { holderName, status, currency } = request;
   const limitMinor = request.approvedLimitMinor ?? request.requestedLimitMinor;
   const kind = t(`kinds.${request.kind}`);
@@ -32,7 +34,7 @@ function RequestRow({ request }: { request: CardRequest }) {
       title={holderName}
       subtitle={kind}
       accessibilityLabel={[holderName, kind, formatLimit(limitMinor, currency), caption].join(', ')}
-      leading={<Avatar name={holderName} />}
+      leading={!isLargeText && <Avatar name={holderName} />}
       trailing={
         <>
           <Amount amountMinor={limitMinor} currency={currency} omitZeroFraction />

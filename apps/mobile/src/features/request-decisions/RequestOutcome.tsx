@@ -45,7 +45,7 @@ export function RequestOutcome({ request }: { request: CardRequest }) {
               valueColor="positive"
             />
           )}
-          {approvedDuration && (
+          {request.kind === 'higher_limit' && approvedDuration && (
             <DetailRow label={t('cardAdmin:limit.duration')} value={t(`durations.${approvedDuration}`)} />
           )}
           {deciderName && <DetailRow label={t('decider')} value={deciderName} />}

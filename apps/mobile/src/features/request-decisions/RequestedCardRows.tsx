@@ -5,17 +5,20 @@ import { useLocale } from '../../i18n/use-locale';
 import { DetailRow } from '../../ui/DetailRow';
 
 export function RequestedCardRows({
-  request: { cardType, cardLabel, shippingAddress },
+  request: { kind, cardType, cardLabel, cardLast4, shippingAddress },
 }: {
   request: CardRequest;
 }) {
   const { t } = useTranslation(['requestDecisions', 'ui']);
   const locale = useLocale();
+  const cardName = [t(`ui:cardTypes.${cardType}`), cardLabel].filter(Boolean).join(' · ');
+  // The last four digits of a new physical card activate it, so they stay hidden.
+  const isNumberVisible = kind === 'higher_limit' && cardLast4 !== null;
   return (
     <>
       <DetailRow
         label={t('card')}
-        value={[t(`ui:cardTypes.${cardType}`), cardLabel].filter(Boolean).join(' · ')}
+        value={isNumberVisible ? `${cardName} ••••\u00A0${cardLast4}` : cardName}
       />
       {shippingAddress && (
         <DetailRow label={t('address')} value={formatAddressLines(shippingAddress, locale).join(', ')} />

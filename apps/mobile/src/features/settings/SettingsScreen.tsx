@@ -3,17 +3,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../session/use-profile';
-import { Avatar } from '../../ui/Avatar';
 import { Group } from '../../ui/Group';
+import { PersonHeader } from '../../ui/PersonHeader';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
+import { toWrappableEmail } from '../../ui/wrappable-email';
 import { ForwardingAddressSection } from '../inbox/ForwardingAddressSection';
 import { AppLockSwitch } from './AppLockSwitch';
 import { LanguageRow } from './LanguageRow';
@@ -22,20 +21,13 @@ import { SignOutRow } from './SignOutRow';
 function ProfileHeader() {
   const { t } = useTranslation('settings');
   const { user, company } = useProfile();
-  const isLargeText = useIsLargeText();
+  const affiliation = user.role === 'admin' ? t('adminOf', { company: company.name }) : company.name;
   return (
-    <View accessible style={styles.header}>
-      {!isLargeText && <Avatar name={user.fullName} size={64} isCurrentUser />}
-      <View style={styles.identity}>
-        <Text variant="subtitle">{user.fullName}</Text>
-        <Text variant="secondary" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-          {user.email}
-        </Text>
-        <Text variant="secondary" color="secondary">
-          {user.role === 'admin' ? t('adminOf', { company: company.name }) : company.name}
-        </Text>
-      </View>
-    </View>
+    <PersonHeader
+      name={user.fullName}
+      subtitle={`${toWrappableEmail(user.email)}\n${affiliation}`}
+      isCurrentUser
+    />
   );
 }
 
@@ -75,8 +67,3 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingBottom: 8 },
-  identity: { flex: 1, gap: 1 },
-});

@@ -22,6 +22,7 @@ export function SignOutRow() {
       title: t('signOut.title'),
       message: t('signOut.message'),
       confirmLabel: t('signOut.action'),
+      isDestructive: true,
     });
     if (isConfirmed) signOut();
   }

@@ -85,7 +85,7 @@ export const settingsTexts = defineTexts({
       platforms: { ios: 'iPhone', android: 'Android-Handy', web: 'Webbrowser' },
       unknown: 'Unbekanntes Gerät',
       current: 'Dieses Handy',
-      lastActive: 'Aktiv: {{time}}',
+      lastActive: 'Zuletzt: {{time}}',
       signOutLabel: '{{name}} abmelden',
       confirmTitle: '{{name}} abmelden?',
       confirmMessage: 'Das Gerät verliert den Zugriff auf dein Konto und erhält keine Mitteilungen mehr.',

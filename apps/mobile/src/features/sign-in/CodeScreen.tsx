@@ -15,6 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { toWrappableEmail } from '../../ui/wrappable-email';
 import { FormHeading } from './FormHeading';
 import { ResendCodeButton } from './ResendCodeButton';
 import type { SignInScreenProps } from './SignInNavigator';
@@ -73,9 +74,7 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
   return (
     <FormScreen>
       <FormHeading title={t('code.title')} message={t('code.sentTo')}>
-        <Text weight={500} numberOfLines={1} ellipsizeMode="middle">
-          {credentials.email}
-        </Text>
+        <Text weight={500}>{toWrappableEmail(credentials.email)} </Text>
       </FormHeading>
       <DigitInput
         autoFocus

@@ -1,12 +1,12 @@
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import Clock from 'lucide-react-native/icons/clock';
-import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { ErrorState } from '../../ui/ErrorState';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
+import { useScrollTitle } from '../../ui/use-scroll-title';
 import { CommentSection } from '../comments/CommentSection';
 import { ExpenseRecordsSection } from '../expense-records/ExpenseRecordsSection';
 import { ReceiptsSection } from '../receipts/ReceiptsSection';
@@ -38,15 +38,13 @@ function DetailSections({ transaction }: { transaction: TransactionDetail }) {
   );
 }
 
-export function TransactionDetailScreen({ navigation, route }: RootScreenProps<'TransactionDetail'>) {
+export function TransactionDetailScreen({ route }: RootScreenProps<'TransactionDetail'>) {
   const query = useTransactionDetail(route.params.transactionId);
-  const [isTitleVisible, setIsTitleVisible] = useState(false);
-  const title = isTitleVisible && query.data ? query.data.merchantName : '';
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const handleScroll = useScrollTitle(query.data?.merchantName, TITLE_SCROLL_OFFSET);
 
   const placeholder = query.isError ? <ErrorState query={query} /> : <TransactionDetailSkeleton />;
   return (
-    <FormScreen onScroll={(offset) => setIsTitleVisible(offset > TITLE_SCROLL_OFFSET)}>
+    <FormScreen onScroll={handleScroll}>
       {query.data ? <DetailSections key={query.data.id} transaction={query.data} /> : placeholder}
     </FormScreen>
   );
