@@ -49,7 +49,7 @@ function renderBlock(block: EmailBlock): string {
     case 'code':
       return `<p class="muted" style="margin:24px 0 0;padding:20px 0 20px 8px;border-radius:${RADII.control}px;background:${light.background};text-align:center;font-size:36px;line-height:44px;font-weight:600;letter-spacing:8px">${escapeHtml(block.text)}</p>`;
     case 'button':
-      return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.control}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
+      return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.sheet}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
     case 'fields':
       return `<div style="margin:24px 0 0">${block.fields.map(renderField).join('')}</div>`;
   }
@@ -76,11 +76,11 @@ export function renderEmailHtml({ locale, heading, blocks, footer }: EmailDocume
 <table ${TABLE_ATTRIBUTES}><tr><td class="page" align="center" style="padding:32px 16px">
 <table ${TABLE_ATTRIBUTES} style="max-width:520px;table-layout:fixed;font-family:${FONT_FAMILY};overflow-wrap:break-word">
   <tr><td style="padding:24px;border-radius:${RADII.group}px ${RADII.group}px 0 0;background:${light.primary};text-align:center;font-size:18px;line-height:24px;font-weight:600;letter-spacing:-0.2px;color:${light.onPrimary}">Corporate <span style="color:${light.accent}">Card</span></td></tr>
-  <tr><td class="surface text" style="padding:36px 32px;border-radius:0 0 ${RADII.group}px ${RADII.group}px;background:${light.surface};font-size:16px;line-height:24px;color:${light.text}">
+  <tr><td class="surface text" style="padding:36px 32px;border-radius:0 0 ${RADII.group}px ${RADII.group}px;background:${light.surface};font-size:16px;line-height:24px;text-wrap:pretty;color:${light.text}">
     <h1 style="margin:0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.5px;text-wrap:balance">${escapeHtml(heading)}</h1>
     ${blocks.map(renderBlock).join('\n')}
   </td></tr>
-  <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;color:${light.secondary}">${escapeHtml(footer)}</td></tr>
+  <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;text-wrap:balance;color:${light.secondary}">${escapeHtml(footer)}</td></tr>
 </table>
 </td></tr></table>
 </body>

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { Locale } from '@corporate-card/core/locales';
 import PDFDocument from 'pdfkit';
+import { drawLogo } from './pdf-logo.ts';
 import { flushPages, type PdfFooter } from './pdf-pages.ts';
 import { drawTable, type PdfTable } from './pdf-table.ts';
 import {
@@ -48,8 +49,7 @@ function drawText(document: PDFKit.PDFDocument, style: TextStyle, text: string):
 
 function drawHeader(document: PDFKit.PDFDocument, { title, subtitle, letterhead = [] }: PdfContent): void {
   const { margin } = PAGE;
-  document.roundedRect(margin, margin, 22, 15, 3.5).fill(COLORS.primary);
-  document.roundedRect(margin + 3.5, margin + 9, 8, 2.5, 1.25).fill(COLORS.accent);
+  drawLogo(document, { x: margin, y: margin - 3.5, size: 22 });
   applyTextStyle(document, 'brand').text(PRODUCT_NAME, margin + 29, margin + 1);
 
   document.y = margin + 1;

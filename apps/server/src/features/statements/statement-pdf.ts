@@ -50,7 +50,7 @@ function createEntryRow(entry: StatementEntry, currency: string, locale: Locale)
     formatMediumDate(entry.postedDate, locale),
     descriptionParts.filter(Boolean).join(' · '),
     entry.holderName ?? '',
-    entry.cardLast4 ? `•• ${entry.cardLast4}` : '',
+    entry.cardLast4 ? `•••• ${entry.cardLast4}` : '',
     formatMoney(entry.amountMinor, currency, locale),
   ];
 }
@@ -64,8 +64,8 @@ function createEntryTable({ statement, entries }: StatementDetails, locale: Loca
     columns: [
       { title: texts.date, weight: 64, style: 'label' },
       { title: texts.description, weight: 162 },
-      { title: texts.holder, weight: 112, style: 'label' },
-      { title: texts.card, weight: 40, style: 'label' },
+      { title: texts.holder, weight: 101, style: 'label' },
+      { title: texts.card, weight: 51, style: 'label' },
       { title: texts.amount, weight: 76, align: 'right' },
     ],
     rows: entries.map((entry) => createEntryRow(entry, statement.currency, locale)),

@@ -1,6 +1,7 @@
 import { LANGUAGE_TAGS, type Locale } from '@corporate-card/core/locales';
 import { BASIS_POINTS_PER_WHOLE, formatMoney } from '@corporate-card/core/money';
 import { formatLongDate } from '../../../date-texts.ts';
+import type { PdfTable } from '../../../pdf/pdf-table.ts';
 import { type PdfBlock, renderPdf } from '../../../pdf/render-pdf.ts';
 import { INVOICE_LABELS } from './invoice-labels.ts';
 import { type EInvoice, type InvoiceParty, parseEInvoice } from './parse-e-invoice.ts';
@@ -43,6 +44,14 @@ function createFieldsBlock(invoice: EInvoice, locale: Locale): PdfBlock {
   return { type: 'fields', fields: fields.filter(([, value]) => value !== '') };
 }
 
+/** The items and the totals have the same column widths, so their numbers align. */
+function createColumns(textTitle: string, numberTitles: string[]): PdfTable['columns'] {
+  return [
+    { title: textTitle, weight: 2.6 },
+    ...numberTitles.map((title) => ({ title, weight: 1, align: 'right' as const })),
+  ];
+}
+
 function createItemBlocks({ lines, netMinor, currency }: EInvoice, locale: Locale): PdfBlock[] {
   if (lines.length === 0) return [];
   const labels = INVOICE_LABELS[locale];
@@ -60,12 +69,7 @@ function createItemBlocks({ lines, netMinor, currency }: EInvoice, locale: Local
     rows.push([labels.adjustments, '', '', formatAmount(netMinor - lineSumMinor)]);
   const table: PdfBlock = {
     type: 'table',
-    columns: [
-      { title: labels.item, weight: 5 },
-      { title: labels.quantity, weight: 1.2, align: 'right' },
-      { title: labels.vat, weight: 1.2, align: 'right' },
-      { title: labels.net, weight: 2, align: 'right' },
-    ],
+    columns: createColumns(labels.item, [labels.quantity, labels.vat, labels.net]),
     rows,
   };
   return lines.length > MAX_ROW_COUNT ? [table, { type: 'note', text: labels.omittedItems }] : [table];
@@ -77,14 +81,7 @@ function createTotalsBlock({ taxes, netMinor, grossMinor, currency }: EInvoice, 
   const totalTaxMinor = netMinor === null ? null : grossMinor - netMinor;
   return {
     type: 'table',
-    columns: [
-      { title: '', weight: 3.4 },
-      ...[labels.net, labels.vat, labels.gross].map((title) => ({
-        title,
-        weight: 2,
-        align: 'right' as const,
-      })),
-    ],
+    columns: createColumns('', [labels.net, labels.vat, labels.gross]),
     rows: taxes
       .slice(0, MAX_ROW_COUNT)
       .map((tax) => [
