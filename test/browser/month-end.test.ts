@@ -7,7 +7,9 @@ import {
   createPurchaseWithoutReceipt,
   listMonthItems,
   runExport,
+  updateCoding,
 } from '../support/accounting/accounting-company.ts';
+import { createXeroCompany } from '../support/accounting/xero-company.ts';
 import { createTestPdf } from '../support/receipts.ts';
 import { clickButton, fillFields, useWebApp, waitForHeading, waitForText } from '../support/web-app.ts';
 import { assignInvalidAccount } from './invalid-account.ts';
@@ -227,6 +229,17 @@ describe('month end', () => {
     await page.getByRole('progressbar').waitFor();
     await server.runJobs();
     await waitForText(page, '1 booking exported');
+  });
+
+  test("quotes Xero's message for a rejected booking", async () => {
+    const company = await createXeroCompany(server);
+    await updateCoding(company, await createCompletePurchase(company), { account: '999' });
+    await runExport(company);
+    const [{ failure }] = await listMonthItems(company);
+
+    const page = await openPage('/month-end', { user: company.admin });
+
+    await waitForText(page, `Xero rejected the booking. Xero says: “${failure.detail}”`);
   });
 
   test('loads after a retry once the server is reachable again', async () => {

@@ -4,6 +4,7 @@ import {
   runExport,
   saveSettings,
   startExport,
+  updateCoding,
 } from '../../support/accounting/accounting-company.ts';
 import { createXeroCompany } from '../../support/accounting/xero-company.ts';
 import { createTestCompany } from '../../support/fixtures.ts';
@@ -51,6 +52,22 @@ async function tourXeroExports({ server, openPage }, inspectState) {
   await inspectState(page, 'exports-failed');
 }
 
+async function tourXeroRejection({ server, openPage }, inspectState) {
+  const company = await createXeroCompany(server);
+  await createCompletePurchase(company, { merchantName: 'Figma' });
+  await runExport(company);
+  const purchase = await createCompletePurchase(company, { merchantName: 'Büro Meister' });
+  await updateCoding(company, purchase, { account: '999' });
+  await runExport(company);
+
+  const page = await openPage('/exports', { user: company.admin });
+  await waitForText(page, '1 booking exported');
+  await inspectState(page, 'exports-completed-and-rejected');
+  await page.getByRole('link', { name: 'Review' }).click();
+  await waitForText(page, 'Xero rejected the booking.');
+  await inspectState(page, 'month-end-rejected');
+}
+
 async function tourStatements({ server, createPage, openPage }, inspectState) {
   const newCompany = await createTestCompany(server);
   const newCompanyPage = await openPage('/monthly-statements', { user: newCompany.admin });
@@ -74,4 +91,4 @@ async function tourStatements({ server, createPage, openPage }, inspectState) {
   });
 }
 
-export const DOWNLOAD_TOURS = [tourExports, tourXeroExports, tourStatements];
+export const DOWNLOAD_TOURS = [tourExports, tourXeroExports, tourXeroRejection, tourStatements];

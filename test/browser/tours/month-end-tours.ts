@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from '@corporate-card/core/limits';
 import {
   createAccountingCompany,
   createPurchaseWithoutReceipt,
@@ -107,4 +108,18 @@ async function tourEmptyMonth({ server, openPage }, inspectState) {
   await inspectState(page, 'month-end-empty');
 }
 
-export const MONTH_END_TOURS = [tourMonthEnd, tourBookingDialog, tourEmptyMonth];
+async function tourLongList({ server, openPage }, inspectState) {
+  const company = await createAccountingCompany(server);
+  for (let index = 0; index <= DEFAULT_PAGE_SIZE; index++)
+    await createPurchaseWithoutReceipt(company, { amountMinor: 1_00 });
+  const page = await openPage('/month-end', { user: company.admin });
+  await waitForText(page, 'Show more');
+  await inspectState(page, 'show-more');
+  await inspectSubmitStates(page, inspectState, {
+    name: 'show-more',
+    path: '/accounting/transactions',
+    submit: () => clickButton(page, 'Show more'),
+  });
+}
+
+export const MONTH_END_TOURS = [tourMonthEnd, tourBookingDialog, tourEmptyMonth, tourLongList];

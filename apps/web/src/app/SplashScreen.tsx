@@ -11,7 +11,9 @@ export function SplashScreen({ error }: { error: Error | null }) {
         <Logo />
       </h1>
       {error ? (
-        <ErrorState error={error} />
+        <div className={styles.error}>
+          <ErrorState error={error} />
+        </div>
       ) : (
         <Skeleton>
           <SkeletonText width="8em" />

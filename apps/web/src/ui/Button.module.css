@@ -6,7 +6,7 @@
   gap: 0.5em;
   max-width: 100%;
   min-height: 44px;
-  padding: 0.4em 20px;
+  padding: 0.4em clamp(20px, 3vw, 1.33em);
   border: 0;
   /* A pill on one line, and a rounded rectangle when the label wraps. */
   border-radius: 1.7em;
@@ -45,7 +45,7 @@
   }
   &[data-size='small'] {
     gap: 0.43em;
-    padding-inline: 14px;
+    padding-inline: clamp(14px, 2vw, 1em);
     font-size: 0.875rem;
     @media (pointer: fine) {
       min-height: 36px;
@@ -63,6 +63,15 @@
   &[aria-disabled] {
     cursor: progress;
   }
+  /* Without an icon to replace, the spinner covers the label, so the button keeps its size. */
+  &[data-label-hidden='true'] {
+    position: relative;
+    color: transparent;
+    > svg {
+      position: absolute;
+      color: var(--foreground);
+    }
+  }
   &[data-disabled='true'] {
     --foreground: var(--color-secondary);
     opacity: 0.7;
@@ -73,13 +82,5 @@
     &[data-icon-only='true'] {
       opacity: 0.35;
     }
-  }
-}
-.spinner {
-  animation: spin 800ms linear infinite;
-}
-@keyframes spin {
-  to {
-    rotate: 360deg;
   }
 }

@@ -1,7 +1,8 @@
-import { LoaderCircle, type LucideIcon } from 'lucide-react';
+import type { LucideIcon } from 'lucide-react';
 import type { ComponentProps, MouseEvent } from 'react';
 import { Link, type LinkProps } from 'react-router';
 import styles from './Button.module.css';
+import { Spinner } from './Spinner';
 
 export interface ButtonAppearance {
   variant?: 'primary' | 'secondary' | 'plain' | 'danger';
@@ -38,12 +39,13 @@ export function Button({
       data-variant={variant}
       data-size={size}
       data-icon-only={children === undefined}
+      data-label-hidden={isLoading && !Icon}
       data-disabled={isDisabled}
       // With the disabled attribute, a button that its own click disables would lose the keyboard focus.
       aria-disabled={ignoresClicks || undefined}
       onClick={ignoresClicks ? ignoreClick : onClick}
     >
-      {isLoading ? <LoaderCircle className={styles.spinner} /> : Icon && <Icon />}
+      {isLoading ? <Spinner /> : Icon && <Icon />}
       {children}
     </button>
   );

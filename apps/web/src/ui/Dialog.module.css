@@ -21,6 +21,11 @@
   &[data-wide='true'] {
     width: 64rem;
   }
+  @media (width >= 30rem) {
+    dialog & {
+      width: 27rem;
+    }
+  }
   &::backdrop {
     background: var(--color-scrim);
   }

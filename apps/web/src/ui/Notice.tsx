@@ -2,8 +2,15 @@ import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useErrorText } from '../i18n/use-error-text';
 import styles from './Notice.module.css';
+import { Spinner } from './Spinner';
 
-const ICONS = { neutral: Info, positive: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+const ICONS = {
+  neutral: Info,
+  progress: Spinner,
+  positive: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
 
 interface NoticeProps {
   tone?: keyof typeof ICONS;

@@ -11,7 +11,7 @@
   gap: 16px;
   margin-bottom: 12px;
   hgroup {
-    flex: 1 1 16rem;
+    flex: 1 1 14.5rem;
     min-width: 0;
   }
   hgroup p {

@@ -8,7 +8,12 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
+  gap: 8px 0.625rem;
   padding: 24px 32px;
+  /* Offsets the padding of the language menu, which aligns it with the logo once it wraps. */
+  > :last-child {
+    margin-left: -0.625rem;
+  }
 }
 .content {
   display: grid;
@@ -61,6 +66,7 @@
   font-weight: 600;
   line-height: 1.15;
   letter-spacing: -0.03em;
+  text-wrap: balance;
 }
 .pitch {
   margin-top: 12px;

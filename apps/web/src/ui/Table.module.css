@@ -49,6 +49,11 @@
       background: color-mix(in srgb, var(--color-muted) 50%, transparent);
     }
   }
+  @container (width < 58rem) {
+    [data-min-table-width='extra-wide'] {
+      display: none;
+    }
+  }
   @container (width < 54rem) {
     [data-min-table-width='wide'] {
       display: none;
@@ -88,6 +93,12 @@
     }
     [data-aligned-right='true']:not(:has(.actionsCell)) {
       margin-left: auto;
+    }
+  }
+  /* Without the icons, a row's title and its amount share their first line. */
+  @container (width < 24rem) {
+    tr {
+      align-items: flex-start;
     }
   }
   /* Only large text makes a table this narrow. Its rows then stack. */
@@ -139,15 +150,17 @@
   justify-content: flex-end;
   gap: 8px;
   white-space: normal;
-  button {
+  > button {
     white-space: nowrap;
+  }
+  /* The label of a plain button ends at the edge of the column. */
+  > button[data-variant='plain'] {
+    margin-right: -8px;
+    padding-inline: 8px;
   }
   @container (width < 38rem) {
     flex-wrap: wrap;
     justify-content: flex-start;
-    > button[data-variant='plain'] {
-      padding-inline: 8px;
-    }
   }
 }
 .narrowDetail {

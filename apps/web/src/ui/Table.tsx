@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styles from './Table.module.css';
 
-type TableWidth = 'medium' | 'wide';
+type TableWidth = 'medium' | 'wide' | 'extra-wide';
 
 export interface Column<Row> {
   title: string;
@@ -84,7 +84,7 @@ export function ActionsCell({ children }: { children: ReactNode }) {
 
 interface NarrowTableDetailProps {
   /** The `minTableWidth` of the value's own column. */
-  columnMinTableWidth: TableWidth;
+  columnMinTableWidth: Exclude<TableWidth, 'extra-wide'>;
   children: ReactNode;
 }
 

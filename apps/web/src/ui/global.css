@@ -17,6 +17,7 @@ body {
   line-height: 1.4;
   letter-spacing: -0.006em;
   overflow-wrap: break-word;
+  text-wrap: pretty;
 }
 body,
 h1,
@@ -46,14 +47,17 @@ legend {
   font-size: 0.875rem;
   font-weight: 500;
 }
+h1,
+h2 {
+  hyphens: auto;
+  hyphenate-limit-chars: 18;
+}
 h1 {
   /* With large text on a phone, the limit keeps the longest German word on one line. */
   font-size: min(1.75rem, 10vw);
   font-weight: 700;
   line-height: 1.21;
   letter-spacing: -0.025em;
-  hyphens: auto;
-  hyphenate-limit-chars: 18;
   text-wrap: balance;
 }
 h2 {

@@ -2,10 +2,10 @@
   --field-width: 7.5rem;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 22rem), 1fr));
-  gap: 0 24px;
+  gap: 0 48px;
   &[data-has-account-names='true'] {
     --field-width: 52%;
-    grid-template-columns: repeat(auto-fill, minmax(min(100%, 26rem), 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(min(100%, 30rem), 1fr));
   }
   li {
     display: grid;
@@ -29,8 +29,10 @@
   :is(input, select) {
     min-height: 2.75rem;
     padding-block: 8px;
-    font-variant-numeric: tabular-nums;
     font-weight: 400;
+  }
+  input {
+    font-variant-numeric: tabular-nums;
   }
   @media (width < 30rem) {
     --field-width: 6.75rem;

@@ -28,6 +28,12 @@
     flex-basis: 16rem;
   }
 }
+/* With this sentence, the bar would cover much of a narrow window. The exports page has it too. */
+.nextExport {
+  @media (width < 30rem) {
+    display: none;
+  }
+}
 /* Keeps a focused field clear of the bar. */
 html:has(.saveBar) {
   scroll-padding-bottom: 7rem;

@@ -2,6 +2,7 @@ import { updateAccountingSettings } from '@corporate-card/core/client/accounting
 import { EXPORT_SCHEDULES } from '@corporate-card/core/ledger-accounts';
 import type { AccountingSettings } from '@corporate-card/core/schemas/accounting';
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlocker, useSearchParams } from 'react-router';
 import { useFormatters } from '../../i18n/use-formatters';
@@ -33,13 +34,17 @@ export function SettingsForm({ settings }: { settings: AccountingSettings }) {
     },
   });
 
-  function getSaveStatus(): string {
+  function getSaveStatus(): ReactNode {
     if (Object.keys(errors).length > 0) return t('status.invalid');
     if (!settings.isConfigured) return t('status.notConfigured');
     if (isDirty || form.format.exportTarget !== settings.exportTarget) return t('status.unsaved');
     const nextExport =
       settings.nextExportOn && t('exports:nextExport', { date: formatDate(settings.nextExportOn, 'date') });
-    return [t('status.saved'), nextExport].join(' ');
+    return (
+      <>
+        {t('status.saved')} <span className={styles.nextExport}>{nextExport}</span>
+      </>
+    );
   }
 
   return (

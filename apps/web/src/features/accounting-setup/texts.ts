@@ -48,7 +48,7 @@ export const accountingSetupTexts = defineTexts({
     schedule: {
       title: 'Automatic export',
       description: 'Exports complete transactions that nobody has edited for three days.',
-      daily: { label: 'Daily', description: 'Every day' },
+      daily: { label: 'Daily', description: 'Including weekends' },
       weekly: { label: 'Weekly', description: 'On Mondays' },
       monthly: { label: 'Monthly', description: 'On the 5th' },
       manual: { label: 'Off', description: 'You export yourself' },
@@ -71,7 +71,7 @@ export const accountingSetupTexts = defineTexts({
       notConfigured: 'Noch nicht gespeichert.',
       invalid: 'Korrigiere die markierten Felder.',
       unsaved: 'Du hast ungespeicherte Änderungen.',
-      saved: 'Alle Änderungen sind gespeichert.',
+      saved: 'Alles gespeichert.',
     },
     target: {
       title: 'Exportziel',
@@ -116,7 +116,7 @@ export const accountingSetupTexts = defineTexts({
     schedule: {
       title: 'Automatischer Export',
       description: 'Exportiert vollständige Umsätze, die seit drei Tagen unverändert sind.',
-      daily: { label: 'Täglich', description: 'Jeden Tag' },
+      daily: { label: 'Täglich', description: 'Auch am Wochenende' },
       weekly: { label: 'Wöchentlich', description: 'Montags' },
       monthly: { label: 'Monatlich', description: 'Am 5. des Monats' },
       manual: { label: 'Aus', description: 'Du exportierst selbst' },

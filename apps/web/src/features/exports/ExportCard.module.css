@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 12px 24px;
-  padding: 16px 20px;
+  padding: 16px clamp(16px, 2vw, 20px);
   border-radius: var(--radius-group);
   background: var(--color-surface);
   progress {
@@ -26,10 +26,12 @@
       background: none;
     }
     &::-webkit-progress-value {
+      border-radius: var(--radius-pill);
       background: var(--color-primary);
       transition: width 1s linear;
     }
     &::-moz-progress-bar {
+      border-radius: var(--radius-pill);
       background: var(--color-primary);
     }
   }
@@ -37,7 +39,6 @@
 .title {
   display: flex;
   flex: 3 1 18rem;
-  align-items: center;
   gap: 12px;
   min-width: 0;
   > div {
@@ -51,6 +52,7 @@
   h2 {
     font-size: inherit;
     letter-spacing: inherit;
+    text-wrap: balance;
   }
 }
 /* Each part has a dot before it, and the dot at the start of a line is outside the clipped area. */

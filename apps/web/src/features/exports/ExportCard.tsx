@@ -56,9 +56,13 @@ export function ExportCard({ accountingExport, showsFailedItems = true }: Export
   const target = t(`targets.${accountingExport.exportTarget}`);
   const isRunning = isInProgress(accountingExport);
   const isDelayed = isRunning && failure !== null;
-  const statusText = isDelayed
-    ? t('delayed')
-    : t(`statuses.${status}`, { count: processedCount - failedCount, processedCount, itemCount });
+
+  function getStatusText(): string {
+    if (isDelayed) return t('delayed');
+    const count = processedCount - failedCount;
+    const isPartial = status === 'completed' && count > 0 && failedCount > 0;
+    return t(`statuses.${isPartial ? 'partial' : status}`, { count, processedCount, itemCount });
+  }
 
   return (
     <article className={styles.card}>
@@ -71,7 +75,7 @@ export function ExportCard({ accountingExport, showsFailedItems = true }: Export
               : t('scheduledTitle', { target })}
           </h2>
           <small className={styles.summary}>
-            <span role="status">{statusText}</span>
+            <span role="status">{getStatusText()}</span>
             <span>{`${formatDate(createdAt, 'dateShort')}, ${formatDate(createdAt, 'time')}`}</span>
             <span>{accountingExport.createdByName ?? t('automatic')}</span>
           </small>

@@ -1,5 +1,6 @@
 .failure {
   display: block;
+  max-width: 22rem;
   color: var(--color-danger);
 }
 .credit {

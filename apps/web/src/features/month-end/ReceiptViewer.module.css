@@ -2,10 +2,12 @@
   --color-surface: var(--color-background);
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
-  min-height: 448px;
   overflow: hidden;
   border-radius: var(--radius-group);
   background: var(--color-background);
+  &[data-has-receipt='true'] {
+    min-height: max(448px, 20rem);
+  }
   /* The dialog's other column decides the height, whatever the size of the image. */
   &:has(img) {
     contain: size;

@@ -100,7 +100,7 @@ export function ReceiptViewer({ transaction }: { transaction: Transaction }) {
   }
 
   return (
-    <div className={styles.viewer}>
+    <div className={styles.viewer} data-has-receipt={transaction.receiptCount > 0}>
       <QueryContent query={query} skeleton={<PageSkeleton />}>
         {(pages) =>
           pages.length > 0 ? (

@@ -30,7 +30,7 @@ export const monthEndTexts = defineTexts({
       failed: 'Nothing has failed',
       exporting: 'No export is running',
       exported: 'Nothing exported yet',
-      description: 'No booking of this month has that status.',
+      description: 'No bookings match this filter.',
       action: 'Show all',
     },
     tasks: {
@@ -144,7 +144,7 @@ export const monthEndTexts = defineTexts({
       failed: 'Keine Fehler',
       exporting: 'Es läuft kein Export',
       exported: 'Noch nichts exportiert',
-      description: 'Keine Buchung dieses Monats hat diesen Status.',
+      description: 'Keine Buchung passt zu diesem Filter.',
       action: 'Alle anzeigen',
     },
     tasks: {
@@ -153,8 +153,8 @@ export const monthEndTexts = defineTexts({
       previousMonth_one: 'Im {{month}} ist noch 1 Buchung nicht exportiert.',
       previousMonth_other: 'Im {{month}} sind noch {{count}} Buchungen nicht exportiert.',
       openMonth: '{{month}} öffnen',
-      missingReceipts_one: 'Zu 1 Einkauf fehlt der Beleg.',
-      missingReceipts_other: 'Zu {{count}} Einkäufen fehlt der Beleg.',
+      missingReceipts_one: 'Bei 1 Einkauf fehlt der Beleg.',
+      missingReceipts_other: 'Bei {{count}} Einkäufen fehlt der Beleg.',
       remindAll: 'Alle erinnern',
       reminded_zero: 'Es wurde keine Erinnerung gesendet.',
       nobodyToRemind:
@@ -212,7 +212,7 @@ export const monthEndTexts = defineTexts({
       invalidRate: 'Nur 0 bis 50.',
       invalidGross: 'Gib einen Betrag wie 12,50 ein.',
       none: 'Wird ohne Steuersatz gebucht.',
-      complete: 'Die Bruttobeträge ergeben die Summe.',
+      complete: 'Die Summe stimmt.',
       fromReceipt: 'Aus dem Beleg gelesen. Bitte prüfen.',
       remaining: 'Noch {{amount}} zuzuordnen',
       exceeded: '{{amount}} mehr als die Summe',

@@ -82,7 +82,7 @@ export const onboardingTexts = defineTexts({
     password: 'Passwort',
     company: {
       title: 'Unternehmen registrieren',
-      description: 'Schritt 1 von 2: die offiziellen Angaben zum Unternehmen.',
+      description: 'Schritt 1 von 2: die offiziellen Firmendaten.',
       name: 'Firmenname',
       line1: 'Straße und Hausnummer',
       line2: 'Adresszusatz',
@@ -110,7 +110,7 @@ export const onboardingTexts = defineTexts({
     },
     sent: {
       title: 'Schau in dein Postfach',
-      description: 'Wir haben einen Link an {{email}} gesendet. Er gilt 24 Stunden.',
+      description: 'Wir haben einen Link an {{email}} gesendet. Er gilt 24\u00a0Stunden.',
       repeat: 'Ändern oder erneut senden',
     },
     confirm: {
@@ -118,7 +118,7 @@ export const onboardingTexts = defineTexts({
       description: 'Damit bestätigst du {{email}} und registrierst {{companyName}}.',
       submit: 'Registrierung abschließen',
       invalidLink:
-        'Der Link gilt einmal und für 24 Stunden. Falls du ihn schon verwendet hast, melde dich an.',
+        'Der Link gilt einmal und für 24\u00a0Stunden. Falls du ihn schon verwendet hast, melde dich an.',
       registerAgain: 'Erneut registrieren',
     },
     review: {
@@ -157,7 +157,7 @@ export const onboardingTexts = defineTexts({
       },
       signIn: {
         title: 'Anmelden',
-        description: 'Nutze {{email}} und dein Passwort. Den Code bekommst du per E-Mail.',
+        description: 'Nutze {{email}} und dein Passwort. Wir senden dir einen Code.',
       },
       card: { title: 'Bezahlen', description: 'Deine Karte erscheint, sobald ein Admin sie ausstellt.' },
     },

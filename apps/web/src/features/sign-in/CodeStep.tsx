@@ -58,11 +58,15 @@ export function CodeStep({ credentials, firstChallenge, returnPath, onBack }: Co
         onChange={changeCode}
       />
       <ErrorNotice error={verification.error ?? resend.error} />
-      {isSigningIn && <Notice>{t('code.checking')}</Notice>}
+      {isSigningIn && <Notice tone="progress">{t('code.checking')}</Notice>}
       {resend.isSuccess && <Notice tone="positive">{t('code.resent')}</Notice>}
       <div className={styles.actions}>
-        {canRepeatCode && <Button onClick={() => verification.mutate(code)}>{t('general:retry')}</Button>}
-        <Button variant="secondary" isLoading={resend.isPending} onClick={() => resend.mutate()}>
+        {canRepeatCode && (
+          <Button size="large" onClick={() => verification.mutate(code)}>
+            {t('general:retry')}
+          </Button>
+        )}
+        <Button variant="secondary" size="large" isLoading={resend.isPending} onClick={() => resend.mutate()}>
           {t('code.resend')}
         </Button>
         <Button variant="plain" onClick={onBack}>

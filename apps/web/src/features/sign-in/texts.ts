@@ -27,7 +27,7 @@ export const signInTexts = defineTexts({
     },
     newPassword: {
       title: 'Choose a new password',
-      description: 'For {{email}}. You’ll be signed out on all your devices.',
+      description: 'This password is for {{email}}. You’ll be signed out on all your devices.',
       label: 'New password',
       submit: 'Save password',
       doneTitle: 'Password changed',
@@ -62,7 +62,7 @@ export const signInTexts = defineTexts({
     },
     newPassword: {
       title: 'Wähle ein neues Passwort',
-      description: 'Für {{email}}. Du wirst auf allen Geräten abgemeldet.',
+      description: 'Das Passwort gilt für {{email}}. Du wirst auf allen Geräten abgemeldet.',
       label: 'Neues Passwort',
       submit: 'Passwort speichern',
       doneTitle: 'Passwort geändert',

@@ -1,4 +1,5 @@
 .summary {
+  --padding: clamp(16px, 2vw, 20px);
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 20rem), 1fr));
   gap: 16px;
@@ -13,7 +14,7 @@
   grid-template: auto 1fr auto / minmax(0, 1fr);
   gap: 8px;
   min-height: 11rem;
-  padding: 24px;
+  padding: 20px var(--padding);
   h2 {
     color: var(--color-secondary);
     font: inherit;
@@ -26,7 +27,7 @@
   letter-spacing: -0.025em;
 }
 .breakdown {
-  padding: 12px 24px;
+  padding: 10px var(--padding);
   font-variant-numeric: tabular-nums;
   background: var(--color-surface);
 }

@@ -25,7 +25,13 @@ export function StatementTable({ statements }: { statements: Statement[] }) {
       ),
     },
     {
-      title: t('purchasesLessRefunds'),
+      title: t('openingBalance'),
+      isAlignedRight: true,
+      minTableWidth: 'extra-wide',
+      renderCell: (row) => formatAmount(row.openingBalanceMinor),
+    },
+    {
+      title: t('spend'),
       isAlignedRight: true,
       minTableWidth: 'medium',
       renderCell: (row) => formatAmount(row.purchasesMinor - row.refundsMinor),

@@ -37,7 +37,7 @@ export const teamTexts = defineTexts({
     outcomes: {
       invited: 'Invited',
       already_invited: 'Already invited',
-      already_member: 'Already in your team',
+      already_member: 'Already on your team',
       email_taken: 'Used by another company',
     },
     resend: { label: 'Resend', done: 'Invitation sent again', failed: 'The invitation wasn’t sent' },
