@@ -71,7 +71,7 @@ export const generalTexts = defineTexts({
   de: {
     productName: 'Corporate Card',
     documentTitle: '{{title}} · Corporate Card',
-    slogan: 'Firmenausgaben, ganz ohne Papierkram.',
+    slogan: 'Firmenausgaben ohne Papierkram.',
     pitch:
       'Karten fürs ganze Team, Belege direkt an der Kasse und ein Monatsabschluss, der von selbst in der Buchhaltung ankommt.',
     cardTypes: { physical: 'Physisch', virtual: 'Virtuell' },

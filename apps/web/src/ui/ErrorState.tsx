@@ -8,12 +8,12 @@ import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
 /** Replaces content whose first load failed. */
-export function ErrorState({ error, isCompact = false }: { error: Error; isCompact?: boolean }) {
+export function ErrorState({ error, failureText }: { error: Error; failureText?: string }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const retryQueries = () => void retryFailedQueries();
 
-  if (isCompact) {
+  if (failureText) {
     const action = (
       <Button variant="secondary" size="small" onClick={retryQueries}>
         {t('retry')}
@@ -21,7 +21,7 @@ export function ErrorState({ error, isCompact = false }: { error: Error; isCompa
     );
     return (
       <Notice tone="danger" action={action}>
-        {getErrorText(error)}
+        {failureText} {getErrorText(error)}
       </Notice>
     );
   }

@@ -1,3 +1,4 @@
+import { EXPORT_SCHEDULES } from '@corporate-card/core/ledger-accounts';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../ui/form/Form';
 import { Panel } from '../../ui/Panel';
@@ -22,7 +23,7 @@ export function SettingsSkeleton() {
         <BlockRow blockCount={3} height="3rem" />
       </Panel>
       <Panel title={t('schedule.title')} description={t('schedule.description')}>
-        <BlockRow blockCount={2} height="4.25rem" />
+        <BlockRow blockCount={EXPORT_SCHEDULES.length} height="4.25rem" />
       </Panel>
       <Panel title={t('mapping.title')} description={t('mapping.description')}>
         <BlockRow blockCount={2} height="3rem" />

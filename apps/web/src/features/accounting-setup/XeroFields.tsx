@@ -123,7 +123,7 @@ function BankAccountField({ control }: Pick<SetupForm, 'control'>) {
     );
   }
   return (
-    <QueryContent query={query} skeleton={<FieldSkeleton />} isCompact>
+    <QueryContent query={query} skeleton={<FieldSkeleton />} failureText={t('xero.accountsFailed')}>
       {renderAccounts}
     </QueryContent>
   );
@@ -146,7 +146,7 @@ export function XeroFields({ control }: Pick<SetupForm, 'control'>) {
     );
   }
   return (
-    <QueryContent query={query} skeleton={<FieldSkeleton />} isCompact>
+    <QueryContent query={query} skeleton={<FieldSkeleton />} failureText={t('xero.connectionFailed')}>
       {renderConnection}
     </QueryContent>
   );

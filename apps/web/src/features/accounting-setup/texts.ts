@@ -36,6 +36,8 @@ export const accountingSetupTexts = defineTexts({
       disconnect: 'Disconnect',
       disconnectTitle: 'Disconnect Xero?',
       disconnectDescription: 'Exports stop until you connect again. Existing bookings stay in Xero.',
+      connectionFailed: 'Couldn’t check the connection to Xero.',
+      accountsFailed: 'Couldn’t load your Xero accounts.',
       bankAccount: 'Bank account in Xero',
       bankAccountHint: 'Card payments are booked to this account. Exports start once you’ve chosen one.',
       bankAccountMissing:
@@ -102,6 +104,8 @@ export const accountingSetupTexts = defineTexts({
       disconnectTitle: 'Xero trennen?',
       disconnectDescription:
         'Exporte pausieren, bis du Xero wieder verbindest. Bisherige Buchungen bleiben in Xero.',
+      connectionFailed: 'Die Verbindung zu Xero ließ sich nicht prüfen.',
+      accountsFailed: 'Deine Xero-Konten ließen sich nicht laden.',
       bankAccount: 'Bankkonto in Xero',
       bankAccountHint:
         'Auf dieses Konto werden Kartenzahlungen gebucht. Exporte starten, sobald du eines gewählt hast.',
