@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { formatMaskedNumber, useCardName } from './use-card-name';
 
-export function CardRow({ card }: { card: Card }) {
+export function CardRow({ card, isHolderDisabled }: { card: Card; isHolderDisabled: boolean }) {
   const { t } = useTranslation(['cards', 'ui']);
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
@@ -19,7 +19,9 @@ export function CardRow({ card }: { card: Card }) {
   const hasThumbnail = !isNarrowScreen && !isLargeText;
   const { formatAmount, formatLimit } = useFormatters();
   const name = useCardName()(card);
-  const subtitle = `${formatMaskedNumber(card)} · ${t(`ui:cardStatuses.${getDisplayStatus(card)}`)}`;
+  const isSuspended = isHolderDisabled && card.status === 'active';
+  const status = isSuspended ? t('suspended') : t(`ui:cardStatuses.${getDisplayStatus(card)}`);
+  const subtitle = `${formatMaskedNumber(card)} · ${status}`;
   const spent = formatAmount(card.spentThisPeriodMinor, card.currency);
   const limit = formatLimit(card.effectiveLimitMinor, card.currency);
 

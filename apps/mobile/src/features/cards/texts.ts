@@ -4,6 +4,7 @@ export const cardsTexts = defineTexts({
   en: {
     type: 'Card type',
     ofLimit: 'of {{limit}}',
+    suspended: 'Suspended',
     lock: {
       lock: 'Lock',
       unlock: 'Unlock',
@@ -66,6 +67,7 @@ export const cardsTexts = defineTexts({
   de: {
     type: 'Kartentyp',
     ofLimit: 'von {{limit}}',
+    suspended: 'Ausgesetzt',
     lock: {
       lock: 'Sperren',
       unlock: 'Entsperren',

@@ -36,7 +36,7 @@ function CardList({ employee }: { employee: Employee }) {
   return (
     <Group>
       {cards.map((card) => (
-        <CardRow key={card.id} card={card} />
+        <CardRow key={card.id} card={card} isHolderDisabled={employee.status === 'disabled'} />
       ))}
       {employee.status === 'active' && (
         <Row

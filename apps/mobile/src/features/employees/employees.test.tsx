@@ -41,6 +41,15 @@ describe('Employee detail', () => {
     expect(await server.authorizePayment(card)).toMatchObject({ approved: true });
   });
 
+  test("a disabled employee's active card is listed as suspended", async () => {
+    await renderEmployeeDetail((await createCompanyWithCard()).company);
+
+    await pressButton('Disable employee');
+    await pressButton('Disable');
+
+    expect(await screen.findByText(/· Suspended$/)).toBeOnTheScreen();
+  });
+
   test('disabling warns of the receipts that the employee can no longer add', async () => {
     const { company, card } = await createCompanyWithCard();
     await server.settlePurchase(company, card);
