@@ -1,7 +1,7 @@
 import { CARD_ASPECT_RATIO, RADII, type CardFaceName } from '@corporate-card/core/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 import { CardBackground } from './CardBackground';
 import { createStylesHook, FADE_DURATION_MS } from './theme';
 
@@ -18,10 +18,16 @@ export function CardSurface({ face, isLocked = false, children }: CardSurfacePro
   const lockedStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isLocked ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
+  // Hidden once it is covered, since it would show through the antialiased edge of the locked face.
+  const unlockedStyle = useAnimatedStyle(() => ({
+    opacity: isLocked ? withDelay(FADE_DURATION_MS, withTiming(0, { duration: 0 })) : 1,
+  }));
   return (
     <View style={styles.card}>
       <View style={[StyleSheet.absoluteFill, styles.background]}>
-        <CardBackground face={face} />
+        <Animated.View style={[StyleSheet.absoluteFill, unlockedStyle]}>
+          <CardBackground face={face} />
+        </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, lockedStyle]}>
           <CardBackground face="locked" />
         </Animated.View>

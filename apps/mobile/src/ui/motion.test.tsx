@@ -38,7 +38,7 @@ describe('the card face', () => {
     await pressButton('Lock');
 
     await screen.findByRole('button', { name: 'Lock', busy: true });
-    expect(listAnimatedStyles(await findCardFace('Active'))).toMatchObject([{ opacity: 0 }]);
+    expect(listAnimatedStyles(await findCardFace('Active'))).toMatchObject([{ opacity: 1 }, { opacity: 0 }]);
   });
 
   test('fades to locked after the server confirms', async () => {
@@ -47,7 +47,7 @@ describe('the card face', () => {
     await pressButton('Lock');
 
     const face = await findCardFace('Locked');
-    await waitFor(() => expect(listAnimatedStyles(face)).toMatchObject([{ opacity: 1 }]));
+    await waitFor(() => expect(listAnimatedStyles(face)).toMatchObject([{ opacity: 0 }, { opacity: 1 }]));
   });
 
   test('turns over to reveal the details', async () => {
