@@ -29,10 +29,16 @@ function CompanyViews() {
   const employeesQuery = useEmployeeList({});
 
   if (overviewQuery.isLoadingError && employeesQuery.isLoadingError) {
-    const refetch = () => Promise.all([overviewQuery.refetch(), employeesQuery.refetch()]);
+    const refetchQueries = () => Promise.all([overviewQuery.refetch(), employeesQuery.refetch()]);
     return (
       <ScrollContent>
-        <ErrorState query={{ error: overviewQuery.error, isFetching: overviewQuery.isFetching, refetch }} />
+        <ErrorState
+          query={{
+            error: overviewQuery.error,
+            isFetching: overviewQuery.isFetching,
+            refetch: refetchQueries,
+          }}
+        />
       </ScrollContent>
     );
   }
