@@ -228,7 +228,9 @@ describe('the user is told', () => {
 
     await deliver({ attachments: [...Array(20).fill(attachment), { ...attachment, filename: 'last.pdf' }] });
 
-    expect(await listReports()).toEqual([expect.stringContaining('last.pdf: An email can have up to 20 files')]);
+    expect(await listReports()).toEqual([
+      expect.stringContaining('last.pdf: An email can have up to 20 files'),
+    ]);
   });
 });
 
