@@ -1,8 +1,7 @@
 import axe from 'axe-core';
 import { expect } from 'vitest';
-import { listOverflowingElements } from './overflow.ts';
+import { listOverflowingElements, NARROW_VIEWPORT } from './overflow.ts';
 
-const NARROW_VIEWPORT = { width: 320, height: 640 };
 // The colour scheme changes only colours, so the other rules run once, in light mode.
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 

@@ -1,3 +1,5 @@
+export const NARROW_VIEWPORT = { width: 320, height: 640 };
+
 /** Lists the page, the open dialogs and the tables whose content is wider than they are or than the window. */
 export function listOverflowingElements(page) {
   return page.evaluate(() =>

@@ -2,16 +2,14 @@ import { describe, expect, test } from 'vitest';
 import {
   createAccountingCompany,
   createCompletePurchase,
-  DATEV_SETTINGS,
   runExport,
   saveSettings,
 } from '../support/accounting/accounting-company.ts';
 import { downloadFile, useWebApp, waitForText } from '../support/web-app.ts';
+import { DINNER } from './dinner-payment.ts';
 import { assignInvalidAccount } from './invalid-account.ts';
 
 const { server, openPage } = await useWebApp();
-
-const DINNER = { merchantName: 'Trattoria Luna', mcc: '5812', amountMinor: 130_80 };
 
 test('an export no longer reports a failed booking that a later export has taken', async () => {
   const company = await createAccountingCompany(server);
@@ -76,37 +74,4 @@ describe('a scheduled export of two months', () => {
 
     await waitForText(page, DINNER.merchantName);
   });
-});
-
-test('downloads a statement as a PDF', async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company);
-  const page = await openPage('/monthly-statements', { user: company.admin });
-
-  const { name, content } = await downloadFile(page, /^PDF/);
-
-  expect(name).toBe('statement-2027-01.pdf');
-  expect(content.subarray(0, 5).toString()).toBe('%PDF-');
-});
-
-test("subtracts refunds from the purchases in a statement's row", async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company, { amountMinor: 100_00 });
-  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
-
-  const page = await openPage('/monthly-statements', { user: company.admin });
-
-  const cells = page.getByRole('row', { name: /January 2027/ }).getByRole('cell');
-  expect(await cells.nth(2).innerText()).toBe('€70.00');
-});
-
-test("shows the previous month's amount as the opening balance in a statement's row", async () => {
-  const company = await createAccountingCompany(server);
-  await createCompletePurchase(company, { amountMinor: 100_00 });
-  server.clock.set('2027-02-02T10:00:00Z');
-
-  const page = await openPage('/monthly-statements', { user: company.admin });
-
-  const cells = page.getByRole('row', { name: /^February 2027/ }).getByRole('cell');
-  expect(await cells.nth(1).innerText()).toBe('€100.00');
 });

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { createAccountingCompany, createCompletePurchase } from '../support/accounting/accounting-company.ts';
+import { downloadFile, useWebApp } from '../support/web-app.ts';
+
+const { server, openPage } = await useWebApp();
+
+test('downloads a statement as a PDF', async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company);
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  const { name, content } = await downloadFile(page, /^PDF/);
+
+  expect(name).toBe('statement-2027-01.pdf');
+  expect(content.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test("subtracts refunds from the purchases in a statement's row", async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, { amountMinor: 100_00 });
+  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
+
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  const cells = page.getByRole('row', { name: /January 2027/ }).getByRole('cell');
+  expect(await cells.nth(2).innerText()).toBe('€70.00');
+});
+
+test("shows the previous month's amount as the opening balance in a statement's row", async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, { amountMinor: 100_00 });
+  server.clock.set('2027-02-02T10:00:00Z');
+
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  const cells = page.getByRole('row', { name: /^February 2027/ }).getByRole('cell');
+  expect(await cells.nth(1).innerText()).toBe('€100.00');
+});
