@@ -11,7 +11,9 @@ export function useFormatters() {
   const locale = useLocale();
   const { timeZone, today } = useDeviceCalendar();
 
-  const formatLocalDate = (value: string, style: DateStyle) => formatDate(value, style, locale, timeZone);
+  // A no-break space keeps the day on the line of its month.
+  const formatLocalDate = (value: string, style: DateStyle) =>
+    formatDate(value, style, locale, timeZone).replace(/^(\d+\.?) /, '$1\u00A0');
 
   function formatRelativeDate(calendarDate: string, thisYearStyle: DateStyle, otherYearStyle: DateStyle) {
     if (calendarDate === today) return t('today');
@@ -29,14 +31,13 @@ export function useFormatters() {
     /** Omits a zero fraction: €3,000. */
     formatLimit: (amountMinor: number, currency: string) =>
       formatMoney(amountMinor, currency, locale, { omitZeroFraction: true }),
-    /** A no-break space keeps the day on the line of its month. */
-    formatDate: (value: string, style: DateStyle) =>
-      formatLocalDate(value, style).replace(/^(\d+\.?) /, '$1\u00A0'),
+    formatDate: formatLocalDate,
     /** "Today", "Yesterday" or "Mon, 11 January". Intl omits the comma in English dates without a year. */
     formatDay: (calendarDate: string) =>
       formatRelativeDate(calendarDate, 'weekdayDayMonth', 'weekdayDate').replace(/^(\w+) /, '$1, '),
-    /** "Today, 08:12" or "11 Jan, 20:47". */
-    formatInstant: (instant: string) => `${formatShortDay(instant)}, ${formatLocalDate(instant, 'time')}`,
+    /** "Today, 08:12" or "11 Jan, 20:47". A no-break space keeps the time on the line of its day. */
+    formatInstant: (instant: string) =>
+      `${formatShortDay(instant)},\u00A0${formatLocalDate(instant, 'time')}`,
     /** "Today" or "11 Jan". */
     formatShortDay,
   };
