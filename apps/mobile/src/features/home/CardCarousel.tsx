@@ -7,7 +7,7 @@ import { useProfile } from '../../session/use-profile';
 import { CardFace, useCardFaceLabel } from '../../ui/CardFace';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { CardSummary } from './CardSummary';
+import { CardSummaries } from './CardSummaries';
 import { RequestCardTile } from './RequestCardTile';
 
 const CARD_GAP = 12;
@@ -43,7 +43,7 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
   const peekWidth = currentCards.length > 1 || canRequestCard ? PEEK_WIDTH : 0;
   const cardWidth = Math.min(windowWidth - 2 * SCREEN_MARGIN - peekWidth, MAX_CARD_WIDTH);
   const pageWidth = cardWidth + CARD_GAP;
-  const visibleCard = currentCards[pageIndex] ?? currentCards.at(-1);
+  const visibleIndex = Math.min(pageIndex, currentCards.length - 1);
   // Without the tile, the last card needs this much room to reach its snap position.
   const endPadding = canRequestCard ? SCREEN_MARGIN : windowWidth - SCREEN_MARGIN - cardWidth;
 
@@ -68,7 +68,7 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
         ))}
         {canRequestCard && <RequestCardTile />}
       </ScrollView>
-      <View style={styles.summary}>{visibleCard && <CardSummary card={visibleCard} />}</View>
+      <CardSummaries cards={currentCards} visibleIndex={visibleIndex} />
     </View>
   );
 }
@@ -76,6 +76,4 @@ export function CardCarousel({ cards }: { cards: Card[] }) {
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SCREEN_MARGIN },
   cards: { gap: CARD_GAP, paddingLeft: SCREEN_MARGIN, paddingBottom: 14 },
-  // The height of a LimitBar, so that the content below stays in place while the cards scroll.
-  summary: { minHeight: 68, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { getDisplayStatus } from '../../ui/CardFace';
 import { LimitBar } from '../../ui/LimitBar';
@@ -14,7 +15,7 @@ function getSummaryState(card: Card) {
 }
 
 /** The limit of a usable card. For any other card, a link to its next step. */
-export function CardSummary({ card }: { card: Card }) {
+function CardSummary({ card }: { card: Card }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   if (card.status === 'active' || card.status === 'locked') return <LimitBar card={card} />;
@@ -28,3 +29,29 @@ export function CardSummary({ card }: { card: Card }) {
     />
   );
 }
+
+/**
+ * Shows the summary at `visibleIndex`. All summaries overlap in one row, which is as tall as the tallest of
+ * them, so the content below stays in place while the cards scroll.
+ */
+export function CardSummaries({ cards, visibleIndex }: { cards: Card[]; visibleIndex: number }) {
+  return (
+    <View style={styles.summaries}>
+      {cards.map((card, index) => (
+        <View
+          key={card.id}
+          aria-hidden={index !== visibleIndex}
+          style={[styles.summary, index !== visibleIndex && styles.hiddenSummary]}
+        >
+          <CardSummary card={card} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summaries: { flexDirection: 'row', alignItems: 'center' },
+  summary: { width: '100%', marginRight: '-100%' },
+  hiddenSummary: { opacity: 0, pointerEvents: 'none' },
+});
