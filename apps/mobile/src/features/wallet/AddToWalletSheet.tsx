@@ -18,17 +18,18 @@ import { useWalletOffer } from './use-wallet-offer';
 
 interface WalletOfferProps {
   card: Card;
+  offerQuery: ReturnType<typeof useWalletOffer>;
   walletName: string;
   onAdded: () => void;
   onEditProfile: () => void;
 }
 
-function WalletOffer({ card, walletName, onAdded, onEditProfile }: WalletOfferProps) {
+function WalletOffer({ card, offerQuery, walletName, onAdded, onEditProfile }: WalletOfferProps) {
   const { t } = useTranslation(['wallet', 'general']);
   const { AddButton } = useServices().wallet;
   const { company } = useProfile();
   const getErrorText = useErrorText();
-  const { data: offer, error, isFetching, refetch } = useWalletOffer(card);
+  const { data: offer, error, isFetching, refetch } = offerQuery;
   const [hasFailed, setHasFailed] = useState(false);
 
   const handleResult: WalletButtonProps['onComplete'] = (result) => {
@@ -84,6 +85,8 @@ export function AddToWalletSheet({ route, navigation }: RootScreenProps<'AddToWa
   const { t } = useTranslation(['wallet', 'general']);
   const { wallet } = useServices();
   const { card } = useCard(route.params.cardId);
+  const offerQuery = useWalletOffer(card);
+  const isOffered = offerQuery.data?.status === 'available';
   const walletName = t(`names.${wallet.provisioningRequest.wallet}`);
 
   function closeWithConfirmation() {
@@ -92,10 +95,11 @@ export function AddToWalletSheet({ route, navigation }: RootScreenProps<'AddToWa
   }
 
   return (
-    <SheetContent title={walletName} message={t('message')}>
+    <SheetContent title={walletName} message={isOffered ? t('message') : undefined}>
       {card && (
         <WalletOffer
           card={card}
+          offerQuery={offerQuery}
           walletName={walletName}
           onAdded={closeWithConfirmation}
           onEditProfile={() => navigation.replace('EditProfile')}

@@ -1,6 +1,6 @@
 import { createWalletProvisioning } from '@corporate-card/core/client/wallet';
 import type { Card } from '@corporate-card/core/schemas/cards';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Session } from '../../session/session';
 import { useSession } from '../../session/SessionContext';
 
@@ -15,11 +15,11 @@ async function loadWalletOffer({ api, services: { wallet } }: Session, card: Car
 }
 
 /** Asks the issuer, then the device. The result holds a short-lived key, so it is never stored or reused. */
-export function useWalletOffer(card: Card) {
+export function useWalletOffer(card: Card | undefined) {
   const session = useSession();
   return useQuery({
-    queryKey: ['wallet-offer', card.id],
-    queryFn: () => loadWalletOffer(session, card),
+    queryKey: ['wallet-offer', card?.id],
+    queryFn: card ? () => loadWalletOffer(session, card) : skipToken,
     gcTime: 0,
     // A refetch on return from the system's flow would remove the button before it reports its result.
     staleTime: 'static',
