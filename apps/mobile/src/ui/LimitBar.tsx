@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useFormatters } from '../i18n/use-formatters';
 import { getLimitUsage } from './limit-usage';
-import { SkeletonBlock } from './Skeleton';
+import { SkeletonBlock, SkeletonText } from './Skeleton';
 import { Text } from './Text';
 import { createStylesHook, FILL_DURATION_MS, useIsLargeText, useIsNarrowScreen, useTheme } from './theme';
 
@@ -21,16 +21,19 @@ function Fill({ ratio, color, opacity }: { ratio: number; color: string; opacity
   return <Animated.View style={[styles.fill, { minWidth, backgroundColor: color, opacity }, widthStyle]} />;
 }
 
+function useIsRenewalBelowBar(): boolean {
+  const isLargeText = useIsLargeText();
+  return useIsNarrowScreen() || isLargeText;
+}
+
 /** The month's available amount, and a bar of settled spend (solid) and holds (light) against the limit. */
 export function LimitBar({ card }: { card: Card }) {
   const { t } = useTranslation('ui');
   const { formatAmount, formatLimit, formatDate } = useFormatters();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
-  const isNarrowScreen = useIsNarrowScreen();
   const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
-  const isRenewalBelowBar = isLargeText || isNarrowScreen;
+  const isRenewalBelowBar = useIsRenewalBelowBar();
   const color = LEVEL_COLORS[level];
 
   const remaining = formatAmount(Math.abs(remainingMinor), card.currency);
@@ -77,18 +80,22 @@ export function LimitBar({ card }: { card: Card }) {
 }
 
 export function LimitBarSkeleton() {
+  const styles = useStyles();
+  const isRenewalBelowBar = useIsRenewalBelowBar();
   return (
-    <View style={useStyles().skeleton}>
-      <SkeletonBlock width="50%" height={22} />
+    <View style={styles.container}>
+      <SkeletonText variant="subtitle" width="50%" />
       <SkeletonBlock height={TRACK_HEIGHT} />
-      <SkeletonBlock width="60%" height={14} />
+      <View>
+        <SkeletonText variant="secondary" width="60%" />
+        {isRenewalBelowBar && <SkeletonText variant="secondary" width="40%" />}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   container: { gap: 6 },
-  skeleton: { gap: 9, paddingVertical: 3 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

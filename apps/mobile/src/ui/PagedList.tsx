@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from './ErrorState';
 import { GroupItem } from './Group';
 import { loadNextPage, PageFooter } from './PageFooter';
-import { Skeleton, SkeletonRows } from './Skeleton';
+import { Skeleton, SkeletonRows, type SkeletonRowsProps } from './Skeleton';
 import { SECTION_GAP } from './theme';
 import { useContentPadding } from './use-content-padding';
 import { useRefreshControl } from './use-refresh-control';
@@ -15,6 +15,8 @@ import { useRefreshControl } from './use-refresh-control';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   renderRow: (item: Item) => ReactNode;
+  /** Matches the loading state to `renderRow`. */
+  skeletonRow?: Omit<SkeletonRowsProps, 'rowCount'>;
   /** Scrolls with the list. */
   header: ReactNode;
   footer?: ReactNode;
@@ -27,6 +29,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   renderRow,
+  skeletonRow,
   header,
   footer,
   empty,
@@ -43,7 +46,7 @@ export function PagedList<Item extends { id: string }>({
     if (query.isError) return <ErrorState query={query} />;
     return (
       <Skeleton>
-        <SkeletonRows rowCount={5} />
+        <SkeletonRows rowCount={5} {...skeletonRow} />
       </Skeleton>
     );
   }

@@ -2,7 +2,8 @@ import { RADII } from '@corporate-card/core/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
-import { Skeleton, SkeletonBlock, SkeletonRows } from './Skeleton';
+import { FittedText } from './FittedText';
+import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonText } from './Skeleton';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 
@@ -23,9 +24,9 @@ export function PersonHeader({ name, subtitle, isCurrentUser, children }: Person
     <View style={styles.header}>
       {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} isCurrentUser={isCurrentUser} />}
       <View style={styles.texts}>
-        <Text role="heading" variant="subtitle">
+        <FittedText role="heading" variant="subtitle">
           {name}
-        </Text>
+        </FittedText>
         {subtitle ? (
           <Text variant="secondary" color="secondary">
             {subtitle}
@@ -43,7 +44,7 @@ export function PersonSkeleton() {
     <Skeleton>
       <View style={styles.header}>
         <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={RADII.pill} />
-        <SkeletonBlock width="55%" height={22} />
+        <SkeletonText variant="subtitle" width="55%" />
       </View>
       <SkeletonBlock height={120} borderRadius={RADII.group} />
       <SkeletonRows rowCount={3} />

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
@@ -68,9 +69,9 @@ export function Row({
       )}
       <View style={isStacked ? styles.stackedColumns : styles.columns}>
         <View style={!isStacked && styles.titleColumn}>
-          <Text weight={500} color={color} numberOfLines={trailing && !isStacked ? 2 : undefined}>
+          <FittedText weight={500} color={color} numberOfLines={trailing && !isStacked ? 2 : undefined}>
             {title}
-          </Text>
+          </FittedText>
           {detail ? (
             <Text variant="secondary" color="secondary">
               {detail}

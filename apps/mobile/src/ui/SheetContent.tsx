@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FittedText } from './FittedText';
 import { Text } from './Text';
 import { createStylesHook, SCREEN_MARGIN } from './theme';
 import { dismissToast } from './toast-store';
@@ -38,9 +39,9 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + 12 }]}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="subtitle" weight={700}>
+        <FittedText role="heading" variant="subtitle" weight={700}>
           {title}
-        </Text>
+        </FittedText>
         {message ? <Text color="secondary">{message}</Text> : null}
       </View>
       {children}

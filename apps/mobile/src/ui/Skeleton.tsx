@@ -1,13 +1,20 @@
-import { RADII } from '@corporate-card/core/design-tokens';
+import { RADII, TYPE_SCALE } from '@corporate-card/core/design-tokens';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Group } from './Group';
 import { RowFrame } from './RowFrame';
-import { SECTION_GAP, useTheme } from './theme';
+import { useFontScale, type TextVariant } from './Text';
+import { SECTION_GAP, useIsLargeText, useTheme } from './theme';
 
 const PULSE_DURATION_MS = 800;
+const BAR_HEIGHT_EM = 0.85;
+const LEADING_SHAPES = {
+  icon: { width: 40, height: 40, borderRadius: RADII.icon },
+  avatar: { width: 40, height: 40, borderRadius: RADII.pill },
+  thumbnail: { width: 54, height: 72, borderRadius: RADII.small },
+};
 
 /** Pulses its SkeletonBlock children and presents them to screen readers as one progress indicator. */
 export function Skeleton({ children }: { children: ReactNode }) {
@@ -37,16 +44,44 @@ export function SkeletonBlock(
   return <View style={[{ borderRadius: RADII.small, backgroundColor: colors.border }, style]} />;
 }
 
-export function SkeletonRows({ rowCount }: { rowCount: number }) {
+interface SkeletonTextProps {
+  width: DimensionValue;
+  variant?: TextVariant;
+}
+
+/** Takes the height of one line of Text at the system's font size. */
+export function SkeletonText({ width, variant = 'body' }: SkeletonTextProps) {
+  const fontScale = useFontScale(variant);
+  const { fontSize, lineHeight } = TYPE_SCALE[variant];
+  return (
+    <View style={[styles.textLine, { width, height: lineHeight * fontScale }]}>
+      <SkeletonBlock height={fontSize * fontScale * BAR_HEIGHT_EM} />
+    </View>
+  );
+}
+
+export interface SkeletonRowsProps {
+  rowCount: number;
+  /** The shape of the rows' leading element. */
+  leading?: keyof typeof LEADING_SHAPES | 'none';
+  /** Whether the rows end in an amount. */
+  hasTrailing?: boolean;
+}
+
+/** For rows with a title and a subtitle. */
+export function SkeletonRows({ rowCount, leading = 'icon', hasTrailing = true }: SkeletonRowsProps) {
+  const isLargeText = useIsLargeText();
+  const leadingBlock = leading !== 'none' && !isLargeText && <SkeletonBlock {...LEADING_SHAPES[leading]} />;
   return (
     <Group>
       {Array.from({ length: rowCount }, (_, index) => (
-        <RowFrame key={index} leading={<SkeletonBlock width={40} height={40} borderRadius={RADII.icon} />}>
+        <RowFrame key={index} leading={leadingBlock}>
           <View style={styles.rowTexts}>
-            <SkeletonBlock width={index % 2 === 0 ? '70%' : '55%'} height={14} />
-            <SkeletonBlock width="40%" height={11} />
+            <SkeletonText width={index % 2 === 0 ? '70%' : '55%'} />
+            {hasTrailing && isLargeText && <SkeletonText width="35%" />}
+            <SkeletonText variant="secondary" width="40%" />
           </View>
-          <SkeletonBlock width={56} height={14} />
+          {hasTrailing && !isLargeText && <SkeletonText width={56} />}
         </RowFrame>
       ))}
     </Group>
@@ -60,13 +95,17 @@ export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
       {Array.from({ length: rowCount }, (_, index) => (
         <RowFrame key={index}>
           <View style={styles.rowTexts}>
-            <SkeletonBlock width={index % 2 === 0 ? '55%' : '40%'} height={14} />
+            <SkeletonText width={index % 2 === 0 ? '55%' : '40%'} />
           </View>
-          <SkeletonBlock width={56} height={14} />
+          <SkeletonText width={56} />
         </RowFrame>
       ))}
     </Group>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: SECTION_GAP }, rowTexts: { flex: 1, gap: 8 } });
+const styles = StyleSheet.create({
+  skeleton: { gap: SECTION_GAP },
+  textLine: { justifyContent: 'center' },
+  rowTexts: { flex: 1 },
+});

@@ -1,8 +1,13 @@
 import { TYPE_SCALE, type Colors } from '@corporate-card/core/design-tokens';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { FONT_FAMILIES, useTheme } from './theme';
 
-type TextVariant = keyof typeof TYPE_SCALE;
+export type TextVariant = keyof typeof TYPE_SCALE;
 type FontWeight = keyof typeof FONT_FAMILIES;
 
 export interface TextProps extends NativeTextProps {
@@ -21,6 +26,15 @@ const MAX_DISPLAY_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   subtitle: 1.7,
 };
 
+function getMaxFontScale(variant: TextVariant): number {
+  return MAX_DISPLAY_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
+/** The factor by which the system's font size setting scales text of `variant`. */
+export function useFontScale(variant: TextVariant): number {
+  return Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+}
+
 export function getTextStyle(variant: TextVariant, weight?: FontWeight): TextStyle {
   const { fontWeight, ...metrics } = TYPE_SCALE[variant];
   return { ...metrics, fontFamily: FONT_FAMILIES[weight ?? fontWeight] };
@@ -38,7 +52,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         getTextStyle(variant, weight),

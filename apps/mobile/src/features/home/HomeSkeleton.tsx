@@ -1,7 +1,7 @@
 import { CARD_ASPECT_RATIO, RADII } from '@corporate-card/core/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { LimitBarSkeleton } from '../../ui/LimitBar';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonText } from '../../ui/Skeleton';
 import { PEEK_WIDTH } from './CardCarousel';
 
 export function HomeSkeleton() {
@@ -12,7 +12,7 @@ export function HomeSkeleton() {
       </View>
       <LimitBarSkeleton />
       <View style={styles.sectionHeader}>
-        <SkeletonBlock width={72} height={18} />
+        <SkeletonText variant="heading" width="22%" />
       </View>
       <SkeletonRows rowCount={4} />
     </Skeleton>

@@ -3,10 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../ui/Group';
+import { Skeleton, SkeletonBlock, SkeletonDetailRows, SkeletonText } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { ReceiptThumbnail } from './ReceiptThumbnail';
+import { ReceiptThumbnail, THUMBNAIL_ASPECT_RATIO } from './ReceiptThumbnail';
 import { useItemTexts } from './use-item-texts';
+
+const THUMBNAIL_WIDTH = 96;
 
 /** Shows what was read from the receipt, and opens the viewer. */
 export function InboxItemHeader({ item }: { item: InboxItem }) {
@@ -23,7 +26,7 @@ export function InboxItemHeader({ item }: { item: InboxItem }) {
       }
     >
       <Panel style={styles.panel}>
-        <ReceiptThumbnail receiptId={receipt.id} width={96} />
+        <ReceiptThumbnail receiptId={receipt.id} width={THUMBNAIL_WIDTH} />
         <View style={styles.texts}>
           <Text weight={600} numberOfLines={2}>
             {title}
@@ -42,6 +45,22 @@ export function InboxItemHeader({ item }: { item: InboxItem }) {
         </View>
       </Panel>
     </Touchable>
+  );
+}
+
+export function InboxItemSkeleton() {
+  return (
+    <Skeleton>
+      <Panel style={styles.panel}>
+        <SkeletonBlock width={THUMBNAIL_WIDTH} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+        <View style={styles.texts}>
+          <SkeletonText width="70%" />
+          <SkeletonText variant="title" width="55%" />
+          <SkeletonText variant="secondary" width="45%" />
+        </View>
+      </Panel>
+      <SkeletonDetailRows rowCount={2} />
+    </Skeleton>
   );
 }
 

@@ -14,12 +14,11 @@ import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { useConfirmation } from '../../ui/use-prompt';
 import { removeReceiptFromCache } from '../receipts/receipt-cache';
-import { InboxItemHeader } from './InboxItemHeader';
+import { InboxItemHeader, InboxItemSkeleton } from './InboxItemHeader';
 import { InboxItemNotice } from './InboxItemNotice';
 import { Suggestion } from './Suggestion';
 import { useAttachment } from './use-attachment';
@@ -103,15 +102,7 @@ export function InboxItemScreen({ route }: RootScreenProps<'InboxItem'>) {
   const item = query.data;
   if (!item) {
     return (
-      <ScrollContent>
-        {query.isError ? (
-          <ErrorState query={query} />
-        ) : (
-          <Skeleton>
-            <SkeletonRows rowCount={3} />
-          </Skeleton>
-        )}
-      </ScrollContent>
+      <ScrollContent>{query.isError ? <ErrorState query={query} /> : <InboxItemSkeleton />}</ScrollContent>
     );
   }
 

@@ -30,6 +30,7 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
     <PagedList
       query={query}
       renderRow={(item) => <InboxRow item={item} />}
+      skeletonRow={{ leading: 'thumbnail' }}
       header={
         <>
           {query.data && <ConnectionNotice />}

@@ -6,7 +6,7 @@ import { createStylesHook } from '../../ui/theme';
 import { ThumbnailImage } from '../receipts/ThumbnailImage';
 import { useThumbnailUri } from '../receipts/use-receipt-image';
 
-const ASPECT_RATIO = 0.76;
+export const THUMBNAIL_ASPECT_RATIO = 0.76;
 
 export function ReceiptThumbnail({ receiptId, width }: { receiptId: string; width: number }) {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function ReceiptThumbnail({ receiptId, width }: { receiptId: string; widt
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
-    aspectRatio: ASPECT_RATIO,
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

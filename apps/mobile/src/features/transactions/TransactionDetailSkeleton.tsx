@@ -1,20 +1,22 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../ui/Group';
-import { Skeleton, SkeletonBlock, SkeletonDetailRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonDetailRows, SkeletonText } from '../../ui/Skeleton';
 
 export function TransactionDetailSkeleton() {
   return (
     <Skeleton>
       <View style={styles.header}>
         <SkeletonBlock width={60} height={60} borderRadius={RADII.group} />
-        <SkeletonBlock width={140} height={18} />
-        <SkeletonBlock width={180} height={40} />
-        <SkeletonBlock width={200} height={14} />
+        <View style={styles.texts}>
+          <SkeletonText variant="heading" width="40%" />
+          <SkeletonText variant="amount" width="50%" />
+          <SkeletonText variant="secondary" width="60%" />
+        </View>
         <SkeletonBlock width={72} height={26} borderRadius={RADII.pill} />
       </View>
       <Panel style={styles.receipts}>
-        <SkeletonBlock width={72} height={18} />
+        <SkeletonText width="24%" />
         <SkeletonBlock height={100} borderRadius={RADII.icon} />
       </Panel>
       <SkeletonDetailRows rowCount={3} />
@@ -23,6 +25,7 @@ export function TransactionDetailSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: 12, paddingBottom: 8 },
-  receipts: { gap: 14 },
+  header: { alignItems: 'center', gap: 10, paddingBottom: 8 },
+  texts: { alignSelf: 'stretch', alignItems: 'center', gap: 2 },
+  receipts: { gap: 12 },
 });

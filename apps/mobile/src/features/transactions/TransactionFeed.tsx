@@ -9,7 +9,7 @@ import { useDeviceCalendar } from '../../i18n/use-device-calendar';
 import { ErrorState } from '../../ui/ErrorState';
 import { Notice } from '../../ui/Notice';
 import { loadNextPage, PageFooter } from '../../ui/PageFooter';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonRows, SkeletonText } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-content-padding';
 import { useRefreshControl } from '../../ui/use-refresh-control';
@@ -48,7 +48,7 @@ function FeedPlaceholder({ query }: { query: FeedQuery }) {
   return (
     <View style={styles.skeleton}>
       <Skeleton>
-        <SkeletonBlock width={72} height={14} />
+        <SkeletonText variant="secondary" width="22%" />
         <SkeletonRows rowCount={6} />
       </Skeleton>
     </View>
@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   header: { gap: SECTION_GAP },
   anchor: { height: 1 },
   empty: { paddingTop: 48 },
-  skeleton: { paddingTop: 20 },
+  skeleton: { paddingTop: 15 },
 });

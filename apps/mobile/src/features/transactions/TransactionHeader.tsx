@@ -6,6 +6,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { CategoryIcon } from '../../ui/CategoryIcon';
+import { FittedText } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
 import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { getStatusKey } from './status-key';
@@ -23,9 +24,9 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
     <View style={styles.header}>
       <CategoryIcon category={transaction.merchantCategory} size={60} />
       <View accessible role="heading" style={styles.texts}>
-        <Text variant="heading" isCentered>
+        <FittedText variant="heading" isCentered>
           {transaction.merchantName}
-        </Text>
+        </FittedText>
         <Amount
           variant="amount"
           isCentered

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { CategoryIcon } from '../../ui/CategoryIcon';
+import { FittedText } from '../../ui/FittedText';
 import { InlineIcon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
-import { Text } from '../../ui/Text';
+import { Text, type TextProps } from '../../ui/Text';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { LiveArrival } from './LiveArrival';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
@@ -40,6 +41,10 @@ function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): strin
   return isNarrowScreen ? detail : `${detail} · ${transaction.cardLast4}`;
 }
 
+function TruncatedText(props: TextProps) {
+  return <Text {...props} numberOfLines={1} style={styles.truncatedText} />;
+}
+
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   subtitle,
@@ -58,7 +63,7 @@ export const TransactionRow = memo(function TransactionRow({
     ', ',
   );
   const lineStyle = isLargeText ? undefined : styles.line;
-  const leftTextProps = isLargeText ? {} : { numberOfLines: 1, style: styles.leftText };
+  const LeftText = isLargeText ? FittedText : TruncatedText;
 
   function handlePress() {
     if (onPress) onPress(transaction);
@@ -78,9 +83,7 @@ export const TransactionRow = memo(function TransactionRow({
       >
         <View style={styles.lines}>
           <View style={lineStyle}>
-            <Text weight={500} {...leftTextProps}>
-              {merchantName}
-            </Text>
+            <LeftText weight={500}>{merchantName}</LeftText>
             <Amount
               {...getSpendAmountProps(amountMinor)}
               currency={currency}
@@ -88,9 +91,9 @@ export const TransactionRow = memo(function TransactionRow({
             />
           </View>
           <View style={lineStyle}>
-            <Text variant="secondary" color="secondary" {...leftTextProps}>
+            <LeftText variant="secondary" color="secondary">
               {subtitleText}
-            </Text>
+            </LeftText>
             <View style={styles.status}>
               {status.icon && <InlineIcon icon={status.icon} size={13} color={status.color} />}
               <Text variant="label" color={status.color} style={styles.statusText}>
@@ -107,7 +110,7 @@ export const TransactionRow = memo(function TransactionRow({
 const styles = StyleSheet.create({
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  leftText: { flex: 1 },
+  truncatedText: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   statusText: { flexShrink: 1 },
 });
