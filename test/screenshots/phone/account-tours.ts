@@ -1,12 +1,7 @@
 import { createTestCompany } from '../../support/fixtures.ts';
+import { signInWithCode, submitCredentials } from './sign-in-steps.ts';
 
 const MINUTE_MS = 60_000;
-
-async function submitCredentials(phone, { email, password }) {
-  await phone.fill('signIn:email', email);
-  await phone.fill('signIn:password', password);
-  await phone.press('general:continue');
-}
 
 async function advanceClock(phone, durationMs) {
   await phone.page.clock.setSystemTime((await phone.page.evaluate('Date.now()')) + durationMs);
@@ -86,9 +81,7 @@ export async function tourAppLock({ server, devConsole, startApp }) {
   const phone = await startApp();
   const addPromptResult = (result) =>
     phone.page.evaluate(`services.biometrics.nextResults.push('${result}')`);
-  await submitCredentials(phone, holder);
-  await phone.waitForText('signIn:code.title');
-  await phone.fill('signIn:code.label', await devConsole.readSignInCode(holder));
+  await signInWithCode(phone, devConsole, holder);
   await phone.waitForText('appLock:optIn.message');
   await phone.captureScreen('BiometricOptIn');
   await addPromptResult('failure');

@@ -1,4 +1,6 @@
 import { createTestCompany } from '../../support/fixtures.ts';
+import { signInUser } from '../../support/sign-in.ts';
+import { signInWithCode } from './sign-in-steps.ts';
 
 async function openSettings(startApp, user) {
   const phone = await startApp(user);
@@ -77,17 +79,16 @@ export async function tourChangePassword({ server, startApp }) {
 }
 
 export async function tourDevices({ server, devConsole, startApp }) {
-  const { holder } = await createTestCompany(server);
-  const { email, password } = holder;
-  const { challengeId } = (await server.anonymous.post('/auth/login', { email, password })).body;
-  const code = await devConsole.readSignInCode(holder);
-  await server.anonymous.post('/auth/verify', {
-    challengeId,
-    code,
-    deviceName: 'Pixel 9 Pro',
-    platform: 'android',
-  });
-  const phone = await startApp(holder);
+  // Fixture sessions have no device name, so each session of this tour comes from a sign-in.
+  const { holder } = await devConsole.createCompany();
+  await signInUser(server, holder, { deviceName: 'Pixel 9 Pro', platform: 'android' });
+  await signInUser(server, holder, { platform: 'web' });
+  const phone = await startApp();
+  await phone.waitForText('signIn:subtitle');
+  await phone.page.evaluate('services.device.name = "iPhone 17"');
+  await signInWithCode(phone, devConsole, holder);
+  await phone.press('appLock:optIn.skip');
+  await phone.waitForText('general:tabs.home');
   await phone.captureLoadStates('Devices', /\/devices$/, async () => {
     await phone.press('settings:title');
     await phone.press('settings:devices.title');
