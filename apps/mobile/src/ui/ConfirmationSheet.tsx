@@ -8,6 +8,8 @@ import { SheetContent } from './SheetContent';
 interface ConfirmationSheetProps {
   title: string;
   message?: string;
+  /** A reason to reconsider, shown as a notice below the message. */
+  warning?: string;
   /** Options between the message and the buttons. */
   children?: ReactNode;
   confirmLabel: string;
@@ -23,6 +25,7 @@ interface ConfirmationSheetProps {
 export function ConfirmationSheet({
   title,
   message,
+  warning,
   children,
   confirmLabel,
   cancelLabel,
@@ -36,6 +39,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <SheetContent title={title} message={message}>
+      {warning ? <Notice tone="warning" message={warning} /> : null}
       {children}
       {errorText ? <Notice tone="danger" message={errorText} /> : null}
       <View>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FittedText } from './FittedText';
@@ -23,6 +23,7 @@ interface SheetContentProps {
 export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { height } = useWindowDimensions();
   // iOS adds the home indicator's height to the sheet, and insets the content by it.
   const bottomInset = Platform.OS === 'ios' ? 0 : insets.bottom;
@@ -31,7 +32,11 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       nestedScrollEnabled
+      // Both show that there is more content: the first on Android, the second on iOS.
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       contentInsetAdjustmentBehavior="automatic"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"

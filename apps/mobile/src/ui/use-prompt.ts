@@ -7,6 +7,7 @@ import type { RadioOption } from './RadioGroup';
 interface Confirmation {
   title: string;
   message?: string;
+  warning?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

@@ -61,16 +61,12 @@ function StatusRow({ employee }: { employee: Employee }) {
     t(`${action}.done`),
   );
 
-  function getConfirmationMessage(): string {
-    const message = t(`${action}.message`);
-    const count = employee.missingReceiptCount;
-    return isActive && count > 0 ? `${message}\n\n${t('disable.missingReceipts', { count })}` : message;
-  }
-
   async function toggleStatus() {
+    const count = employee.missingReceiptCount;
     const isConfirmed = await confirm({
       title: t(`${action}.title`, { name: employee.displayName }),
-      message: getConfirmationMessage(),
+      message: t(`${action}.message`),
+      warning: isActive && count > 0 ? t('disable.missingReceipts', { count }) : undefined,
       confirmLabel: t(`${action}.confirm`),
       isDestructive: isActive,
     });

@@ -37,10 +37,9 @@ export const employeesTexts = defineTexts({
     disable: {
       action: 'Disable employee',
       title: 'Disable {{name}}?',
-      message:
-        'They’ll be signed out everywhere, and their cards stop working at once. Their transactions and receipts stay. You can undo this.',
-      missingReceipts_one: '1 receipt is still missing. They won’t be able to add it.',
-      missingReceipts_other: '{{count}} receipts are still missing. They won’t be able to add them.',
+      message: 'They can no longer sign in or pay. Their transactions stay, and you can undo this.',
+      missingReceipts_one: '1 receipt is still missing.',
+      missingReceipts_other: '{{count}} receipts are still missing.',
       confirm: 'Disable',
       done: 'Employee disabled',
       notice: 'Signed out everywhere. Payments with these cards are declined.',
@@ -125,9 +124,9 @@ export const employeesTexts = defineTexts({
       action: 'Konto deaktivieren',
       title: '{{name}} deaktivieren?',
       message:
-        'Die Person wird überall abgemeldet und ihre Karten werden sofort abgelehnt. Umsätze und Belege bleiben erhalten. Du kannst das rückgängig machen.',
-      missingReceipts_one: 'Es fehlt noch 1 Beleg, den sie dann nicht mehr nachreichen kann.',
-      missingReceipts_other: 'Es fehlen noch {{count}} Belege, die sie dann nicht mehr nachreichen kann.',
+        'Anmeldung und Karten sind sofort gesperrt. Die Umsätze bleiben. Du kannst das rückgängig machen.',
+      missingReceipts_one: 'Es fehlt noch 1 Beleg.',
+      missingReceipts_other: 'Es fehlen noch {{count}} Belege.',
       confirm: 'Deaktivieren',
       done: 'Konto deaktiviert',
       notice: 'Überall abgemeldet. Zahlungen mit diesen Karten werden abgelehnt.',
