@@ -100,9 +100,10 @@ export function CardHistoryScreen({ route }: RootScreenProps<'CardHistory'>) {
         </>
       }
       renderRow={(event) => <HistoryRow event={event} />}
+      skeletonRow={{ hasTrailing: false }}
       empty={<EmptyState illustration="cards" title={t('history.empty')} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, gap: 1 } });
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -12,7 +12,7 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Group } from '../../ui/Group';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonDetailRows, SkeletonRows } from '../../ui/Skeleton';
 import { TabScreen } from '../../ui/TabScreen';
 import { CashbackMonthRow } from './CashbackMonthRow';
 import { CashbackSummary } from './CashbackSummary';
@@ -56,11 +56,13 @@ function CashbackSections({ cashback }: { cashback: Cashback }) {
 }
 
 function CashbackSkeleton() {
+  const { t } = useTranslation('cashback');
   return (
     <Skeleton>
       <SkeletonBlock height={275} borderRadius={RADII.group} />
-      <SkeletonBlock height={53} borderRadius={RADII.group} />
-      <SkeletonRows rowCount={3} />
+      <SkeletonDetailRows rowCount={1} />
+      <SectionHeader title={t('byMonth')} />
+      <SkeletonRows rowCount={3} leading="none" />
     </Skeleton>
   );
 }

@@ -50,6 +50,7 @@ export function EmployeeList({
         </>
       }
       renderRow={(employee) => <EmployeeRow employee={employee} onPress={() => onSelect(employee)} />}
+      skeletonRow={{ leading: 'avatar' }}
       empty={
         <EmptyState illustration="people" title={t('noMatches.title')} message={t('noMatches.message')} />
       }

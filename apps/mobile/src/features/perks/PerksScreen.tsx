@@ -1,3 +1,4 @@
+import { RADII } from '@corporate-card/core/design-tokens';
 import type { Perk } from '@corporate-card/core/schemas/perks';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,10 +13,13 @@ import { Group } from '../../ui/Group';
 import { Icon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonText } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
 import { usePerks } from './use-perks';
+
+const ICON_SIZE = 48;
+const SKELETON_TITLE_WIDTHS = ['75%', '60%', '85%', '55%', '70%', '65%'] as const;
 
 function PerkRow({ perk }: { perk: Perk }) {
   const navigation = useNavigation();
@@ -24,7 +28,7 @@ function PerkRow({ perk }: { perk: Perk }) {
   return (
     <RowFrame
       aria-label={`${perk.partnerName}, ${title}, ${benefit}`}
-      leading={!isLargeText && <CategoryIcon category={perk.category} size={48} />}
+      leading={!isLargeText && <CategoryIcon category={perk.category} size={ICON_SIZE} />}
       onPress={() => navigation.navigate('PerkDetail', { perkId: perk.id })}
     >
       <View style={styles.texts}>
@@ -38,6 +42,28 @@ function PerkRow({ perk }: { perk: Perk }) {
       </View>
       <Icon icon={ChevronRight} size={18} color="secondary" />
     </RowFrame>
+  );
+}
+
+function PerksSkeleton() {
+  const isLargeText = useIsLargeText();
+  const icon = !isLargeText && (
+    <SkeletonBlock width={ICON_SIZE} height={ICON_SIZE} borderRadius={RADII.field} />
+  );
+  return (
+    <Skeleton>
+      <Group>
+        {SKELETON_TITLE_WIDTHS.map((titleWidth) => (
+          <RowFrame key={titleWidth} leading={icon}>
+            <View style={styles.texts}>
+              <SkeletonText variant="label" width="30%" />
+              <SkeletonText width={titleWidth} />
+              <SkeletonText variant="secondary" width="40%" />
+            </View>
+          </RowFrame>
+        ))}
+      </Group>
+    </Skeleton>
   );
 }
 
@@ -58,11 +84,7 @@ export function PerksScreen() {
       );
     }
     if (query.isError) return <ErrorState query={query} />;
-    return (
-      <Skeleton>
-        <SkeletonRows rowCount={5} />
-      </Skeleton>
-    );
+    return <PerksSkeleton />;
   }
 
   return (

@@ -68,6 +68,7 @@ export function CompanyRequestsScreen() {
         </>
       }
       renderRow={(request) => <RequestRow request={request} />}
+      skeletonRow={{ leading: 'avatar' }}
       empty={
         <EmptyState
           illustration="mail"

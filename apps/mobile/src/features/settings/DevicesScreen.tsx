@@ -23,6 +23,12 @@ import { useConfirmation } from '../../ui/use-prompt';
 /** Starts with the live topic that a change of the user's sessions publishes. */
 const DEVICES_QUERY_KEY = ['profile', 'devices'];
 
+function useHasDeviceTile(): boolean {
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  return !isNarrowScreen && !isLargeText;
+}
+
 function DeviceRow({ device }: { device: Device }) {
   const { t } = useTranslation('settings');
   const api = useApi();
@@ -30,8 +36,7 @@ function DeviceRow({ device }: { device: Device }) {
   const confirm = useConfirmation();
   const showErrorToast = useErrorToast();
   const { formatInstant } = useFormatters();
-  const isNarrowScreen = useIsNarrowScreen();
-  const isLargeText = useIsLargeText();
+  const hasTile = useHasDeviceTile();
   const name =
     device.deviceName ?? t(device.platform ? `devices.platforms.${device.platform}` : 'devices.unknown');
 
@@ -52,7 +57,7 @@ function DeviceRow({ device }: { device: Device }) {
     if (isConfirmed) signOut.mutate();
   }
 
-  const tile = !isNarrowScreen && !isLargeText && (
+  const tile = hasTile && (
     <IconTile
       icon={device.platform === 'web' ? Monitor : Smartphone}
       tint={device.isCurrent ? 'green' : 'slate'}
@@ -82,6 +87,7 @@ function DeviceRow({ device }: { device: Device }) {
 export function DevicesScreen() {
   const { t } = useTranslation('settings');
   const api = useApi();
+  const hasTile = useHasDeviceTile();
   const query = useQuery({ queryKey: DEVICES_QUERY_KEY, queryFn: () => listDevices(api), staleTime: 0 });
 
   if (!query.data) {
@@ -91,7 +97,7 @@ export function DevicesScreen() {
           <ErrorState query={query} />
         ) : (
           <Skeleton>
-            <SkeletonRows rowCount={2} />
+            <SkeletonRows rowCount={2} leading={hasTile ? 'icon' : 'none'} />
           </Skeleton>
         )}
       </ScrollContent>
