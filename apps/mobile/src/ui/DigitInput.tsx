@@ -40,8 +40,8 @@ export function DigitInput({
           aria-hidden
           style={[
             styles.box,
-            isInvalid && styles.invalidBox,
             isFocused && index === value.length && styles.activeBox,
+            isInvalid && styles.invalidBox,
           ]}
         >
           <Text variant="subtitle" maxFontSizeMultiplier={1.4}>

@@ -22,8 +22,7 @@ function RemindRow({ employee: { id, nextReminderAt } }: { employee: Employee })
   const api = useApi();
   const { formatInstant } = useFormatters();
   const mutation = useEmployeeAction(() => remindEmployee(api, id), t('reminder.sent'));
-  // No-break spaces keep the date and the time on one line.
-  const time = nextReminderAt && formatInstant(nextReminderAt).replaceAll(' ', '\u00A0');
+  const time = nextReminderAt && formatInstant(nextReminderAt);
   return (
     <Row
       icon={BellRing}
