@@ -2,11 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from './render-app';
 import { server } from './test-server';
 
-export const SHIPPING_ADDRESS = {
-  line1: 'Elbchaussee 12',
-  postalCode: '22765',
-  city: 'Hamburg',
-  country: 'DE',
+export const PHYSICAL_CARD = {
+  type: 'physical',
+  shippingAddress: { line1: 'Elbchaussee 12', postalCode: '22765', city: 'Hamburg', country: 'DE' },
 };
 
 /** Creates a company whose cardholder has one card with `cardFields`. */
@@ -14,6 +12,20 @@ export async function createCompanyWithCard(cardFields = {}) {
   const company = await server.createCompany();
   const card = await server.issueCard(company, cardFields);
   return { company, card };
+}
+
+export async function createCompanyWithActivatedCard() {
+  const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
+  await server.callApi(company.holder, 'POST', `/cards/${card.id}/activate`, { last4: card.last4 });
+  return { company, card };
+}
+
+export function getStoredCard({ admin }, card) {
+  return server.callApi(admin, 'GET', `/cards/${card.id}`);
+}
+
+export async function getLatestCardChange({ admin }, card) {
+  return (await server.callApi(admin, 'GET', `/cards/${card.id}/history`)).items[0];
 }
 
 export async function listHolderCards({ holder }) {

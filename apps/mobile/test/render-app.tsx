@@ -61,13 +61,17 @@ export async function renderApp({ user = undefined, services = createFakeService
   };
 }
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 /** userEvent would hold each press for 130 ms of real time, and a slow render would make it a long press. */
 export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEvent.press(await findButton(name));
 }
 
 export async function chooseOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function setSwitch(name: string, value: boolean) {

@@ -1,5 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createCompanyWithCard, renderCardDetail, SHIPPING_ADDRESS } from '../../../test/card-steps';
+import {
+  createCompanyWithActivatedCard,
+  createCompanyWithCard,
+  renderCardDetail,
+} from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { enterText, openTab, pressBack, pressButton, renderApp } from '../../../test/render-app';
 import { signInUser } from '../../../test/sign-in-user';
@@ -169,11 +173,7 @@ describe('Show details', () => {
   });
 
   test('is not offered for a physical card', async () => {
-    const { company, card } = await createCompanyWithCard({
-      type: 'physical',
-      shippingAddress: SHIPPING_ADDRESS,
-    });
-    await server.callApi(company.holder, 'POST', `/cards/${card.id}/activate`, { last4: card.last4 });
+    const { company } = await createCompanyWithActivatedCard();
 
     await renderCardDetail(company);
 
