@@ -1,6 +1,6 @@
 import { COLORS, RADII } from '@corporate-card/core/design-tokens';
 import type { Locale } from '@corporate-card/core/locales';
-import type { EmailBlock } from './email-content.ts';
+import type { EmailBlock, EmailListItem } from './email-content.ts';
 
 // Mail clients need tables and inline styles. The classes only apply the dark colours where that is supported.
 
@@ -18,6 +18,7 @@ const STYLE_SHEET = `
     .muted { background: ${dark.muted} !important; }
     .text { color: ${dark.text} !important; }
     .secondary { color: ${dark.secondary} !important; }
+    .warning { background: ${dark.warningBackground} !important; color: ${dark.warning} !important; }
     .field { border-color: ${dark.border} !important; }
     .button { background: ${dark.primary} !important; color: ${dark.onPrimary} !important; }
   }`;
@@ -31,13 +32,24 @@ function getWrapStyle(text: string): string {
   return text.length <= MAX_UNWRAPPED_LENGTH ? 'white-space:nowrap' : 'word-break:break-word;hyphens:auto';
 }
 
-/** Each field is a table of its own, so that a long text does not narrow the other rows. */
-function renderField([label, value]: [string, string]): string {
+/** Each row is a table of its own, so that a long text does not narrow the other rows. */
+function renderRow(labelHtml: string, value: string): string {
   const cellStyle = `padding:12px 0;border-top:1px solid ${light.border};vertical-align:top`;
   return `<table ${TABLE_ATTRIBUTES} style="font-size:15px;line-height:22px"><tr>
-    <td class="field secondary" style="${cellStyle};${getWrapStyle(label)};padding-right:10px;color:${light.secondary}">${escapeHtml(label)}</td>
+    <td class="field" style="${cellStyle};padding-right:10px">${labelHtml}</td>
     <td class="field text" align="right" style="${cellStyle};${getWrapStyle(value)};font-weight:600;color:${light.text}">${escapeHtml(value)}</td>
   </tr></table>`;
+}
+
+function renderField([label, value]: [string, string]): string {
+  const labelHtml = `<div class="secondary" style="${getWrapStyle(label)};color:${light.secondary}">${escapeHtml(label)}</div>`;
+  return renderRow(labelHtml, value);
+}
+
+function renderListItem({ title, subtitle, value }: EmailListItem): string {
+  const titleHtml = `<div class="text" style="${getWrapStyle(title)};color:${light.text}">${escapeHtml(title)}</div>`;
+  const subtitleHtml = `<div class="secondary" style="${NOTE_STYLE}">${escapeHtml(subtitle)}</div>`;
+  return renderRow(titleHtml + subtitleHtml, value);
 }
 
 function renderBlock(block: EmailBlock): string {
@@ -50,6 +62,10 @@ function renderBlock(block: EmailBlock): string {
       return `<p class="muted" style="margin:24px 0 0;padding:20px 0 20px 8px;border-radius:${RADII.control}px;background:${light.background};text-align:center;font-size:36px;line-height:44px;font-weight:600;letter-spacing:8px">${escapeHtml(block.text)}</p>`;
     case 'button':
       return `<p style="margin:24px 0 0"><a class="button" href="${escapeHtml(block.url)}" style="display:block;padding:15px 24px;border-radius:${RADII.sheet}px;background:${light.primary};color:${light.onPrimary};text-align:center;font-weight:600;text-decoration:none">${escapeHtml(block.label)}</a></p>`;
+    case 'warning':
+      return `<p class="warning" style="margin:12px 0 0;padding:16px;border-radius:${RADII.control}px;background:${light.warningBackground};color:${light.warning};font-size:15px;line-height:22px"><strong>${escapeHtml(block.title)}</strong><br>${escapeHtml(block.text)}</p>`;
+    case 'list':
+      return `<div style="margin:24px 0 0">${block.items.map(renderListItem).join('')}</div>`;
     case 'fields':
       return `<div style="margin:24px 0 0">${block.fields.map(renderField).join('')}</div>`;
   }
@@ -80,7 +96,7 @@ export function renderEmailHtml({ locale, heading, blocks, footer }: EmailDocume
     <h1 style="margin:0;font-size:24px;line-height:30px;font-weight:700;letter-spacing:-0.5px;text-wrap:balance">${escapeHtml(heading)}</h1>
     ${blocks.map(renderBlock).join('\n')}
   </td></tr>
-  <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;text-wrap:balance;color:${light.secondary}">${escapeHtml(footer)}</td></tr>
+  <tr><td class="secondary" style="padding:20px 24px 0;text-align:center;font-size:13px;line-height:18px;white-space:pre-line;color:${light.secondary}">${escapeHtml(footer)}</td></tr>
 </table>
 </td></tr></table>
 </body>

@@ -9,13 +9,17 @@ export interface EmailRecipient {
 }
 
 const FOOTERS: Record<Locale, string> = {
-  en: 'This is an automatic email. Please don’t reply.',
-  de: 'Diese E-Mail wurde automatisch gesendet. Bitte antworte nicht darauf.',
+  en: 'This is an automatic email.\nPlease don’t reply.',
+  de: 'Diese E-Mail wurde automatisch gesendet.\nBitte antworte nicht darauf.',
 };
 
 function renderBlockText(block: EmailBlock): string {
   if (block.type === 'button') return `${block.label}:\n${block.url}`;
   if (block.type === 'fields') return block.fields.map(([label, value]) => `${label}: ${value}`).join('\n');
+  if (block.type === 'list') {
+    return block.items.map(({ title, subtitle, value }) => `${subtitle} · ${title}: ${value}`).join('\n');
+  }
+  if (block.type === 'warning') return `${block.title}: ${block.text}`;
   return block.text;
 }
 

@@ -5,7 +5,7 @@ import { formatMoney } from '@corporate-card/core/money';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import type { EmailBlock } from '../../emails/email-content.ts';
+import type { EmailBlock, EmailListItem } from '../../emails/email-content.ts';
 import { renderEmail } from '../../emails/render-email.ts';
 import { defineJob, defineTopic } from '../../jobs/definitions.ts';
 import { NOTIFICATION_TEXTS } from '../notifications/notification-texts.ts';
@@ -33,7 +33,7 @@ const reminderSchema = z.object({ userId: z.uuid(), adminId: z.uuid() });
 
 export const reminderRequestedTopic = defineTopic('reminder-requested', reminderSchema);
 
-/** Returns the label and the amount of the newest transactions without a receipt. */
+/** Returns a list item for each of the newest transactions without a receipt. */
 async function describeMissingReceipts(database: Database, userId: string, locale: Locale) {
   const transactions = await database
     .selectFrom('transactions')
@@ -43,10 +43,11 @@ async function describeMissingReceipts(database: Database, userId: string, local
     .orderBy('occurredAt', 'desc')
     .limit(MAX_LISTED_TRANSACTION_COUNT)
     .execute();
-  return transactions.map(({ spendDate, merchantName, amountMinor, currency }): [string, string] => [
-    `${formatDate(spendDate, 'dayMonthShort', locale, 'UTC')} · ${merchantName}`,
-    formatMoney(amountMinor, currency, locale),
-  ]);
+  return transactions.map(({ spendDate, merchantName, amountMinor, currency }): EmailListItem => ({
+    title: merchantName,
+    subtitle: formatDate(spendDate, 'dayMonthShort', locale, 'UTC'),
+    value: formatMoney(amountMinor, currency, locale),
+  }));
 }
 
 /** Sends a push, or an email if no device of the user accepts receipt notifications. */
@@ -76,8 +77,8 @@ async function deliverReminder(
   });
   if (deviceCount > 0) return;
 
-  const fields = await describeMissingReceipts(database, userId, recipient.locale);
-  const unlistedCount = recipient.missingCount - fields.length;
+  const items = await describeMissingReceipts(database, userId, recipient.locale);
+  const unlistedCount = recipient.missingCount - items.length;
   const remainderBlocks: EmailBlock[] =
     unlistedCount > 0 ? [{ type: 'note', text: texts.formatRemainder(unlistedCount) }] : [];
   await mailer.sendEmail(
@@ -85,7 +86,7 @@ async function deliverReminder(
       subject: title,
       blocks: [
         { type: 'paragraph', text: body },
-        { type: 'fields', fields },
+        { type: 'list', items },
         ...remainderBlocks,
         { type: 'button', label: texts.buttonLabel, url: MISSING_RECEIPTS_URL },
         // Some mail clients remove links with a custom scheme.

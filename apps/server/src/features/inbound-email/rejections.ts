@@ -105,8 +105,9 @@ export async function sendRejectionEmail(
   const texts = TEXTS[user.locale];
   const reasonTexts = { ...errorTexts[user.locale], ...texts.reasons };
   const reasons = rejections.map(({ fileName, reason }) => ({
-    type: 'paragraph' as const,
-    text: `${fileName ?? texts.unnamedFile}: ${reasonTexts[reason]}`,
+    type: 'warning' as const,
+    title: fileName ?? texts.unnamedFile,
+    text: reasonTexts[reason],
   }));
 
   await mailer.sendEmail(

@@ -11,7 +11,7 @@ const TEXTS = {
   },
   de: {
     subject: 'Dein Anmeldecode',
-    instruction: `Gib diesen Code ein, um dich anzumelden. Er ist ${CODE_LIFETIME_MINUTES} Minuten gültig.`,
+    instruction: `Gib diesen Code ein, um dich anzumelden. Er ist ${CODE_LIFETIME_MINUTES}\u00a0Minuten gültig.`,
     warning:
       'Gib diesen Code nie weiter. Falls du dich nicht anmelden wolltest, kennt jemand dein Passwort: Bitte ändere es jetzt.',
   },
