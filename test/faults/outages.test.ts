@@ -7,85 +7,95 @@ import {
 } from '../support/accounting/accounting-company.ts';
 import { createXeroCompany } from '../support/accounting/xero-company.ts';
 import { createTestAccount } from '../support/ledger.ts';
+import { createUniqueEmail, receiveEmails } from '../support/onboarding.ts';
+import { createAccountWithPushToken } from '../support/push/push-tokens.ts';
 import { useTestServer } from '../support/server.ts';
 
 const server = useTestServer();
 
-/** Runs the jobs during an outage, and pays meanwhile. Returns whether the payment was approved. */
-async function payDuringJobs(card) {
-  const [decision] = await Promise.all([
-    server.issuer.simulateAuthorization(card, { amountMinor: 5_00 }),
-    server.runJobs(),
-  ]);
-  return decision.approved;
+// Each function starts an outage, queues work that needs the failing service, and returns `endOutage`.
+
+async function startSmtpOutage() {
+  const { admin, card } = await createTestAccount(server);
+  const email = createUniqueEmail();
+  server.smtpSink.setAvailable(false);
+  await admin.post('/invitations', { invitees: [{ email }] });
+  return { card, email, endOutage: () => server.smtpSink.setAvailable(true) };
 }
 
-test('with SMTP down, payments are approved and an invitation is sent later', async () => {
-  const { admin, card } = await createTestAccount(server);
-  server.smtpSink.setAvailable(false);
-  await admin.post('/invitations', { invitees: [{ email: 'tom@company.example' }] });
-
-  const isApproved = await payDuringJobs(card);
-  const countDuringOutage = server.smtpSink.listEmails('tom@company.example').length;
-  server.smtpSink.setAvailable(true);
-  await server.runJobs();
-
-  expect([isApproved, countDuringOutage, server.smtpSink.listEmails('tom@company.example').length]).toEqual([
-    true,
-    0,
-    1,
-  ]);
-});
-
-test('with push down, payments are approved and their notification is sent later', async () => {
-  const { holder, card } = await createTestAccount(server);
-  await server.runJobs();
-  await holder.put('/devices/push-token', { platform: 'ios', token: holder.id });
+async function startPushOutage() {
+  const account = await createAccountWithPushToken(server);
   server.pushSender.isAvailable = false;
+  await account.authorizePayment(5_00);
+  return { ...account, endOutage: () => (server.pushSender.isAvailable = true) };
+}
 
-  const isApproved = await payDuringJobs(card);
-  await server.runJobs();
-  const countDuringOutage = server.pushSender.listPushes(holder.id).length;
-  server.pushSender.isAvailable = true;
-  await server.runJobs();
-
-  expect([isApproved, countDuringOutage, server.pushSender.listPushes(holder.id).length]).toEqual([
-    true,
-    0,
-    1,
-  ]);
-});
-
-test('with storage down, payments are approved and an export completes later', async () => {
+async function startStorageOutage() {
   const company = await createAccountingCompany(server);
   await createCompletePurchase(company);
   const spies = ['readFile', 'openReadStream', 'writeFile'].map((method) =>
     vi.spyOn(server.context.fileStorage, method).mockRejectedValue(new Error('Storage is unavailable')),
   );
-  const restoreStorage = () => spies.forEach((spy) => spy.mockRestore());
-  onTestFinished(restoreStorage);
+  const endOutage = () => spies.forEach((spy) => spy.mockRestore());
+  onTestFinished(endOutage);
+  return { company, card: company.card, startedExport: await runExport(company), endOutage };
+}
 
-  const exportDuringOutage = await runExport(company);
-  const isApproved = await payDuringJobs(company.card);
-  restoreStorage();
-  await server.runJobs();
-
-  expect([isApproved, exportDuringOutage.status]).toEqual([true, 'queued']);
-  expect(await getExport(company, exportDuringOutage)).toMatchObject({ status: 'completed', failedCount: 0 });
-});
-
-test('with Xero down, payments are approved and an export completes later', async () => {
+async function startXeroOutage() {
   const company = await createXeroCompany(server);
   await createCompletePurchase(company);
   server.xero.faults.push(
     ...Array.from({ length: 100 }, () => ({ pattern: /./, type: 'error', status: 503 })),
   );
+  const endOutage = () => void server.xero.faults.splice(0);
+  onTestFinished(endOutage);
+  return { company, card: company.card, startedExport: await runExport(company), endOutage };
+}
 
-  const exportDuringOutage = await runExport(company);
-  const isApproved = await payDuringJobs(company.card);
-  server.xero.faults.length = 0;
+test.each([
+  { service: 'SMTP', startOutage: startSmtpOutage },
+  { service: 'push', startOutage: startPushOutage },
+  { service: 'storage', startOutage: startStorageOutage },
+  { service: 'Xero', startOutage: startXeroOutage },
+])('a payment is approved while jobs fail in an outage of $service', async ({ startOutage }) => {
+  const { card } = await startOutage();
+
+  const [decision] = await Promise.all([
+    server.issuer.simulateAuthorization(card, { amountMinor: 5_00 }),
+    server.runJobs(),
+  ]);
+
+  expect(decision.approved).toBe(true);
+});
+
+test('an invitation is sent after an outage of SMTP', async () => {
+  const { email, endOutage } = await startSmtpOutage();
+  expect(await receiveEmails(server, email)).toEqual([]);
+
+  endOutage();
+
+  expect(await receiveEmails(server, email)).toHaveLength(1);
+});
+
+test("a payment's notification is sent after an outage of push", async () => {
+  const { deliverPushes, endOutage } = await startPushOutage();
+  expect(await deliverPushes()).toEqual([]);
+
+  endOutage();
+
+  expect(await deliverPushes()).toHaveLength(1);
+});
+
+test.each([
+  { service: 'storage', startOutage: startStorageOutage },
+  { service: 'Xero', startOutage: startXeroOutage },
+])('an export completes after an outage of $service', async ({ startOutage }) => {
+  const { company, startedExport, endOutage } = await startOutage();
+  await server.runJobs();
+  expect(startedExport.status).toBe('queued');
+
+  endOutage();
   await server.runJobs();
 
-  expect([isApproved, exportDuringOutage.status]).toEqual([true, 'queued']);
-  expect(await getExport(company, exportDuringOutage)).toMatchObject({ status: 'completed', failedCount: 0 });
+  expect(await getExport(company, startedExport)).toMatchObject({ status: 'completed', failedCount: 0 });
 });

@@ -1,7 +1,7 @@
+import { dumpDatabase } from '@corporate-card/test/support/database-rows';
 import { enrollTestDevice } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 const server = useTestServer();
@@ -10,29 +10,31 @@ async function revealDetails(user, card) {
   return user.post(`/cards/${card.id}/details`, { deviceSecret: await enrollTestDevice(user) });
 }
 
+async function setPin(user, card, pin) {
+  return user.post(`/cards/${card.id}/pin`, { deviceSecret: await enrollTestDevice(user), pin });
+}
+
 async function createActivePhysicalAccount() {
   const account = await createTestAccount(server, { type: 'physical' });
   await account.holder.post(`/cards/${account.card.id}/activate`, { last4: account.card.last4 });
   return account;
 }
 
-async function dumpDatabase() {
-  const { rows } = await sql`
-    select query_to_xml(format('table %I.%I', schemaname, tablename), true, false, '')::text as content
-    from pg_tables where schemaname not in ('pg_catalog', 'information_schema')
-  `.execute(server.context.database);
-  return rows.map((row) => row.content).join();
-}
+test('the holder reveals the number and the CVC', async () => {
+  const { holder, card } = await createTestAccount(server);
 
-test('the holder reveals the details in a response that is not cached', async () => {
+  expect((await revealDetails(holder, card)).body).toMatchObject({
+    number: expect.stringMatching(`^\\d{12}${card.last4}$`),
+    cvc: expect.stringMatching(/^\d{3}$/),
+  });
+});
+
+test('the response with the details forbids caching', async () => {
   const { holder, card } = await createTestAccount(server);
 
   const response = await revealDetails(holder, card);
 
-  expect(response.body).toMatchObject({
-    number: expect.stringMatching(`^\\d{12}${card.last4}$`),
-    cvc: expect.stringMatching(/^\d{3}$/),
-  });
+  expect(response.status).toBe(200);
   expect(response.headers.get('cache-control')).toBe('no-store');
 });
 
@@ -70,21 +72,30 @@ test('the card number does not reach the database', async () => {
 
   const { body } = await revealDetails(holder, card);
 
-  const content = await dumpDatabase();
+  const content = await dumpDatabase(server);
+  expect(body.number).toHaveLength(16);
   expect(content).toContain(card.id);
   expect(content).not.toContain(body.number);
 });
 
-test('the PIN goes to the issuer and is audited without its value', async () => {
+test('the PIN is sent to the issuer', async () => {
   const { holder, card } = await createActivePhysicalAccount();
-  const setPin = vi.spyOn(server.cardIssuer, 'setPin');
-  onTestFinished(() => setPin.mockRestore());
+  const spy = vi.spyOn(server.cardIssuer, 'setPin');
+  onTestFinished(() => spy.mockRestore());
 
-  await holder.post(`/cards/${card.id}/pin`, { deviceSecret: await enrollTestDevice(holder), pin: '4927' });
+  await setPin(holder, card, '4927');
 
-  expect(setPin).toHaveBeenCalledWith(expect.objectContaining({ issuerCardId: card.issuerCardId }), '4927');
+  expect(spy).toHaveBeenCalledWith(expect.objectContaining({ issuerCardId: card.issuerCardId }), '4927');
+});
+
+test('setting the PIN is audited without its value', async () => {
+  const { holder, card } = await createActivePhysicalAccount();
+
+  await setPin(holder, card, '4927');
+
   const [event] = (await holder.get(`/cards/${card.id}/history`)).body.items;
-  expect([event.action, event.newValues]).toEqual(['card.pin_set', {}]);
+  expect(event.action).toBe('card.pin_set');
+  expect(event.newValues).toEqual({});
 });
 
 test('setting the PIN requires the device secret', async () => {
@@ -98,12 +109,7 @@ test('setting the PIN requires the device secret', async () => {
 test("an admin cannot set an employee's PIN", async () => {
   const { admin, card } = await createActivePhysicalAccount();
 
-  const response = await admin.post(`/cards/${card.id}/pin`, {
-    deviceSecret: await enrollTestDevice(admin),
-    pin: '4927',
-  });
-
-  expect(response.status).toBe(403);
+  expect((await setPin(admin, card, '4927')).status).toBe(403);
 });
 
 test('wallet provisioning is unavailable for a locked card', async () => {

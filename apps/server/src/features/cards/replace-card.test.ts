@@ -1,5 +1,6 @@
 import { TEST_ADDRESS } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
+import { registerTestPushToken } from '@corporate-card/test/support/push/push-tokens';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { expect, test } from 'vitest';
 
@@ -87,7 +88,8 @@ test.each(['admin', 'stolen'])(
     const holderResponse = await holder.post(`/cards/${card.id}/replacement`);
     const adminResponse = await admin.post(`/cards/${card.id}/replacement`);
 
-    expect([holderResponse.status, adminResponse.status]).toEqual([403, 200]);
+    expect(holderResponse.status).toBe(403);
+    expect(adminResponse.status).toBe(200);
   },
 );
 
@@ -108,7 +110,7 @@ test.each([
 
 test('the holder is notified of a replacement that an admin orders', async () => {
   const { admin, holder, card } = await createTestAccount(server);
-  await holder.put('/devices/push-token', { platform: 'ios', token: holder.id });
+  await registerTestPushToken(holder);
   await holder.post(`/cards/${card.id}/terminate`, { reason: 'lost' });
 
   await admin.post(`/cards/${card.id}/replacement`);

@@ -1,5 +1,6 @@
 import { openEventStream } from '@corporate-card/test/support/event-stream';
-import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
+import { createTestCard, createTestPurchase } from '@corporate-card/test/support/fixtures';
+import { createAccountWithPurchase } from '@corporate-card/test/support/purchases';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getCompanyCredit } from '../ledger/company-balance.ts';
@@ -7,31 +8,19 @@ import { setCashbackRate } from '../operator/company-terms.ts';
 import { creditDueCashback } from './credit-cashback.ts';
 
 const server = useTestServer();
-let company;
-let card;
-let purchase;
+let account;
 
-/** A purchase of 200.00 at 1% in January. */
-async function setUpCompany(options = {}) {
+beforeEach(async () => {
   server.clock.set('2027-01-20T12:00:00Z');
-  company = await createTestCompany(server, { cardholderCount: 2, ...options });
-  card = await createTestCard(company);
-  purchase = await createTestPurchase(company, card, { amountMinor: 200_00, merchantName: 'Büro Meister' });
-}
+  account = await createAccountWithPurchase(server, 200_00, { companyOptions: { cardholderCount: 2 } });
+});
 
-beforeEach(() => setUpCompany());
-
-function refundPurchase() {
-  const refund = { amountMinor: 200_00, merchantName: 'Büro Meister', authorizationRef: purchase.issuerRef };
-  return server.issuer.simulateRefund(card, refund);
-}
-
-async function getCashback(user = company.admin) {
+async function getCashback(user = account.admin) {
   return (await user.get('/cashback')).body;
 }
 
 async function getOwedMinor() {
-  return (await getCompanyCredit(server.context.database, company.companyId)).owedMinor;
+  return (await getCompanyCredit(server.context.database, account.companyId)).owedMinor;
 }
 
 async function runJobsAt(time) {
@@ -39,7 +28,7 @@ async function runJobsAt(time) {
   await server.runJobs();
 }
 
-describe('GET /cashback', () => {
+describe('GET /cashback, after a purchase of 200.00 at 1% in January', () => {
   test('returns the accruing month with its credit date', async () => {
     expect(await getCashback()).toEqual({
       scope: 'company',
@@ -52,12 +41,14 @@ describe('GET /cashback', () => {
     });
   });
 
-  test("shows an admin the company's total and a cardholder their own", async () => {
-    const colleagueCard = await createTestCard(company, { holderId: company.cardholders[1].id });
-    await createTestPurchase(company, colleagueCard, { amountMinor: 500_00 });
+  test.each([
+    { role: 'admin', scope: 'company', monthTotalMinor: 7_00 },
+    { role: 'holder', scope: 'own', monthTotalMinor: 2_00 },
+  ])('returns the $scope total to the $role', async ({ role, scope, monthTotalMinor }) => {
+    const colleagueCard = await createTestCard(account, { holderId: account.cardholders[1].id });
+    await createTestPurchase(account, colleagueCard, { amountMinor: 500_00 });
 
-    expect(await getCashback(company.admin)).toMatchObject({ scope: 'company', monthTotalMinor: 7_00 });
-    expect(await getCashback(company.holder)).toMatchObject({ scope: 'own', monthTotalMinor: 2_00 });
+    expect(await getCashback(account[role])).toMatchObject({ scope, monthTotalMinor });
   });
 
   test("starts a month at zero, at midnight in the company's time zone", async () => {
@@ -71,26 +62,26 @@ describe('GET /cashback', () => {
   });
 
   test('removes the cashback of a fully refunded purchase', async () => {
-    await refundPurchase();
+    await account.refundPurchase(200_00);
 
     expect(await getCashback()).toMatchObject({ monthTotalMinor: 0, lifetimeTotalMinor: 0 });
   });
 
   test('applies a new rate only to later purchases', async () => {
-    await setCashbackRate(server.context, company.companyId, 200);
+    await setCashbackRate(server.context, account.companyId, 200);
 
-    await createTestPurchase(company, card, { amountMinor: 200_00 });
+    await createTestPurchase(account, account.card, { amountMinor: 200_00 });
 
     expect((await getCashback()).monthTotalMinor).toBe(6_00);
   });
 });
 
-describe('crediting', () => {
+describe('crediting, after a purchase of 200.00 at 1% in January', () => {
   test.each([
     { timeZone: 'Europe/Berlin', offset: '+01:00' },
     { timeZone: 'America/Los_Angeles', offset: '-08:00' },
   ])('credits a month at the start of the 5th in $timeZone', async ({ timeZone, offset }) => {
-    await setUpCompany({ timeZone });
+    account = await createAccountWithPurchase(server, 200_00, { companyOptions: { timeZone } });
 
     await runJobsAt(`2027-02-04T23:58:00${offset}`);
     expect(await getOwedMinor()).toBe(200_00);
@@ -102,7 +93,7 @@ describe('crediting', () => {
   test('shows the cardholder the credited month', async () => {
     await runJobsAt('2027-02-05T12:00:00Z');
 
-    expect((await getCashback(company.holder)).months[1]).toEqual({
+    expect((await getCashback(account.holder)).months[1]).toEqual({
       month: '2027-01',
       amountMinor: 2_00,
       status: 'credited',
@@ -121,20 +112,28 @@ describe('crediting', () => {
 
   test('catches up on every due month after downtime', async () => {
     server.clock.set('2027-02-20T12:00:00Z');
-    await createTestPurchase(company, card, { amountMinor: 100_00 });
+    await createTestPurchase(account, account.card, { amountMinor: 100_00 });
 
     await runJobsAt('2027-05-01T12:00:00Z');
 
     expect(await getOwedMinor()).toBe(297_00);
   });
 
-  test('debits a negative month and leaves the credited month unchanged', async () => {
+  test('debits a negative month', async () => {
     await runJobsAt('2027-02-05T12:00:00Z');
-    await refundPurchase();
+    await account.refundPurchase(200_00);
 
     await runJobsAt('2027-03-05T12:00:00Z');
 
     expect(await getOwedMinor()).toBe(0);
+  });
+
+  test('leaves a credited month unchanged after a later refund', async () => {
+    await runJobsAt('2027-02-05T12:00:00Z');
+    await account.refundPurchase(200_00);
+
+    await runJobsAt('2027-03-05T12:00:00Z');
+
     expect((await getCashback()).months.slice(1)).toMatchObject([
       { month: '2027-02', amountMinor: -2_00, status: 'credited' },
       { month: '2027-01', amountMinor: 2_00, status: 'credited' },
@@ -142,7 +141,7 @@ describe('crediting', () => {
   });
 
   test('closes a month whose total is zero', async () => {
-    await refundPurchase();
+    await account.refundPurchase(200_00);
 
     await runJobsAt('2027-02-05T12:00:00Z');
 
@@ -150,7 +149,7 @@ describe('crediting', () => {
   });
 
   test('makes open apps refetch the cashback', async () => {
-    const stream = await openEventStream(server, company.holder);
+    const stream = await openEventStream(server, account.holder);
 
     await runJobsAt('2027-02-05T12:00:00Z');
 

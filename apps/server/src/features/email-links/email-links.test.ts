@@ -1,3 +1,4 @@
+import { dumpDatabase } from '@corporate-card/test/support/database-rows';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import {
   createUniqueEmail,
@@ -8,7 +9,6 @@ import {
   submitTestRegistration,
 } from '@corporate-card/test/support/onboarding';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../../durations.ts';
 
@@ -66,11 +66,9 @@ describe.each([
   test('leaves its token in no table, job queues included', async () => {
     const token = await receiveLinkToken(server, await sendLink());
 
-    const { rows } = await sql`select database_to_xml(true, false, '')::text as content`.execute(
-      server.context.database,
-    );
+    const content = await dumpDatabase(server);
 
-    expect(rows[0].content).toContain('<pgboss>');
-    expect(rows[0].content).not.toContain(token);
+    expect(content).toContain('<pgboss>');
+    expect(content).not.toContain(token);
   });
 });

@@ -7,17 +7,21 @@ const server = useTestServer();
 const RESTAURANT = { mcc: '5812' };
 
 describe('authorization', () => {
-  test('creates a pending transaction and holds its amount', async () => {
+  test('creates a pending transaction', async () => {
     const account = await createTestAccount(server);
 
-    const { issuerRef } = await account.authorizePayment(42_00, {
-      merchantName: 'Trattoria Sole',
-      ...RESTAURANT,
-    });
+    const { issuerRef } = await account.authorizePayment(42_00, RESTAURANT);
 
     expect(await account.listTransactions()).toMatchObject([
       { issuerRef, kind: 'purchase', status: 'pending', amountMinor: 42_00, merchantCategory: 'restaurants' },
     ]);
+  });
+
+  test('counts its hold as spend', async () => {
+    const account = await createTestAccount(server);
+
+    await account.authorizePayment(42_00);
+
     expect(await account.getSpentMinor()).toBe(42_00);
   });
 
@@ -28,7 +32,7 @@ describe('authorization', () => {
     expect(await account.authorizePayment(10_00)).toMatchObject({ approved: true, declineReason: null });
   });
 
-  test('lists a declined authorization with its shortfall and holds nothing', async () => {
+  test('is listed with its shortfall when it exceeds the limit', async () => {
     const account = await createTestAccount(server, { monthlyLimitMinor: 100_00 });
     await account.authorizePayment(90_00);
 
@@ -36,6 +40,14 @@ describe('authorization', () => {
 
     const [declined] = await account.listTransactions();
     expect(declined).toMatchObject({ status: 'declined', declineReason: 'limit', shortfallMinor: 10_00 });
+  });
+
+  test('holds nothing when it is declined', async () => {
+    const account = await createTestAccount(server, { monthlyLimitMinor: 100_00 });
+    await account.authorizePayment(90_00);
+
+    await account.authorizePayment(20_00);
+
     expect(await account.getSpentMinor()).toBe(90_00);
   });
 

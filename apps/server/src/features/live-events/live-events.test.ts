@@ -1,3 +1,4 @@
+import { updateUserRow } from '@corporate-card/test/support/database-rows';
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCard } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
@@ -39,11 +40,7 @@ test('the holder receives a newly issued card', async () => {
 test('the stream of a disabled user closes without delivering the next event', async () => {
   const account = await createTestAccount(server);
   const stream = await openEventStream(server, account.holder);
-  await server.context.database
-    .updateTable('users')
-    .set({ status: 'disabled' })
-    .where('id', '=', account.holder.id)
-    .execute();
+  await updateUserRow(server, account.holder.id, { status: 'disabled' });
 
   await account.authorizePayment(12_50);
 
@@ -55,11 +52,7 @@ test("a demoted admin stops receiving other employees' transactions", async () =
   const account = await createTestAccount(server);
   const ownCard = await createTestCard(account, { holderId: account.admin.id });
   const stream = await openEventStream(server, account.admin);
-  await server.context.database
-    .updateTable('users')
-    .set({ role: 'cardholder' })
-    .where('id', '=', account.admin.id)
-    .execute();
+  await updateUserRow(server, account.admin.id, { role: 'cardholder' });
 
   await account.authorizePayment(12_50);
   await server.issuer.simulateAuthorization(ownCard, { amountMinor: 3_00 });
@@ -82,4 +75,18 @@ test('a client reconnects and receives events after the listener lost its connec
 
   const event = await secondStream.waitForEvent(({ type }) => type === 'transaction');
   expect(event.transaction.amountMinor).toBe(12_50);
+});
+
+test("a user's 21st stream closes only their oldest one", async () => {
+  const account = await createTestAccount(server);
+  const streams = [];
+  for (let index = 0; index < 21; index++) streams.push(await openEventStream(server, account.holder));
+  const [oldestStream, secondStream] = streams;
+
+  await account.authorizePayment(12_50);
+
+  await expect(oldestStream.closed).resolves.toBeUndefined();
+  expect(await secondStream.waitForEvent(({ type }) => type === 'transaction')).toMatchObject({
+    transaction: { amountMinor: 12_50 },
+  });
 });

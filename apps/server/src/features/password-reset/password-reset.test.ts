@@ -16,25 +16,33 @@ async function requestResetToken(email) {
   return receiveLinkToken(server, email);
 }
 
-test('replaces the password', async () => {
-  const { holder } = await createTestCompany(server);
-  const token = await requestResetToken(holder.email);
-
+async function resetPassword(email) {
+  const token = await requestResetToken(email);
   await server.anonymous.post('/password-resets/confirm', { token, password: NEW_PASSWORD });
+}
 
-  const oldLogin = await server.anonymous.post('/auth/login', {
-    email: holder.email,
-    password: holder.password,
-  });
-  expect(oldLogin.body.code).toBe('invalid_credentials');
+test('sets the new password', async () => {
+  const { holder } = await createTestCompany(server);
+
+  await resetPassword(holder.email);
+
   expect((await readProfile(server, holder.email)).user.id).toBe(holder.id);
+});
+
+test('invalidates the old password', async () => {
+  const { email, password } = (await createTestCompany(server)).holder;
+
+  await resetPassword(email);
+
+  expect((await server.anonymous.post('/auth/login', { email, password })).body.code).toBe(
+    'invalid_credentials',
+  );
 });
 
 test("ends the user's sessions", async () => {
   const { holder } = await createTestCompany(server);
-  const token = await requestResetToken(holder.email);
 
-  await server.anonymous.post('/password-resets/confirm', { token, password: NEW_PASSWORD });
+  await resetPassword(holder.email);
 
   expect((await holder.get('/me')).status).toBe(401);
 });

@@ -1,3 +1,4 @@
+import { updateUserRow } from '@corporate-card/test/support/database-rows';
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
@@ -19,16 +20,25 @@ function postRefresh({ refreshToken }, requestId) {
   return server.anonymous.post('/auth/refresh', { refreshToken, requestId });
 }
 
+function postLogout({ refreshToken }) {
+  return server.anonymous.post('/auth/logout', { refreshToken });
+}
+
 async function getProfileStatus({ accessToken }) {
   return (await createHttpClient(server.apiUrl, accessToken).get('/me')).status;
 }
 
-test('replaces an access token that expired after 15 minutes', async () => {
+test('an access token expires after 15 minutes', async () => {
+  advanceClock(server, 15 * MINUTE_MS);
+
+  expect(await getProfileStatus(session)).toBe(401);
+});
+
+test('replaces an expired access token', async () => {
   advanceClock(server, 15 * MINUTE_MS);
 
   const { body: tokens } = await postRefresh(session, 'first');
 
-  expect(await getProfileStatus(session)).toBe(401);
   expect(await getProfileStatus(tokens)).toBe(200);
 });
 
@@ -87,30 +97,34 @@ test('ends 30 days after sign-in, however often it is refreshed', async () => {
 });
 
 test('rejects the refresh of a disabled user', async () => {
-  const { database } = server.context;
-  await database.updateTable('users').set({ status: 'disabled' }).where('id', '=', holder.id).execute();
+  await updateUserRow(server, holder.id, { status: 'disabled' });
 
   expect((await postRefresh(session, 'first')).body.code).toBe('invalid_refresh_token');
 });
 
-test('logout invalidates both tokens of that session only', async () => {
-  await server.anonymous.post('/auth/logout', { refreshToken: session.refreshToken });
+test('logout invalidates both tokens of the session', async () => {
+  await postLogout(session);
 
   expect(await getProfileStatus(session)).toBe(401);
   expect((await postRefresh(session, 'first')).status).toBe(401);
+});
+
+test("logout keeps the user's other sessions", async () => {
+  await postLogout(session);
+
   expect(await getProfileStatus(holder)).toBe(200);
 });
 
 test('logout closes the event stream of the session', async () => {
   const stream = await openEventStream(server, session);
 
-  await server.anonymous.post('/auth/logout', { refreshToken: session.refreshToken });
+  await postLogout(session);
 
   await expect(stream.closed).resolves.toBeUndefined();
 });
 
 test('logout succeeds for an unknown token', async () => {
-  expect((await server.anonymous.post('/auth/logout', { refreshToken: 'unknown' })).status).toBe(204);
+  expect((await postLogout({ refreshToken: 'unknown' })).status).toBe(204);
 });
 
 test('deletes expired sessions and keeps active ones', async () => {

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { updateUserRow } from '@corporate-card/test/support/database-rows';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { advanceClock, countOutcomes, requestCode, signInUser } from '@corporate-card/test/support/sign-in';
@@ -23,10 +24,6 @@ function postCode(challenge) {
 
 function postWrongCode({ challengeId, code }) {
   return postCode({ challengeId, code: code === '000000' ? '000001' : '000000' });
-}
-
-function updateHolder(fields) {
-  return server.context.database.updateTable('users').set(fields).where('id', '=', holder.id).execute();
 }
 
 describe('password', () => {
@@ -59,15 +56,20 @@ describe('password', () => {
     expect(server.smtpSink.listEmails(holder.email)).toEqual([]);
   });
 
-  test('discloses a disabled account only with the right password', async () => {
-    await updateHolder({ status: 'disabled' });
+  test('does not disclose a disabled account to a wrong password', async () => {
+    await updateUserRow(server, holder.id, { status: 'disabled' });
 
     expect((await postLogin({ password: 'wrong password' })).body.code).toBe('invalid_credentials');
+  });
+
+  test('reports a disabled account for the correct password', async () => {
+    await updateUserRow(server, holder.id, { status: 'disabled' });
+
     expect((await postLogin()).body.code).toBe('account_disabled');
   });
 
   test('rejects an invited user who has no password yet', async () => {
-    await updateHolder({ status: 'invited', passwordHash: null });
+    await updateUserRow(server, holder.id, { status: 'invited', passwordHash: null });
 
     expect((await postLogin()).body.code).toBe('account_not_activated');
   });
@@ -79,7 +81,7 @@ describe('password', () => {
   });
 
   test("writes the email in the user's language", async () => {
-    await updateHolder({ locale: 'de' });
+    await updateUserRow(server, holder.id, { locale: 'de' });
 
     await postLogin();
 
@@ -115,7 +117,7 @@ describe('code', () => {
   test.each([
     { minutes: 9, status: 200 },
     { minutes: 10, status: 401 },
-  ])('answers $status after $minutes minutes', async ({ minutes, status }) => {
+  ])('returns $status after $minutes minutes', async ({ minutes, status }) => {
     const challenge = await requestCode(server, holder);
 
     advanceClock(server, minutes * MINUTE_MS);
@@ -126,7 +128,7 @@ describe('code', () => {
   test.each([
     { wrongCount: 4, status: 200 },
     { wrongCount: 5, status: 401 },
-  ])('answers $status to the right code after $wrongCount wrong ones', async ({ wrongCount, status }) => {
+  ])('returns $status for the correct code after $wrongCount wrong ones', async ({ wrongCount, status }) => {
     const challenge = await requestCode(server, holder);
 
     await countOutcomes(wrongCount, () => postWrongCode(challenge));
@@ -142,7 +144,7 @@ describe('code', () => {
     expect(outcomes).toEqual({ invalid_code: 5, code_expired: 25 });
   });
 
-  test('opens one session for concurrent uses of the right code', async () => {
+  test('opens one session for concurrent uses of the correct code', async () => {
     const challenge = await requestCode(server, holder);
 
     expect(await countOutcomes(5, () => postCode(challenge))).toEqual({ ok: 1, code_expired: 4 });
@@ -151,7 +153,7 @@ describe('code', () => {
   test('rejects the code of a user who was disabled after it was sent', async () => {
     const challenge = await requestCode(server, holder);
 
-    await updateHolder({ status: 'disabled' });
+    await updateUserRow(server, holder.id, { status: 'disabled' });
 
     expect((await postCode(challenge)).body.code).toBe('account_disabled');
   });
@@ -196,11 +198,17 @@ describe('rate limits', () => {
     expect(outcomes).toEqual({ invalid_credentials: 10, rate_limited: 15 });
   });
 
-  test('blocks the right password for 15 minutes after 10 wrong ones', async () => {
+  test('blocks the correct password after 10 wrong ones', async () => {
     await countOutcomes(10, () => postLogin({ password: 'wrong password' }));
 
     expect((await postLogin()).status).toBe(429);
+  });
+
+  test('accepts the correct password again 15 minutes after 10 wrong ones', async () => {
+    await countOutcomes(10, () => postLogin({ password: 'wrong password' }));
+
     advanceClock(server, 15 * MINUTE_MS);
+
     expect((await postLogin()).status).toBe(200);
   });
 

@@ -1,7 +1,7 @@
 import { createTestCard, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = useTestServer();
 
@@ -18,11 +18,17 @@ test('lists the newest transaction first', async () => {
   expect(await listAmounts(account.holder, {})).toEqual([2_00, 1_00]);
 });
 
-test("lists an admin's own transactions unless the scope is company", async () => {
+test("omits the employees' transactions for an admin by default", async () => {
   const account = await createTestAccount(server);
   await account.authorizePayment(1_00);
 
   expect(await listAmounts(account.admin, {})).toEqual([]);
+});
+
+test("lists the employees' transactions for an admin with scope=company", async () => {
+  const account = await createTestAccount(server);
+  await account.authorizePayment(1_00);
+
   expect(await listAmounts(account.admin, { scope: 'company' })).toEqual([1_00]);
 });
 
@@ -57,16 +63,25 @@ test('filters by status', async () => {
   expect(await listAmounts(account.holder, { status: 'declined' })).toEqual([20_00]);
 });
 
-test('counts only a settled purchase as missing its receipt', async () => {
-  const account = await createTestAccount(server);
-  await account.authorizePayment(1_00);
-  await createTestPurchase(account, account.card, { amountMinor: 2_00 });
-  await server.issuer.simulateRefund(account.card, { amountMinor: 3_00 });
+describe('of a hold, a purchase and a refund', () => {
+  let account;
 
-  expect(await listAmounts(account.holder, { missingReceipt: 'true' })).toEqual([2_00]);
-  expect((await account.holder.get('/transactions/summary')).body).toEqual({
-    missingReceiptCount: 1,
-    inboxItemCount: 0,
+  beforeEach(async () => {
+    account = await createTestAccount(server);
+    await account.authorizePayment(1_00);
+    await createTestPurchase(account, account.card, { amountMinor: 2_00 });
+    await server.issuer.simulateRefund(account.card, { amountMinor: 3_00 });
+  });
+
+  test('missingReceipt=true lists only the purchase', async () => {
+    expect(await listAmounts(account.holder, { missingReceipt: 'true' })).toEqual([2_00]);
+  });
+
+  test('the summary counts one missing receipt', async () => {
+    expect((await account.holder.get('/transactions/summary')).body).toEqual({
+      missingReceiptCount: 1,
+      inboxItemCount: 0,
+    });
   });
 });
 
@@ -105,7 +120,7 @@ test.each([
 });
 
 test.each(['/transactions?cardId=CARD', '/transactions?holderId=HOLDER', '/cards?holderId=HOLDER'])(
-  '%s answers 404 to another employee',
+  '%s returns 404 to another employee',
   async (pattern) => {
     const { card, holder, cardholders } = await createTestAccount(server, {
       companyOptions: { cardholderCount: 2 },

@@ -48,14 +48,14 @@ test('signing out ends the session', async () => {
 });
 
 test.each(['verify', 'refresh', 'logout'])(
-  '/auth/web/%s rejects a body that a form could send',
+  '/auth/web/%s rejects a valid body sent as text/plain, as a form would',
   async (name) => {
-    const response = await server.anonymous.sendRequest(
-      'POST',
-      `/auth/web/${name}`,
-      { requestId: 'first' },
-      { 'content-type': 'text/plain' },
-    );
+    const { admin } = await createTestCompany(server);
+    const body = name === 'verify' ? await requestCode(server, admin) : { requestId: 'first' };
+
+    const response = await server.anonymous.sendRequest('POST', `/auth/web/${name}`, body, {
+      'content-type': 'text/plain',
+    });
 
     expect(response.status).toBe(400);
   },

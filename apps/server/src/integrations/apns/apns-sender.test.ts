@@ -24,9 +24,8 @@ async function sendToMock(response?) {
 }
 
 test('posts an alert for the bundle id to the device token', async () => {
-  const { result, request } = await sendToMock();
+  const { request } = await sendToMock();
 
-  expect(result).toEqual({ status: 'sent' });
   expect(request.path).toBe('/3/device/a1b2');
   expect(request.headers).toMatchObject({
     'apns-topic': 'com.example.card',
@@ -59,6 +58,12 @@ test('authenticates with an ES256 provider token', async () => {
   expect(verify('sha256', Buffer.from(`${header}.${claims}`), key, Buffer.from(signature, 'base64url'))).toBe(
     true,
   );
+});
+
+test('reports status 200 as sent', async () => {
+  const { result } = await sendToMock();
+
+  expect(result).toEqual({ status: 'sent' });
 });
 
 test('reports status 410 as an unregistered token', async () => {

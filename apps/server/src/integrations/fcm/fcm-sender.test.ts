@@ -16,9 +16,8 @@ function createErrorResponse(status, errorCode) {
 }
 
 test('posts to the project with the access token', async () => {
-  const { result, request } = await sendToMock();
+  const { request } = await sendToMock();
 
-  expect(result).toEqual({ status: 'sent' });
   expect(request.path).toBe('/v1/projects/card/messages:send');
   expect(request.headers.authorization).toBe('Bearer oauth-token');
 });
@@ -38,6 +37,12 @@ test('sends a data message with the keys that expo-notifications reads', async (
       body: JSON.stringify(PUSH_MESSAGE.data),
     },
   });
+});
+
+test('reports status 200 as sent', async () => {
+  const { result } = await sendToMock();
+
+  expect(result).toEqual({ status: 'sent' });
 });
 
 test('reports UNREGISTERED as an unregistered token', async () => {

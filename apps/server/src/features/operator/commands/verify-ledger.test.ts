@@ -1,10 +1,18 @@
 import { createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { verifyLedgerCommand } from './verify-ledger.ts';
 
 const server = useTestServer();
+
+async function setOwedTotal(companyId, owedMinor) {
+  await server.context.database
+    .updateTable('companyBalances')
+    .set({ owedMinor })
+    .where('companyId', '=', companyId)
+    .execute();
+}
 
 test('passes after holds, captures and refunds', async () => {
   const account = await createTestAccount(server);
@@ -19,11 +27,8 @@ test('passes after holds, captures and refunds', async () => {
 
 test('names a total that differs by one cent', async () => {
   const { companyId } = await createTestAccount(server);
-  await server.context.database
-    .updateTable('companyBalances')
-    .set({ owedMinor: 1 })
-    .where('companyId', '=', companyId)
-    .execute();
+  await setOwedTotal(companyId, 1);
+  onTestFinished(() => setOwedTotal(companyId, 0));
 
   await expect(verifyLedgerCommand.run(server.context, {})).rejects.toThrow(
     `company_balances.owed_minor of ${companyId} is 1, expected 0`,

@@ -1,8 +1,8 @@
 import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { setCreditLimit } from './company-terms.ts';
-import { recordRepayment } from './repayments.ts';
+import { setCreditLimit } from '../operator/company-terms.ts';
+import { recordRepayment } from '../operator/repayments.ts';
 
 const server = useTestServer();
 let company;
@@ -26,7 +26,7 @@ function repayAmount(amountMinor) {
   return recordRepayment(server.context, company.companyId, { amountMinor, reference: 'TRANSFER-1' });
 }
 
-describe('available credit', () => {
+describe('available credit, from a limit of 1,000.00', () => {
   test('subtracts a hold', async () => {
     await authorizePayment(300_00);
 
@@ -65,9 +65,14 @@ describe('available credit', () => {
     expect(await getAvailableCreditMinor()).toBe(800_00);
   });
 
-  test('adds cashback only when it is credited', async () => {
+  test('does not add accruing cashback', async () => {
     await createTestPurchase(company, card, { amountMinor: 300_00 });
+
     expect(await getAvailableCreditMinor()).toBe(700_00);
+  });
+
+  test('adds credited cashback', async () => {
+    await createTestPurchase(company, card, { amountMinor: 300_00 });
 
     server.clock.set('2027-02-05T12:00:00Z');
     await server.runJobs();
@@ -76,10 +81,13 @@ describe('available credit', () => {
   });
 });
 
-describe('authorization', () => {
-  test('approves the available credit exactly, and declines one cent more', async () => {
-    expect(await authorizePayment(1_000_01)).toMatchObject({ approved: false, declineReason: 'credit' });
+describe('authorization, with a credit limit of 1,000.00', () => {
+  test('approves the whole available credit', async () => {
     expect(await authorizePayment(1_000_00)).toMatchObject({ approved: true });
+  });
+
+  test('declines one cent more than the available credit', async () => {
+    expect(await authorizePayment(1_000_01)).toMatchObject({ approved: false, declineReason: 'credit' });
   });
 
   test('approves again after a repayment', async () => {
