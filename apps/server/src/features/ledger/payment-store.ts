@@ -17,7 +17,7 @@ import {
   SAVE_PAYMENT,
   SELECT_PAYMENT,
   SELECT_SPEND,
-} from './statements.ts';
+} from './prepared-statements.ts';
 import { transactionChangedTopic, type TransactionChange } from './topics.ts';
 
 // Normalization can lengthen a name beyond the size of an index entry.
