@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FittedText } from './FittedText';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ interface SheetContentProps {
 export function SheetContent({ title, message, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const { height } = useWindowDimensions();
   // iOS adds the home indicator's height to the sheet, and insets the content by it.
   const bottomInset = Platform.OS === 'ios' ? 0 : insets.bottom;
