@@ -25,6 +25,10 @@ test.each([
 test.each([
   'Tom Neumann <tom@a.example>',
   '"Neumann, Tom" <tom@a.example>',
+  "'Tom Neumann' <tom@a.example>",
+  '„Tom Neumann“ <tom@a.example>',
+  'To: Tom Neumann <tom@a.example>',
+  'An: Neumann, Tom <tom@a.example>',
   'lena@a.example; Neumann, Tom (Sales) <tom@a.example>',
   'Lena Brandt <lena@a.example>, Tom Neumann <tom@a.example>',
 ])('reads the name from %s', (text) => {
@@ -33,6 +37,10 @@ test.each([
     firstName: 'Tom',
     lastName: 'Neumann',
   });
+});
+
+test('ignores an address that is the display name of another', () => {
+  expect(getEmails('"tom@private.example" <tom@a.example>')).toEqual(['tom@a.example']);
 });
 
 test('keeps an apostrophe and a plus sign in an address', () => {

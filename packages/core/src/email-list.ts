@@ -1,6 +1,7 @@
+import { MAX_EMAIL_LENGTH } from './limits.ts';
+
 export const MAX_INVITEE_COUNT = 100;
 export const MAX_PERSON_NAME_LENGTH = 60;
-const MAX_EMAIL_LENGTH = 254;
 
 const EMAIL_PATTERN = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/i;
 
@@ -8,6 +9,8 @@ const WORD_PATTERN = /[^\s,;<>()[\]"]+/g;
 // Zero-width and direction marks, which mail programs and web pages put around copied addresses.
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 const MISSING_AT_SIGN_PATTERN = /\S\.[a-z]{2,}$/i;
+const HEADER_LABEL_PATTERN = /^\w+:/;
+const QUOTED_TEXT_PATTERN = /^['‘“„](.*)['’”“]$/;
 const HEADER_ROW_PATTERN = /(^|[\t,;])\s*e-?mail\b[^.@]*$/i;
 
 export interface EmailListEntry {
@@ -23,13 +26,15 @@ export interface EmailList {
   invalidEntries: string[];
 }
 
-/** Parses `Tom Neumann` and `Neumann, Tom`, with or without quotes. */
+/** Parses `Tom Neumann` and `Neumann, Tom`, with or without quotes and a header label such as `To:`. */
 function parseDisplayName(text: string): Omit<EmailListEntry, 'email'> {
   const name = text
     .replace(/"|\(.*\)/g, '')
     .replace(/^[\s,;>]+/, '')
+    .replace(HEADER_LABEL_PATTERN, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(QUOTED_TEXT_PATTERN, '$1');
   const commaIndex = name.indexOf(',');
   const spaceIndex = name.lastIndexOf(' ');
   if (name.includes('@') || name.length > MAX_PERSON_NAME_LENGTH) return { firstName: '', lastName: '' };
@@ -50,11 +55,12 @@ function parseLine(line: string): EmailList {
   const list: EmailList = { entries: [], invalidEntries: [] };
   let nameStartIndex = 0;
   for (const { 0: word, index } of line.matchAll(WORD_PATTERN)) {
+    if (isInQuotedName(line, index)) continue;
     const email = word.replace(/^(mailto:|['‘“„])|['’”“.:]$/gi, '').toLowerCase();
     if (email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email)) {
       const displayName = line[index - 1] === '<' ? line.slice(nameStartIndex, index - 1) : '';
       list.entries.push({ email, ...parseDisplayName(displayName) });
-    } else if (word.includes('@') || (MISSING_AT_SIGN_PATTERN.test(word) && !isInQuotedName(line, index))) {
+    } else if (word.includes('@') || MISSING_AT_SIGN_PATTERN.test(word)) {
       list.invalidEntries.push(word);
     } else {
       continue;

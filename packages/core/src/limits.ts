@@ -7,6 +7,7 @@ export const MAX_NAME_ON_CARD_LENGTH = 24;
 export const MAX_CARD_LABEL_LENGTH = 40;
 export const MAX_ADDRESS_LINE_LENGTH = 100;
 export const MAX_POSTAL_CODE_LENGTH = 20;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PHONE_NUMBER_LENGTH = 40;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_COMMENT_LENGTH = 500;
