@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatLimitInput, parseLimitInput } from './amount-input.ts';
+import { formatAmountInput, formatLimitInput, parseAmountInput, parseLimitInput } from './amount-input.ts';
 
 test.each([
   { text: '1.500', locale: 'de' },
@@ -56,4 +56,17 @@ test('parses every formatted limit back to the same amount', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  { text: '23,8', locale: 'de', amountMinor: 23_80 },
+  { text: '23.80', locale: 'de', amountMinor: 23_80 },
+  { text: '€1,023.05', locale: 'en', amountMinor: 1023_05 },
+  { text: '−0,50', locale: 'de', amountMinor: -50 },
+])('parseAmountInput reads "$text" in $locale as $amountMinor', ({ text, locale, amountMinor }) => {
+  expect(parseAmountInput(text, locale, 'EUR')).toEqual({ amountMinor, error: null });
+});
+
+test('formatAmountInput writes two decimals and no group separator', () => {
+  expect(formatAmountInput(1023_50, 'de')).toBe('1023,50');
 });

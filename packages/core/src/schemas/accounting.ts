@@ -8,7 +8,14 @@ import {
   MAX_ACCOUNT_LENGTH,
   MIN_ACCOUNT_LENGTH,
 } from '../ledger-accounts.ts';
-import { createLineSchema, idSchema, instantSchema, monthSchema, pageQuerySchema } from './primitives.ts';
+import {
+  createLineSchema,
+  digitsSchema,
+  idSchema,
+  instantSchema,
+  monthSchema,
+  pageQuerySchema,
+} from './primitives.ts';
 import { transactionSchema } from './transactions.ts';
 
 export const MAX_VAT_LINE_COUNT = 5;
@@ -18,12 +25,7 @@ const accountSchema = createLineSchema(10);
 
 /** Accepts 29098 and "29 098", as a tax adviser's letter prints it. */
 function createDatevNumberSchema(min: number, max: number) {
-  const digitsSchema = z
-    .string()
-    .overwrite((text) => text.replace(/\s/g, ''))
-    .regex(/^\d+$/, 'Expected digits')
-    .transform(Number);
-  return z.union([z.number(), digitsSchema]).pipe(z.int().min(min).max(max));
+  return z.union([z.number(), digitsSchema.transform(Number)]).pipe(z.int().min(min).max(max));
 }
 
 /** Body of PUT /accounting/settings. It replaces the settings; an omitted field takes its default. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COMPANY_CURRENCIES } from '../currencies.ts';
+import { MAX_EMAIL_LENGTH } from '../limits.ts';
 import { LOCALES } from '../locales.ts';
 import { notificationSettingsSchema } from './notifications.ts';
 import { addressSchema } from './primitives.ts';
@@ -10,7 +11,7 @@ export type Role = z.infer<typeof roleSchema>;
 export const userStatusSchema = z.enum(['invited', 'active', 'disabled']);
 export type UserStatus = z.infer<typeof userStatusSchema>;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
 export const userSchema = z.object({
   id: z.uuid(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COMPANY_CURRENCIES } from '../currencies.ts';
 import { MAX_REQUEST_NOTE_LENGTH } from '../limits.ts';
 import { cardLabelSchema, cardTypeSchema, limitMinorSchema, nameOnCardSchema } from './cards.ts';
-import { addressSchema, idSchema, instantSchema, pageQuerySchema } from './primitives.ts';
+import { addressSchema, idSchema, instantSchema, listScopeSchema, pageQuerySchema } from './primitives.ts';
 
 const limitDurationSchema = z.enum(['this_month', 'permanent']);
 export type LimitDuration = z.infer<typeof limitDurationSchema>;
@@ -64,7 +64,7 @@ export const createCardRequestSchema = z.discriminatedUnion('kind', [
 export type CreateCardRequestInput = z.infer<typeof createCardRequestSchema>;
 
 export const listCardRequestsQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(['own', 'company']).default('own'),
+  scope: listScopeSchema,
   state: z.enum(['open', 'closed']).optional(),
   cardId: idSchema.optional(),
 });

@@ -10,7 +10,15 @@ import {
   PIN_LENGTH,
 } from '../limits.ts';
 import { PRINTED_NAME_PATTERN, transliterateName } from '../printed-name.ts';
-import { addressSchema, createLineSchema, idSchema, instantSchema, pageQuerySchema } from './primitives.ts';
+import {
+  addressSchema,
+  createLineSchema,
+  idSchema,
+  instantSchema,
+  listScopeSchema,
+  pageQuerySchema,
+  secretSchema,
+} from './primitives.ts';
 
 export const cardTypeSchema = z.enum(['virtual', 'physical']);
 export type CardType = z.infer<typeof cardTypeSchema>;
@@ -80,7 +88,7 @@ export const cardLabelSchema = createLineSchema(MAX_CARD_LABEL_LENGTH);
 const allowedCategoriesSchema = z.array(z.enum(CATEGORIES)).min(1).max(CATEGORIES.length);
 
 export const listCardsQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(['own', 'company']).default('own'),
+  scope: listScopeSchema,
   holderId: idSchema.optional(),
 });
 export type ListCardsQuery = z.infer<typeof listCardsQuerySchema>;
@@ -127,7 +135,7 @@ export const activateCardSchema = z.object({
     .regex(/^\d{4}$/, 'Expected four digits'),
 });
 
-export const revealDetailsSchema = z.object({ deviceSecret: z.string().min(1).max(200) });
+export const revealDetailsSchema = z.object({ deviceSecret: secretSchema });
 
 export const setPinSchema = revealDetailsSchema.extend({
   pin: z.string().length(PIN_LENGTH).regex(/^\d+$/, 'Expected digits'),

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { instantSchema } from './primitives.ts';
+import { instantSchema, secretSchema } from './primitives.ts';
 import { currentPasswordSchema } from './profile.ts';
 
+export const platformSchema = z.enum(['ios', 'android', 'web']);
+
 export const enrollDeviceSecretSchema = z.union(
-  [z.object({ password: currentPasswordSchema }), z.object({ enrollmentToken: z.string().min(1).max(200) })],
+  [z.object({ password: currentPasswordSchema }), z.object({ enrollmentToken: secretSchema })],
   'Expected password or enrollmentToken',
 );
 export type EnrollDeviceSecretInput = z.infer<typeof enrollDeviceSecretSchema>;
@@ -26,7 +28,7 @@ export type PushToken = z.output<typeof pushTokenSchema>;
 const deviceSchema = z.object({
   id: z.uuid(),
   deviceName: z.string().nullable(),
-  platform: z.enum(['ios', 'android', 'web']).nullable(),
+  platform: platformSchema.nullable(),
   isCurrent: z.boolean(),
   createdAt: instantSchema,
   lastActiveAt: instantSchema,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { MAX_SEARCH_LENGTH } from '../limits.ts';
 import { roleSchema, userStatusSchema } from './accounts.ts';
-import { instantSchema, pageQuerySchema } from './primitives.ts';
+import { instantSchema, pageQuerySchema, searchSchema } from './primitives.ts';
 
 export const employeeSchema = z.object({
   id: z.uuid(),
@@ -19,7 +18,7 @@ export const employeeSchema = z.object({
 export type Employee = z.infer<typeof employeeSchema>;
 
 export const listEmployeesQuerySchema = pageQuerySchema.extend({
-  search: z.string().max(MAX_SEARCH_LENGTH).optional(),
+  search: searchSchema.optional(),
   status: userStatusSchema.optional(),
 });
 export type ListEmployeesQuery = z.infer<typeof listEmployeesQuerySchema>;

@@ -3,7 +3,7 @@ import { COMPANY_CURRENCIES } from '../currencies.ts';
 import { MAX_INVITEE_COUNT } from '../email-list.ts';
 import { LOCALES } from '../locales.ts';
 import { emailSchema, roleSchema } from './accounts.ts';
-import { addressSchema, createLineSchema, timeZoneSchema } from './primitives.ts';
+import { addressSchema, createLineSchema, secretSchema, timeZoneSchema } from './primitives.ts';
 import { newPasswordSchema, personNameSchema, phoneNumberInputSchema } from './profile.ts';
 
 const MAX_COMPANY_NAME_LENGTH = 100;
@@ -18,7 +18,7 @@ const personSchema = z.object({
 });
 
 /** The secret of an emailed link. It travels in a body, never in a URL that a server could log. */
-export const linkTokenSchema = z.object({ token: z.string().min(1).max(200) });
+export const linkTokenSchema = z.object({ token: secretSchema });
 
 export const passwordLinkSchema = linkTokenSchema.extend({ password: newPasswordSchema });
 export type PasswordLinkInput = z.infer<typeof passwordLinkSchema>;

@@ -4,6 +4,7 @@ import {
   MAX_ADDRESS_LINE_LENGTH,
   MAX_PAGE_SIZE,
   MAX_POSTAL_CODE_LENGTH,
+  MAX_SEARCH_LENGTH,
 } from '../limits.ts';
 import { findStateCode, requiresState } from '../us-states.ts';
 
@@ -12,6 +13,15 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime();
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
+
+/** A token or device secret that the server generated. */
+export const secretSchema = z.string().min(1).max(200);
+
+/** Digits as a user types or pastes them. The spaces among them are removed. */
+export const digitsSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .regex(/^\d+$/, 'Expected digits');
 
 function isTimeZone(name: string): boolean {
   // Intl also accepts offsets and abbreviations, such as +01:00 and BST, which PostgreSQL reads differently.
@@ -58,6 +68,13 @@ export const addressSchema = z
     error: 'Expected a US state such as NY or New York',
   });
 export type Address = z.infer<typeof addressSchema>;
+
+export const listScopeSchema = z.enum(['own', 'company']).default('own');
+
+export const searchSchema = z
+  .string()
+  .max(MAX_SEARCH_LENGTH)
+  .overwrite((text) => text.replace(/\p{Cc}/gu, ' '));
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),

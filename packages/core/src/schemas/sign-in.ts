@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { MAX_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits.ts';
+import { SIGN_IN_CODE_LENGTH } from '../limits.ts';
 import { emailSchema } from './accounts.ts';
-import { createLineSchema, idSchema } from './primitives.ts';
+import { platformSchema } from './devices.ts';
+import { createLineSchema, digitsSchema, idSchema, secretSchema } from './primitives.ts';
+import { currentPasswordSchema } from './profile.ts';
 
 export const loginSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  password: currentPasswordSchema,
 });
 export type LoginInput = z.infer<typeof loginSchema>;
 
@@ -14,13 +16,9 @@ export type Challenge = z.infer<typeof challengeSchema>;
 
 export const verifySchema = z.object({
   challengeId: idSchema,
-  code: z
-    .string()
-    .overwrite((text) => text.replace(/\s/g, ''))
-    .length(SIGN_IN_CODE_LENGTH)
-    .regex(/^\d+$/, 'Expected digits'),
+  code: digitsSchema.length(SIGN_IN_CODE_LENGTH),
   deviceName: createLineSchema(100).optional(),
-  platform: z.enum(['ios', 'android', 'web']).optional(),
+  platform: platformSchema.optional(),
 });
 export type VerifyInput = z.infer<typeof verifySchema>;
 
@@ -30,7 +28,7 @@ export type Tokens = z.infer<typeof tokensSchema>;
 export const verifiedSessionSchema = tokensSchema.extend({ enrollmentToken: z.string() });
 export type VerifiedSession = z.infer<typeof verifiedSessionSchema>;
 
-export const logoutSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+export const logoutSchema = z.object({ refreshToken: secretSchema });
 
 export const refreshSchema = logoutSchema.extend({ requestId: createLineSchema(100) });
 export type RefreshInput = z.infer<typeof refreshSchema>;

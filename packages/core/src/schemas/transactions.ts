@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../categories.ts';
-import { MAX_SEARCH_LENGTH } from '../limits.ts';
 import { cardTypeSchema } from './cards.ts';
-import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from './primitives.ts';
+import {
+  createPageSchema,
+  idSchema,
+  instantSchema,
+  listScopeSchema,
+  pageQuerySchema,
+  searchSchema,
+} from './primitives.ts';
 import { receiptSchema } from './receipts.ts';
 
 const transactionStatusSchema = z.enum(['pending', 'declined', 'settled', 'reversed']);
@@ -52,16 +58,12 @@ export const transactionDetailSchema = transactionSchema.extend({ receipts: z.ar
 export type TransactionDetail = z.infer<typeof transactionDetailSchema>;
 
 export const listTransactionsQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(['own', 'company']).default('own'),
+  scope: listScopeSchema,
   cardId: idSchema.optional(),
   holderId: idSchema.optional(),
   status: transactionStatusSchema.optional(),
   missingReceipt: z.stringbool().optional(),
-  search: z
-    .string()
-    .max(MAX_SEARCH_LENGTH)
-    .overwrite((text) => text.replace(/\p{Cc}/gu, ' '))
-    .optional(),
+  search: searchSchema.optional(),
 });
 export type ListTransactionsQuery = z.infer<typeof listTransactionsQuerySchema>;
 
