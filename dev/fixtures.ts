@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { CompanyCurrency } from '@corporate-card/core/currencies';
 import type { Role } from '@corporate-card/core/schemas/accounts';
 import type { ServerContext } from '@corporate-card/server/context';
@@ -8,7 +9,6 @@ import { hashPassword } from '@corporate-card/server/features/access/passwords';
 import { createCompany } from '@corporate-card/server/features/companies/create-company';
 import { createUser } from '@corporate-card/server/features/companies/create-user';
 import { createSecretToken, hashSecretToken } from '@corporate-card/server/features/sessions/secret-tokens';
-import { randomUUID } from 'node:crypto';
 import type { DevServer } from './dev-server.ts';
 
 export const FIXTURE_PASSWORD = 'corporate-card-demo';
@@ -110,7 +110,7 @@ export async function createFixtureCompany(
   });
 }
 
-/** Opens a session without sign-in. It and its access token outlast any change of the clock. */
+/** Opens a session without sign-in. It and its access token stay valid when the clock changes. */
 export async function createFixtureSession(
   { context, api }: Pick<DevServer, 'context' | 'api'>,
   userId: string,

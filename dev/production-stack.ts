@@ -96,13 +96,13 @@ export async function createProductionStack(templateDatabaseUrl?: string) {
   async function startTrackedProcess(fileName: keyof typeof NODE_FLAGS, overrides: NodeJS.ProcessEnv = {}) {
     // Only PostgreSQL's variables are inherited, so that no real credential reaches the process.
     const inherited = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-    const started = await startProcess(fileName, {
+    const productionProcess = await startProcess(fileName, {
       ...Object.fromEntries(inherited),
       ...environment,
       ...overrides,
     });
-    processes.push(started);
-    return started;
+    processes.push(productionProcess);
+    return productionProcess;
   }
 
   return {
@@ -112,7 +112,7 @@ export async function createProductionStack(templateDatabaseUrl?: string) {
     startApi: (overrides?: NodeJS.ProcessEnv) => startTrackedProcess('main.ts', overrides),
     startWorker: (overrides?: NodeJS.ProcessEnv) => startTrackedProcess('worker-main.ts', overrides),
     async close() {
-      await Promise.all(processes.map((started) => started.stop('SIGKILL')));
+      await Promise.all(processes.map(({ stop }) => stop('SIGKILL')));
       await Promise.all([
         stripe.close(),
         smtpSink.close(),

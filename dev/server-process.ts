@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import type { DataLocation } from './temporary-data.ts';
 
 export interface ServerProcess {
   apiUrl: string;
@@ -12,7 +13,7 @@ export interface ServerProcess {
 
 /** Runs `npm run dev:server` in its own process, on free ports unless `environment` names some. */
 export async function startServerProcess(
-  { databaseUrl, storageDirectory }: { databaseUrl: string; storageDirectory: string },
+  { databaseUrl, storageDirectory }: DataLocation,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
   const defaults = { PORT: '0', DEV_CONSOLE_PORT: '0', LOG_LEVEL: 'error' };
@@ -32,8 +33,9 @@ export async function startServerProcess(
     const urls: string[] = [];
     createInterface(child.stdout).on('line', (line) => {
       const url = /^(?:API|Dev console) +(\S+)/.exec(line)?.[1];
-      if (!url) console.error(line);
-      else if (urls.push(url) === 2) resolve(urls);
+      if (url) urls.push(url);
+      else console.error(line);
+      if (urls.length === 2) resolve(urls);
     });
     child.once('exit', (code) => reject(new Error(`The dev server exited with code ${String(code)}`)));
   });

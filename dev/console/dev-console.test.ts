@@ -5,7 +5,6 @@ import {
   runExport,
 } from '@corporate-card/test/support/accounting/accounting-company';
 import { createXeroCompany } from '@corporate-card/test/support/accounting/xero-company';
-import { createTestCard, createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
@@ -56,7 +55,7 @@ test('repeating an issuerRef redelivers the request', async () => {
   expect(await account.getSpentMinor()).toBe(9_00);
 });
 
-test('a payment with an unknown card answers 404', async () => {
+test('a payment with an unknown card returns 404', async () => {
   const response = await client.post('/issuer/authorizations', {
     cardId: crypto.randomUUID(),
     amountMinor: 1,
@@ -79,23 +78,21 @@ test('a company can be in Asia/Kolkata, which Intl lists under another name', as
 });
 
 test('the issuer provisions a wallet once wallets are offered', async () => {
-  const company = await createTestCompany(server);
-  const card = await createTestCard(company);
+  const { holder, card } = await createTestAccount(server);
   onTestFinished(() => client.put('/issuer/wallets', { isOffered: false }));
 
   await client.put('/issuer/wallets', { isOffered: true });
 
   const request = { wallet: 'apple_pay', sdkApiVersion: 'fake' };
-  expect((await company.holder.post(`/cards/${card.id}/wallet`, request)).body.status).toBe('available');
+  expect((await holder.post(`/cards/${card.id}/wallet`, request)).body.status).toBe('available');
 });
 
 test("the issuer's wallet event marks the card as added", async () => {
-  const company = await createTestCompany(server);
-  const card = await createTestCard(company);
+  const { holder, card } = await createTestAccount(server);
 
   await client.post(`/issuer/cards/${card.id}/wallet`);
 
-  expect((await company.holder.get(`/cards/${card.id}`)).body.walletAdded).toBe(true);
+  expect((await holder.get(`/cards/${card.id}`)).body.walletAdded).toBe(true);
 });
 
 test('lists what an export booked in the Xero mock', async () => {
@@ -115,7 +112,7 @@ test('lists what an export booked in the Xero mock', async () => {
 });
 
 test('a new clock continues from the time that PUT /clock set', async () => {
-  await client.sendRequest('PUT', '/clock', { now: '2031-03-05T12:00:00Z' });
+  await client.put('/clock', { now: '2031-03-05T12:00:00Z' });
   const clock = createAdjustableClock();
 
   await restoreClockOffset(clock, server.stateStore);

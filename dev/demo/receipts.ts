@@ -31,12 +31,13 @@ const COMMENTS: Partial<Record<Category, string>> = {
   hotels: 'Client visit, one night.',
 };
 
-/** Each line takes three quarters of what remains, and the last takes the rest. */
+/** Each line takes three quarters of the remainder, rounded to 10 minor units, and the last takes the rest. */
 function createLines(category: Category, totalMinor: number) {
   const names = LINE_NAMES[category] ?? ['Leistung'];
   let remainingMinor = totalMinor;
   return names.map((name, index) => {
-    const amountMinor = index === names.length - 1 ? remainingMinor : Math.round(remainingMinor * 0.075) * 10;
+    const shareMinor = Math.round((remainingMinor * 0.75) / 10) * 10;
+    const amountMinor = index === names.length - 1 ? remainingMinor : shareMinor;
     remainingMinor -= amountMinor;
     return { name, amountMinor };
   });

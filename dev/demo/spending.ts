@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { scaleAmount } from '@corporate-card/core/money';
 import { DAY_MS, HOUR_MS } from '@corporate-card/server/durations';
 import type { DevServer } from '../dev-server.ts';
-import type { SimulatedPayment } from '../issuer/issuer-simulator.ts';
 import type { Random } from '../seeded-random.ts';
+import type { SimulatedPayment } from '../simulated-payment.ts';
 import { getDemoEmployee, type DemoCard, type DemoCompany } from './demo-company.ts';
 import type { TimelineStep } from './timeline.ts';
+
+const WEEKDAYS_PER_MONTH = 23;
+// A payment is about a quarter as likely on a Saturday or Sunday.
+const WEEKEND_DIVISOR = 100;
 
 interface DemoPayment extends SimulatedPayment {
   timeMs: number;
@@ -66,7 +70,8 @@ export function createSpendingSteps(
   for (let dayMs = startMs; dayMs < endMs; dayMs += DAY_MS) {
     const isWeekend = [0, 6].includes(new Date(dayMs).getUTCDay());
     for (const card of cards) {
-      const probability = card.profile.monthlyPaymentCount / (isWeekend ? 100 : 23);
+      const probability =
+        card.profile.monthlyPaymentCount / (isWeekend ? WEEKEND_DIVISOR : WEEKDAYS_PER_MONTH);
       if (random.nextBoolean(probability)) {
         steps.push(...createPaymentSteps(server, card, createRandomPayment(random, card, dayMs)));
       }

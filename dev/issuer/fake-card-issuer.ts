@@ -47,7 +47,7 @@ function deriveCardSecrets(issuerCardId: string): { number: string; cvc: string 
   };
 }
 
-/** The issuer's API. IssuerSimulator plays the merchants and the card network. */
+/** The issuer's API. IssuerSimulator simulates the merchants and the card network. */
 export class FakeCardIssuer implements CardIssuer {
   availability: AvailabilityMode = 'available';
   isWalletOffered = false;
@@ -94,7 +94,7 @@ export class FakeCardIssuer implements CardIssuer {
 
   setStatus({ issuerCardId }: IssuerCardRef, status: 'active' | 'locked'): Promise<void> {
     return this.#handleCall(async () => {
-      const card = await this.#getOpenCard(issuerCardId);
+      const card = await this.#getUnterminatedCard(issuerCardId);
       await this.#store.setValue(issuerCardId, {
         ...card,
         status: status === 'active' ? 'active' : 'inactive',
@@ -104,7 +104,7 @@ export class FakeCardIssuer implements CardIssuer {
 
   /** The fake enforces no limit of its own. */
   async setMonthlyLimit({ issuerCardId }: IssuerCardRef): Promise<void> {
-    await this.#handleCall(() => this.#getOpenCard(issuerCardId));
+    await this.#handleCall(() => this.#getUnterminatedCard(issuerCardId));
   }
 
   terminateCard({ issuerCardId }: IssuerCardRef): Promise<void> {
@@ -117,7 +117,7 @@ export class FakeCardIssuer implements CardIssuer {
   }
 
   async revealDetails({ issuerCardId }: IssuerCardRef): Promise<CardDetails> {
-    const card = await this.#handleCall(() => this.#getOpenCard(issuerCardId));
+    const card = await this.#handleCall(() => this.#getUnterminatedCard(issuerCardId));
     const expiresAt = new Date(card.expiresAt);
     return {
       ...deriveCardSecrets(issuerCardId),
@@ -126,9 +126,9 @@ export class FakeCardIssuer implements CardIssuer {
     };
   }
 
-  /** No simulated payment asks for a PIN, so the fake does not keep it. */
+  /** No simulated payment requires a PIN, so the fake does not store it. */
   async setPin({ issuerCardId }: IssuerCardRef): Promise<void> {
-    await this.#handleCall(() => this.#getOpenCard(issuerCardId));
+    await this.#handleCall(() => this.#getUnterminatedCard(issuerCardId));
   }
 
   async createWalletProvisioning(): Promise<WalletProvisioning> {
@@ -143,6 +143,11 @@ export class FakeCardIssuer implements CardIssuer {
     return card;
   }
 
+  async getCardholder(issuerCardId: string): Promise<IssuerCardholder | undefined> {
+    const { issuerCardholderId } = await this.getCard(issuerCardId);
+    return this.#store.getValue(issuerCardholderId);
+  }
+
   /** A slow call takes effect at once and responds late. The fake sends no event that would report a late effect. */
   async #handleCall<Result>(runOperation: () => Promise<Result>): Promise<Result> {
     const { availability } = this;
@@ -152,7 +157,7 @@ export class FakeCardIssuer implements CardIssuer {
     return result;
   }
 
-  async #getOpenCard(issuerCardId: string): Promise<FakeCard> {
+  async #getUnterminatedCard(issuerCardId: string): Promise<FakeCard> {
     const card = await this.getCard(issuerCardId);
     if (card.status === 'terminated') throw new IssuerRejectedError(`Card ${issuerCardId} is terminated`);
     return card;

@@ -106,11 +106,10 @@ export function registerApiRoutes(api: FastifyInstance, state: StripeState, pins
     const card = state.getCard(params.id);
     if (card.status === 'canceled') throw new StripeApiError(400, 'A canceled card cannot be updated');
     const { pin, spending_controls, ...fields } = body;
-    if (pin)
-      pins.set(
-        card.id,
-        Buffer.from((await compactDecrypt(pin.encrypted_number, privateKey)).plaintext).toString(),
-      );
+    if (pin) {
+      const { plaintext } = await compactDecrypt(pin.encrypted_number, privateKey);
+      pins.set(card.id, Buffer.from(plaintext).toString());
+    }
     Object.assign(card, fields, spending_controls && { spending_controls: toSpendingControls(body) });
     state.addEvent('issuing_card.updated', card);
     return card;

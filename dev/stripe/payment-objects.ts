@@ -1,4 +1,4 @@
-import type { SimulatedPayment } from '../issuer/issuer-simulator.ts';
+import { getMerchant, type SimulatedPayment } from '../simulated-payment.ts';
 import { createObject, type MockCard, type StripeObject } from './stripe-state.ts';
 
 interface RequestHistoryEntry extends ReturnType<typeof createAmounts> {
@@ -26,9 +26,10 @@ export function createAmounts({ currency }: MockCard, payment: SimulatedPayment,
   };
 }
 
-function createMerchantData({ merchantName = 'Test Merchant', mcc = '5999' }: SimulatedPayment) {
+function createMerchantData(payment: SimulatedPayment) {
+  const { name, mcc } = getMerchant(payment);
   return {
-    name: merchantName,
+    name,
     category_code: mcc,
     category: 'miscellaneous_specialty_retail',
     network_id: '1234567890',

@@ -1,4 +1,4 @@
-import type { SimulatedPayment } from '../issuer/issuer-simulator.ts';
+import type { SimulatedPayment } from '../simulated-payment.ts';
 import {
   addPendingRequest,
   createAmounts,
@@ -31,7 +31,7 @@ export class StripeSimulator {
     this.#state = state;
   }
 
-  /** With `decision`, Stripe decides without asking the server. */
+  /** With `decision`, Stripe decides without sending the request to the server. */
   async simulateAuthorization(
     card: CardRef,
     payment: SimulatedPayment,

@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createCompletePurchase } from '../support/accounting/accounting-company.ts';
 import { readExtf, readZip } from '../support/accounting/export-readers.ts';
 import { createTestCard } from '../support/fixtures.ts';
-import { createUniqueEmail, NEW_PASSWORD, receiveLink } from '../support/onboarding.ts';
+import { createUniqueEmail, getUserId, NEW_PASSWORD, receiveLink } from '../support/onboarding.ts';
 import {
   clickButton,
   downloadFile,
@@ -21,12 +21,9 @@ const { server, openPage } = await useWebApp();
 
 /** Returns an API client for the part that the user does on the phone. */
 async function createPhoneClient(email) {
-  const { id } = await server.context.database
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
-  return { id, ...createHttpClient(server.apiUrl, (await createFixtureSession(server, id)).accessToken) };
+  const id = await getUserId(server, email);
+  const { accessToken } = await createFixtureSession(server, id);
+  return { id, ...createHttpClient(server.apiUrl, accessToken) };
 }
 
 async function registerCompany(page, email) {

@@ -2,22 +2,14 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { findFreePorts } from '../support/free-port.ts';
 
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((name) => [
   `-${name}.port`,
   `-${name}.port.grpc`,
 ]);
-
-async function findFreePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
 
 /** Starts SeaweedFS on loopback, from SEAWEEDFS_PATH or as `weed` on PATH. It needs some seconds to be ready. */
 export async function startSeaweedFs() {

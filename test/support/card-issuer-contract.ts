@@ -63,7 +63,13 @@ export function testCardIssuerContract(server) {
     expect((await holder.get('/issuer/status')).body).toEqual({ isAvailable: true });
   });
 
-  test('a virtual card pays at once, in a foreign currency too', async () => {
+  test('a new virtual card is approved without an activation', async () => {
+    const account = await createTestAccount(server, { type: 'virtual' });
+
+    expect(await account.authorizePayment(9_20)).toMatchObject({ approved: true });
+  });
+
+  test('a payment in a foreign currency keeps its original amount', async () => {
     const account = await createTestAccount(server);
 
     await account.authorizePayment(9_20, {
@@ -110,11 +116,11 @@ export function testCardIssuerContract(server) {
   test('a physical card pays only after its activation', async () => {
     const account = await createTestAccount(server, { type: 'physical' });
 
-    const before = await account.authorizePayment(1_00);
+    const decisionBefore = await account.authorizePayment(1_00);
     await account.holder.post(`/cards/${account.card.id}/activate`, { last4: account.card.last4 });
-    const after = await account.authorizePayment(1_00);
+    const decisionAfter = await account.authorizePayment(1_00);
 
-    expect([before.approved, after.approved]).toEqual([false, true]);
+    expect([decisionBefore.approved, decisionAfter.approved]).toEqual([false, true]);
   });
 
   test('an incremented hold settles as one transaction', async () => {
@@ -201,17 +207,19 @@ export function testCardIssuerContract(server) {
     expect(response.body.number).toMatch(new RegExp(`^\\d{12}${card.last4}$`));
   });
 
-  test('setPin and setMonthlyLimit accept a physical card', async () => {
+  test('setPin accepts a physical card', async () => {
     const { card } = await createTestAccount(server, { type: 'physical' });
-    const { cardIssuer } = server.context;
 
-    expect([await cardIssuer.setPin(card, '4927'), await cardIssuer.setMonthlyLimit(card, 900_00)]).toEqual([
-      undefined,
-      undefined,
-    ]);
+    await expect(server.context.cardIssuer.setPin(card, '4927')).resolves.toBeUndefined();
   });
 
-  test('wallet provisioning answers with a status', async () => {
+  test('setMonthlyLimit accepts a physical card', async () => {
+    const { card } = await createTestAccount(server, { type: 'physical' });
+
+    await expect(server.context.cardIssuer.setMonthlyLimit(card, 900_00)).resolves.toBeUndefined();
+  });
+
+  test('wallet provisioning responds with a status', async () => {
     const { holder, card } = await createTestAccount(server);
 
     const response = await holder.post(`/cards/${card.id}/wallet`, {

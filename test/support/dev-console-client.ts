@@ -42,6 +42,15 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     await callConsole('PUT', '/issuer/availability', { mode });
   }
 
+  async function getLatestEmailText(address) {
+    const { items } = await callConsole('GET', `/emails?to=${encodeURIComponent(address)}`);
+    return items[0].text;
+  }
+
+  function runJobs() {
+    return callConsole('POST', '/jobs/run', {});
+  }
+
   function authorizePayment(card, payment = {}) {
     const defaults = { cardId: card.id, amountMinor: 12_50, merchantName: 'Café Einstein' };
     return callConsole('POST', '/issuer/authorizations', { ...defaults, ...payment });
@@ -55,7 +64,7 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     setClock,
     setIssuerAvailability,
     authorizePayment,
-    runJobs: () => callConsole('POST', '/jobs/run', {}),
+    runJobs,
     async createCompany(options = {}) {
       const company = await callConsole('POST', '/companies', options);
       return { ...company, holder: company.cardholders[0] };
@@ -74,15 +83,13 @@ export function createDevConsoleClient({ apiUrl, consoleUrl }) {
     },
     /** Sends the request of the web app's invitation page, with the token from the invitee's email. */
     async acceptInvitation({ email, password }) {
-      await callConsole('POST', '/jobs/run', {});
-      const emails = await callConsole('GET', `/emails?to=${encodeURIComponent(email)}`);
-      const [, token] = /#([\w-]+)$/m.exec(emails.items[0].text);
+      await runJobs();
+      const [, token] = /#([\w-]+)$/m.exec(await getLatestEmailText(email));
       const person = { firstName: 'Tom', lastName: 'Neumann', phoneNumber: '0171 2345678', locale: 'en' };
       await requestJson(`${apiUrl}/invitations/accept`, 'POST', { token, password, ...person });
     },
     async readSignInCode(user) {
-      const emails = await callConsole('GET', `/emails?to=${encodeURIComponent(user.email)}`);
-      return /\b\d{6}\b/.exec(emails.items[0].text)[0];
+      return /\b\d{6}\b/.exec(await getLatestEmailText(user.email))[0];
     },
     /** Restores the clock and the issuer's availability. */
     async reset() {

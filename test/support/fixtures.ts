@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import {
   createFixtureCompany,
   createFixtureSession,
+  FIXTURE_COMPANY,
   type FixtureCompanyOptions,
 } from '@corporate-card/dev/fixtures';
 import { expect } from 'vitest';
 import { createHttpClient } from './http-client.ts';
 import type { TestServer } from './server.ts';
 
-export const TEST_ADDRESS = { line1: 'Hafenweg 12', postalCode: '20457', city: 'Hamburg', country: 'DE' };
+export const TEST_ADDRESS = FIXTURE_COMPANY.address;
 
 /** Each user is signed in and is also an HTTP client. `holder` is the first cardholder. */
 export async function createTestCompany(server: TestServer, options: FixtureCompanyOptions = {}) {

@@ -55,16 +55,20 @@ export async function registerTestCompany(server, email = createUniqueEmail()) {
   return { email, password: NEW_PASSWORD };
 }
 
-/** Returns the invited user's id, address and link token. */
-export async function inviteTestEmployee({ server, admin }, invitee = {}) {
-  const email = createUniqueEmail();
-  await admin.post('/invitations', { invitees: [{ email, ...invitee }] });
-  const { id } = await server.context.database
+export async function getUserId({ context }, email) {
+  const user = await context.database
     .selectFrom('users')
     .select('id')
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
-  return { id, email, token: await receiveLinkToken(server, email) };
+  return user.id;
+}
+
+/** Returns the invited user's id, address and link token. */
+export async function inviteTestEmployee({ server, admin }, invitee = {}) {
+  const email = createUniqueEmail();
+  await admin.post('/invitations', { invitees: [{ email, ...invitee }] });
+  return { id: await getUserId(server, email), email, token: await receiveLinkToken(server, email) };
 }
 
 export function acceptTestInvitation(server, token, fields = {}) {

@@ -19,7 +19,7 @@ export async function createTestPdf({ pageCount = 1, encryption = undefined } = 
   return Buffer.from(await document.save());
 }
 
-/** The name and the declared type say nothing about the content, which the server must identify itself. */
+/** The name and the declared type do not indicate the content's type, which the server must identify itself. */
 export function createUploadBody(content: Uint8Array): FormData {
   const body = new FormData();
   body.append('file', new Blob([content], { type: 'application/octet-stream' }), 'upload');

@@ -1,8 +1,6 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createTestDatabaseUrl, dropDatabase, prepareDevDatabase } from '@corporate-card/dev/database';
+import { createTestDatabaseUrl } from '@corporate-card/dev/database';
 import { startDevServer, type DevServer, type DevServerOptions } from '@corporate-card/dev/dev-server';
+import { createTemporaryData, deleteTemporaryData } from '@corporate-card/dev/temporary-data';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { createHttpClient } from './http-client.ts';
 
@@ -19,12 +17,10 @@ export function useTestServer(overrides: Partial<DevServerOptions> = {}): TestSe
 
   beforeAll(async () => {
     const options: DevServerOptions = {
-      databaseUrl: createTestDatabaseUrl(),
-      storageDirectory: await mkdtemp(path.join(tmpdir(), 'corporate-card-')),
+      ...(await createTemporaryData(createTestDatabaseUrl(), inject('templateDatabaseUrl'))),
       logLevel: process.env.LOG_LEVEL ?? 'error',
       ...overrides,
     };
-    await prepareDevDatabase(options.databaseUrl, inject('templateDatabaseUrl'));
     const devServer = await startDevServer(options);
     Object.assign(server, devServer, {
       options,
@@ -42,8 +38,7 @@ export function useTestServer(overrides: Partial<DevServerOptions> = {}): TestSe
 
   afterAll(async () => {
     await server.close();
-    await dropDatabase(server.options.databaseUrl);
-    await rm(server.options.storageDirectory, { recursive: true });
+    await deleteTemporaryData(server.options);
   });
 
   return server;

@@ -1,5 +1,6 @@
 import { showStatus } from './actions.js';
 import { renderAccounts } from './sections/accounts.js';
+import { renderEmails } from './sections/emails.js';
 import { renderEnvironment } from './sections/environment.js';
 import { renderInboundEmail } from './sections/inbound-email.js';
 import { getSelectedCardId, renderPayments } from './sections/payments.js';
@@ -13,6 +14,7 @@ const SECTION_RENDERERS = [
   renderPayments,
   renderInboundEmail,
   renderEnvironment,
+  renderEmails,
   renderPushes,
   renderXero,
   renderAccounts,

@@ -97,8 +97,8 @@
               <small id="now"></small>
             </div>
             <small class="wide">
-              The offset outlasts a restart. The apps keep this computer's date for labels such as “Today”;
-              open a later month in the web app with <samp>/month-end?month=YYYY-MM</samp>.
+              The offset persists across restarts. The apps keep this computer's date for labels such as
+              “Today”; open a later month in the web app with <samp>/month-end?month=YYYY-MM</samp>.
             </small>
           </form>
         </section>

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { createLoopbackCertificate } from '../loopback-certificate.ts';
 
-/** Records each request and answers it with `status` and `body`, until the test ends. */
+/** Records each request and responds with `status` and `body`, until the test ends. */
 async function listenOnLoopback(server, { status, body }) {
   const requests = [];
   server.on('request', async (request, response) => {
