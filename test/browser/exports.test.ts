@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   createAccountingCompany,
   createCompletePurchase,
+  DATEV_SETTINGS,
   runExport,
   saveSettings,
 } from '../support/accounting/accounting-company.ts';

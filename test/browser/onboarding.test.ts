@@ -4,6 +4,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createCompletePurchase } from '../support/accounting/accounting-company.ts';
 import { readExtf, readZip } from '../support/accounting/export-readers.ts';
 import { createTestCard } from '../support/fixtures.ts';
+import { createHttpClient } from '../support/http-client.ts';
 import { createUniqueEmail, getUserId, NEW_PASSWORD, receiveLink } from '../support/onboarding.ts';
 import {
   clickButton,
