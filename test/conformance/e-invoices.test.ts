@@ -10,20 +10,20 @@ const LABELS = JSON.parse(readFileSync(path.join(RECEIPT_DIRECTORY, 'labels.json
   ({ file }) => file.startsWith('einvoices/'),
 );
 
-function readSample(file) {
+function readFixture(file) {
   return readFileSync(path.join(RECEIPT_DIRECTORY, file));
 }
 
 test.each(LABELS)('extracts $file', async ({ file, totalMinor, currency, date, merchant }) => {
   const mimeType = file.endsWith('.xml') ? 'application/xml' : 'application/pdf';
 
-  const { receipt } = await extractReceipt({ content: readSample(file), mimeType, latestDate: date });
+  const { receipt } = await extractReceipt({ content: readFixture(file), mimeType, latestDate: date });
 
   expect(receipt).toMatchObject({ source: 'e_invoice', totalMinor, currency, date, merchantName: merchant });
 });
 
 test.each(LABELS.filter(({ file }) => file.endsWith('.xml')))('renders $file', async ({ file, merchant }) => {
-  const pdf = await renderEInvoicePdf(readSample(file), 'en');
+  const pdf = await renderEInvoicePdf(readFixture(file), 'en');
 
   const { text } = await extractText(new Uint8Array(pdf), { mergePages: true });
   expect(text).toContain(merchant);

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createTestCompany } from '../support/fixtures.ts';
 import { createTestReceipt, uploadTestReceipt } from '../support/receipts.ts';
 import { useTestServer } from '../support/server.ts';
@@ -40,13 +40,28 @@ async function getThumbnail({ id }) {
   return sharp((await holder.get(`/receipts/${id}/thumbnail`)).body);
 }
 
-test.each(ACCEPTED_FILES)('stores %s unchanged, with a thumbnail that is not blank', async (file) => {
-  const receipt = await createTestReceipt(holder, { content: readContent(file) });
+describe.each(ACCEPTED_FILES)('%s', (file) => {
+  let receipt;
 
-  expect(receipt.mimeType).toBe(MIME_TYPES[path.extname(file)]);
-  expect((await holder.get(`/receipts/${receipt.id}/file`)).body.equals(readContent(file))).toBe(true);
-  const { channels } = await (await getThumbnail(receipt)).stats();
-  expect(channels[0].stdev).toBeGreaterThan(2);
+  beforeAll(async () => {
+    receipt = await createTestReceipt(holder, { content: readContent(file) });
+  });
+
+  test('has the MIME type of its extension', () => {
+    expect(receipt.mimeType).toBe(MIME_TYPES[path.extname(file)]);
+  });
+
+  test('is stored unchanged', async () => {
+    const { body } = await holder.get(`/receipts/${receipt.id}/file`);
+
+    expect(body.equals(readContent(file))).toBe(true);
+  });
+
+  test('has a thumbnail that is not blank', async () => {
+    const { channels } = await (await getThumbnail(receipt)).stats();
+
+    expect(channels[0].stdev).toBeGreaterThan(2);
+  });
 });
 
 test.each(Object.entries(ERROR_CODES))('rejects %s with %s', async (file, code) => {

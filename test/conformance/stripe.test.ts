@@ -68,22 +68,27 @@ describe("the traffic of the contract tests against Stripe's OpenAPI file", () =
     await server.features.at(-1).schedules[0].run(server.context);
   });
 
-  test('every request of the adapter is valid', () => {
+  test('the adapter calls 9 operations', () => {
     expect(new Set(listApiExchanges().map(({ method, route }) => `${method} ${route}`)).size).toBe(9);
+  });
+
+  test('every request of the adapter is valid', () => {
     expect(listApiExchanges().flatMap(listRequestErrors)).toEqual([]);
   });
 
   test('every response of the mock is valid', () => {
     const responses = listApiExchanges().filter(({ status }) => status === 200);
 
+    expect(responses).not.toEqual([]);
     expect(responses.flatMap(({ responseText }) => listPayloadErrors(JSON.parse(responseText)))).toEqual([]);
   });
 
-  test('every webhook of the mock is valid', () => {
-    const { sentEvents } = server.issuer;
+  test('the mock sends events that the server processes', () => {
+    expect(server.issuer.sentEvents.some(({ type }) => PROCESSED_EVENT_TYPES.includes(type))).toBe(true);
+  });
 
-    expect(sentEvents.some(({ type }) => PROCESSED_EVENT_TYPES.includes(type))).toBe(true);
-    expect(sentEvents.flatMap(listPayloadErrors)).toEqual([]);
+  test('every webhook of the mock is valid', () => {
+    expect(server.issuer.sentEvents.flatMap(listPayloadErrors)).toEqual([]);
   });
 
   test('the validation rejects an unknown parameter', () => {

@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { createTestCard, createTestCompany, createTestPurchase } from './fixtures.ts';
 import { createReceiptPdf, storeInboxReceipt } from './generated-receipts.ts';
 
@@ -26,4 +27,11 @@ export async function processReceipt(company, content?) {
   const receiptId = await storeInboxReceipt(server, holder, content ?? (await createReceiptPdf()));
   await server.runJobs();
   return getInboxItem(company, receiptId);
+}
+
+/** Processes the default receipt, which must attach automatically, and returns the Receipt. */
+export async function createAttachedReceipt(company) {
+  const item = await processReceipt(company);
+  expect(item.state).toBe('attached');
+  return item.receipt;
 }

@@ -89,3 +89,8 @@ export async function listExportedIds(company) {
   const rows = await Promise.all(body.items.map((item) => downloadExtfRows(company, item)));
   return rows.flat().map((row) => row['Belegfeld 1']);
 }
+
+export async function runJobsAt(server, now) {
+  server.clock.set(now);
+  await server.runJobs();
+}

@@ -134,11 +134,12 @@ test('reports a damaged file', async () => {
   });
 });
 
-test('stops at the timeout and reads the next file', async () => {
-  const results = [
-    await extractFile(createReceiptImage(), 'image/png', 20),
-    await extractFile(createUblInvoice(), 'application/xml'),
-  ];
+test('reports a file that exceeds timeoutMs', async () => {
+  expect(await extractFile(createReceiptImage(), 'image/png', 20)).toMatchObject({ reason: 'timeout' });
+});
 
-  expect(results).toMatchObject([{ reason: 'timeout' }, { status: 'extracted' }]);
+test('reads the next file after a timeout', async () => {
+  await extractFile(createReceiptImage(), 'image/png', 20);
+
+  expect(await extractFile(createUblInvoice(), 'application/xml')).toMatchObject({ status: 'extracted' });
 });

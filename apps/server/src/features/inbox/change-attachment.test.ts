@@ -1,5 +1,6 @@
 import { createReceiptPdf, storeInboxReceipt } from '@corporate-card/test/support/generated-receipts';
 import {
+  createAttachedReceipt,
   createInboxCompany,
   createPurchase,
   getInboxItem,
@@ -18,17 +19,30 @@ beforeEach(async () => {
 });
 
 describe('manual attachment', () => {
-  test('moves the receipt to the chosen transaction, also when the request is repeated', async () => {
+  async function createUnmatchedReceiptAndPurchase() {
     const { id: transactionId } = await createPurchase(company, { amountMinor: 50_00 });
-    const { receipt } = await processReceipt(company);
+    const { receipt } = await processReceipt(company, await createReceiptPdf({ totalMinor: 46_00 }));
+    return { receipt, transactionId };
+  }
 
-    await company.holder.put(`/inbox/${receipt.id}/transaction`, { transactionId });
+  test('moves the receipt to the chosen transaction', async () => {
+    const { receipt, transactionId } = await createUnmatchedReceiptAndPurchase();
+
     const { body } = await company.holder.put(`/inbox/${receipt.id}/transaction`, { transactionId });
 
     expect(body).toMatchObject({ state: 'attached', receipt: { transactionId } });
   });
 
-  test("answers 404 for another user's transaction, even to an admin", async () => {
+  test('succeeds when it is repeated', async () => {
+    const { receipt, transactionId } = await createUnmatchedReceiptAndPurchase();
+    await company.holder.put(`/inbox/${receipt.id}/transaction`, { transactionId });
+
+    const { body } = await company.holder.put(`/inbox/${receipt.id}/transaction`, { transactionId });
+
+    expect(body).toMatchObject({ state: 'attached', receipt: { transactionId } });
+  });
+
+  test("responds with 404 for another user's transaction, even to an admin", async () => {
     const { id: transactionId } = await createPurchase(company);
     const receiptId = await storeInboxReceipt(server, company.admin, await createReceiptPdf());
 
@@ -39,9 +53,9 @@ describe('manual attachment', () => {
 });
 
 describe('undo', () => {
-  test('returns the receipt to the inbox and makes it missing again', async () => {
+  test('returns the receipt to the inbox and suggests the payment that now lacks it', async () => {
     const purchase = await createPurchase(company);
-    const { receipt } = await processReceipt(company);
+    const receipt = await createAttachedReceipt(company);
 
     const { body } = await company.holder.delete(`/inbox/${receipt.id}/transaction`);
 
@@ -53,7 +67,7 @@ describe('undo', () => {
 
   test('prevents the same match when the payment settles', async () => {
     const { issuerRef } = await server.issuer.simulateAuthorization(company.card, RECEIPT_PAYMENT);
-    const { receipt } = await processReceipt(company);
+    const receipt = await createAttachedReceipt(company);
     await company.holder.delete(`/inbox/${receipt.id}/transaction`);
 
     await server.issuer.simulateCapture(issuerRef);
@@ -62,9 +76,9 @@ describe('undo', () => {
     expect((await getInboxItem(company, receipt.id)).state).toBe('unmatched');
   });
 
-  test('is refused after the export', async () => {
+  test('is rejected after the export', async () => {
     const purchase = await createPurchase(company);
-    const { receipt } = await processReceipt(company);
+    const receipt = await createAttachedReceipt(company);
     await exportTestTransaction(server, purchase);
 
     const { body } = await company.holder.delete(`/inbox/${receipt.id}/transaction`);

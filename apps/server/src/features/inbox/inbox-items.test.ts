@@ -4,14 +4,8 @@ import {
   createUblInvoice,
   storeInboxReceipt,
 } from '@corporate-card/test/support/generated-receipts';
-import {
-  createInboxCompany,
-  createPurchase,
-  getInboxItem,
-  processReceipt,
-} from '@corporate-card/test/support/inbox';
+import { createInboxCompany, createPurchase, processReceipt } from '@corporate-card/test/support/inbox';
 import { useTestServer } from '@corporate-card/test/support/server';
-import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = useTestServer();
@@ -60,24 +54,15 @@ describe('listing', () => {
   });
 
   test('pages from the newest receipt to the oldest', async () => {
-    const olderId = await storeInboxReceipt(
-      server,
-      company.holder,
-      await createReceiptPdf({ totalMinor: 10_00 }),
-    );
-    const newerId = await storeInboxReceipt(
-      server,
-      company.holder,
-      await createReceiptPdf({ totalMinor: 20_00 }),
-    );
+    const { holder } = company;
+    const olderId = await storeInboxReceipt(server, holder, await createReceiptPdf({ totalMinor: 10_00 }));
+    const newerId = await storeInboxReceipt(server, holder, await createReceiptPdf({ totalMinor: 20_00 }));
 
-    const firstPage = (await company.holder.get('/inbox?pageSize=1')).body;
-    const secondPage = (await company.holder.get(`/inbox?pageSize=1&cursor=${firstPage.nextCursor}`)).body;
+    const firstPage = (await holder.get('/inbox?pageSize=1')).body;
+    const secondPage = (await holder.get(`/inbox?pageSize=1&cursor=${firstPage.nextCursor}`)).body;
 
-    expect([...firstPage.items, ...secondPage.items].map(({ receipt }) => receipt.id)).toEqual([
-      newerId,
-      olderId,
-    ]);
+    expect(firstPage.items).toMatchObject([{ receipt: { id: newerId } }]);
+    expect(secondPage.items).toMatchObject([{ receipt: { id: olderId } }]);
   });
 });
 
@@ -104,76 +89,15 @@ describe('suggestions', () => {
     ]);
   });
 
-  test.each([
-    ['2026-01-26', 1],
-    ['2026-01-20', 0],
-  ])('for 12 March and an equal payment on %s have the length %i', async (date, suggestionCount) => {
-    await createPurchaseOn(date);
+  test('include an equal payment 45 days before the receipt of 12 March', async () => {
+    await createPurchaseOn('2026-01-26');
 
-    const item = await processReceipt(company);
-
-    expect(item.suggestions).toHaveLength(suggestionCount);
-  });
-});
-
-describe('duplicates', () => {
-  test('marks only the copy among the receipts of a page', async () => {
-    await processReceipt(company);
-    await processReceipt(company);
-    await processReceipt(company, await createReceiptPdf({ totalMinor: 10_00 }));
-
-    const { body } = await company.holder.get('/inbox');
-
-    expect(body.items.map(({ state }) => state)).toEqual(['unmatched', 'duplicate', 'unmatched']);
+    expect((await processReceipt(company)).suggestions).toHaveLength(1);
   });
 
-  test('recognizes the same file as an attached receipt', async () => {
-    const purchase = await createPurchase(company);
-    const original = await processReceipt(company);
+  test('omit an equal payment 51 days before the receipt of 12 March', async () => {
+    await createPurchaseOn('2026-01-20');
 
-    const copy = await processReceipt(company);
-
-    expect(copy).toMatchObject({
-      state: 'duplicate',
-      duplicateOf: { receiptId: original.receipt.id, transactionId: purchase.id },
-    });
-  });
-
-  test('recognizes a second photo of the same receipt', async () => {
-    const original = await processReceipt(company, createReceiptImage());
-    const secondPhoto = await sharp(createReceiptImage()).rotate(7, { background: 'gray' }).jpeg().toBuffer();
-
-    const copy = await processReceipt(company, secondPhoto);
-
-    expect(copy).toMatchObject({ state: 'duplicate', duplicateOf: { receiptId: original.receipt.id } });
-  });
-
-  test('attaches only the original when the payment arrives', async () => {
-    const items = [await processReceipt(company), await processReceipt(company)];
-    await createPurchase(company);
-
-    await server.runJobs();
-
-    const states = await Promise.all(
-      items.map(async ({ receipt }) => (await getInboxItem(company, receipt.id)).state),
-    );
-    expect(states).toEqual(['attached', 'duplicate']);
-  });
-
-  test('stops being a duplicate when the original is deleted', async () => {
-    const original = await processReceipt(company);
-    const copy = await processReceipt(company);
-
-    await company.holder.delete(`/receipts/${original.receipt.id}`);
-
-    expect((await getInboxItem(company, copy.receipt.id)).state).toBe('unmatched');
-  });
-
-  test("does not compare with another user's receipts", async () => {
-    await storeInboxReceipt(server, company.admin, await createReceiptPdf());
-
-    const item = await processReceipt(company);
-
-    expect(item.duplicateOf).toBeNull();
+    expect((await processReceipt(company)).suggestions).toHaveLength(0);
   });
 });

@@ -1,5 +1,10 @@
 import { createReceiptPdf } from '@corporate-card/test/support/generated-receipts';
-import { createInboxCompany, createPurchase, processReceipt } from '@corporate-card/test/support/inbox';
+import {
+  createAttachedReceipt,
+  createInboxCompany,
+  createPurchase,
+  processReceipt,
+} from '@corporate-card/test/support/inbox';
 import { createTestReceipt } from '@corporate-card/test/support/receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -44,9 +49,9 @@ describe('VAT lines', () => {
     expect(await getCoding()).toMatchObject(EXPECTED_CODING);
   });
 
-  test('leave the booking with an undo', async () => {
+  test('are removed from the booking by an undo', async () => {
     await createPurchase(company);
-    const { receipt } = await processReceipt(company);
+    const receipt = await createAttachedReceipt(company);
 
     await company.holder.delete(`/inbox/${receipt.id}/transaction`);
 

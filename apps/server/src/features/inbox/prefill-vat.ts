@@ -1,5 +1,5 @@
 import type { Database } from '../../database/connection.ts';
-import { prefillVatLines } from '../accounting/coding.ts';
+import { prefillVatLines } from '../accounting/prefill-vat-lines.ts';
 import { findReceiptWithExtraction } from './extraction-queries.ts';
 
 /** Passes a receipt's VAT lines to accounting once it is both read and attached, whichever comes last. */

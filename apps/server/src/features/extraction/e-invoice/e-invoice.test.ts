@@ -68,7 +68,7 @@ test.each([
   ['a truncated file', createUblInvoice().subarray(0, 900), 'corrupt'],
   ['deep nesting', Buffer.from('<a>'.repeat(50_000) + '</a>'.repeat(50_000)), 'corrupt'],
   ['a total with a decimal comma', editUblInvoice(/119\.00/g, '119,00'), 'no_total'],
-])('refuses %s', (_, content, reason) => {
+])('rejects %s', (_, content, reason) => {
   expect(() => extractEInvoice(content)).toThrow(expect.objectContaining({ reason }));
 });
 

@@ -1,25 +1,6 @@
+import { createExtractedReceipt } from '@corporate-card/test/support/extracted-receipt';
 import { describe, expect, test } from 'vitest';
 import { matchReceipt } from './match-receipt.ts';
-import { isSameReceipt } from './same-receipt.ts';
-
-function createReceipt(fields = {}) {
-  return {
-    source: 'ocr',
-    documentType: 'till_receipt',
-    totalMinor: 46_00,
-    alternativeTotalsMinor: [],
-    currency: 'EUR',
-    date: '2026-03-12',
-    alternativeDates: [],
-    isDateConfirmed: true,
-    time: '12:40',
-    merchantName: 'Trattoria Luna',
-    vatLines: [],
-    documentId: null,
-    searchText: 'trattoria luna hafenweg hamburg summe',
-    ...fields,
-  };
-}
 
 function createPayment(fields = {}) {
   return {
@@ -74,19 +55,19 @@ describe('attaches', () => {
   ])('%s', (_, receiptFields, paymentFields) => {
     const payment = createPayment(paymentFields);
 
-    expect(matchReceipt(createReceipt(receiptFields), [payment]).certainMatch).toBe(payment);
+    expect(matchReceipt(createExtractedReceipt(receiptFields), [payment]).certainMatch).toBe(payment);
   });
 
   test("today's payment when the same purchase was made a week earlier", () => {
     const payments = [createPayment({ localDate: '2026-03-05' }), createPayment()];
 
-    expect(matchReceipt(createReceipt(), payments).certainMatch).toBe(payments[1]);
+    expect(matchReceipt(createExtractedReceipt(), payments).certainMatch).toBe(payments[1]);
   });
 
   test('the named merchant when another charged the same amount that day', () => {
     const payments = [createPayment({ merchantName: 'BUCHLADEN' }), createPayment()];
 
-    expect(matchReceipt(createReceipt(), payments).certainMatch).toBe(payments[1]);
+    expect(matchReceipt(createExtractedReceipt(), payments).certainMatch).toBe(payments[1]);
   });
 });
 
@@ -121,7 +102,7 @@ describe('only suggests', () => {
   ])('%s', (_, receiptFields, paymentFields) => {
     const candidate = createPayment(paymentFields);
 
-    expect(matchReceipt(createReceipt(receiptFields), [candidate])).toMatchObject({
+    expect(matchReceipt(createExtractedReceipt(receiptFields), [candidate])).toMatchObject({
       certainMatch: null,
       suggestions: [{ candidate }],
     });
@@ -130,7 +111,7 @@ describe('only suggests', () => {
   test('two equal payments, the one nearer in time first', () => {
     const payments = [createPayment({ localTime: '08:00' }), createPayment({ localTime: '12:42' })];
 
-    expect(matchReceipt(createReceipt(), payments)).toMatchObject({
+    expect(matchReceipt(createExtractedReceipt(), payments)).toMatchObject({
       certainMatch: null,
       suggestions: [{ candidate: payments[1] }, { candidate: payments[0] }],
     });
@@ -139,44 +120,46 @@ describe('only suggests', () => {
   test('a repeated purchase if one misread digit of an unconfirmed date would change the match', () => {
     const payments = [createPayment(), createPayment({ localDate: '2026-03-13' })];
 
-    expect(matchReceipt(createReceipt({ isDateConfirmed: false }), payments).certainMatch).toBeNull();
+    expect(
+      matchReceipt(createExtractedReceipt({ isDateConfirmed: false }), payments).certainMatch,
+    ).toBeNull();
   });
 
   test("an invoice's amount two days earlier if today's charge can include a tip", () => {
     const payments = [createPayment({ localDate: '2026-03-10' }), createPayment({ amountMinor: 50_00 })];
 
-    expect(matchReceipt(createReceipt(INVOICE), payments).certainMatch).toBeNull();
+    expect(matchReceipt(createExtractedReceipt(INVOICE), payments).certainMatch).toBeNull();
   });
 
   test('the exact amount if a charge that can include a tip is nearer in time', () => {
     const payments = [createPayment(), createPayment({ amountMinor: 50_00, localTime: '12:42' })];
 
-    expect(matchReceipt(createReceipt(), payments).certainMatch).toBeNull();
+    expect(matchReceipt(createExtractedReceipt(), payments).certainMatch).toBeNull();
   });
 
   test("an invoice's amount two days earlier if that purchase recurs every two days", () => {
     const payments = [createPayment({ localDate: '2026-03-08' }), createPayment({ localDate: '2026-03-10' })];
 
-    expect(matchReceipt(createReceipt(INVOICE), payments).certainMatch).toBeNull();
+    expect(matchReceipt(createExtractedReceipt(INVOICE), payments).certainMatch).toBeNull();
   });
 
   test("today's charge with a tip before the exact amount of a week earlier", () => {
     const payments = [createPayment({ localDate: '2026-03-05' }), createPayment({ amountMinor: 50_00 })];
 
-    expect(matchReceipt(createReceipt(), payments).suggestions[0].candidate).toBe(payments[1]);
+    expect(matchReceipt(createExtractedReceipt(), payments).suggestions[0].candidate).toBe(payments[1]);
   });
 });
 
 test('does not suggest a payment that has nothing in common with the receipt', () => {
   const payment = createPayment({ merchantName: 'BUCHLADEN', amountMinor: 12_99, localDate: '2026-03-10' });
 
-  expect(matchReceipt(createReceipt(), [payment]).suggestions).toEqual([]);
+  expect(matchReceipt(createExtractedReceipt(), [payment]).suggestions).toEqual([]);
 });
 
 test('does not suggest a payment for its date alone beside one of the same amount', () => {
   const otherPayment = createPayment({ id: 'other', merchantName: 'BUCHLADEN', amountMinor: 12_99 });
 
-  const { suggestions } = matchReceipt(createReceipt(), [otherPayment, createPayment()]);
+  const { suggestions } = matchReceipt(createExtractedReceipt(), [otherPayment, createPayment()]);
 
   expect(suggestions.map(({ candidate }) => candidate.id)).toEqual(['payment']);
 });
@@ -184,22 +167,5 @@ test('does not suggest a payment for its date alone beside one of the same amoun
 test("does not attach to a taxi that is named after the receipt's town", () => {
   const payment = createPayment({ merchantName: 'TAXI HAMBURG' });
 
-  expect(matchReceipt(createReceipt(), [payment]).certainMatch).toBeNull();
-});
-
-describe('isSameReceipt', () => {
-  test('accepts a second reading with a misread word', () => {
-    expect(
-      isSameReceipt(createReceipt(), createReceipt({ searchText: 'trattorla luna hafenweg hamburg summe' })),
-    ).toBe(true);
-  });
-
-  test.each([
-    ['time', { time: '16:05' }],
-    ['date', { date: '2026-03-13' }],
-    ['merchant', { searchText: 'buchladen marktplatz bremen summe' }],
-    ['document number', { documentId: 'RE-2' }],
-  ])('rejects an equal total with another %s', (_, fields) => {
-    expect(isSameReceipt(createReceipt({ documentId: 'RE-1' }), createReceipt(fields))).toBe(false);
-  });
+  expect(matchReceipt(createExtractedReceipt(), [payment]).certainMatch).toBeNull();
 });

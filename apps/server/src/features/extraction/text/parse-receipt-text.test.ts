@@ -28,7 +28,7 @@ describe('total', () => {
       240_00,
     ],
     ['a date that looks like an amount', 'Gesamt 12.03.26 | Gesamt 9,90', 9_90],
-  ])('is not confused by %s', (_, text, expectedMinor) => {
+  ])('is found despite %s', (_, text, expectedMinor) => {
     expect(parseText(text).totalMinor).toBe(expectedMinor);
   });
 
@@ -164,7 +164,7 @@ describe('document type', () => {
 });
 
 describe('merchant', () => {
-  test('is the first line that reads like a name', () => {
+  test('is the first line with a plausible name', () => {
     expect(parseText('%~ il | Rechnung | Café Morgenrot | Hafenweg 12').merchantName).toBe('Café Morgenrot');
   });
 

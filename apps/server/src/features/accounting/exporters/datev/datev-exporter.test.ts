@@ -10,11 +10,8 @@ function createBookings(count) {
 }
 
 async function countDocuments(zip) {
-  const entries = await readZip(zip);
-  return entries
-    .get('document.xml')
-    .toString()
-    .match(/<document /g).length;
+  const xml = (await readZip(zip)).get('document.xml').toString();
+  return xml.match(/<document /g).length;
 }
 
 test('links a booking to its document by GUID', async () => {
@@ -58,8 +55,9 @@ test('starts a second package before the first reaches 100 MB', async () => {
   expect(await countDocuments(batch.files.get('Belege_batch_2.zip'))).toBe(2);
 });
 
-test('leaves out a booking whose account DATEV would reject', async () => {
-  const [valid, invalid] = [createBooking(), createBooking({ account: 'TRAVEL' })];
+test('omits a booking whose account DATEV would reject', async () => {
+  const valid = createBooking();
+  const invalid = createBooking({ account: 'TRAVEL' });
   const batch = await createExportBatch({ bookings: [valid, invalid] });
 
   const failures = await datevExporter.exportBatch(batch);

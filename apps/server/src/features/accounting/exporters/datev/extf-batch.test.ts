@@ -5,6 +5,7 @@ import { formatExtfBatch } from './extf-batch.ts';
 
 const AMOUNT = 'Umsatz (ohne Soll/Haben-Kz)';
 const DIRECTION = 'Soll/Haben-Kennzeichen';
+const FISCAL_YEAR_START_INDEX = 12;
 
 async function formatRows(bookingFields) {
   return readExtf(formatExtfBatch(await createExportBatch({}), [createBooking(bookingFields)])).rows;
@@ -73,7 +74,7 @@ test('transliterates only what Windows-1252 lacks', async () => {
   expect(row['Beleginfo - Inhalt 4']).toBe('Grüße für 5 € von Yilmaz :pizza:');
 });
 
-test('keeps a merchant name from being run as a formula', async () => {
+test('escapes a merchant name that is a spreadsheet formula', async () => {
   const [row] = await formatRows({ title: '=1+1' });
 
   expect(row.Buchungstext).toBe("'=1+1, Jonas Keller");
@@ -87,5 +88,5 @@ test.each([
 
   const { header } = readExtf(formatExtfBatch(batch, []));
 
-  expect(header[12]).toBe(expectedStart);
+  expect(header[FISCAL_YEAR_START_INDEX]).toBe(expectedStart);
 });
