@@ -2,6 +2,8 @@ import type { NotNull } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { PostingPeriod } from './posting-period.ts';
 
+export type CashbackCredit = Awaited<ReturnType<typeof listCashbackCredits>>[number];
+
 /** amountMinor has the ledger's sign: it is negative when credited to the company. */
 export async function listCashbackCredits(
   database: Database,

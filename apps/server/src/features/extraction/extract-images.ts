@@ -1,4 +1,4 @@
-import { type ExtractedReceipt, UnreadableReceiptError } from './extracted-receipt.ts';
+import { type ExtractedReceipt, hasTotalOrDate, UnreadableReceiptError } from './extracted-receipt.ts';
 import { type FiscalCode, parseFiscalCode } from './fiscal-code.ts';
 import { drawTextLine } from './image/draw-text-line.ts';
 import { enhanceContrast } from './image/enhance-contrast.ts';
@@ -27,7 +27,7 @@ type ParseReadings = (readings: string[][]) => ParsedText;
 
 interface FirstReading {
   texts: string[];
-  /** Taken from the legible lines only, because OCR reads a logo as nonsense. */
+  /** Taken from the legible lines only, because OCR returns random characters for a logo. */
   merchantName: string | null;
 }
 
@@ -46,8 +46,8 @@ async function readLines(
     const { text, confidence } = await recognizeText(drawTextLine(page.enhancedImage, line), 'eng', 'line');
     texts.push(text);
     legibleTexts.push(confidence >= MIN_LEGIBLE_CONFIDENCE ? text : '');
-    const isPicture = texts.length >= MAX_ILLEGIBLE_LINE_COUNT && !legibleTexts.some(Boolean);
-    if (isPicture || isComplete(texts)) break;
+    const hasNoLegibleText = texts.length >= MAX_ILLEGIBLE_LINE_COUNT && !legibleTexts.some(Boolean);
+    if (hasNoLegibleText || isComplete(texts)) break;
   }
   return { texts, merchantName: findMerchantName(legibleTexts) };
 }
@@ -97,9 +97,8 @@ async function readUntilConfirmed(pages: PreparedPage[], parse: ParseReadings): 
     readings.push(await rereadLines(pages, firstReading, parse(readings), pass));
 
   const { receipt, isTotalConfirmed } = parse(readings);
-  const hasFields = receipt.totalMinor !== null || receipt.date !== null;
   const isConfirmed = isTotalConfirmed && receipt.isDateConfirmed;
-  if (hasFields && !isConfirmed) readings.push(await readWholePages(pages));
+  if (hasTotalOrDate(receipt) && !isConfirmed) readings.push(await readWholePages(pages));
   return { ...parse(readings).receipt, merchantName };
 }
 

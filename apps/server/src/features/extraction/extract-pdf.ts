@@ -1,16 +1,11 @@
 import sharp from 'sharp';
-import {
-  extractAttachments,
-  extractTextItems,
-  inspectPages,
-  type PageInspection,
-  type StructuredTextItem,
-} from 'unpdf';
+import { extractAttachments, extractTextItems, inspectPages, type PageInspection } from 'unpdf';
 import { openPdf, renderPdfPage } from '../receipts/decoding/render-pdf-page.ts';
 import { extractEInvoice } from './e-invoice/extract-e-invoice.ts';
 import { extractImages } from './extract-images.ts';
 import { type ExtractedReceipt, UnreadableReceiptError } from './extracted-receipt.ts';
 import { type GrayImage, toGrayImage } from './image/gray-image.ts';
+import { arrangeLines } from './text/arrange-lines.ts';
 import { parseReceiptText } from './text/parse-receipt-text.ts';
 
 const MAX_PAGE_COUNT = 30;
@@ -31,28 +26,6 @@ async function extractEmbeddedInvoice(pdf: PdfDocument): Promise<ExtractedReceip
     }
   }
   return null;
-}
-
-/** A PDF stores text in drawing order, in which an amount can be far from its label. */
-function arrangeLines(items: StructuredTextItem[]): string[] {
-  const rows: StructuredTextItem[][] = [];
-  for (const item of items
-    .filter(({ str }) => str.trim() !== '')
-    .toSorted((first, second) => second.y - first.y)) {
-    const row = rows.at(-1);
-    if (row?.[0] && row[0].y - item.y < item.fontSize / 2) row.push(item);
-    else rows.push([item]);
-  }
-  return rows.map((row) =>
-    row
-      .toSorted((first, second) => first.x - second.x)
-      .map((item, index, sortedItems) => {
-        const previous = sortedItems[index - 1];
-        const isAdjacent = !previous || item.x - previous.x - previous.width < item.fontSize * 0.15;
-        return isAdjacent ? item.str : ` ${item.str}`;
-      })
-      .join(''),
-  );
 }
 
 /** Scanners add a hidden text layer from their own OCR, which misreads digits without any sign of it. */

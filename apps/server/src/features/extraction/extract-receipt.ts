@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { MINUTE_MS } from '../../durations.ts';
 import { createWorkerPool, WorkerLimitError } from '../../worker-pool.ts';
 import type { ExtractionResult } from './extracted-receipt.ts';
 import type { ExtractionTask } from './extraction-worker.ts';
@@ -10,7 +11,7 @@ const runInWorker = createWorkerPool<ExtractionTask, ExtractionResult>({
   workerUrl: new URL('./extraction-worker.ts', import.meta.url),
   processCount: EXTRACTION_PROCESS_COUNT,
   // A process holds two OCR models, and WebAssembly memory never shrinks.
-  idleTimeoutMs: 60_000,
+  idleTimeoutMs: MINUTE_MS,
 });
 
 /** Reads a receipt file in a worker process. The process is terminated after timeoutMs. */

@@ -31,6 +31,10 @@ export interface ExtractedReceipt {
   searchText: string;
 }
 
+export function hasTotalOrDate({ totalMinor, date }: ExtractedReceipt): boolean {
+  return totalMinor !== null || date !== null;
+}
+
 export type ExtractionResult =
   | { status: 'extracted'; receipt: ExtractedReceipt }
   | { status: 'unreadable'; reason: UnreadableReason; cause: string };

@@ -4,7 +4,12 @@ import { openImage } from '../receipts/decoding/open-image.ts';
 import { extractEInvoice } from './e-invoice/extract-e-invoice.ts';
 import { extractImages } from './extract-images.ts';
 import { extractPdf } from './extract-pdf.ts';
-import { type ExtractedReceipt, type ExtractionResult, UnreadableReceiptError } from './extracted-receipt.ts';
+import {
+  type ExtractedReceipt,
+  type ExtractionResult,
+  hasTotalOrDate,
+  UnreadableReceiptError,
+} from './extracted-receipt.ts';
 import { toGrayImage } from './image/gray-image.ts';
 
 export interface ExtractionTask {
@@ -29,8 +34,7 @@ function removePlaceholderDate(receipt: ExtractedReceipt): ExtractedReceipt {
 export default async function runExtractionTask(task: ExtractionTask): Promise<ExtractionResult> {
   try {
     const receipt = removePlaceholderDate(await extractFile(task));
-    const hasFields = receipt.totalMinor !== null || receipt.date !== null;
-    return hasFields
+    return hasTotalOrDate(receipt)
       ? { status: 'extracted', receipt }
       : { status: 'unreadable', reason: 'no_total', cause: 'Text has neither a total nor a date' };
   } catch (error) {

@@ -7,7 +7,7 @@ const GRAPHIC_TYPE_PATTERN = /^image\/(gif|svg)/;
 const LEGAL_TEXT_NAME_PATTERN = /(?<![a-z])(agb|terms|privacy)(?![a-z])|widerruf|datenschutz|bedingungen/i;
 
 const MIN_IMAGE_SIZE = { width: 150, height: 150 };
-// Logos and banners in a message's HTML are lower than a legible photo.
+// Logos and banners in a message's HTML have less height than a legible photo.
 const MIN_EMBEDDED_PHOTO_SIZE = { width: 250, height: 450 };
 
 /**

@@ -2,7 +2,8 @@ import { forwardingAddressSchema } from '@corporate-card/core/schemas/forwarding
 import type { Feature } from '../../feature.ts';
 import { defineJob } from '../../jobs/definitions.ts';
 import { getForwardingAddress, replaceForwardingAddress } from './forwarding-addresses.ts';
-import { emailRejectedTopic, sendRejectionEmail } from './rejections.ts';
+import { sendRejectionEmail } from './rejection-email.ts';
+import { emailRejectedTopic } from './rejections.ts';
 
 const ROUTE_OPTIONS = { schema: { response: { 200: forwardingAddressSchema } } };
 

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { ErrorCode } from '@corporate-card/core/error-codes';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 import type { ServerContext } from '../../context.ts';
-import { HOUR_MS } from '../../durations.ts';
+import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import { DomainError, StartupError } from '../../errors.ts';
 import { consumeRateLimit } from '../rate-limits/rate-limit.ts';
 import { findRecipient, type Recipient } from './forwarding-addresses.ts';
@@ -15,7 +15,7 @@ const MAX_MESSAGE_SIZE_BYTES = 35 * 1024 * 1024;
 const MAX_CONNECTION_COUNT = 20;
 const CLOSE_TIMEOUT_MS = 5_000;
 
-const CLIENT_RATE_LIMIT = { name: 'inbound-email-client', maxCount: 120, windowMs: 60_000 };
+const CLIENT_RATE_LIMIT = { name: 'inbound-email-client', maxCount: 120, windowMs: MINUTE_MS };
 const RECIPIENT_RATE_LIMIT = { name: 'inbound-email-recipient', maxCount: 60, windowMs: HOUR_MS };
 
 // After a 4xx reply the sending server retries. After a 5xx reply it returns the message to its sender.

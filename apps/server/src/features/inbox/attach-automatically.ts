@@ -1,5 +1,6 @@
 import type { Locale } from '@corporate-card/core/locales';
 import { formatMoney } from '@corporate-card/core/money';
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
@@ -14,9 +15,11 @@ import { findOriginals } from './find-originals.ts';
 import { type CandidateTransaction, matchTransactions } from './match-transactions.ts';
 import { prefillReceiptVat } from './prefill-vat.ts';
 
-function getMatchNotice(transaction: CandidateTransaction, locale: Locale): NotificationText {
+const TEXTS = defineTexts({ en: { title: 'Receipt attached' }, de: { title: 'Beleg zugeordnet' } });
+
+function getNotificationText(transaction: CandidateTransaction, locale: Locale): NotificationText {
   const payment = `${transaction.merchantName} · ${formatMoney(transaction.amountMinor, transaction.currency, locale)}`;
-  return { title: locale === 'de' ? 'Beleg zugeordnet' : 'Receipt attached', body: payment };
+  return { title: TEXTS[locale].title, body: payment };
 }
 
 async function findCertainMatch(
@@ -55,7 +58,7 @@ async function recordMatch(
     userId: receipt.ownerId,
     kind: 'receipts',
     target: { type: 'inbox' },
-    getText: (locale) => getMatchNotice(transaction, locale),
+    getText: (locale) => getNotificationText(transaction, locale),
   });
 }
 
@@ -108,7 +111,10 @@ export async function attachWaitingReceipt(context: ServerContext, change: Trans
     if (transaction?.id === change.transactionId) matches.push({ receipt, transaction });
   }
   const [match, secondMatch] = matches;
-  if (match && !secondMatch) await attachMatch(context, match.receipt, match.transaction);
-  // The payment may be a new suggestion.
-  else if (receipts[0]) publishInboxChange(context, receipts[0]);
+  if (match && !secondMatch) {
+    await attachMatch(context, match.receipt, match.transaction);
+  } else if (receipts[0]) {
+    // The payment may be a new suggestion.
+    publishInboxChange(context, receipts[0]);
+  }
 }

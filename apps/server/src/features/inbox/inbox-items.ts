@@ -31,10 +31,10 @@ function toFields(extraction: ExtractedReceipt, companyCurrency: string): Receip
 }
 
 async function analyzeReceipts(database: Database, receipts: ReceiptWithExtraction[]) {
-  const waitingReceipts = receipts.filter((receipt) => !receipt.transactionId);
+  const unattachedReceipts = receipts.filter((receipt) => !receipt.transactionId);
   const [originals, matches] = await Promise.all([
-    findOriginals(database, waitingReceipts),
-    matchTransactions(database, waitingReceipts),
+    findOriginals(database, unattachedReceipts),
+    matchTransactions(database, unattachedReceipts),
   ]);
   return receipts.map((receipt) => ({
     receipt,

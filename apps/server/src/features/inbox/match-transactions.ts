@@ -19,7 +19,7 @@ const IS_UNDONE = sql<boolean>`id in (
   select transaction_id from automatic_matches where receipt_id = searches.receipt_id and undone_at is not null
 )`;
 
-function occursNear(midnightColumn: 'receiptMidnight' | 'uploadMidnight', dayDistance: number) {
+function isNearDate(midnightColumn: 'receiptMidnight' | 'uploadMidnight', dayDistance: number) {
   const midnight = sql.ref(`searches.${midnightColumn}`);
   const toInterval = (dayCount: number) => sql`make_interval(hours => ${24 * dayCount})`;
   // The extra days cover every time zone.
@@ -47,10 +47,8 @@ function toSearchRow({
  * around that date or the upload. Exported ones are included: one of them may be the receipt's true match.
  */
 function selectCandidates(database: Database, receipts: ReceiptWithExtraction[]) {
-  const searches = sql<{
-    receiptId: string;
-    companyId: string;
-  }>`(values ${sql.join(receipts.map(toSearchRow))})`.as<'searches'>(
+  const searchRows = sql.join(receipts.map(toSearchRow));
+  const searches = sql<{ receiptId: string; companyId: string }>`(values ${searchRows})`.as<'searches'>(
     sql`searches (receipt_id, owner_id, company_id, date, receipt_midnight, upload_midnight, amounts)`,
   );
   const candidates = database
@@ -63,11 +61,11 @@ function selectCandidates(database: Database, receipts: ReceiptWithExtraction[])
     .where(IS_CHARGED)
     .where((row) =>
       row.or([
-        occursNear('receiptMidnight', SEARCH_DAY_DISTANCE),
-        occursNear('uploadMidnight', SEARCH_DAY_DISTANCE),
+        isNearDate('receiptMidnight', SEARCH_DAY_DISTANCE),
+        isNearDate('uploadMidnight', SEARCH_DAY_DISTANCE),
       ]),
     )
-    .where((row) => row.or([HAS_STATED_AMOUNT, occursNear('receiptMidnight', MAX_INVOICE_DAY_DISTANCE)]))
+    .where((row) => row.or([HAS_STATED_AMOUNT, isNearDate('receiptMidnight', MAX_INVOICE_DAY_DISTANCE)]))
     .orderBy(HAS_STATED_AMOUNT, 'desc')
     .orderBy(sql`abs(spend_date - searches.date)`)
     .orderBy('occurredAt', 'desc')

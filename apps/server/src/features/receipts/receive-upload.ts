@@ -10,16 +10,16 @@ import { getTransaction } from '../transactions/transaction-queries.ts';
 import type { ReceiptRow } from './receipt-queries.ts';
 import { createFileTooLargeError, storeReceipt } from './store-receipt.ts';
 
-const MAX_PROCESSED_UPLOAD_COUNT = 2;
-const MAX_WAITING_UPLOAD_COUNT = 200;
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+const MAX_QUEUED_UPLOAD_COUNT = 200;
 
 // Uploads wait in temporary files, so memory use does not grow with the number of clients.
-const limitProcessedUploads = pLimit(MAX_PROCESSED_UPLOAD_COUNT);
+const limitUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
 
 const limitChunks = pLimit(1);
 
 /** Reads one chunk of all uploads in each event loop iteration, so that fast clients cannot delay authorizations. */
-async function* paceChunks(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+async function* throttleChunks(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
   for await (const chunk of chunks) yield await limitChunks(() => setImmediate(chunk));
 }
 
@@ -35,7 +35,7 @@ async function saveFilePart(request: FastifyRequest, filePath: string): Promise<
   if (part?.fieldname !== 'file') {
     throw new DomainError('validation_failed', 'body: Expected a file part named "file"');
   }
-  await fs.writeFile(filePath, paceChunks(part.file));
+  await fs.writeFile(filePath, throttleChunks(part.file));
   if (part.file.truncated) throw createFileTooLargeError();
 }
 
@@ -52,11 +52,14 @@ export async function receiveUpload(
     throw convertMultipartError(error as Error);
   });
   if (transactionId) await getTransaction(context, request.actor, transactionId);
-  if (limitProcessedUploads.pendingCount >= MAX_WAITING_UPLOAD_COUNT) {
-    throw new DomainError('service_unavailable', 'Too many uploads are waiting; retry the request');
+  if (limitUploads.pendingCount >= MAX_QUEUED_UPLOAD_COUNT) {
+    throw new DomainError(
+      'service_unavailable',
+      `${MAX_QUEUED_UPLOAD_COUNT} uploads are queued; retry the request`,
+    );
   }
   const content = { path: temporaryPath };
-  return await limitProcessedUploads(() =>
+  return await limitUploads(() =>
     storeReceipt(context, { id, ownerId: request.actor.userId, transactionId, content }),
   );
 }

@@ -124,7 +124,7 @@ async function createReceipt(
   return receipt;
 }
 
-/** Decodes the file, stores its bytes unchanged with a thumbnail, and announces it on receiptStoredTopic. */
+/** Decodes the file, stores its bytes unchanged with a thumbnail, and publishes it on receiptStoredTopic. */
 export async function storeReceipt(context: ServerContext, newReceipt: NewReceipt): Promise<ReceiptRow> {
   const digest = await calculateDigest(newReceipt.content);
   if (digest.sizeBytes > MAX_RECEIPT_SIZE_BYTES) throw createFileTooLargeError();

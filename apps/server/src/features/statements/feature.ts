@@ -6,11 +6,7 @@ import {
 } from '@corporate-card/core/schemas/statements';
 import type { Feature } from '../../feature.ts';
 import { defineJob } from '../../jobs/definitions.ts';
-import {
-  announceClosedStatements,
-  prerenderStatement,
-  statementClosedTopic,
-} from './prerender-statements.ts';
+import { enqueueClosedStatements, prerenderStatement, statementClosedTopic } from './prerender-statements.ts';
 import { openStatementFile } from './statement-file.ts';
 import { listStatements } from './statement-summaries.ts';
 
@@ -50,5 +46,5 @@ export const statementsFeature: Feature = {
       run: prerenderStatement,
     }),
   ],
-  schedules: [{ name: 'announce-closed-statements', cron: '10 * * * *', run: announceClosedStatements }],
+  schedules: [{ name: 'announce-closed-statements', cron: '10 * * * *', run: enqueueClosedStatements }],
 };

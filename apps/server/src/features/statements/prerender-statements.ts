@@ -17,7 +17,7 @@ export const statementClosedTopic = defineTopic(
   z.object({ companyId: z.uuid(), month: monthSchema }),
 );
 
-async function announceMonth(database: Database, timeZone: string, month: string): Promise<void> {
+async function enqueueMonthStatements(database: Database, timeZone: string, month: string): Promise<void> {
   const activeMonths = database
     .selectFrom('statementTotals')
     .innerJoin('companies', 'companies.id', 'companyId')
@@ -35,11 +35,14 @@ async function announceMonth(database: Database, timeZone: string, month: string
   for (const statement of closedStatements) await enqueueMessage(database, statementClosedTopic, statement);
 }
 
-/** Announces the previous month once for each company that had purchases in it. */
-export async function announceClosedStatements({ database, clock }: ServerContext): Promise<void> {
-  for (const { timeZone } of await database.selectFrom('companies').select('timeZone').distinct().execute()) {
+/** Enqueues the previous month once for each company that had purchases in it. */
+export async function enqueueClosedStatements({ database, clock }: ServerContext): Promise<void> {
+  const timeZoneRows = await database.selectFrom('companies').select('timeZone').distinct().execute();
+  for (const { timeZone } of timeZoneRows) {
     const month = addMonths(getCalendarMonth(clock.now(), timeZone), -1);
-    await database.transaction().execute((transaction) => announceMonth(transaction, timeZone, month));
+    await database
+      .transaction()
+      .execute((transaction) => enqueueMonthStatements(transaction, timeZone, month));
   }
 }
 

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import type { Locale } from '@corporate-card/core/locales';
 import type { StatementFormat } from '@corporate-card/core/schemas/statements';
 import type { ServerContext } from '../../context.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import { getCachedFile } from '../../integrations/file-storage/cached-file.ts';
 import { ignoreMissingFile } from '../../integrations/file-storage/file-storage.ts';
 import { createKeyedLimiter } from '../../keyed-limiter.ts';
@@ -12,8 +13,8 @@ import { getStatement } from './statement-summaries.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
 import type { StatementTask } from './statement-worker.ts';
 
-const RENDERING_TIMEOUT_MS = 5 * 60_000;
-const MAX_WAITING_RENDERING_COUNT = 10;
+const RENDERING_TIMEOUT_MS = 5 * MINUTE_MS;
+const MAX_QUEUED_RENDERING_COUNT = 10;
 const CONTENT_TYPES: Record<StatementFormat, string> = {
   pdf: 'application/pdf',
   csv: 'text/csv; charset=utf-8',
@@ -25,7 +26,7 @@ const runInWorker = createWorkerPool<StatementTask, Uint8Array>({
   idleTimeoutMs: 30_000,
 });
 // One company occupies at most one process, and its repeated request finds the file that the first one stored.
-const limitByCompany = createKeyedLimiter(1, MAX_WAITING_RENDERING_COUNT);
+const limitByCompany = createKeyedLimiter(1, MAX_QUEUED_RENDERING_COUNT);
 
 type StatementRequest = Pick<StatementTask, 'companyId' | 'month' | 'format' | 'locale'>;
 

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import type { Locale } from '@corporate-card/core/locales';
 import { BASIS_POINTS_PER_WHOLE, scaleAmount } from '@corporate-card/core/money';
+import { defineTexts } from '@corporate-card/core/texts/define-texts';
 import { createAmountCell, type CsvCell, formatCsv } from '../../../csv/format-csv.ts';
 import { getBookingLines, RECEIPT_STATUS_TEXTS } from './booking.ts';
 import type { AccountingExporter, ExportBatch } from './exporter.ts';
@@ -13,7 +14,7 @@ const ARCHIVE_LIMITS = {
   maxFileBytes: 50_000_000,
 };
 
-const TEXTS = {
+const TEXTS = defineTexts({
   en: {
     bookings: 'Bookings',
     receipts: 'Receipts',
@@ -28,7 +29,7 @@ const TEXTS = {
     refund: 'Erstattung',
     cashback: 'Cashback',
   },
-};
+});
 
 const COLUMN_TITLES = {
   id: { en: 'ID', de: 'ID' },

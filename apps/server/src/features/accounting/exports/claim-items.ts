@@ -80,7 +80,11 @@ async function listLockedFailedTransactions(
     .execute();
 }
 
-async function selectItems(database: Database, companyId: string, selection: ItemSelection): Promise<Item[]> {
+async function collectItems(
+  database: Database,
+  companyId: string,
+  selection: ItemSelection,
+): Promise<Item[]> {
   const credits = await listCashbackCredits(database, companyId, selection.period);
   const items = [
     ...credits.filter(({ itemStatus }) => itemStatus === null || itemStatus === 'failed'),
@@ -100,7 +104,7 @@ export async function claimItems(
   selection: ItemSelection,
   origin: { createdBy: string | null; month: string | null; createdAt: Date },
 ): Promise<{ exportId: string; lockedTransactions: TransactionReference[] } | null> {
-  const items = await selectItems(database, companyId, selection);
+  const items = await collectItems(database, companyId, selection);
   if (items.length === 0) return null;
   const ids = items.map((item) => item.id);
 

@@ -18,7 +18,8 @@ export async function createExport(
 
   const claim = await context.database.transaction().execute(async (database) => {
     const row = await lockAccountingSettings(database, companyId);
-    if (!row) throw new DomainError('accounting_not_configured', 'PUT /accounting/settings must come first');
+    if (!row)
+      throw new DomainError('accounting_not_configured', `Company ${companyId} has no accounting settings`);
     const isXeroReady = xero.status === 'connected' && xero.organisationId && row.settings.xeroBankAccountId;
     if (row.settings.exportTarget === 'xero' && !isXeroReady) {
       throw new DomainError(

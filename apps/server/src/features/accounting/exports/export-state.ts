@@ -29,7 +29,7 @@ function updateUnfinishedExport(database: Database, id: string) {
   return database.updateTable('accountingExports').where('id', '=', id).where('completedAt', 'is', null);
 }
 
-/** Matches no row once another worker has committed the batch, so a worker that was presumed dead changes nothing. */
+/** Matches no row once another worker has committed the batch, so a worker whose job expired changes nothing. */
 function updateAtBatch(database: Database, { id, committedBatchCount }: ExportRow) {
   return updateUnfinishedExport(database, id).where('committedBatchCount', '=', committedBatchCount);
 }
@@ -70,8 +70,10 @@ export async function postponeExport(
 
 /** An admin who exports by hand sees the result on screen, unless the export fails after its retries. */
 async function notifyAdmins(database: Database, row: ExportRow): Promise<void> {
-  const needsAttention = row.files.length > 0 || row.failedCount > 0;
-  if (row.status !== 'failed' && !(row.createdBy === null && needsAttention)) return;
+  const isScheduled = row.createdBy === null;
+  const hasFilesOrFailures = row.files.length > 0 || row.failedCount > 0;
+  const shouldNotify = row.status === 'failed' || (isScheduled && hasFilesOrFailures);
+  if (!shouldNotify) return;
   const admins = await selectActiveAdmins(database, row.companyId).select('id').execute();
   for (const admin of admins)
     await enqueueMessage(database, exportEmailDueTopic, { exportId: row.id, userId: admin.id });

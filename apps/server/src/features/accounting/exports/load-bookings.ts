@@ -3,10 +3,15 @@ import type { AccountingTransaction } from '@corporate-card/core/schemas/account
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { selectAccountingTransactions, toAccountingTransaction } from '../accounting-transactions.ts';
-import { listCashbackCredits } from '../cashback-credits.ts';
+import { type CashbackCredit, listCashbackCredits } from '../cashback-credits.ts';
 import type { Booking } from '../exporters/booking.ts';
 import { getMonthPeriod } from '../posting-period.ts';
 import type { ExportRow } from './export-queries.ts';
+
+interface Company {
+  currency: string;
+  timeZone: string;
+}
 
 export function selectPendingItems(database: Database, exportId: string) {
   return database.selectFrom('exportItems').where('exportId', '=', exportId).where('status', '=', 'pending');
@@ -19,38 +24,49 @@ function getReceiptStatus({ transaction }: AccountingTransaction): Booking['rece
 }
 
 function toBooking(item: AccountingTransaction, timeZone: string): Booking {
-  const { transaction, postedOn, account, costCentre, vatLines, hasBusinessMealRecord } = item;
-  const {
-    id,
-    kind,
-    amountMinor,
-    currency,
-    holderName,
-    cardLast4,
-    comment,
-    originalAmountMinor,
-    originalCurrency,
-  } = transaction;
+  const { transaction } = item;
+  const { originalAmountMinor, originalCurrency } = transaction;
   const isForeign = originalAmountMinor !== null && originalCurrency !== null;
   return {
-    id,
-    kind,
-    postedOn,
-    amountMinor,
-    currency,
+    id: transaction.id,
+    kind: transaction.kind,
+    postedOn: item.postedOn,
+    amountMinor: transaction.amountMinor,
+    currency: transaction.currency,
     title: transaction.merchantName,
-    account,
-    costCentre,
-    vatLines,
+    account: item.account,
+    costCentre: item.costCentre,
+    vatLines: item.vatLines,
     receiptStatus: getReceiptStatus(item),
-    hasBusinessMealRecord,
+    hasBusinessMealRecord: item.hasBusinessMealRecord,
     payment: {
       paidOn: getCalendarDate(new Date(transaction.occurredAt), timeZone),
-      holderName,
-      cardLast4,
-      comment,
+      holderName: transaction.holderName,
+      cardLast4: transaction.cardLast4,
+      comment: transaction.comment,
       originalAmount: isForeign ? { amountMinor: originalAmountMinor, currency: originalCurrency } : null,
     },
+  };
+}
+
+function toCashbackBooking(
+  credit: CashbackCredit,
+  account: string,
+  { currency, timeZone }: Company,
+): Booking {
+  return {
+    id: credit.id,
+    kind: 'cashback',
+    postedOn: getCalendarDate(credit.postedAt, timeZone),
+    amountMinor: credit.amountMinor,
+    currency,
+    title: `Cashback ${credit.creditedMonth}`,
+    account,
+    costCentre: null,
+    vatLines: [],
+    receiptStatus: 'not_required',
+    hasBusinessMealRecord: false,
+    payment: null,
   };
 }
 
@@ -58,9 +74,10 @@ function toBooking(item: AccountingTransaction, timeZone: string): Booking {
 export async function loadNextBookings(
   database: Database,
   { id: exportId, companyId, settings }: ExportRow,
-  { currency, timeZone }: { currency: string; timeZone: string },
+  company: Company,
   maxBookingCount: number,
 ): Promise<{ month: string; bookings: Booking[] } | null> {
+  const { timeZone } = company;
   const pendingItems = await selectPendingItems(database, exportId)
     .select(['id', 'postedAt'])
     .orderBy('postedAt')
@@ -72,31 +89,14 @@ export async function loadNextBookings(
   const period = getMonthPeriod(month, timeZone);
   const ids = pendingItems.filter(({ postedAt }) => postedAt < period.end).map(({ id }) => id);
 
-  const bookingsById = new Map<string, Booking>();
   const rows = await selectAccountingTransactions(database)
     .where('transactions.id', '=', sql<string>`any(${ids})`)
     .execute();
-  for (const row of rows)
-    bookingsById.set(row.id, toBooking(toAccountingTransaction(row, settings, timeZone), timeZone));
-  for (const { id, postedAt, amountMinor, creditedMonth } of await listCashbackCredits(
-    database,
-    companyId,
-    period,
-  )) {
-    bookingsById.set(id, {
-      id,
-      kind: 'cashback',
-      postedOn: getCalendarDate(postedAt, timeZone),
-      amountMinor,
-      currency,
-      title: `Cashback ${creditedMonth}`,
-      account: settings.cashbackAccount,
-      costCentre: null,
-      vatLines: [],
-      receiptStatus: 'not_required',
-      hasBusinessMealRecord: false,
-      payment: null,
-    });
-  }
+  const credits = await listCashbackCredits(database, companyId, period);
+  const bookings = [
+    ...rows.map((row) => toBooking(toAccountingTransaction(row, settings, timeZone), timeZone)),
+    ...credits.map((credit) => toCashbackBooking(credit, settings.cashbackAccount, company)),
+  ];
+  const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
   return { month, bookings: ids.flatMap((id) => bookingsById.get(id) ?? []) };
 }

@@ -88,13 +88,11 @@ async function exportNextBatch(context: ServerContext, row: ExportRow): Promise<
 
 function toFailure(error: unknown): ExportFailure {
   if (error instanceof XeroAuthorizationError) return { code: 'xero_disconnected', detail: null };
-  return {
-    code: error instanceof XeroUnavailableError ? 'xero_unavailable' : 'export_interrupted',
-    detail: null,
-  };
+  if (error instanceof XeroUnavailableError) return { code: 'xero_unavailable', detail: null };
+  return { code: 'export_interrupted', detail: null };
 }
 
-/** Exports one batch. Committing it queues the next, so a long export does not hold up other companies. */
+/** Exports one batch. Committing it queues the next, so a long export does not block other companies' exports. */
 export async function runExport(context: ServerContext, exportId: string): Promise<void> {
   const row = await startAttempt(context.database, exportId);
   if (!row) return;

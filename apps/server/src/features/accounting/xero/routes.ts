@@ -7,14 +7,9 @@ import {
 } from '@corporate-card/core/schemas/xero';
 import type { ServerContext } from '../../../context.ts';
 import type { Api } from '../../../http/api.ts';
-import {
-  connectXero,
-  disconnectXero,
-  getXeroAccounts,
-  getXeroConnection,
-  selectXeroOrganisation,
-  startXeroAuthorization,
-} from './connection.ts';
+import { getXeroAccounts } from './accounts.ts';
+import { connectXero, startXeroAuthorization } from './authorization.ts';
+import { disconnectXero, getXeroConnection, selectXeroOrganisation } from './connection.ts';
 
 export function registerXeroRoutes(api: Api, context: ServerContext): void {
   const config = { access: 'admin' } as const;

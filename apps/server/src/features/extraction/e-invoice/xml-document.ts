@@ -23,7 +23,7 @@ function decodeXml(content: Uint8Array): string {
   return new TextDecoder(encoding).decode(content).trimStart();
 }
 
-/** The parser resolves no entities. A DOCTYPE, which no e-invoice needs, is refused with its own message. */
+/** The parser resolves no entities. A DOCTYPE, which no e-invoice needs, is rejected with its own message. */
 export function parseXmlDocument(content: Uint8Array): XmlDocument {
   const xml = decodeXml(content);
   if (xml.includes('<!DOCTYPE')) {

@@ -10,12 +10,13 @@ const SEGMENT_PADDING = 18;
 const MAX_LINE_WIDTH = 4000;
 
 const MIN_GLYPH_ASPECT_RATIO = 0.45;
+const MIN_WIDTH_RATIO = 0.55;
 
 /** Source pixels for each drawn pixel. Condensed and double-height print is widened to normal proportions. */
 function getSamplingSteps({ glyphHeight, glyphWidth, glyphCount }: TextSegment, widthScale: number) {
   const yStep = glyphHeight / GLYPH_HEIGHT;
   const widthRatio = glyphCount < 3 ? 1 : glyphWidth / glyphHeight / MIN_GLYPH_ASPECT_RATIO;
-  return { xStep: (yStep * Math.min(1, Math.max(0.55, widthRatio))) / widthScale, yStep };
+  return { xStep: (yStep * Math.min(1, Math.max(MIN_WIDTH_RATIO, widthRatio))) / widthScale, yStep };
 }
 
 function getStripWidth(segment: TextSegment, widthScale: number): number {

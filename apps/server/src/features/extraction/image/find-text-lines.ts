@@ -9,6 +9,11 @@ const MAX_GLYPH_COUNT = 8000;
 const MAX_LINE_DISTANCE = 0.55;
 // A gap of this many glyph heights separates two columns of a line.
 const COLUMN_GAP = 2.2;
+// Quantiles skip accents, descenders and broken glyphs.
+const CAP_LINE_QUANTILE = 0.12;
+const BASELINE_QUANTILE = 0.55;
+const CAP_HEIGHT_QUANTILE = 0.8;
+const GLYPH_WIDTH_QUANTILE = 0.7;
 
 /** A run of glyphs without a wide gap. Its centre line is y = leftY + slope × (x − left). */
 export interface TextSegment {
@@ -59,10 +64,8 @@ function getLineY(glyphs: InkRegion[]): number {
 
 /** The height of capitals and digits. */
 function getGlyphHeight(glyphs: InkRegion[]): number {
-  return getQuantile(
-    glyphs.map(({ height }) => height),
-    0.8,
-  );
+  const heights = glyphs.map(({ height }) => height);
+  return getQuantile(heights, CAP_HEIGHT_QUANTILE);
 }
 
 /** The pieces of broken glyphs can form a second line on top of the first. */
@@ -102,14 +105,11 @@ function estimateSlope(glyphs: InkRegion[]): number {
 function measureSegment(glyphs: InkRegion[], minGlyphHeight: number): TextSegment {
   const slope = estimateSlope(glyphs);
   const left = Math.min(...glyphs.map(({ x, width }) => x - width / 2));
-  const top = getQuantile(
-    glyphs.map(({ x, y, height }) => y - height / 2 - slope * (x - left)),
-    0.12,
-  );
-  const baseline = getQuantile(
-    glyphs.map(({ x, y, height }) => y + height / 2 - slope * (x - left)),
-    0.55,
-  );
+  const glyphTops = glyphs.map(({ x, y, height }) => y - height / 2 - slope * (x - left));
+  const glyphBottoms = glyphs.map(({ x, y, height }) => y + height / 2 - slope * (x - left));
+  const glyphWidths = glyphs.map(({ width }) => width);
+  const top = getQuantile(glyphTops, CAP_LINE_QUANTILE);
+  const baseline = getQuantile(glyphBottoms, BASELINE_QUANTILE);
   const glyphHeight = Math.max(baseline - top, minGlyphHeight);
   return {
     left,
@@ -117,10 +117,7 @@ function measureSegment(glyphs: InkRegion[], minGlyphHeight: number): TextSegmen
     leftY: baseline - glyphHeight / 2,
     slope,
     glyphHeight,
-    glyphWidth: getQuantile(
-      glyphs.map(({ width }) => width),
-      0.7,
-    ),
+    glyphWidth: getQuantile(glyphWidths, GLYPH_WIDTH_QUANTILE),
     glyphCount: glyphs.length,
   };
 }

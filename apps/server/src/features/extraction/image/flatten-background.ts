@@ -43,6 +43,7 @@ async function estimateNoise(image: GrayImage, background: GrayImage): Promise<G
 async function estimateWhitePoints(image: GrayImage): Promise<GrayImage> {
   const background = applyClosing(await scaleImage(image, 1 / CELL_SIZE));
   const noise = await estimateNoise(image, background);
+  // The 98th percentile, which ignores reflections.
   const brightestPaper = background.pixels.toSorted().at(-background.pixels.length / 50) ?? WHITE;
   const pixels = background.pixels.map((paper, index) =>
     paper < brightestPaper * MIN_PAPER_BRIGHTNESS_RATIO

@@ -9,6 +9,11 @@ const MIN_GLYPH_COUNT = 12;
 const MAX_GLYPH_COUNT = 4000;
 const DEGREE = Math.PI / 180;
 const MARGIN_IN_GLYPHS = 4;
+const SEARCH_ROUNDS = [
+  { step: 1.5 * DEGREE, stepCount: 5 },
+  { step: 0.5 * DEGREE, stepCount: 2 },
+  { step: 0.15 * DEGREE, stepCount: 2 },
+];
 
 interface Point {
   x: number;
@@ -69,7 +74,7 @@ function projectPoints(points: Point[], { origin, angle, convergence }: Projecti
   });
 }
 
-/** The direction to a glyph's nearest neighbour, or null if no glyph of a similar size is adjacent. */
+/** The direction to a glyph's nearest neighbour, or null if no glyph is within 1.5 times its size. */
 function getNeighbourAngle(glyph: Glyph, glyphs: Glyph[]): number | null {
   let nearest: Glyph | null = null;
   let nearestSquaredDistance = (glyph.size * 1.5) ** 2;
@@ -102,17 +107,13 @@ function scoreAlignment(glyphs: Glyph[], projection: Projection, glyphSize: numb
   return rowCounts.values().reduce((sum, count) => sum + count ** 2, 0);
 }
 
-/** A grid search around the estimated angle, with steps that halve in each round. */
+/** A grid search around the estimated angle, with a smaller step in each round. */
 function fitProjection(glyphs: Glyph[], glyphSize: number): Projection {
   const origin = { x: getMedian(glyphs.map(({ x }) => x)), y: getMedian(glyphs.map(({ y }) => y)) };
   const radius = getMedian(glyphs.map(({ x, y }) => Math.hypot(x - origin.x, y - origin.y)));
   let best = { projection: { origin, angle: estimateLineAngle(glyphs), convergence: 0 }, score: 0 };
 
-  for (const [step, stepCount] of [
-    [1.5 * DEGREE, 5],
-    [0.5 * DEGREE, 2],
-    [0.15 * DEGREE, 2],
-  ] as const) {
+  for (const { step, stepCount } of SEARCH_ROUNDS) {
     const centre = best.projection;
     for (let angleIndex = -stepCount; angleIndex <= stepCount; angleIndex++) {
       for (let convergenceIndex = -stepCount; convergenceIndex <= stepCount; convergenceIndex++) {

@@ -21,10 +21,17 @@ const AMOUNT_SCORES: Record<AmountEvidence, number> = {
   similar: 15,
   none: 0,
 };
+const SAME_DAY_SCORE = 30;
+const MAX_OTHER_DAY_SCORE = 24;
+const ALTERNATIVE_DATE_SCORE = 15;
+const MERCHANT_SCORE = 25;
+const MAX_TIME_SCORE = 10;
+const MISSING_RECEIPT_SCORE = 4;
+const LIKELY_TIP_SCORE = 15;
 const MIN_SUGGESTION_SCORE = 25;
 
 export interface MatchResult<Candidate> {
-  /** The transaction to attach the receipt to without asking. */
+  /** The transaction to attach the receipt to without the user's confirmation. */
   certainMatch: Candidate | null;
   /** Best first; of equally good ones, the latest. */
   suggestions: { candidate: Candidate; signals: MatchSignal[] }[];
@@ -37,6 +44,10 @@ interface Comparison<Candidate = MatchCandidate> {
 
 function hasEqualAmount({ amount }: MatchEvidence): boolean {
   return amount === 'total' || amount === 'alternative_total';
+}
+
+function isLikelyTip({ amount, dayDistance, isMerchantMentioned }: MatchEvidence): boolean {
+  return amount === 'tip' && dayDistance === 0 && isMerchantMentioned;
 }
 
 function hasPlausibleDate(
@@ -64,7 +75,7 @@ function isCorroborated(receipt: ExtractedReceipt, evidence: MatchEvidence): boo
 /** True if another payment can be the receipt's total plus a tip, and fits at least as well otherwise. */
 function hasTippedAlternative({ evidence }: Comparison, comparisons: Comparison[]): boolean {
   return comparisons.some(({ evidence: other }) => {
-    if (other.amount !== 'tip' || other.dayDistance > 0 || !other.isMerchantMentioned) return false;
+    if (!isLikelyTip(other)) return false;
     return (
       !evidence.isMerchantMentioned ||
       evidence.dayDistance > 0 ||
@@ -105,18 +116,17 @@ function findCertainMatch<Candidate extends MatchCandidate>(
 }
 
 function scoreDate({ dayDistance, isAlternativeDate }: MatchEvidence): number {
-  if (dayDistance === 0) return 30;
-  const proximityScore = 24 / (1 + dayDistance / MAX_INVOICE_DAY_DISTANCE);
-  return Math.max(isAlternativeDate ? 15 : 0, proximityScore);
+  if (dayDistance === 0) return SAME_DAY_SCORE;
+  const proximityScore = MAX_OTHER_DAY_SCORE / (1 + dayDistance / MAX_INVOICE_DAY_DISTANCE);
+  return Math.max(isAlternativeDate ? ALTERNATIVE_DATE_SCORE : 0, proximityScore);
 }
 
 function scoreCandidate(candidate: MatchCandidate, evidence: MatchEvidence): number {
-  const merchantScore = evidence.isMerchantMentioned ? 25 : 0;
-  const timeScore = 10 / (1 + evidence.minuteDistance / TIME_TOLERANCE_MINUTES);
-  const missingReceiptScore = candidate.receiptCount === 0 ? 4 : 0;
+  const merchantScore = evidence.isMerchantMentioned ? MERCHANT_SCORE : 0;
+  const timeScore = MAX_TIME_SCORE / (1 + evidence.minuteDistance / TIME_TOLERANCE_MINUTES);
+  const missingReceiptScore = candidate.receiptCount === 0 ? MISSING_RECEIPT_SCORE : 0;
   // The same purchase in another week must not outrank today's payment with a tip.
-  const tipScore =
-    evidence.amount === 'tip' && evidence.isMerchantMentioned && evidence.dayDistance === 0 ? 15 : 0;
+  const tipScore = isLikelyTip(evidence) ? LIKELY_TIP_SCORE : 0;
   return (
     AMOUNT_SCORES[evidence.amount] +
     scoreDate(evidence) +
@@ -146,7 +156,7 @@ export function matchReceipt<Candidate extends MatchCandidate>(
     candidate,
     evidence: collectEvidence(receipt, receiptText, candidate),
   }));
-  // Beside a payment of the same amount, one that shares only the date is noise.
+  // Beside a payment of the same amount, one that shares only the date is irrelevant.
   const hasAmountMatch = comparisons.some(({ evidence }) => hasEqualAmount(evidence));
   const suggestions = comparisons
     .filter(({ evidence }) => !hasAmountMatch || evidence.amount !== 'none' || evidence.isMerchantMentioned)

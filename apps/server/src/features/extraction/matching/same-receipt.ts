@@ -1,9 +1,9 @@
 import type { ExtractedReceipt } from '../extracted-receipt.ts';
 
-const MIN_SHARED_WORD_RATIO = 0.4;
+const MIN_SHARED_TOKEN_RATIO = 0.4;
 
-/** The share of the shorter text's words that the other text has too. */
-function getSharedWordRatio(firstText: string, secondText: string): number {
+/** The share of the shorter text's tokens that the other text has too. */
+function getSharedTokenRatio(firstText: string, secondText: string): number {
   const getTokens = (text: string) => new Set(text.split(' ').filter((token) => token.length >= 3));
   const [firstTokens, secondTokens] = [getTokens(firstText), getTokens(secondText)];
   return (
@@ -19,5 +19,5 @@ export function isSameReceipt(first: ExtractedReceipt, second: ExtractedReceipt)
     return first.documentId === second.documentId;
   }
   if (first.time && second.time && first.time !== second.time) return false;
-  return getSharedWordRatio(first.searchText, second.searchText) >= MIN_SHARED_WORD_RATIO;
+  return getSharedTokenRatio(first.searchText, second.searchText) >= MIN_SHARED_TOKEN_RATIO;
 }

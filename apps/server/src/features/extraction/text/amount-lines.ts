@@ -5,8 +5,8 @@ export interface AmountLine {
   label: LineLabel | null;
   amounts: number[];
   isNegative: boolean;
-  /** A percentage on the line, in basis points. */
-  rate: number | null;
+  /** A percentage on the line. */
+  rateBasisPoints: number | null;
   /** The line has only a currency and an amount, as on a card slip. */
   isBareAmount: boolean;
 }
@@ -52,13 +52,12 @@ function parseRate(text: string): number | null {
 
 function parseAmountLine(text: string, exponent: number): AmountLine {
   const label = getLineLabel(text);
-
   const numericText = text.replace(RATE_PATTERN, ' ').replace(DATE_OR_TIME_PATTERN, ' ');
   return {
     label,
     amounts: parseAmounts(numericText, label, exponent),
     isNegative: NEGATIVE_PATTERN.test(numericText),
-    rate: parseRate(text),
+    rateBasisPoints: parseRate(text),
     isBareAmount: BARE_AMOUNT_PATTERN.test(text),
   };
 }
@@ -73,11 +72,8 @@ function isTenderedAmount(lines: AmountLine[], index: number): boolean {
   const [amount] = lines[index]?.amounts ?? [];
   const next = lines[index + 1];
   const change = next?.label === 'change' ? next.amounts[0] : undefined;
-  return (
-    !!amount &&
-    !!change &&
-    lines.slice(0, index).some((line) => line.label !== null && line.amounts.includes(amount - change))
-  );
+  if (!amount || !change) return false;
+  return lines.slice(0, index).some((line) => line.label !== null && line.amounts.includes(amount - change));
 }
 
 export function parseAmountLines(allTexts: string[], exponent: number): AmountLine[] {

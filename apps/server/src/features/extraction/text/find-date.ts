@@ -4,9 +4,10 @@ import { rankVotes } from './votes.ts';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const TIME_WEIGHT = 1;
+const UNLABELLED_WEIGHT = 1;
 const OTHER_ORDERS = { day_first: 'month_first', month_first: 'day_first' } as const;
 
-// The first matching pattern gives the weight of a line's dates. A line without a label has weight 1.
+// The first matching pattern gives the weight of a line's dates.
 const LABEL_WEIGHTS: [RegExp, number][] = [
   [
     /rechnungsdatum|belegdatum|invoice date|date of issue|issue date|issued|date paid|paid on|factuurdatum|date de (la )?factur|fecha de (la )?factura|data fattura/,
@@ -37,10 +38,11 @@ function getDateOrder(lines: string[], currency: string | null): DateOrder {
   return currency === 'USD' || hasUnitedStatesAddress ? 'month_first' : 'day_first';
 }
 
+/** A date that stands alone takes its label from the previous line, if that line has no digit. */
 function getLabelWeight(line: string, previousLine = ''): number {
   const labelText = /\p{L}{2}/u.test(line) || /\d/.test(previousLine) ? line : previousLine;
   const normalizedText = normalizeSearchText(labelText);
-  return LABEL_WEIGHTS.find(([pattern]) => pattern.test(normalizedText))?.[1] ?? 1;
+  return LABEL_WEIGHTS.find(([pattern]) => pattern.test(normalizedText))?.[1] ?? UNLABELLED_WEIGHT;
 }
 
 /** Dates after latestDate are deadlines or misread. */

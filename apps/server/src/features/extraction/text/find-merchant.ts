@@ -28,7 +28,7 @@ function isPlausibleName(line: string): boolean {
   );
 }
 
-/** The first header line with a legal form, or else the first above the postal code that reads like a name. */
+/** The first header line with a legal form, or else the first plausible name above the postal code. */
 export function findMerchantName(lines: string[]): string | null {
   const headerLines = lines.slice(0, HEADER_LINE_COUNT).map(trimDecoration);
   const legalName = headerLines.map((line) => LEGAL_FORM_PATTERN.exec(line)?.[0]).find(Boolean);

@@ -51,8 +51,12 @@ function getItemSums(lines: AmountLine[]): number[] {
   const itemLines = lines.filter(
     ({ label, amounts }) => amounts.length > 0 && (!label || label === 'discount'),
   );
-  let sum = 0;
-  return itemLines.map((line) => (sum += (line.amounts.at(-1) ?? 0) * (line.isNegative ? -1 : 1))).slice(1);
+  const runningSums: number[] = [];
+  for (const { amounts, isNegative } of itemLines) {
+    const price = amounts.at(-1) ?? 0;
+    runningSums.push((runningSums.at(-1) ?? 0) + (isNegative ? -price : price));
+  }
+  return runningSums.slice(1);
 }
 
 function combineAmounts(firstAmounts: number[], secondAmounts: number[], sign: 1 | -1): number[] {

@@ -6,12 +6,23 @@ const MAX_VAT_RATE_BASIS_POINTS = 27_00;
 const MAX_RATE_COUNT = 4;
 const MAX_CANDIDATE_COUNT_PER_RATE = 6;
 
+function listVatRates(lines: AmountLine[]): number[] {
+  const rates = lines
+    .filter(({ label }) => label !== 'discount' && label !== 'tip')
+    .flatMap(({ rateBasisPoints }) => rateBasisPoints ?? [])
+    .filter((rate) => rate <= MAX_VAT_RATE_BASIS_POINTS);
+  return [...new Set(rates)];
+}
+
 /** Gross amounts for which the receipt prints both the tax at this rate and the net or gross amount. */
 function findGrossAmounts(lines: AmountLine[], rate: number): number[] {
-  const rateLines = lines.filter((line) => line.rate === rate && line.label !== 'discount');
+  const rateLines = lines.filter((line) => line.rateBasisPoints === rate && line.label !== 'discount');
   if (rate === 0) return rateLines.flatMap((line) => line.amounts).filter((amount) => amount > 0);
 
-  const taxLines = [...rateLines, ...lines.filter((line) => line.label === 'tax' && line.rate === null)];
+  const taxLines = [
+    ...rateLines,
+    ...lines.filter((line) => line.label === 'tax' && line.rateBasisPoints === null),
+  ];
   const taxAmounts = new Set(taxLines.flatMap((line) => line.amounts).filter((amount) => amount > 1));
   const amounts = [...new Set(lines.flatMap((line) => line.amounts))];
   return [...taxAmounts].flatMap((tax) => {
@@ -29,14 +40,7 @@ function findGrossAmounts(lines: AmountLine[], rate: number): number[] {
  * Arithmetic identifies net, tax and gross, so the order of the columns does not matter.
  */
 export function findVatBreakdowns(lines: AmountLine[]): Map<number, VatLine[]> {
-  const rates = new Set(
-    lines.flatMap(({ rate, label }) =>
-      rate === null || rate > MAX_VAT_RATE_BASIS_POINTS || label === 'discount' || label === 'tip'
-        ? []
-        : rate,
-    ),
-  );
-  const rateCandidates = [...rates]
+  const rateCandidates = listVatRates(lines)
     .map((rate) => ({
       rate,
       grossAmounts: [...new Set(findGrossAmounts(lines, rate))].slice(0, MAX_CANDIDATE_COUNT_PER_RATE),

@@ -63,7 +63,7 @@ function containsKeyword(tokens: string[], keyword: string): boolean {
   return tokens.some((token) => isSimilarToken(token, keyword));
 }
 
-/** Says what the amounts on a line of a receipt are. */
+/** Classifies the amounts on a line of a receipt by the line's keywords. */
 export function getLineLabel(text: string): LineLabel | null {
   const allTokens: string[] = normalizeSearchText(text).match(/\p{L}+/gu) ?? [];
   const tokens = allTokens.filter((token) => !LOOKALIKE_TOKENS.has(token));

@@ -18,7 +18,7 @@ const MONTHS_BY_NAME = new Map([
 
 const YEAR = String.raw`(?<year>20\d{2}|\d{2}(?![:\d]))`;
 const YEAR_FIRST_PATTERN = /(?<!\d)(?<year>20\d{2}) ?[./年-] ?(?<month>\d{1,2}) ?[./月-] ?(?<day>\d{1,2})/g;
-// OCR reads dots as commas. With a short year, only a two-digit month tells a date from a row of amounts.
+// OCR reads dots as commas. With a short year, only a two-digit month distinguishes a date from a row of amounts.
 const DOTTED_PATTERN = new RegExp(
   String.raw`(?<!\d[.,]?)(?<day>\d{1,2}) ?[.,] ?(?<month>\d{2}|\d(?=\W+20\d{2})) ?[.,] ?${YEAR}`,
   'g',

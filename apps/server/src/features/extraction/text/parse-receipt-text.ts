@@ -6,15 +6,14 @@ import { findCurrency } from './find-currency.ts';
 import { findDate } from './find-date.ts';
 import { findMerchantName } from './find-merchant.ts';
 import { findTotal } from './find-total.ts';
-
 import { createSearchText } from './search-text.ts';
 
 const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 300;
 const DEFAULT_EXPONENT = 2;
-
 const MAX_TILL_LINE_LENGTH = 56;
 
+const AMOUNT_PATTERN = /\d[.,]\d{2}\b(?!\.)/;
 const INVOICE_PATTERN =
   /invoice|rechnung|factu(re|ur|ra)|fattura|\biban\b|order|bestell|subscription|date paid/i;
 const CREDIT_NOTE_TITLE_PATTERN =
@@ -48,6 +47,11 @@ function isInvoice(lines: string[], source: 'pdf_text' | 'ocr', time: string | n
   return time === null && !isNarrow && lines.some((line) => INVOICE_PATTERN.test(line));
 }
 
+/** With an amount, such a line is an item of an ordinary receipt. */
+function isCreditNoteTitle(line: string): boolean {
+  return CREDIT_NOTE_TITLE_PATTERN.test(line) && !AMOUNT_PATTERN.test(line);
+}
+
 /** rawReadings holds the lines of one receipt once, or once for each OCR pass. */
 export function parseReceiptText(
   rawReadings: string[][],
@@ -64,9 +68,7 @@ export function parseReceiptText(
   const total = findTotal(readings.map((reading) => parseAmountLines(reading, exponent)));
   const date = findDate(lines, currency, latestDate);
 
-  const isCreditNote = lines.some(
-    (line) => CREDIT_NOTE_TITLE_PATTERN.test(line) && !/\d[.,]\d{2}\b(?!\.)/.test(line),
-  );
+  const isCreditNote = lines.some(isCreditNoteTitle);
   const applySign = (amountMinor: number) => (isCreditNote ? -Math.abs(amountMinor) : amountMinor);
   return {
     receipt: {

@@ -13,9 +13,9 @@ const runInWorker = createWorkerPool<DecodingRequest, DecodingResult>({
   idleTimeoutMs: 5 * MINUTE_MS,
 });
 
-async function runTask(task: DecodingRequest): Promise<DecodingResult> {
+async function runRequest(request: DecodingRequest): Promise<DecodingResult> {
   try {
-    return await runInWorker(task, DECODING_TIMEOUT_MS);
+    return await runInWorker(request, DECODING_TIMEOUT_MS);
   } catch (cause) {
     if (!(cause instanceof WorkerLimitError)) throw cause;
     throw new DomainError('file_corrupt', `Decoding file exceeded the ${cause.limit} limit`, { cause });
@@ -23,8 +23,8 @@ async function runTask(task: DecodingRequest): Promise<DecodingResult> {
 }
 
 /** Identifies and decodes a file in a worker process. Rejects with the DomainError that names its defect. */
-export async function decodePage(task: DecodingRequest): Promise<DecodedPage> {
-  const result = await runTask(task);
+export async function decodePage(request: DecodingRequest): Promise<DecodedPage> {
+  const result = await runRequest(request);
   if ('errorCode' in result) throw new DomainError(result.errorCode, result.message);
   return result;
 }

@@ -34,7 +34,7 @@ export interface DecodedPage {
 /** An error loses its class between processes, so it is returned as data. */
 export type DecodingResult = DecodedPage | { errorCode: ErrorCode; message: string };
 
-// The PDF libraries are imported on first use: most receipts are photos, and each thread has its own copy.
+// The PDF libraries are imported on first use: most receipts are photos, and each process has its own copy.
 async function renderEInvoice({ content, locale }: DecodingTask): Promise<Uint8Array> {
   const { renderEInvoicePdf } = await import('../../extraction/e-invoice/render-e-invoice.ts');
   return renderEInvoicePdf(content, locale);

@@ -11,7 +11,7 @@ import {
 } from '../booking.ts';
 import type { ExportBatch } from '../exporter.ts';
 import { escapeFormula, formatLocalTime, toDatevText } from './datev-text.ts';
-import { EXTF_COLUMNS, INFO_PAIRS } from './extf-columns.ts';
+import { EXTF_COLUMNS, INFO_COLUMN_TITLES } from './extf-columns.ts';
 
 export const MAX_EXTF_ROW_COUNT = 99_999;
 const MAX_BOOKING_TEXT_LENGTH = 60;
@@ -77,35 +77,35 @@ function formatHeader({ month, createdAt, timeZone, settings }: ExtfBatch): stri
   return Object.values(fields).join(';');
 }
 
-function listInfos(
+function listInfoPairs(
   { payment, receiptStatus }: Booking,
   line: BookingLine,
 ): [label: string, content: string][] {
   if (!payment) return [];
   const { holderName, cardLast4, paidOn, originalAmount, comment } = payment;
-  const infos: [string, string][] = [
+  const pairs: [string, string][] = [
     ['Karteninhaber', `${holderName}, Karte ${cardLast4}`],
     ['Zahlungsdatum', paidOn.split('-').reverse().join('.')],
     ['Beleg', RECEIPT_STATUS_TEXTS.de[receiptStatus]],
   ];
   if (originalAmount) {
     const amount = createAmountCell(Math.abs(originalAmount.amountMinor), originalAmount.currency);
-    infos.push(['Originalbetrag', `${formatDecimal(amount, 'de')} ${originalAmount.currency}`]);
+    pairs.push(['Originalbetrag', `${formatDecimal(amount, 'de')} ${originalAmount.currency}`]);
   }
   if (line.rateBasisPoints !== null && !TAX_KEYS.has(line.rateBasisPoints)) {
-    infos.push(['Steuersatz', `${formatDecimal({ units: line.rateBasisPoints, exponent: 2 }, 'de')} %`]);
+    pairs.push(['Steuersatz', `${formatDecimal({ units: line.rateBasisPoints, exponent: 2 }, 'de')} %`]);
   }
-  if (comment) infos.push(['Kommentar', comment]);
-  return infos;
+  if (comment) pairs.push(['Kommentar', comment]);
+  return pairs;
 }
 
 /** Returns values by column title. A long content continues in the following pairs. */
 function createInfoFields(booking: Booking, line: BookingLine): Record<string, string> {
-  const chunks = listInfos(booking, line).flatMap(([label, content]) =>
+  const chunks = listInfoPairs(booking, line).flatMap(([label, content]) =>
     (toDatevText(content).match(INFO_CHUNK_PATTERN) ?? []).map((text) => ({ label, text })),
   );
   const fields: Record<string, string> = {};
-  for (const [index, [labelTitle, contentTitle]] of INFO_PAIRS.entries()) {
+  for (const [index, [labelTitle, contentTitle]] of INFO_COLUMN_TITLES.entries()) {
     const chunk = chunks[index];
     if (!chunk) break;
     fields[labelTitle] = chunk.label;

@@ -23,7 +23,7 @@ const DOCUMENT_INFO_PAIRS = definePairTitles(8, 'Beleginfo - Art', 'Beleginfo - 
 const ADDITIONAL_INFO_PAIRS = definePairTitles(20, 'Zusatzinformation - Art', 'Zusatzinformation- Inhalt');
 
 /** Titles of the columns that take free text, as pairs of label and content. */
-export const INFO_PAIRS = [...DOCUMENT_INFO_PAIRS, ...ADDITIONAL_INFO_PAIRS];
+export const INFO_COLUMN_TITLES = [...DOCUMENT_INFO_PAIRS, ...ADDITIONAL_INFO_PAIRS];
 
 /** The 125 columns of a Buchungsstapel in format version 13, with DATEV's own spelling. */
 export const EXTF_COLUMNS: ExtfColumn[] = [
