@@ -1,5 +1,6 @@
 import type { Attachment } from 'postal-mime';
 import sharp from 'sharp';
+import { parseEInvoice } from '../extraction/e-invoice/parse-e-invoice.ts';
 import { detectMimeType } from '../receipts/decoding/detect-mime-type.ts';
 
 const METADATA_TYPE_PATTERN = /calendar|\/ics$|vcard|-signature$|pkpass/;
@@ -29,11 +30,14 @@ async function isSmallImage(content: Uint8Array, minSize: { width: number; heigh
   }
 }
 
-function hasReceiptType(content: Uint8Array): Promise<boolean> {
-  return detectMimeType(content).then(
-    () => true,
-    () => false,
-  );
+async function hasReceiptType(content: Uint8Array): Promise<boolean> {
+  try {
+    // detectMimeType reports all markup as XML, including the HTML parts that mail clients attach.
+    if ((await detectMimeType(content)) === 'application/xml') parseEInvoice(content);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export async function classifyAttachment(

@@ -1,4 +1,5 @@
 import { createTestCard, createTestPurchase } from '@corporate-card/test/support/fixtures';
+import { createUblInvoice } from '@corporate-card/test/support/generated-receipts';
 import { listInboxItems } from '@corporate-card/test/support/inbound-email';
 import {
   createForwardedAttachment,
@@ -98,6 +99,28 @@ describe('a receipt in the body', () => {
       expect(await listMimeTypes()).toHaveLength(2);
     },
   );
+
+  test.each([
+    { filename: 'ATT00001.htm', content: '<html><body>Sent from my phone</body></html>' },
+    { filename: 'booking.xml', content: '<?xml version="1.0"?><booking seat="12"/>' },
+  ])('is stored beside $filename, which is markup but no e-invoice', async (attachment) => {
+    const { deliver, listMimeTypes } = await createMailbox(server);
+
+    await deliver({ html: RECEIPT_HTML, attachments: [attachment] });
+
+    expect(await listMimeTypes()).toEqual(['application/pdf']);
+  });
+
+  test('is not stored beside an XML e-invoice', async () => {
+    const { deliver, listMimeTypes } = await createMailbox(server);
+
+    await deliver({
+      html: RECEIPT_HTML,
+      attachments: [{ filename: 'invoice.xml', content: createUblInvoice() }],
+    });
+
+    expect(await listMimeTypes()).toEqual(['application/xml']);
+  });
 
   test('contains no URL of a remote image or link', async () => {
     const { holder, deliver } = await createMailbox(server);
