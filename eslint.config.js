@@ -58,7 +58,12 @@ export default defineConfig(
     files: UNTYPED_FILES,
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: globals.node },
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    // tsc does not check these files, so only no-undef finds a missing import.
+    rules: { 'no-undef': 'error', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['apps/mobile/**/*.test.{ts,tsx}', 'apps/mobile/test/**'],
+    languageOptions: { globals: { ...globals.jest, requestAnimationFrame: 'readonly' } },
   },
   { files: ['dev/console/page/**'], languageOptions: { globals: globals.browser } },
   {

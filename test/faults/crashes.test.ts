@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { subscribeToLiveEvents } from '@corporate-card/core/client/live-events';
 import { createSeededRandom } from '@corporate-card/dev/seeded-random';
 import { sendWebhook } from '@corporate-card/dev/stripe/webhook-sender';
