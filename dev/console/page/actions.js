@@ -1,8 +1,16 @@
+const CONNECTION_ERROR_TEXT = 'The dev server is not running.';
+
 const statusLine = document.querySelector('#status');
 
-export function showStatus(text, isError = false) {
+function showStatus(text, isError = false) {
   statusLine.textContent = text;
   statusLine.classList.toggle('error', isError);
+}
+
+/** Shows the connection error, or removes it without removing the outcome of an action. */
+export function showConnectionState(isConnected) {
+  if (!isConnected) showStatus(CONNECTION_ERROR_TEXT, true);
+  else if (statusLine.textContent === CONNECTION_ERROR_TEXT) showStatus('');
 }
 
 /** Calls the console's API, shows the outcome and refreshes the page's data. */

@@ -1,4 +1,4 @@
-import { showStatus } from './actions.js';
+import { showConnectionState } from './actions.js';
 import { renderAccounts } from './sections/accounts.js';
 import { renderEmails } from './sections/emails.js';
 import { renderEnvironment } from './sections/environment.js';
@@ -26,8 +26,9 @@ async function refreshPage() {
     const response = await fetch(cardId ? `/state?cardId=${cardId}` : '/state');
     const state = await response.json();
     await Promise.all(SECTION_RENDERERS.map((renderSection) => renderSection(state)));
+    showConnectionState(true);
   } catch {
-    showStatus('The dev server is not running.', true);
+    showConnectionState(false);
   }
 }
 
