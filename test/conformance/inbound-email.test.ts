@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { createTestCompany } from '../support/fixtures.ts';
-import { deliverEmail, getAddress, listInboxItems } from '../support/inbound-email.ts';
+import { deliverEmail, getForwardingAddress } from '../support/inbound-email.ts';
+import { listInboxItems } from '../support/inbox.ts';
 import { useTestServer } from '../support/server.ts';
 
 const FORMATS_DIRECTORY = path.join(process.env.CONFORMANCE_DATA_DIRECTORY, 'receipts/formats');
@@ -16,7 +17,7 @@ function readFixture(name) {
 async function deliverToNewUser(message) {
   const { holder } = await createTestCompany(server);
   await deliverEmail(server, {
-    envelope: { from: 'sender@example.com', to: await getAddress(holder) },
+    envelope: { from: 'sender@example.com', to: await getForwardingAddress(holder) },
     ...message,
   });
   return holder;

@@ -16,7 +16,7 @@ import {
 import { createXeroCompany } from '../support/accounting/xero-company.ts';
 import { launchBrowser } from '../support/browser.ts';
 import { createTestCompany } from '../support/fixtures.ts';
-import { deliverEmail, getAddress } from '../support/inbound-email.ts';
+import { deliverEmail, getForwardingAddress } from '../support/inbound-email.ts';
 import {
   createUniqueEmail,
   NEW_PASSWORD,
@@ -110,7 +110,7 @@ async function sendRejectedReceipt(locale) {
   const attachments = [{ filename: 'Invoice 2027-114.pdf', content }];
   await deliverEmail(server, {
     from: holder.email,
-    to: await getAddress(holder),
+    to: await getForwardingAddress(holder),
     subject: 'Your invoice',
     attachments,
   });

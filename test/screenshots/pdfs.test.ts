@@ -9,7 +9,8 @@ import {
   MONTH,
 } from '../support/accounting/accounting-company.ts';
 import { createUblInvoice } from '../support/generated-receipts.ts';
-import { deliverEmail, getAddress, listInboxItems } from '../support/inbound-email.ts';
+import { deliverEmail, getForwardingAddress } from '../support/inbound-email.ts';
+import { listInboxItems } from '../support/inbox.ts';
 import { useTestServer } from '../support/server.ts';
 import { writeContactSheets } from './contact-sheet.ts';
 
@@ -58,7 +59,7 @@ async function createMealRecord(company) {
 async function createEmailReceipt({ holder }) {
   await deliverEmail(server, {
     from: 'Stadtbahn Nord <tickets@stadtbahn.example>',
-    to: await getAddress(holder),
+    to: await getForwardingAddress(holder),
     subject: 'Your ticket',
     text: 'Thank you for your order.\n\nDay ticket, zones A and B\nTotal: 8,40 €',
   });

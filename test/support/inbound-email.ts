@@ -5,10 +5,6 @@ export function deliverEmail({ smtpListener }, message) {
   return nodemailer.createTransport({ host: '127.0.0.1', port: smtpListener.port }).sendMail(message);
 }
 
-export async function getAddress(user): Promise<string> {
+export async function getForwardingAddress(user): Promise<string> {
   return (await user.get('/me/forwarding-address')).body.address;
-}
-
-export async function listInboxItems(user) {
-  return (await user.get('/inbox?pageSize=100')).body.items;
 }

@@ -17,6 +17,10 @@ export function createPurchase(company, payment = {}) {
   return createTestPurchase(company, company.card, { ...RECEIPT_PAYMENT, ...payment });
 }
 
+export async function listInboxItems(user) {
+  return (await user.get('/inbox?pageSize=100')).body.items;
+}
+
 export async function getInboxItem({ holder }, receiptId) {
   return (await holder.get(`/inbox/${receiptId}`)).body;
 }

@@ -1,6 +1,7 @@
 import nodemailer from 'nodemailer';
 import { createTestCompany } from './fixtures.ts';
-import { deliverEmail, getAddress, listInboxItems } from './inbound-email.ts';
+import { deliverEmail, getForwardingAddress } from './inbound-email.ts';
+import { listInboxItems } from './inbox.ts';
 import { createTestImage, createTestPdf } from './receipts.ts';
 
 export const SENDER = 'Nordbahn Tickets <tickets@nordbahn.example>';
@@ -10,7 +11,7 @@ export const RECEIPT_HTML =
 /** A company whose `holder` receives the delivered emails. */
 export async function createMailbox(server) {
   const company = await createTestCompany(server);
-  const address = await getAddress(company.holder);
+  const address = await getForwardingAddress(company.holder);
   return {
     ...company,
     address,

@@ -2,10 +2,6 @@ import { expect } from 'vitest';
 import { createHttpClient } from './http-client.ts';
 import type { TestServer } from './server.ts';
 
-export function advanceClock({ clock }: TestServer, durationMs: number) {
-  clock.set(new Date(clock.now().getTime() + durationMs));
-}
-
 export function readSignInCode(server, email) {
   return /\b\d{6}\b/.exec(server.smtpSink.listEmails(email)[0].text)[0];
 }
@@ -25,11 +21,4 @@ export async function signInUser(server: TestServer, user, device = {}) {
   });
   expect(response).toMatchObject({ status: 200 });
   return { ...response.body, ...createHttpClient(server.apiUrl, response.body.accessToken) };
-}
-
-/** Sends `count` requests concurrently and counts the responses by error code, or as `ok`. */
-export async function countOutcomes(count: number, sendRequest) {
-  const responses = await Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
-  const groups = Object.groupBy(responses, (response) => response.body.code ?? 'ok');
-  return Object.fromEntries(Object.entries(groups).map(([outcome, group]) => [outcome, group.length]));
 }

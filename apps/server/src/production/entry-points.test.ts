@@ -2,7 +2,8 @@ import { createTemporaryDatabaseUrl, dropDatabase, prepareDevDatabase } from '@c
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { enrollTestDevice } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
-import { getAddress, listInboxItems } from '@corporate-card/test/support/inbound-email';
+import { getForwardingAddress } from '@corporate-card/test/support/inbound-email';
+import { listInboxItems } from '@corporate-card/test/support/inbox';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { createLoopbackCertificate } from '@corporate-card/test/support/loopback-certificate';
 import { useProductionServer } from '@corporate-card/test/support/production';
@@ -144,7 +145,11 @@ test('the worker receives email for a forwarding address over STARTTLS', async (
 
   await nodemailer
     .createTransport({ host: '127.0.0.1', port: worker.smtpPort, requireTLS: true, tls: { ca: cert } })
-    .sendMail({ from: 'tickets@nordbahn.example', to: await getAddress(client), text: 'Total €46.00' });
+    .sendMail({
+      from: 'tickets@nordbahn.example',
+      to: await getForwardingAddress(client),
+      text: 'Total €46.00',
+    });
 
   expect(await listInboxItems(client)).toMatchObject([{ receipt: { mimeType: 'application/pdf' } }]);
 });

@@ -1,8 +1,8 @@
 import { createLimitRequest, requestCard, requestLimit } from '@corporate-card/test/support/card-requests';
+import { countOutcomes } from '@corporate-card/test/support/concurrent-requests';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createTestAccount } from '@corporate-card/test/support/ledger';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { countOutcomes } from '@corporate-card/test/support/sign-in';
 import { expect, test } from 'vitest';
 
 const server = useTestServer();

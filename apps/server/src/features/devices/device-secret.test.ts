@@ -1,7 +1,9 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
+import { countOutcomes } from '@corporate-card/test/support/concurrent-requests';
 import { createTestCard, createTestCompany, enrollTestDevice } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, countOutcomes, signInUser } from '@corporate-card/test/support/sign-in';
+import { signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../durations.ts';
 

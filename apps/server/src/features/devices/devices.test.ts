@@ -1,6 +1,7 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, signInUser } from '@corporate-card/test/support/sign-in';
+import { signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 import { DAY_MS } from '../../durations.ts';
 

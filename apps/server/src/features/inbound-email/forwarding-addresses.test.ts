@@ -1,4 +1,4 @@
-import { getAddress } from '@corporate-card/test/support/inbound-email';
+import { getForwardingAddress } from '@corporate-card/test/support/inbound-email';
 import { createMailbox, RECEIPT_HTML } from '@corporate-card/test/support/mailbox';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { describe, expect, test } from 'vitest';
@@ -10,7 +10,7 @@ describe('the forwarding address', () => {
     const { holder, address } = await createMailbox(server);
 
     expect(address).toMatch(/^[a-z0-9]{16}@/);
-    expect(await getAddress(holder)).toBe(address);
+    expect(await getForwardingAddress(holder)).toBe(address);
   });
 
   test('accepts mail in upper case', async () => {

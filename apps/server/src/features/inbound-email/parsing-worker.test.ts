@@ -1,6 +1,6 @@
 import { createTestCard, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { createUblInvoice } from '@corporate-card/test/support/generated-receipts';
-import { listInboxItems } from '@corporate-card/test/support/inbound-email';
+import { listInboxItems } from '@corporate-card/test/support/inbox';
 import {
   createForwardedAttachment,
   createImageAttachment,

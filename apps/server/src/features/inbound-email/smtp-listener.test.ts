@@ -1,4 +1,4 @@
-import { getAddress } from '@corporate-card/test/support/inbound-email';
+import { getForwardingAddress } from '@corporate-card/test/support/inbound-email';
 import {
   createMailbox,
   createMessageWithPartCount,
@@ -44,7 +44,7 @@ describe('delivery', () => {
 
   test('is deferred for a second recipient', async () => {
     const { admin, address, deliver } = await createMailbox(server);
-    const secondAddress = await getAddress(admin);
+    const secondAddress = await getForwardingAddress(admin);
 
     const result = await deliver({ to: [address, secondAddress], html: RECEIPT_HTML });
 

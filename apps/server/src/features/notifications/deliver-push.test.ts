@@ -1,6 +1,7 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
 import { createAccountWithPushToken } from '@corporate-card/test/support/push/push-tokens';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, signInUser } from '@corporate-card/test/support/sign-in';
+import { signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 import { DAY_MS } from '../../durations.ts';
 import { notifyUser } from './notify-user.ts';

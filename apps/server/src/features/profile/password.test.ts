@@ -1,7 +1,8 @@
+import { countOutcomes } from '@corporate-card/test/support/concurrent-requests';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { NEW_PASSWORD } from '@corporate-card/test/support/onboarding';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { countOutcomes, requestCode, signInUser } from '@corporate-card/test/support/sign-in';
+import { requestCode, signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 
 const server = useTestServer();

@@ -1,5 +1,5 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../durations.ts';
 import { createApi } from '../../http/api.ts';

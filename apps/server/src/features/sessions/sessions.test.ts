@@ -1,9 +1,11 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
+import { countOutcomes } from '@corporate-card/test/support/concurrent-requests';
 import { updateUserRow } from '@corporate-card/test/support/database-rows';
 import { openEventStream } from '@corporate-card/test/support/event-stream';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { createHttpClient } from '@corporate-card/test/support/http-client';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, countOutcomes, signInUser } from '@corporate-card/test/support/sign-in';
+import { signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 

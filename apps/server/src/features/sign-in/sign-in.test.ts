@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
+import { advanceClock } from '@corporate-card/test/support/clock';
+import { countOutcomes } from '@corporate-card/test/support/concurrent-requests';
 import { updateUserRow } from '@corporate-card/test/support/database-rows';
 import { createTestCompany } from '@corporate-card/test/support/fixtures';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, countOutcomes, requestCode, signInUser } from '@corporate-card/test/support/sign-in';
+import { requestCode, signInUser } from '@corporate-card/test/support/sign-in';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../durations.ts';
 
