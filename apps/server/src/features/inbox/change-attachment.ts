@@ -3,7 +3,7 @@ import { createNotFoundError, DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
 import { attachReceipt, detachReceipt } from '../receipts/attach-receipt.ts';
 import { getOwnReceipt } from './inbox-items.ts';
-import { prefillReceiptVat } from './prefill-vat.ts';
+import { prefillReceiptVat, prefillRemainingVat } from './prefill-vat.ts';
 
 /** Even an admin attaches inbox receipts only to their own transactions. Repeating the call changes nothing. */
 export async function attachManually(
@@ -41,6 +41,7 @@ export async function undoAttachment(context: ServerContext, actor: Actor, recei
           conflict.columns(['receiptId', 'transactionId']).doUpdateSet({ undoneAt: now }),
         )
         .execute();
+      await prefillRemainingVat(database, transactionId);
     },
   });
 }

@@ -57,4 +57,19 @@ describe('VAT lines', () => {
 
     expect((await getCoding()).vatLines).toEqual([]);
   });
+
+  test.each([
+    { removal: 'deletion', getPath: (receipt) => `/receipts/${receipt.id}` },
+    { removal: 'undo', getPath: (receipt) => `/inbox/${receipt.id}/transaction` },
+  ])('come from the first copy of a receipt after the $removal of the second', async ({ getPath }) => {
+    const upload = { transaction: await createPurchase(company), content: await createReceiptPdf() };
+    await createTestReceipt(company.holder, upload);
+    await server.runJobs();
+    const secondCopy = await createTestReceipt(company.holder, upload);
+    await server.runJobs();
+
+    await company.holder.delete(getPath(secondCopy));
+
+    expect(await getCoding()).toMatchObject({ ...EXPECTED_CODING, transaction: { receiptCount: 1 } });
+  });
 });

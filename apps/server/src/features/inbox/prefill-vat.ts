@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.ts';
 import { prefillVatLines } from '../accounting/prefill-vat-lines.ts';
+import { listTransactionReceipts } from '../receipts/receipt-queries.ts';
 import { findReceiptWithExtraction } from './extraction-queries.ts';
 
 /** Passes a receipt's VAT lines to accounting once it is both read and attached, whichever comes last. */
@@ -17,4 +18,10 @@ export async function prefillReceiptVat(database: Database, receiptId: string): 
     currency: receipt.extraction.currency ?? company.currency,
     vatLines: receipt.extraction.vatLines,
   });
+}
+
+/** Call it after a receipt left the transaction: its VAT lines may have replaced those of another receipt. */
+export async function prefillRemainingVat(database: Database, transactionId: string): Promise<void> {
+  const receipts = await listTransactionReceipts(database, transactionId);
+  for (const { id } of receipts) await prefillReceiptVat(database, id);
 }

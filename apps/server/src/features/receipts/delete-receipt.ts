@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
 import type { Actor } from '../access/actor.ts';
+import { prefillRemainingVat } from '../inbox/prefill-vat.ts';
 import { changeTransactionReceipts, publishInboxChange } from './receipt-changes.ts';
 import { getAccessibleReceipt } from './receipt-queries.ts';
 
@@ -20,7 +21,14 @@ export async function deleteReceipt(context: ServerContext, actor: Actor, id: st
       .executeTakeFirstOrThrow(() => new DomainError('conflict', `Receipt ${id} moved during the deletion`));
   }
 
-  if (receipt.transactionId) await changeTransactionReceipts(context, receipt.transactionId, markDeleted);
-  else await markDeleted(context.database);
+  const { transactionId } = receipt;
+  if (transactionId) {
+    await changeTransactionReceipts(context, transactionId, async (database) => {
+      await markDeleted(database);
+      await prefillRemainingVat(database, transactionId);
+    });
+  } else {
+    await markDeleted(context.database);
+  }
   publishInboxChange(context, receipt);
 }
