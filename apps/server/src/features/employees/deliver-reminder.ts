@@ -1,6 +1,6 @@
 import { MISSING_RECEIPTS_URL } from '@corporate-card/core/deep-links';
 import { formatDate } from '@corporate-card/core/format-date';
-import { type Locale } from '@corporate-card/core/locales';
+import type { Locale } from '@corporate-card/core/locales';
 import { formatMoney } from '@corporate-card/core/money';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
@@ -8,6 +8,7 @@ import type { Database } from '../../database/connection.ts';
 import type { EmailBlock, EmailListItem } from '../../emails/email-content.ts';
 import { renderEmail } from '../../emails/render-email.ts';
 import { defineJob, defineTopic } from '../../jobs/definitions.ts';
+import { findActors } from '../access/actor.ts';
 import { NOTIFICATION_TEXTS } from '../notifications/notification-texts.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 
@@ -50,11 +51,12 @@ async function describeMissingReceipts(database: Database, userId: string, local
   }));
 }
 
-/** Sends a push, or an email if no device of the user accepts receipt notifications. */
+/** Sends a push, or an email if no signed-in device of the user accepts receipt notifications. */
 async function deliverReminder(
-  { database, mailer }: ServerContext,
+  context: ServerContext,
   { userId, adminId }: z.infer<typeof reminderSchema>,
 ): Promise<void> {
+  const { database, mailer } = context;
   const recipient = await database
     .selectFrom('users')
     .innerJoin('missingReceiptCounts', 'holderId', 'users.id')
@@ -69,13 +71,14 @@ async function deliverReminder(
   const texts = TEXTS[recipient.locale];
   const title = NOTIFICATION_TEXTS[recipient.locale].formatMissingReceiptsTitle(recipient.missingCount);
   const body = texts.formatBody(recipient.adminName);
-  const deviceCount = await notifyUser(database, {
+  const sessionIds = await notifyUser(database, {
     userId,
     kind: 'receipts',
     target: { type: 'missing_receipts' },
     getText: () => ({ title, body }),
   });
-  if (deviceCount > 0) return;
+  const activeSessions = await findActors(context, sessionIds);
+  if (activeSessions.length > 0) return;
 
   const items = await describeMissingReceipts(database, userId, recipient.locale);
   const unlistedCount = recipient.missingCount - items.length;

@@ -1,7 +1,9 @@
 import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { registerTestPushToken } from '@corporate-card/test/support/push/push-tokens';
 import { useTestServer } from '@corporate-card/test/support/server';
+import { advanceClock, signInUser } from '@corporate-card/test/support/sign-in';
 import { expect, test } from 'vitest';
+import { SESSION_LIFETIME_MS } from '../sessions/create-session.ts';
 
 const server = useTestServer();
 
@@ -44,6 +46,18 @@ test('emails the transactions to an employee without a device, in their language
   expect(server.smtpSink.listEmails(company.holder.email)).toMatchObject([
     { subject: '1 Beleg fehlt', text: expect.stringMatching(/Büro <Meister>: 20,00\s€/) },
   ]);
+});
+
+test('emails an employee whose only device has an expired session', async () => {
+  const company = await createCompanyWithMissingReceipt();
+  const phone = await signInUser(server, company.holder);
+  await phone.put('/devices/push-token', { platform: 'ios', token: company.holder.id });
+  advanceClock(server, SESSION_LIFETIME_MS);
+
+  await remindHolder(company);
+  await server.runJobs();
+
+  expect(server.smtpSink.listEmails(company.holder.email)[0].subject).toBe('1 receipt missing');
 });
 
 test('the email links to the missing receipts in the app', async () => {

@@ -39,9 +39,10 @@ function truncateText(text: string, maxLength: number): string {
 
 /**
  * Queues one push for each of the user's devices, so that a retry for one device repeats nothing on the others.
- * Pass the transaction that makes the change. Returns the number of devices.
+ * Pass the transaction that makes the change. Returns the ids of the devices' sessions. deliverPush drops the
+ * push of a session that has expired.
  */
-export async function notifyUser(database: Database, notification: UserNotification): Promise<number> {
+export async function notifyUser(database: Database, notification: UserNotification): Promise<string[]> {
   const { userId, kind, target, getText, hasAddReceiptAction } = notification;
   const devices = await database
     .selectFrom('users')
@@ -65,5 +66,5 @@ export async function notifyUser(database: Database, notification: UserNotificat
     };
     await enqueueMessage(database, pushRequestedTopic, { sessionId, message });
   }
-  return devices.length;
+  return devices.map(({ sessionId }) => sessionId);
 }
