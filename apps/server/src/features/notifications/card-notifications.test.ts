@@ -18,6 +18,21 @@ test('announces a card that an admin issued', async () => {
   ]);
 });
 
+test('announces a virtual replacement as locked if it inherited an admin-only lock', async () => {
+  const { admin, holder, card } = account;
+  await admin.post(`/cards/${card.id}/lock`, { isAdminLock: true });
+  await holder.post(`/cards/${card.id}/terminate`, { reason: 'lost' });
+  await server.runJobs();
+
+  await admin.post(`/cards/${card.id}/replacement`);
+
+  const [push] = await account.deliverPushes();
+  expect(push).toMatchObject({
+    title: 'You have a new card',
+    body: 'It’s locked until an admin unlocks it.',
+  });
+});
+
 test('announces a lock by an admin', async () => {
   await account.admin.post(`/cards/${account.card.id}/lock`);
 

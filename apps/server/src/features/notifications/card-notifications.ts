@@ -4,12 +4,21 @@ import type { Database } from '../../database/connection.ts';
 import type { CardRow } from '../cards/card-queries.ts';
 import { notifyUser, type NotificationText } from './notify-user.ts';
 
-type CardEvent =
-  'issued' | 'ordered' | 'shipped' | 'delivered' | 'failed' | 'locked' | 'unlocked' | 'terminated';
+type NotifiedCardEvent =
+  | 'issued'
+  | 'issuedLocked'
+  | 'ordered'
+  | 'shipped'
+  | 'delivered'
+  | 'failed'
+  | 'locked'
+  | 'unlocked'
+  | 'terminated';
 
-const TEXTS: Record<Locale, Record<CardEvent, NotificationText>> = {
+const TEXTS: Record<Locale, Record<NotifiedCardEvent, NotificationText>> = {
   en: {
     issued: { title: 'You have a new card', body: 'Your virtual card is ready to use.' },
+    issuedLocked: { title: 'You have a new card', body: 'It’s locked until an admin unlocks it.' },
     ordered: { title: 'You have a new card', body: 'Your physical card is ordered and will arrive by post.' },
     shipped: { title: 'Your card is on its way', body: 'Activate it in the app when it arrives.' },
     delivered: { title: 'Your card has arrived', body: 'Activate it with its last four digits.' },
@@ -20,6 +29,10 @@ const TEXTS: Record<Locale, Record<CardEvent, NotificationText>> = {
   },
   de: {
     issued: { title: 'Du hast eine neue Karte', body: 'Deine virtuelle Karte ist sofort einsatzbereit.' },
+    issuedLocked: {
+      title: 'Du hast eine neue Karte',
+      body: 'Sie ist gesperrt, bis ein Admin sie entsperrt.',
+    },
     ordered: {
       title: 'Du hast eine neue Karte',
       body: 'Deine physische Karte ist bestellt und kommt per Post.',
@@ -39,11 +52,13 @@ const TEXTS: Record<Locale, Record<CardEvent, NotificationText>> = {
   },
 };
 
-const EVENTS_BY_ACTION: Partial<Record<CardAuditAction, CardEvent>> = {
+const EVENTS_BY_ACTION: Partial<Record<CardAuditAction, NotifiedCardEvent>> = {
   'card.locked': 'locked',
   'card.unlocked': 'unlocked',
   'card.terminated': 'terminated',
 };
+
+type IssuedCard = Pick<CardRow, 'id' | 'holderId' | 'type'> & { isAdminLock?: boolean };
 
 interface CardTransition {
   action: CardAuditAction;
@@ -56,7 +71,7 @@ interface CardTransition {
 async function notifyHolder(
   transaction: Database,
   card: Pick<CardRow, 'id' | 'holderId'>,
-  event: CardEvent,
+  event: NotifiedCardEvent,
 ): Promise<void> {
   await notifyUser(transaction, {
     userId: card.holderId,
@@ -66,11 +81,11 @@ async function notifyHolder(
   });
 }
 
-function detectEvent({ action, oldCard, newCard }: CardTransition): CardEvent | undefined {
+function detectEvent({ action, oldCard, newCard }: CardTransition): NotifiedCardEvent | undefined {
   if (newCard.status !== oldCard.status) return EVENTS_BY_ACTION[action];
   const shipmentStatus = newCard.shipment?.status;
-  const isAwaited = newCard.status === 'requested' && shipmentStatus !== 'pending';
-  return isAwaited && shipmentStatus !== oldCard.shipment?.status ? shipmentStatus : undefined;
+  if (newCard.status !== 'requested' || shipmentStatus === 'pending') return undefined;
+  return shipmentStatus === oldCard.shipment?.status ? undefined : shipmentStatus;
 }
 
 /** Announces a change of the status or the shipment, unless the holder made it. */
@@ -80,11 +95,17 @@ export async function notifyCardChange(transaction: Database, transition: CardTr
   if (event && actorId !== newCard.holderId) await notifyHolder(transaction, newCard, event);
 }
 
+function getIssueEvent({ type, isAdminLock }: IssuedCard): NotifiedCardEvent {
+  if (type === 'physical') return 'ordered';
+  // A replacement inherits an admin-only lock.
+  return isAdminLock ? 'issuedLocked' : 'issued';
+}
+
 export async function notifyCardIssued(
   transaction: Database,
   actorId: string,
-  card: Pick<CardRow, 'id' | 'holderId' | 'type'>,
+  card: IssuedCard,
 ): Promise<void> {
   if (actorId === card.holderId) return;
-  await notifyHolder(transaction, card, card.type === 'virtual' ? 'issued' : 'ordered');
+  await notifyHolder(transaction, card, getIssueEvent(card));
 }
