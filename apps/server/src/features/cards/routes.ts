@@ -16,6 +16,7 @@ import {
   walletRequestSchema,
 } from '@corporate-card/core/schemas/cards';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '@corporate-card/core/schemas/primitives';
+import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
 import { listCardHistory } from './card-history.ts';
@@ -46,7 +47,7 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
     getCard(context, actor, params.id),
   );
 
-  // Open to every user, so that another employee's card answers 404. updateCard requires the admin role.
+  // Open to every user, so that another employee's card returns 404. updateCard requires the admin role.
   api.patch(
     '/cards/:id',
     { schema: { ...cardRouteSchema, body: updateCardSchema } },
@@ -89,7 +90,7 @@ export function registerCardRoutes(api: Api, context: ServerContext): void {
 
   api.post(
     '/cards/:id/pin',
-    { schema: { params: idParamsSchema, body: setPinSchema } },
+    { schema: { params: idParamsSchema, body: setPinSchema, response: { 204: z.undefined() } } },
     async (request, reply) => {
       await setPin(context, request.actor, request.params.id, request.body);
       return reply.status(204).send();
