@@ -11,6 +11,6 @@ export function parseEnvironment<Configuration>(
     error: (issue) => (issue.input === undefined ? 'Required' : undefined),
   });
   if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new StartupError(`Invalid configuration. ${problems.join('; ')}.`);
+  const issueMessages = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(`Invalid configuration. ${issueMessages.join('; ')}.`);
 }

@@ -73,13 +73,8 @@ export function createWorkerMetrics(jobs: JobRunner, { database }: ServerContext
     labelNames: ['queue', 'state'],
     registers,
     async collect() {
-      for (const {
-        name: queue,
-        queuedCount,
-        deferredCount,
-        activeCount,
-        failedCount,
-      } of await jobs.listQueues()) {
+      const queues = await jobs.listQueues();
+      for (const { name: queue, queuedCount, deferredCount, activeCount, failedCount } of queues) {
         this.set({ queue, state: 'queued' }, queuedCount);
         this.set({ queue, state: 'deferred' }, deferredCount);
         this.set({ queue, state: 'active' }, activeCount);

@@ -38,6 +38,7 @@ async function getCardColumns(context: ServerContext, actor: Actor, input: Creat
   return { cardId, transactionId, cardType: card.type, cardLabel: card.label };
 }
 
+/** Call it after the insert: the count includes the new request. */
 async function assertWithinQuota(transaction: Database, holderId: string, now: Date): Promise<void> {
   const { requestCount } = await transaction
     .selectFrom('cardRequests')

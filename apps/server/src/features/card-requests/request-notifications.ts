@@ -9,7 +9,7 @@ import { notifyUser, type NotificationText } from '../notifications/notify-user.
 const TEXTS = {
   en: {
     cardNames: { virtual: 'Virtual card', physical: 'Physical card' },
-    getRequestTitle: {
+    requestTitleFormatters: {
       higher_limit: (name: string) => `${name} requests a higher limit`,
       new_card: (name: string) => `${name} requests a card`,
     },
@@ -19,7 +19,7 @@ const TEXTS = {
   },
   de: {
     cardNames: { virtual: 'Virtuelle Karte', physical: 'Physische Karte' },
-    getRequestTitle: {
+    requestTitleFormatters: {
       higher_limit: (name: string) => `${name} bittet um ein höheres Limit`,
       new_card: (name: string) => `${name} bittet um eine Karte`,
     },
@@ -49,7 +49,7 @@ export async function notifyAdminsOfRequest(
     .where('id', '<>', request.holderId)
     .execute();
   const getText = (locale: Locale): NotificationText => ({
-    title: TEXTS[locale].getRequestTitle[request.kind](request.holderName),
+    title: TEXTS[locale].requestTitleFormatters[request.kind](request.holderName),
     body: formatBody(request, request.reason, locale),
   });
   for (const admin of admins) {

@@ -33,7 +33,6 @@ function toCardRequest({
 }: RequestRow): CardRequest {
   return {
     ...row,
-
     closedAt: row.closedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
@@ -51,7 +50,7 @@ export async function getRequest(database: Database, actor: Actor, id: string): 
   return request;
 }
 
-/** For jobs, which have no actor. */
+/** Checks no access: the caller has already done so. */
 export async function loadRequest(database: Database, id: string): Promise<CardRequest> {
   return toCardRequest(
     await selectRequests(database).where('requests.id', '=', id).executeTakeFirstOrThrow(),

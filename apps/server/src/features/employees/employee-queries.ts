@@ -1,10 +1,10 @@
 import { getCalendarMonth } from '@corporate-card/core/periods';
 import type { Employee, ListEmployeesQuery } from '@corporate-card/core/schemas/employees';
 import type { Page } from '@corporate-card/core/schemas/primitives';
-import { normalizeSearchText } from '@corporate-card/core/search-text';
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.ts';
+import { createSearchPatterns } from '../../database/search-patterns.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { Actor } from '../access/actor.ts';
@@ -87,10 +87,7 @@ export async function listEmployees(
     .limit(pageSize + 1);
 
   if (status) query = query.where('status', '=', status);
-  // Normalized text has no LIKE wildcards.
-  for (const word of normalizeSearchText(search).split(' ').filter(Boolean)) {
-    query = query.where('searchText', 'like', `%${word}%`);
-  }
+  for (const pattern of createSearchPatterns(search)) query = query.where('searchText', 'like', pattern);
   if (cursor) {
     const sortKey = decodeCursor(cursor, sortKeySchema);
     query = query.where((where) =>

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { CaptureEvent, Merchant, RefundEvent } from '../../integrations/issuer-events.ts';
-import type { AuthorizationFacts, RequestFacts, SettlementFacts, TransactionFacts } from './payment.ts';
+import {
+  findAuthorizationTransaction,
+  type AuthorizationFacts,
+  type RequestFacts,
+  type SettlementFacts,
+  type TransactionFacts,
+} from './payment.ts';
 
 const MAX_MERCHANT_NAME_LENGTH = 200;
 const EMPTY_AUTHORIZATION: AuthorizationFacts = {
@@ -69,8 +75,7 @@ export function addAuthorization(
   if (isCardCheck) return payment;
 
   const transaction =
-    payment.find(({ authorizationFacts }) => authorizationFacts) ??
-    createTransaction(card, authorizationRef, merchant);
+    findAuthorizationTransaction(payment) ?? createTransaction(card, authorizationRef, merchant);
   const stored = transaction.authorizationFacts ?? EMPTY_AUTHORIZATION;
   return upsertTransaction(payment, {
     ...transaction,
@@ -84,21 +89,23 @@ function addCapture(
   event: CaptureEvent,
   settlementFacts: SettlementFacts,
 ) {
-  const ownTransaction = { ...createTransaction(card, event.issuerRef, event.merchant), settlementFacts };
-  if (event.authorizationRef === null) return [...payment, ownTransaction];
+  const separateTransaction = {
+    ...createTransaction(card, event.issuerRef, event.merchant),
+    settlementFacts,
+  };
+  if (event.authorizationRef === null) return [...payment, separateTransaction];
 
-  const first =
-    payment.find(({ authorizationFacts }) => authorizationFacts) ??
-    createTransaction(card, event.authorizationRef, event.merchant);
-  const stored = first.authorizationFacts ?? EMPTY_AUTHORIZATION;
+  const firstTransaction =
+    findAuthorizationTransaction(payment) ?? createTransaction(card, event.authorizationRef, event.merchant);
+  const stored = firstTransaction.authorizationFacts ?? EMPTY_AUTHORIZATION;
   const authorizationFacts = { ...stored, isClosed: stored.isClosed || event.isFinal };
 
-  if (first.settlementFacts)
-    return [...upsertTransaction(payment, { ...first, authorizationFacts }), ownTransaction];
+  if (firstTransaction.settlementFacts)
+    return [...upsertTransaction(payment, { ...firstTransaction, authorizationFacts }), separateTransaction];
   // The capture's card and merchant replace the authorization's, as they would if it had arrived first.
-  const cardId = card.rootCardId === first.rootCardId ? card.cardId : first.cardId;
+  const cardId = card.rootCardId === firstTransaction.rootCardId ? card.cardId : firstTransaction.cardId;
   return upsertTransaction(payment, {
-    ...first,
+    ...firstTransaction,
     ...toMerchantFacts(event.merchant),
     cardId,
     authorizationFacts,

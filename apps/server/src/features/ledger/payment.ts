@@ -60,8 +60,12 @@ export interface TransactionState extends TransactionFacts {
   settledAt: Date | null;
 }
 
+export function findAuthorizationTransaction(payment: TransactionFacts[]): TransactionFacts | undefined {
+  return payment.find((transaction) => transaction.authorizationFacts);
+}
+
 export function findAuthorization(payment: TransactionFacts[]): AuthorizationFacts | null {
-  return payment.find((transaction) => transaction.authorizationFacts)?.authorizationFacts ?? null;
+  return findAuthorizationTransaction(payment)?.authorizationFacts ?? null;
 }
 
 export function sumAmounts(items: { amountMinor: number }[]): number {

@@ -1,39 +1,15 @@
 import sse from '@fastify/sse';
-import type { FastifyReply } from 'fastify';
 import { DomainError } from '../../errors.ts';
 import type { Feature } from '../../feature.ts';
-import type { Actor } from '../access/actor.ts';
 import { createDispatcher, refreshAccess } from './dispatcher.ts';
 import { startChangeListener } from './listener.ts';
 import { announceMonthChange } from './month-change.ts';
-import { StreamRegistry, type EventStream } from './stream-registry.ts';
+import { openStream } from './open-stream.ts';
+import { StreamRegistry } from './stream-registry.ts';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const ACCESS_CHECK_INTERVAL_MS = 30_000;
 const MONTH_CHECK_INTERVAL_MS = 5_000;
-const MAX_STREAMS_PER_USER = 20;
-const MAX_BUFFERED_BYTES = 1024 * 1024;
-
-function openStream(registry: StreamRegistry, actor: Actor, reply: FastifyReply): void {
-  const stream: EventStream = {
-    actor,
-    sendEvent(event) {
-      // Drop a client that does not read, instead of buffering for it without bound.
-      if (reply.raw.writableLength > MAX_BUFFERED_BYTES) reply.raw.destroy();
-      else reply.sse.send({ event: event.type, data: event }).catch(stream.close);
-    },
-    close() {
-      registry.removeStream(stream);
-      reply.sse.close();
-    },
-  };
-  for (const oldStream of registry.listUserStreams(actor.userId).slice(0, 1 - MAX_STREAMS_PER_USER))
-    oldStream.close();
-  reply.sse.keepAlive();
-  reply.sse.onClose(() => registry.removeStream(stream));
-  registry.addStream(stream);
-  stream.sendEvent({ type: 'ready' });
-}
 
 export const liveEventsFeature: Feature = {
   async registerRoutes(api, context) {

@@ -6,6 +6,7 @@ import { DomainError } from '../../errors.ts';
 import { signAccessToken } from '../access/access-token.ts';
 import { findActors } from '../access/actor.ts';
 import { getAccessTokenExpiry } from './create-session.ts';
+import { findSessionId } from './find-session-id.ts';
 import { revokeSession } from './revoke-sessions.ts';
 import { createKeyedHash, hashSecretToken } from './secret-tokens.ts';
 
@@ -49,13 +50,8 @@ export async function refreshSession(
   { refreshToken, requestId }: RefreshInput,
 ): Promise<Tokens> {
   const { database, settings } = context;
-  const tokenHash = hashSecretToken(refreshToken);
-  const token = await database
-    .selectFrom('refreshTokens')
-    .select('sessionId')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  const [actor] = token ? await findActors(context, [token.sessionId]) : [];
+  const sessionId = await findSessionId(database, refreshToken);
+  const [actor] = sessionId ? await findActors(context, [sessionId]) : [];
   if (!actor) throw new DomainError('invalid_refresh_token', 'refreshToken: The session has ended');
 
   // Deriving the next token lets a retry with the same requestId receive it again, although only hashes are stored.
@@ -63,7 +59,12 @@ export async function refreshSession(
     'base64url',
   );
   const now = context.clock.now();
-  const rotation = { sessionId: actor.sessionId, tokenHash, nextTokenHash: hashSecretToken(nextToken), now };
+  const rotation = {
+    sessionId: actor.sessionId,
+    tokenHash: hashSecretToken(refreshToken),
+    nextTokenHash: hashSecretToken(nextToken),
+    now,
+  };
   const isAccepted = await database
     .transaction()
     .execute((transaction) => rotateRefreshToken(transaction, rotation));

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { publishProfileChange } from '../profile/publish-profile-change.ts';
-import { hashSecretToken } from './secret-tokens.ts';
+import { findSessionId } from './find-session-id.ts';
 
 // A device secret or push token is used only with an active session, so revoking a session revokes both.
 
@@ -42,12 +42,8 @@ export async function revokeSession(context: ServerContext, sessionId: string): 
 
 /** Accepts a rotated token too, and ignores an unknown one, so that signing out always succeeds. */
 export async function signOut(context: ServerContext, refreshToken: string): Promise<void> {
-  const token = await context.database
-    .selectFrom('refreshTokens')
-    .select('sessionId')
-    .where('tokenHash', '=', hashSecretToken(refreshToken))
-    .executeTakeFirst();
-  if (token) await revokeSession(context, token.sessionId);
+  const sessionId = await findSessionId(context.database, refreshToken);
+  if (sessionId) await revokeSession(context, sessionId);
 }
 
 export async function deleteEndedSessions({ database, clock }: ServerContext): Promise<void> {

@@ -22,7 +22,7 @@ async function authenticateUser(context: ServerContext, { email, password }: Log
   await refundRateLimit(context, WRONG_PASSWORD_LIMIT, user.id);
 
   if (user.status === 'invited') {
-    throw new DomainError('account_not_activated', 'The link in the activation email has not been opened');
+    throw new DomainError('account_not_activated', 'The invitation has not been accepted');
   }
   if (user.status === 'disabled') throw new DomainError('account_disabled', 'The account is disabled');
   return user;

@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '@corporate-card/core/search-text';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { createSearchPatterns } from '../../database/search-patterns.ts';
 
 const MAX_LISTED_MERCHANT_COUNT = 1000;
 
@@ -13,11 +13,7 @@ export async function createSearchCondition(
   companyId: string,
   search: string,
 ): Promise<RawBuilder<boolean>> {
-  // Normalized text contains no LIKE wildcard.
-  const patterns = normalizeSearchText(search)
-    .split(' ')
-    .filter(Boolean)
-    .map((term) => `%${term}%`);
+  const patterns = createSearchPatterns(search);
   if (patterns.length === 0) return sql`false`;
 
   const merchants = await database

@@ -1,5 +1,6 @@
 import Stripe from 'stripe';
 import type { ServerContext } from '../../context.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import {
   listUnconfirmedAuthorizations,
   type UnconfirmedAuthorization,
@@ -12,8 +13,8 @@ import {
 } from './process-event.ts';
 
 // An event can appear in the list some time after its `created`.
-const OVERLAP_MS = 5 * 60_000;
-const CONFIRMATION_TIMEOUT_MS = 15 * 60_000;
+const OVERLAP_MS = 5 * MINUTE_MS;
+const CONFIRMATION_TIMEOUT_MS = 15 * MINUTE_MS;
 const PLATFORM_ACCOUNT = 'platform';
 
 /** Logs a failure instead of throwing it, so that it does not stop the other steps. Returns false if it failed. */

@@ -11,7 +11,7 @@ import {
 } from './request-params.ts';
 import type { StripeSettings } from './settings.ts';
 
-// Every open card screen asks for the availability, and Stripe allows 100 reads a second.
+// Every open card screen requests the availability, and Stripe allows 100 reads a second.
 const AVAILABILITY_CACHE_MS = 10_000;
 
 type UnavailableReason = Extract<WalletProvisioning, { status: 'unavailable' }>['reason'];
@@ -34,7 +34,7 @@ async function mapRejection<Result>(request: Promise<Result>): Promise<Result> {
   try {
     return await request;
   } catch (error) {
-    // 409 is a concurrent request with the same idempotency key; 401, 403 and 429 are not the request's fault.
+    // 409 is a concurrent request with the same idempotency key; 401, 403 and 429 are not caused by the request's parameters.
     const isRejection =
       error instanceof Stripe.errors.StripeError && [400, 402, 404].includes(error.statusCode ?? 0);
     throw isRejection ? new IssuerRejectedError(error.message) : error;

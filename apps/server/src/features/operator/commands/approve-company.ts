@@ -1,7 +1,7 @@
 import { formatMoney } from '@corporate-card/core/money';
 import { parseAmount, parseIdentifier, parseRate } from '../argument-values.ts';
 import { approveCompany } from '../company-terms.ts';
-import { findCompany } from '../find-company.ts';
+import { getCompany } from '../get-company.ts';
 import { defineCommand } from '../operator-command.ts';
 
 export const approveCompanyCommand = defineCommand({
@@ -10,7 +10,7 @@ export const approveCompanyCommand = defineCommand({
   parameters: ['company', 'credit-limit'],
   options: ['cashback-rate', 'issuer-account'],
   async run(context, values) {
-    const { id, name, currency } = await findCompany(context.database, values.company);
+    const { id, name, currency } = await getCompany(context.database, values.company);
     const { 'cashback-rate': rate, 'issuer-account': issuerAccount } = values;
     const creditLimitMinor = parseAmount('credit-limit', values['credit-limit'], currency);
     await approveCompany(context, id, {

@@ -2,7 +2,7 @@ import type { CompanyCurrency } from '@corporate-card/core/currencies';
 import { formatMoney } from '@corporate-card/core/money';
 import { calculateAvailableCredit, type CompanyCredit } from '../../ledger/company-balance.ts';
 import { parseAmount, parseIdentifier } from '../argument-values.ts';
-import { findCompany } from '../find-company.ts';
+import { getCompany } from '../get-company.ts';
 import { defineCommand } from '../operator-command.ts';
 import { correctRepayment, recordRepayment } from '../repayments.ts';
 
@@ -25,7 +25,7 @@ export const recordRepaymentCommand = defineCommand({
   parameters: ['company', 'amount', 'reference'],
   options: [],
   async run(context, values) {
-    const { id, name, currency } = await findCompany(context.database, values.company);
+    const { id, name, currency } = await getCompany(context.database, values.company);
     const repayment = parseRepayment(values, currency);
     const credit = await recordRepayment(context, id, repayment);
     const amount = formatMoney(repayment.amountMinor, currency, 'en');
@@ -39,7 +39,7 @@ export const correctRepaymentCommand = defineCommand({
   parameters: ['company', 'amount', 'reference'],
   options: [],
   async run(context, values) {
-    const { id, name, currency } = await findCompany(context.database, values.company);
+    const { id, name, currency } = await getCompany(context.database, values.company);
     const repayment = parseRepayment(values, currency);
     const credit = await correctRepayment(context, id, repayment);
     const amount = formatMoney(repayment.amountMinor, currency, 'en');

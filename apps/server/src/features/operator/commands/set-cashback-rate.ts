@@ -1,6 +1,6 @@
 import { formatRate, parseRate } from '../argument-values.ts';
 import { setCashbackRate } from '../company-terms.ts';
-import { findCompany } from '../find-company.ts';
+import { getCompany } from '../get-company.ts';
 import { defineCommand } from '../operator-command.ts';
 
 export const setCashbackRateCommand = defineCommand({
@@ -9,7 +9,7 @@ export const setCashbackRateCommand = defineCommand({
   parameters: ['company', 'rate'],
   options: [],
   async run(context, { company, rate }) {
-    const { id, name } = await findCompany(context.database, company);
+    const { id, name } = await getCompany(context.database, company);
     const newBasisPoints = parseRate('rate', rate);
     const oldBasisPoints = await setCashbackRate(context, id, newBasisPoints);
     return `${name}: cashback rate changed from ${formatRate(oldBasisPoints)} to ${formatRate(newBasisPoints)}`;

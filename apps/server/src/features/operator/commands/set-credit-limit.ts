@@ -1,7 +1,7 @@
 import { formatMoney } from '@corporate-card/core/money';
 import { parseAmount } from '../argument-values.ts';
 import { setCreditLimit } from '../company-terms.ts';
-import { findCompany } from '../find-company.ts';
+import { getCompany } from '../get-company.ts';
 import { defineCommand } from '../operator-command.ts';
 
 export const setCreditLimitCommand = defineCommand({
@@ -11,7 +11,7 @@ export const setCreditLimitCommand = defineCommand({
   parameters: ['company', 'amount'],
   options: [],
   async run(context, { company, amount }) {
-    const { id, name, currency } = await findCompany(context.database, company);
+    const { id, name, currency } = await getCompany(context.database, company);
     const newLimitMinor = parseAmount('amount', amount, currency);
     const oldLimitMinor = await setCreditLimit(context, id, newLimitMinor);
     const oldLimit = formatMoney(oldLimitMinor, currency, 'en');

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
 
 /** Accepts the id, or the name in any case if only one company has it. */
-export async function findCompany(database: Database, idOrName: string) {
+export async function getCompany(database: Database, idOrName: string) {
   const text = idOrName.trim().normalize();
   const id = idSchema.safeParse(text).data;
   const [company, ...otherCompanies] = await database
