@@ -4,6 +4,17 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores selectionColor. */
+::selection {
+  background-color: #0e3b2e40;
+}
+
+@media (prefers-color-scheme: dark) {
+  ::selection {
+    background-color: #cdf26e40;
+  }
+}
+
 /* A phone's multiline field grows with its text. */
 textarea {
   field-sizing: content;

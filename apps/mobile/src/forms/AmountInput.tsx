@@ -6,6 +6,7 @@ import { useLocale } from '../i18n/use-locale';
 import { Icon } from '../ui/Icon';
 import { getTextStyle, Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
+import { useTextInputProps } from '../ui/use-text-input-props';
 
 const CURRENCY_SIGNS: Record<CompanyCurrency, string> = { EUR: '€', GBP: '£', USD: '$' };
 const MAX_FONT_SCALE = 1.3;
@@ -19,13 +20,14 @@ interface AmountInputProps extends ComponentProps<typeof TextInput> {
 
 /** A display-size input for whole amounts, with the currency sign on the side that the language puts it. */
 export function AmountInput({ currency, isInvalid, ...props }: AmountInputProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputProps = useTextInputProps();
   const isSignTrailing = useLocale() === 'de';
   const color = isInvalid ? 'danger' : 'text';
   const { lineHeight, ...font } = getTextStyle('amount');
   const textProps = {
     variant: 'amount',
-    color,
+    color: props.value === '' ? 'controlBorder' : color,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     numberOfLines: 1,
   } as const;
@@ -38,14 +40,13 @@ export function AmountInput({ currency, isInvalid, ...props }: AmountInputProps)
         </Text>
       )}
       <TextInput
+        {...inputProps}
         {...props}
         selectTextOnFocus
         inputMode="numeric"
         returnKeyType="done"
         placeholder={PLACEHOLDER}
         placeholderTextColor={colors.controlBorder}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, font, { minHeight: lineHeight, color: colors[color] }]}
       />
