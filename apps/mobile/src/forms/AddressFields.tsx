@@ -23,9 +23,12 @@ export function AddressFields() {
   const lineProps = { control, autoCorrect: false, autoCapitalize: 'words', returnKeyType: 'done' } as const;
 
   async function chooseCountry() {
+    const options = listCountries(locale).map(({ code, name }) => ({ value: code, label: name }));
+    const isSelected = ({ value }: { value: string }) => value === countryField.value;
     const country = await choose({
       title: t('address.country'),
-      options: listCountries(locale).map(({ code, name }) => ({ value: code, label: name })),
+      // The list is longer than the sheet, so the selected country comes first.
+      options: [...options.filter(isSelected), ...options.filter((option) => !isSelected(option))],
       value: countryField.value,
     });
     if (!country) return;

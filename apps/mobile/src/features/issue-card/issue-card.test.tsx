@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
 import { listHolderCards } from '../../../test/card-steps';
@@ -122,6 +122,16 @@ test('orders a physical card to the edited address', async () => {
   expect(await listHolderCards(company)).toMatchObject([
     { status: 'requested', shippingAddress: { line1: 'Elbchaussee 5', city: 'Hamburg', country: 'DE' } },
   ]);
+});
+
+test('the list of countries starts with the selected one', async () => {
+  await renderIssueForm();
+  await chooseOption('Physical');
+
+  await pressButton('Country, Germany');
+
+  const [firstOption] = within(await screen.findByLabelText('Country')).getAllByRole('radio');
+  expect(firstOption).toHaveAccessibleName('Germany');
 });
 
 describe('to a US address', () => {
