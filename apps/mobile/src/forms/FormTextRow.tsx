@@ -4,8 +4,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldError } from '../ui/FieldError';
 import { RowFrame } from '../ui/RowFrame';
 import { getTextStyle, Text } from '../ui/Text';
-import { MIN_TOUCH_SIZE, useIsLargeText, useTheme } from '../ui/theme';
+import { MIN_TOUCH_SIZE, useIsLargeText, useIsNarrowScreen, useTheme } from '../ui/theme';
 import { useTextInputProps } from '../ui/use-text-input-props';
+
+// The number of characters that fit beside a label.
+const MAX_INLINE_LENGTH = 20;
+const NARROW_SCREEN_MAX_INLINE_LENGTH = 12;
 
 interface FormTextRowProps<Values extends FieldValues> extends ComponentProps<typeof TextInput> {
   control: Control<Values>;
@@ -14,7 +18,7 @@ interface FormTextRowProps<Values extends FieldValues> extends ComponentProps<ty
   hint?: string;
 }
 
-/** A react-hook-form text field as a row of a Group. */
+/** A react-hook-form text field as a row of a Group. A long value moves below its label. */
 export function FormTextRow<Values extends FieldValues>({
   control,
   name,
@@ -25,17 +29,19 @@ export function FormTextRow<Values extends FieldValues>({
   const { colors } = useTheme();
   const inputProps = useTextInputProps();
   const isLargeText = useIsLargeText();
+  const maxInlineLength = useIsNarrowScreen() ? NARROW_SCREEN_MAX_INLINE_LENGTH : MAX_INLINE_LENGTH;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const isStacked = isLargeText || value.length > maxInlineLength;
   // On iOS, a line height misaligns the text of a single-line input.
   const { lineHeight, ...font } = getTextStyle('body', value ? 500 : 400);
 
   return (
     <RowFrame>
       <View style={styles.content}>
-        <View style={!isLargeText && styles.columns}>
+        <View style={!isStacked && styles.columns}>
           <Text aria-hidden color="secondary">
             {label}
           </Text>
@@ -48,7 +54,13 @@ export function FormTextRow<Values extends FieldValues>({
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            style={[styles.input, !isLargeText && styles.inputColumn, font, { color: colors.text }]}
+            style={[
+              styles.input,
+              !isStacked && styles.inputColumn,
+              !isLargeText && styles.compactInput,
+              font,
+              { color: colors.text },
+            ]}
           />
         </View>
         {error?.message ? <FieldError message={error.message} /> : null}
@@ -66,6 +78,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 6 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   input: { minHeight: MIN_TOUCH_SIZE, padding: 0 },
-  // The touch target extends into the row's padding.
-  inputColumn: { flex: 1, minWidth: 0, marginVertical: -11, textAlign: 'right' },
+  inputColumn: { flex: 1, minWidth: 0, textAlign: 'right' },
+  // The touch target extends beyond the line of text.
+  compactInput: { marginVertical: -11 },
 });
