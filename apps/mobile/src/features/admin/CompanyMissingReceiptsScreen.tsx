@@ -14,7 +14,10 @@ import { useIsLargeText } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { TransactionFeed } from '../transactions/TransactionFeed';
+import { useTransactionFeed } from '../transactions/use-transactions';
 import { useAdminOverview } from './use-admin-overview';
+
+const FILTER = { scope: 'company', missingReceipt: true } as const;
 
 function RemindAllPanel({ missingCount }: { missingCount: number }) {
   const { t } = useTranslation('admin');
@@ -57,14 +60,18 @@ export function CompanyMissingReceiptsScreen() {
   const { t } = useTranslation('admin');
   const { data: overview, refetch } = useAdminOverview();
   const missingCount = overview?.missingReceiptCount ?? 0;
+  const { query, transactions } = useTransactionFeed(FILTER);
+  const hasFeedFailed = query.isError && !transactions;
   return (
     <TransactionFeed
-      filter={{ scope: 'company', missingReceipt: true }}
+      filter={FILTER}
       header={
-        <>
-          <ConnectionNotice />
-          {missingCount > 0 && <RemindAllPanel missingCount={missingCount} />}
-        </>
+        !hasFeedFailed && (
+          <>
+            <ConnectionNotice />
+            {missingCount > 0 && <RemindAllPanel missingCount={missingCount} />}
+          </>
+        )
       }
       empty={<EmptyState illustration="done" title={t('missing.none')} message={t('missing.noneMessage')} />}
       onRefresh={refetch}

@@ -131,6 +131,22 @@ describe('the Admin tab', () => {
     expect(await screen.findByText('1 person reminded')).toBeOnTheScreen();
   });
 
+  test('the error of the missing receipts replaces "Remind all"', async () => {
+    const { company, card } = await createCompanyWithCard();
+    await server.settlePurchase(company, card);
+    const app = await renderAdminTab(company);
+    app.services.network.stubResponse(
+      /^GET \/transactions\?.*missingReceipt/,
+      { code: 'internal_error' },
+      500,
+    );
+
+    await pressButton('1 Receipt missing');
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.queryByRole('button', { name: 'Remind all' })).toBeNull();
+  });
+
   test('"Remind all" says what to do about the receipts of a disabled employee', async () => {
     const { company, card } = await createCompanyWithCard();
     await server.settlePurchase(company, card);
