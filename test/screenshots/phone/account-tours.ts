@@ -57,7 +57,7 @@ export async function tourSignInCode({ server, devConsole, startApp }) {
   await phone.captureScreen('Code', 'offline');
   await phone.setOffline(false);
   await phone.stallRequests(/\/auth\/verify$/);
-  await phone.press('general:retry');
+  await phone.press('signIn:code.recheck');
   await phone.captureScreen('Code', 'submitting');
 }
 

@@ -11,7 +11,7 @@ export const appLockTexts = defineTexts({
     usePassword: 'Use password',
     optIn: {
       title: 'Protect the app with {{method}}',
-      message: 'Only you can open your cards and spending. You can change this in Settings.',
+      message: 'Then only you can see your cards and spending.',
       enable: 'Use {{method}}',
       skip: 'Not now',
       prompt: 'Confirm that it’s you',
@@ -35,10 +35,10 @@ export const appLockTexts = defineTexts({
       fingerprint: 'Fingerabdruck',
       face: 'Gesichtserkennung',
     },
-    usePassword: 'Passwort verwenden',
+    usePassword: 'Passwort nutzen',
     optIn: {
       title: 'Schütze die App mit {{method}}',
-      message: 'Nur du kannst deine Karten und Umsätze öffnen. Das lässt sich in den Einstellungen ändern.',
+      message: 'Dann siehst nur du deine Karten und Umsätze.',
       enable: '{{method}} verwenden',
       skip: 'Nicht jetzt',
       prompt: 'Bestätige, dass du es bist',

@@ -49,6 +49,6 @@ export const pushTexts = defineTexts({
       allow: 'Mitteilungen erlauben',
       openSettings: 'Einstellungen öffnen',
     },
-    scope: 'Diese Auswahl gilt für alle deine Geräte.',
+    scope: 'Gilt für alle deine Geräte.',
   },
 });

@@ -98,7 +98,7 @@ export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>) {
         <Notice
           tone="danger"
           message={getErrorText(verification.error)}
-          action={{ label: t('retry', { ns: 'general' }), onPress: () => verification.mutate(code) }}
+          action={{ label: t('code.recheck'), onPress: () => verification.mutate(code) }}
         />
       )}
       {resend.isError && <Notice tone="danger" message={getErrorText(resend.error)} />}
