@@ -107,11 +107,11 @@ export async function tourInvitations({ server, startApp }) {
   await phone.waitUntilIdle();
   await phone.press('employees:invite.title');
   await phone.captureScreen('InviteEmployees');
-  await phone.fill('employees:invite.addresses', `Ida Berg <${newEmail}>, lena@nordlicht`);
+  await phone.fill('employees:invite.addresses', `Ida Berg <${newEmail}>\nlena@nordlicht`);
   await phone.captureWithKeyboard('InviteEmployees');
   await submitForm();
   await phone.captureScreen('InviteEmployees', 'field error');
-  await phone.fill('employees:invite.addresses', `Ida Berg <${newEmail}>, ${company.holder.email}`);
+  await phone.fill('employees:invite.addresses', `Ida Berg <${newEmail}>\n${company.holder.email}`);
   await phone.captureSubmitStates('InviteEmployees', /\/invitations$/, submitForm);
   await submitForm();
   await phone.captureScreen('InviteEmployees', 'results');

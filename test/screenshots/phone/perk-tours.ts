@@ -1,4 +1,17 @@
 import { createTestCompany } from '../../support/fixtures.ts';
+import { getDemoUser } from '../demo-data.ts';
+
+export async function tourCashback({ server, startApp }) {
+  let phone = await startApp(await getDemoUser(server, 'Mara'));
+  await phone.openTab('cashback');
+  await phone.captureScreen('Cashback', 'company');
+  await phone.scrollContent();
+  await phone.captureScreen('Cashback', 'end');
+
+  phone = await startApp(await getDemoUser(server, 'Lena'));
+  await phone.openTab('cashback');
+  await phone.captureScreen('Cashback', 'cardholder');
+}
 
 export async function tourPerks({ server, devConsole, startApp }) {
   await devConsole.callConsole('POST', '/perks/import', {});
