@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { FittedText } from './FittedText';
-import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonText } from './Skeleton';
+import { SkeletonBlock, SkeletonText } from './Skeleton';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 
@@ -38,22 +38,22 @@ export function PersonHeader({ name, subtitle, isCurrentUser, children }: Person
   );
 }
 
-/** The loading state of a screen that starts with a PersonHeader. */
-export function PersonSkeleton() {
+/** A PersonHeader inside a Skeleton. */
+export function SkeletonPersonHeader() {
+  const isLargeText = useIsLargeText();
   return (
-    <Skeleton>
-      <View style={styles.header}>
-        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={RADII.pill} />
+    <View style={styles.header}>
+      {!isLargeText && <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={RADII.pill} />}
+      <View style={styles.texts}>
         <SkeletonText variant="subtitle" width="55%" />
+        <SkeletonText variant="secondary" width="70%" />
       </View>
-      <SkeletonBlock height={120} borderRadius={RADII.group} />
-      <SkeletonRows rowCount={3} />
-    </Skeleton>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingBottom: 6 },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 14, paddingBottom: 6 },
+  texts: { flex: 1, justifyContent: 'center', minHeight: AVATAR_SIZE },
   badge: { alignItems: 'flex-start', marginTop: 6 },
 });

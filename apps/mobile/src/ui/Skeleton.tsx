@@ -13,6 +13,7 @@ const BAR_HEIGHT_EM = 0.85;
 const LEADING_SHAPES = {
   icon: { width: 40, height: 40, borderRadius: RADII.icon },
   avatar: { width: 40, height: 40, borderRadius: RADII.pill },
+  card: { width: 44, height: 28, borderRadius: 6 },
   thumbnail: { width: 54, height: 72, borderRadius: RADII.small },
 };
 
@@ -66,10 +67,17 @@ export interface SkeletonRowsProps {
   leading?: keyof typeof LEADING_SHAPES | 'none';
   /** Whether the rows end in an amount. */
   hasTrailing?: boolean;
+  /** Whether the rows have a line between the title and the subtitle. */
+  hasDetail?: boolean;
 }
 
 /** For rows with a title and a subtitle. */
-export function SkeletonRows({ rowCount, leading = 'icon', hasTrailing = true }: SkeletonRowsProps) {
+export function SkeletonRows({
+  rowCount,
+  leading = 'icon',
+  hasTrailing = true,
+  hasDetail = false,
+}: SkeletonRowsProps) {
   const isLargeText = useIsLargeText();
   const leadingBlock = leading !== 'none' && !isLargeText && <SkeletonBlock {...LEADING_SHAPES[leading]} />;
   return (
@@ -79,6 +87,7 @@ export function SkeletonRows({ rowCount, leading = 'icon', hasTrailing = true }:
           <View style={styles.rowTexts}>
             <SkeletonText width={index % 2 === 0 ? '70%' : '55%'} />
             {hasTrailing && isLargeText && <SkeletonText width="35%" />}
+            {hasDetail && <SkeletonText variant="secondary" width="85%" />}
             <SkeletonText variant="secondary" width="40%" />
           </View>
           {hasTrailing && !isLargeText && <SkeletonText width={56} />}

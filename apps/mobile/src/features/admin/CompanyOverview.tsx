@@ -1,27 +1,22 @@
-import { RADII } from '@corporate-card/core/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../ui/Notice';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { Skeleton } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
-import { CountTile } from './CountTile';
-import { SpendPanel } from './SpendPanel';
+import { CountTile, CountTileSkeleton } from './CountTile';
+import { SpendPanel, SpendPanelSkeleton } from './SpendPanel';
 import { useAdminOverview } from './use-admin-overview';
 
 function OverviewSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={200} borderRadius={RADII.group} />
+      <SpendPanelSkeleton />
       <View style={styles.tiles}>
-        <View style={styles.tile}>
-          <SkeletonBlock height={67} borderRadius={RADII.group} />
-        </View>
-        <View style={styles.tile}>
-          <SkeletonBlock height={67} borderRadius={RADII.group} />
-        </View>
+        <CountTileSkeleton />
+        <CountTileSkeleton />
       </View>
     </Skeleton>
   );
@@ -64,4 +59,4 @@ export function CompanyOverview() {
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: SECTION_GAP }, tile: { flex: 1 } });
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: SECTION_GAP } });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../ui/Group';
 import { Icon } from '../../ui/Icon';
+import { SkeletonText } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
@@ -30,6 +31,15 @@ export function CountTile({ count, label, icon, isWarning, onPress }: CountTileP
         </Text>
       </Panel>
     </Touchable>
+  );
+}
+
+export function CountTileSkeleton() {
+  return (
+    <Panel style={[styles.tile, styles.panel]}>
+      <SkeletonText variant="subtitle" width="20%" />
+      <SkeletonText variant="secondary" width="70%" />
+    </Panel>
   );
 }
 

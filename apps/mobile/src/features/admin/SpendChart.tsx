@@ -1,7 +1,8 @@
 import type { AdminOverview } from '@corporate-card/core/schemas/admin-overview';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { SkeletonBlock } from '../../ui/Skeleton';
 import { useTheme } from '../../ui/theme';
 import { getSpendCurves } from './spend-curves';
 
@@ -16,10 +17,7 @@ export function SpendChart({ overview }: { overview: AdminOverview }) {
   const curves = getSpendCurves(overview, width - DOT_RADIUS - 1, HEIGHT - 2 * DOT_RADIUS);
 
   return (
-    <View
-      style={{ height: HEIGHT, marginTop: 8 }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <Svg aria-hidden width={width} height={HEIGHT}>
           <G transform={`translate(1 ${DOT_RADIUS})`} fill="none" strokeLinejoin="round">
@@ -34,6 +32,14 @@ export function SpendChart({ overview }: { overview: AdminOverview }) {
   );
 }
 
+export function SpendChartSkeleton() {
+  return (
+    <View style={styles.chart}>
+      <SkeletonBlock height={HEIGHT - 8} />
+    </View>
+  );
+}
+
 export function PreviousMonthSwatch() {
   const { colors } = useTheme();
   return (
@@ -42,3 +48,5 @@ export function PreviousMonthSwatch() {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ chart: { height: HEIGHT, marginTop: 8 } });

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { Panel } from '../../ui/Group';
+import { SkeletonText } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useIsNarrowScreen } from '../../ui/theme';
 import { getComparableSpend } from './spend-curves';
-import { PreviousMonthSwatch, SpendChart } from './SpendChart';
+import { PreviousMonthSwatch, SpendChart, SpendChartSkeleton } from './SpendChart';
 
 export function SpendPanel({ overview }: { overview: AdminOverview }) {
   const { t } = useTranslation('admin');
@@ -53,6 +54,19 @@ export function SpendPanel({ overview }: { overview: AdminOverview }) {
         </View>
       </Panel>
     </View>
+  );
+}
+
+export function SpendPanelSkeleton() {
+  return (
+    <Panel style={styles.panel}>
+      <SkeletonText variant="secondary" width="50%" />
+      <SkeletonText variant="amount" width="60%" />
+      <SpendChartSkeleton />
+      <View style={styles.footer}>
+        <SkeletonText variant="secondary" width="55%" />
+      </View>
+    </Panel>
   );
 }
 

@@ -42,7 +42,7 @@ export const adminTexts = defineTexts({
     creditAvailable: '{{amount}} verfügbar',
     creditExceeded: '{{amount}} über dem Kreditrahmen',
     comparison: 'Bis zum selben Tag im {{month}} waren es {{amount}}',
-    overviewFailed: 'Die Übersicht ließ sich nicht laden.',
+    overviewFailed: 'Die Übersicht lädt gerade nicht.',
     missingReceipts_one: 'Beleg fehlt',
     missingReceipts_other: 'Belege fehlen',
     requests_one: 'Anfrage',

@@ -23,11 +23,13 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useApi } from '../../session/SessionContext';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { EmptyState } from '../../ui/EmptyState';
+import { FittedText } from '../../ui/FittedText';
 import { IconTile } from '../../ui/IconTile';
 import { PagedList } from '../../ui/PagedList';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
+import { useSeparator } from '../../ui/use-separator';
 import { useCard } from '../cards/use-cards';
 import { CardCaption } from './CardCaption';
 import { useAuditDetails } from './use-audit-details';
@@ -50,9 +52,10 @@ function HistoryRow({ event }: { event: CardAuditEvent }) {
   const { t } = useTranslation('cardAdmin');
   const { formatInstant } = useFormatters();
   const isLargeText = useIsLargeText();
+  const separator = useSeparator();
   const title = t(`history.actions.${event.action}`);
   const details = useAuditDetails(event);
-  const origin = `${event.actorName ?? t('history.issuer')} · ${formatInstant(event.at)}`;
+  const origin = [event.actorName ?? t('history.issuer'), formatInstant(event.at)].join(separator);
 
   return (
     <RowFrame
@@ -60,7 +63,7 @@ function HistoryRow({ event }: { event: CardAuditEvent }) {
       leading={!isLargeText && <IconTile {...ACTION_ICONS[event.action]} />}
     >
       <View style={styles.texts}>
-        <Text weight={500}>{title}</Text>
+        <FittedText weight={500}>{title}</FittedText>
         {details.map((detail) => (
           <Text key={detail} variant="secondary">
             {detail}
@@ -96,11 +99,11 @@ export function CardHistoryScreen({ route }: RootScreenProps<'CardHistory'>) {
       header={
         <>
           {query.data && <ConnectionNotice />}
-          {card && <CardCaption card={card} />}
+          {card && <CardCaption card={card} isInset />}
         </>
       }
       renderRow={(event) => <HistoryRow event={event} />}
-      skeletonRow={{ hasTrailing: false }}
+      skeletonRow={{ hasTrailing: false, hasDetail: true }}
       empty={<EmptyState illustration="cards" title={t('history.empty')} />}
     />
   );

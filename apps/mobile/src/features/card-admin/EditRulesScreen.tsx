@@ -73,7 +73,7 @@ function EditRulesForm({ card }: { card: Card }) {
         />
       }
     >
-      <CardCaption card={card} />
+      <CardCaption card={card} isInset />
       <Group>
         <SwitchRow
           title={t('rules.hasMaximum')}

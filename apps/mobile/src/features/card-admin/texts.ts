@@ -106,7 +106,7 @@ export const cardAdminTexts = defineTexts({
       isRestricted: 'Nur bestimmte Kategorien',
       isRestrictedDescription: 'Andere Zahlungen werden abgelehnt',
       categoryMissing: 'Wähle mindestens eine Kategorie.',
-      hint: 'Wer die Karte nutzt, sieht diese Regeln. Sie gelten ab der nächsten Zahlung.',
+      hint: 'Die Regeln gelten ab sofort. Wer die Karte nutzt, sieht sie.',
       submit: 'Regeln speichern',
       saved: 'Ausgaberegeln gespeichert',
     },
@@ -120,7 +120,7 @@ export const cardAdminTexts = defineTexts({
       action: 'Kündigen',
       title: 'Karte {{number}} kündigen?',
       message:
-        'Die Karte wird sofort und dauerhaft ungültig. Ersatz kann nur ein Admin bestellen. Zum Pausieren reicht eine Sperre.',
+        'Das gilt sofort und endgültig. Ersatz bestellt nur ein Admin. Für eine Pause reicht eine Sperre.',
     },
     history: {
       title: 'Verlauf',

@@ -6,9 +6,10 @@ import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton } from '../../ui/Skeleton';
 import { CardRow } from '../cards/CardRow';
 import { useHolderCards } from '../cards/use-cards';
+import { SkeletonCardRows } from './EmployeeSkeleton';
 
 function CardList({ employee }: { employee: Employee }) {
   const { t } = useTranslation(['employees', 'general', 'issueCard']);
@@ -28,7 +29,7 @@ function CardList({ employee }: { employee: Employee }) {
   if (cards.length === 0 && query.isPending) {
     return (
       <Skeleton>
-        <SkeletonRows rowCount={employee.cardCount + 1} />
+        <SkeletonCardRows rowCount={employee.cardCount + 1} />
       </Skeleton>
     );
   }

@@ -6,13 +6,14 @@ import { Badge } from '../../ui/Badge';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { ErrorState } from '../../ui/ErrorState';
 import { Notice } from '../../ui/Notice';
-import { PersonHeader, PersonSkeleton } from '../../ui/PersonHeader';
+import { PersonHeader } from '../../ui/PersonHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useScrollTitle } from '../../ui/use-scroll-title';
 import { toWrappableEmail } from '../../ui/wrappable-email';
 import { CARDS_QUERY_KEY } from '../cards/use-cards';
 import { AccountSection } from './AccountSection';
 import { EmployeeCards } from './EmployeeCards';
+import { EmployeeSkeleton } from './EmployeeSkeleton';
 import { EmployeeSpend } from './EmployeeSpend';
 import { useEmployee } from './use-employees';
 
@@ -54,7 +55,9 @@ export function EmployeeDetailScreen({ route }: RootScreenProps<'EmployeeDetail'
     Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY })]);
 
   if (!query.data)
-    return <ScrollContent>{query.isError ? <ErrorState query={query} /> : <PersonSkeleton />}</ScrollContent>;
+    return (
+      <ScrollContent>{query.isError ? <ErrorState query={query} /> : <EmployeeSkeleton />}</ScrollContent>
+    );
   return (
     <ScrollContent onRefresh={refreshEmployee} onScroll={handleScroll}>
       <ConnectionNotice />

@@ -44,7 +44,7 @@ export function EmployeeRow({ employee, onPress }: { employee: Employee; onPress
             <Amount amountMinor={spentThisPeriodMinor} currency={currency} />
             {count > 0 && (
               <Text variant="label" color="warning">
-                {t('missingShort', { count })}
+                {t(isLargeText ? 'missingReceipts' : 'missingShort', { count })}
               </Text>
             )}
           </>

@@ -1,6 +1,7 @@
 import type { EmailListEntry } from '@corporate-card/core/email-list';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
+import { FittedText } from '../../ui/FittedText';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
@@ -23,7 +24,7 @@ export function InviteeRow({ invitee: { email, firstName, lastName }, skipReason
       leading={!isLargeText && <Avatar name={name || email} />}
     >
       <View style={styles.texts}>
-        <Text weight={500}>{name || wrappableEmail}</Text>
+        <FittedText weight={500}>{name || wrappableEmail}</FittedText>
         {details.map((detail) => (
           <Text key={detail} variant="secondary" color="secondary">
             {detail}

@@ -27,7 +27,7 @@ export const employeesTexts = defineTexts({
       title: 'Role',
       changed: 'Role changed',
       cardholder: { label: 'Cardholder', description: 'Uses their own cards' },
-      admin: { label: 'Admin', description: 'Issues cards, sets limits and sees all spending' },
+      admin: { label: 'Admin', description: 'Manages all cards and spending' },
       resign: {
         title: 'Give up your admin role?',
         message: 'The Admin tab disappears. Only another admin can give it back to you.',
@@ -98,7 +98,7 @@ export const employeesTexts = defineTexts({
     missingShort_other: '{{count}} fehlen',
     missingReceipts_one: '{{count}} Beleg fehlt',
     missingReceipts_other: '{{count}} Belege fehlen',
-    spentThisMonth: 'Ausgaben in diesem Monat',
+    spentThisMonth: 'Ausgaben diesen Monat',
     cards: 'Karten',
     noCardsYet: 'Noch keine Karten',
     cardsFailed: 'Die Karten ließen sich nicht laden.',
@@ -113,7 +113,7 @@ export const employeesTexts = defineTexts({
       title: 'Rolle',
       changed: 'Rolle geändert',
       cardholder: { label: 'Teammitglied', description: 'Nutzt die eigenen Karten' },
-      admin: { label: 'Admin', description: 'Stellt Karten aus, setzt Limits und sieht alle Ausgaben' },
+      admin: { label: 'Admin', description: 'Verwaltet alle Karten und Ausgaben' },
       resign: {
         title: 'Admin-Rolle abgeben?',
         message: 'Der Admin-Tab verschwindet. Nur ein anderer Admin kann dir die Rolle zurückgeben.',

@@ -9,6 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { CategoryIcon } from '../../ui/CategoryIcon';
 import { EmptyState } from '../../ui/EmptyState';
+import { FittedText } from '../../ui/FittedText';
 import { Footnote } from '../../ui/Footnote';
 import { FormScreen } from '../../ui/FormScreen';
 import { Panel } from '../../ui/Group';
@@ -33,13 +34,13 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
     >
       <View style={styles.header}>
         <CategoryIcon category={perk.category} size={60} />
-        <View>
+        <View style={styles.titles}>
           <Text color="secondary" isCentered>
             {perk.partnerName}
           </Text>
-          <Text role="heading" variant="title" isCentered>
+          <FittedText role="heading" variant="title" isCentered>
             {title}
-          </Text>
+          </FittedText>
         </View>
         <Badge tone="positive" label={benefit} />
       </View>
@@ -52,4 +53,7 @@ export function PerkDetailScreen({ route }: RootScreenProps<'PerkDetail'>) {
   );
 }
 
-const styles = StyleSheet.create({ header: { alignItems: 'center', gap: 12, paddingBottom: 12 } });
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: 12, paddingBottom: 12 },
+  titles: { alignSelf: 'stretch' },
+});

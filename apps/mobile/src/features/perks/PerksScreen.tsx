@@ -9,6 +9,7 @@ import { CategoryIcon } from '../../ui/CategoryIcon';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
+import { FittedText } from '../../ui/FittedText';
 import { Group } from '../../ui/Group';
 import { Icon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
@@ -35,7 +36,7 @@ function PerkRow({ perk }: { perk: Perk }) {
         <Text variant="label" weight={600} color="positive">
           {benefit}
         </Text>
-        <Text weight={500}>{title}</Text>
+        <FittedText weight={500}>{title}</FittedText>
         <Text variant="secondary" color="secondary">
           {perk.partnerName}
         </Text>

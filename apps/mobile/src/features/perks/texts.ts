@@ -13,7 +13,7 @@ export const perksTexts = defineTexts({
   },
   de: {
     title: 'Vorteile',
-    empty: { title: 'Zurzeit keine Vorteile', message: 'Neue Partnerangebote erscheinen hier.' },
+    empty: { title: 'Zurzeit keine Vorteile', message: 'Neue Angebote erscheinen hier.' },
     ended: 'Dieses Angebot ist beendet',
     validUntil: 'Gültig bis {{date}}',
     code: 'Gutscheincode',

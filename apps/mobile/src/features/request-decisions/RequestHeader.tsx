@@ -6,6 +6,7 @@ import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { Panel } from '../../ui/Group';
 import { PersonHeader } from '../../ui/PersonHeader';
 import { Text } from '../../ui/Text';
+import { useSeparator } from '../../ui/use-separator';
 import { REQUEST_TONES } from './request-tones';
 
 /** Who requests what, and why. */
@@ -16,10 +17,14 @@ export function RequestHeader({
 }) {
   const { t } = useTranslation('requestDecisions');
   const { formatInstant } = useFormatters();
+  const separator = useSeparator();
   return (
     <>
       <ConnectionNotice />
-      <PersonHeader name={holderName} subtitle={`${t(`kinds.${kind}`)} · ${formatInstant(createdAt)}`}>
+      <PersonHeader
+        name={holderName}
+        subtitle={[t(`kinds.${kind}`), formatInstant(createdAt)].join(separator)}
+      >
         {status !== 'open' && <Badge label={t(`statuses.${status}`)} tone={REQUEST_TONES[status]} />}
       </PersonHeader>
       {reason ? (

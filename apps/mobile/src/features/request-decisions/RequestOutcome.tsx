@@ -32,6 +32,13 @@ export function RequestOutcome({ request }: { request: CardRequest }) {
       }
     >
       <RequestHeader request={request} />
+      {decisionNote ? (
+        <Notice
+          icon={MessageSquareQuote}
+          title={deciderName ?? undefined}
+          message={t('quote', { text: decisionNote })}
+        />
+      ) : null}
       <Group>
         <RequestedCardRows request={request} />
         <DetailRow label={t('requestedLimit')} value={formatLimit(request.requestedLimitMinor, currency)} />
@@ -52,13 +59,6 @@ export function RequestOutcome({ request }: { request: CardRequest }) {
           <DetailRow label={t('closedAt')} value={formatInstant(closedAt)} />
         </Group>
       )}
-      {decisionNote ? (
-        <Notice
-          icon={MessageSquareQuote}
-          title={deciderName ?? undefined}
-          message={t('quote', { text: decisionNote })}
-        />
-      ) : null}
     </FormScreen>
   );
 }
