@@ -1,7 +1,8 @@
+import { advanceClock } from '@corporate-card/test/support/clock';
 import { createTestCard, createTestCompany, createTestPurchase } from '@corporate-card/test/support/fixtures';
 import { registerTestPushToken } from '@corporate-card/test/support/push/push-tokens';
 import { useTestServer } from '@corporate-card/test/support/server';
-import { advanceClock, signInUser } from '@corporate-card/test/support/sign-in';
+import { signInUser } from '@corporate-card/test/support/sign-in';
 import { expect, test } from 'vitest';
 import { SESSION_LIFETIME_MS } from '../sessions/create-session.ts';
 
