@@ -31,8 +31,6 @@ async function tourDatevSetup({ server, createPage }, inspectState) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   await fillFields(page, { 'Consultant number': '29098', 'Client number': '55003', Restaurants: '4654' });
-  // Clearing the field errors changes the layout, which can move the button during a click.
-  await waitForText(page, 'Save to start exporting.');
   await inspectSubmitStates(page, inspectState, {
     name: 'setup',
     path: '/accounting/settings',

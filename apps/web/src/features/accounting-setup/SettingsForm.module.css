@@ -18,8 +18,12 @@
     position: static;
   }
   > :first-child {
-    flex: 1 1 7rem;
+    flex: 999 1 7rem;
     font-size: 0.875rem;
+  }
+  /* Fills the row once it wraps below the text. */
+  > button[type='submit'] {
+    flex-grow: 1;
   }
   > small {
     padding-left: 14px;
@@ -34,7 +38,7 @@
     display: none;
   }
 }
-/* Keeps a focused field clear of the bar. */
-html:has(.saveBar) {
-  scroll-padding-bottom: 7rem;
+/* Keeps a focused control clear of the bar. Scroll padding on the page would also scroll for the bar's own button. */
+form:has(> .saveBar) > section :is(input, select, button) {
+  scroll-margin-bottom: 7rem;
 }
