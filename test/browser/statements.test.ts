@@ -36,3 +36,12 @@ test("shows the previous month's amount as the opening balance in a statement's 
   const cells = page.getByRole('row', { name: /^February 2027/ }).getByRole('cell');
   expect(await cells.nth(1).innerText()).toBe('€100.00');
 });
+
+test('shows no term of the amount due in a table that is too narrow for all of them', async () => {
+  const { admin } = await createAccountingCompany(server);
+
+  const page = await openPage('/monthly-statements', { user: admin, viewport: { width: 1220, height: 800 } });
+
+  await page.getByRole('table').waitFor();
+  expect(await page.getByRole('columnheader').allInnerTexts()).toEqual(['Month', 'Amount due', 'Downloads']);
+});

@@ -4,6 +4,14 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { ActionsCell, NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { StatementDownloads } from './StatementDownloads';
 
+/** The terms of the amount due appear together or not at all, so that a row adds up at every width. */
+const BALANCE_TERMS = [
+  { name: 'openingBalance', getAmountMinor: (row: Statement) => row.openingBalanceMinor },
+  { name: 'spend', getAmountMinor: (row: Statement) => row.purchasesMinor - row.refundsMinor },
+  { name: 'cashback', getAmountMinor: (row: Statement) => -row.cashbackMinor },
+  { name: 'repayments', getAmountMinor: (row: Statement) => -row.repaymentsMinor },
+] as const;
+
 export function StatementTable({ statements }: { statements: Statement[] }) {
   const { t } = useTranslation(['statements', 'general']);
   const { formatAmount, formatDate } = useFormatters();
@@ -24,30 +32,12 @@ export function StatementTable({ statements }: { statements: Statement[] }) {
         />
       ),
     },
-    {
-      title: t('openingBalance'),
+    ...BALANCE_TERMS.map(({ name, getAmountMinor }): Column<Statement> => ({
+      title: t(name),
       isAlignedRight: true,
       minTableWidth: 'extra-wide',
-      renderCell: (row) => formatAmount(row.openingBalanceMinor),
-    },
-    {
-      title: t('spend'),
-      isAlignedRight: true,
-      minTableWidth: 'medium',
-      renderCell: (row) => formatAmount(row.purchasesMinor - row.refundsMinor),
-    },
-    {
-      title: t('cashback'),
-      isAlignedRight: true,
-      minTableWidth: 'wide',
-      renderCell: (row) => formatAmount(-row.cashbackMinor),
-    },
-    {
-      title: t('repayments'),
-      isAlignedRight: true,
-      minTableWidth: 'wide',
-      renderCell: (row) => formatAmount(-row.repaymentsMinor),
-    },
+      renderCell: (row) => formatAmount(getAmountMinor(row)),
+    })),
     {
       title: t('amountDue'),
       isAlignedRight: true,
