@@ -57,7 +57,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  padding: 16px 8px 0;
+  padding: 16px 0 0 12px;
   border-top: 1px solid var(--color-border);
   p {
     min-width: 0;
@@ -75,6 +75,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
+  padding-left: 2px;
   > button[data-variant='plain'] {
     padding-inline: 8px;
     color: var(--color-secondary);

@@ -1,6 +1,8 @@
+import { LanguageSelect } from '../i18n/LanguageSelect';
 import { ErrorState } from '../ui/ErrorState';
 import { Logo } from '../ui/Logo';
-import { Skeleton, SkeletonText } from '../ui/Skeleton';
+import { Skeleton } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
 import styles from './SplashScreen.module.css';
 
 /** Shown until it is known which page the user may see. */
@@ -11,12 +13,16 @@ export function SplashScreen({ error }: { error: Error | null }) {
         <Logo />
       </h1>
       {error ? (
-        <div className={styles.error}>
-          <ErrorState error={error} />
-        </div>
+        <>
+          {' '}
+          <div className={styles.error}>
+            <ErrorState error={error} />
+          </div>
+          <LanguageSelect />
+        </>
       ) : (
         <Skeleton>
-          <SkeletonText width="8em" />
+          <Spinner />
         </Skeleton>
       )}
     </main>

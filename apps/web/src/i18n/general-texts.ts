@@ -5,8 +5,7 @@ export const generalTexts = defineTexts({
     productName: 'Corporate Card',
     documentTitle: '{{title}} · Corporate Card',
     slogan: 'Company spending, without the paperwork.',
-    pitch:
-      'A card for everyone, receipts captured at the till, and a month end that arrives in your accounting.',
+    pitch: 'A card for everyone, receipts captured at the till, and bookings sent straight to accounting.',
     cardTypes: { physical: 'Physical', virtual: 'Virtual' },
     navigation: {
       monthEnd: 'Month end',
@@ -29,7 +28,7 @@ export const generalTexts = defineTexts({
     retry: 'Try again',
     loading: 'Loading',
     showMore: 'Show more',
-    loadFailed: 'This didn’t load',
+    loadFailed: { title: 'This didn’t load', description: 'Something went wrong on our side.' },
     offline: 'No connection',
     outdated: {
       offline: 'No connection. This page may be out of date.',
@@ -50,6 +49,11 @@ export const generalTexts = defineTexts({
       showPassword: 'Show password',
       passwordHint: 'At least {{count}} characters. A few unrelated words work well.',
       passwordTooShort: 'Use at least {{count}} characters.',
+    },
+    toasts: {
+      bookingSaved: 'Booking saved',
+      invitationResent: 'Invitation sent again',
+      invitationRevoked: 'Invitation revoked',
     },
     discard: {
       title: 'Discard your changes?',
@@ -96,7 +100,7 @@ export const generalTexts = defineTexts({
     retry: 'Erneut versuchen',
     loading: 'Wird geladen',
     showMore: 'Mehr anzeigen',
-    loadFailed: 'Laden fehlgeschlagen',
+    loadFailed: { title: 'Laden fehlgeschlagen', description: 'Bei uns ist etwas schiefgelaufen.' },
     offline: 'Keine Verbindung',
     outdated: {
       offline: 'Keine Verbindung. Die Angaben sind vielleicht veraltet.',
@@ -117,6 +121,11 @@ export const generalTexts = defineTexts({
       showPassword: 'Passwort anzeigen',
       passwordHint: 'Mindestens {{count}} Zeichen. Gut sind ein paar beliebige Wörter.',
       passwordTooShort: 'Verwende mindestens {{count}} Zeichen.',
+    },
+    toasts: {
+      bookingSaved: 'Buchung gespeichert',
+      invitationResent: 'Einladung erneut gesendet',
+      invitationRevoked: 'Einladung zurückgezogen',
     },
     discard: {
       title: 'Änderungen verwerfen?',

@@ -8,3 +8,9 @@ export function useErrorText(): (error: unknown) => string {
   return (error) =>
     hasErrorCode(error, 'network_error') ? t('general:unreachable') : t(getErrorTextKey(error));
 }
+
+/** As `useErrorText`, for a view that already says what failed: an unexpected error yields undefined. */
+export function useErrorCause(): (error: unknown) => string | undefined {
+  const getErrorText = useErrorText();
+  return (error) => (getErrorTextKey(error) === 'internal_error' ? undefined : getErrorText(error));
+}

@@ -10,6 +10,8 @@ export function useFormatters() {
   return {
     formatAmount: (amountMinor: number, options?: MoneyFormatOptions) =>
       formatMoney(amountMinor, currency, locale, options),
-    formatDate: (value: string, style: DateStyle) => formatDate(value, style, locale, timeZone),
+    // A line must not end after the day of a German date, whose dot would read as the end of the sentence.
+    formatDate: (value: string, style: DateStyle) =>
+      formatDate(value, style, locale, timeZone).replace(/(?<=\d\.) /, '\u00a0'),
   };
 }

@@ -2,13 +2,11 @@
   display: inline-block;
   max-width: 100%;
   padding: 0.23em 0.77em;
-  overflow: hidden;
-  border-radius: var(--radius-pill);
+  /* A pill on one line, and a rounded rectangle when the text wraps. */
+  border-radius: 1em;
   background: var(--tone-background);
   color: var(--tone);
   font-size: 0.8125rem;
   font-weight: 500;
-  text-overflow: ellipsis;
   vertical-align: middle;
-  white-space: nowrap;
 }

@@ -18,6 +18,16 @@
     font-size: 3.8cqw;
     font-weight: 500;
   }
+  p {
+    display: flex;
+    justify-content: space-between;
+    gap: 1em;
+    &::after {
+      content: '•••• ••••';
+      flex: none;
+      letter-spacing: 0.12em;
+    }
+  }
   strong,
   span {
     overflow: hidden;
@@ -31,7 +41,7 @@
   left: 2%;
   rotate: -10deg;
   filter: brightness(1.35);
-  span {
+  > p:last-child {
     display: none;
   }
 }

@@ -16,7 +16,9 @@ export function CardArtwork({ companyName, holderName }: CardArtworkProps) {
       {CARD_TYPES.map((type) => (
         <div key={type} className={styles[type]}>
           <strong>{companyName || t('productName')}</strong>
-          <span>{holderName?.trim() || t(`cardTypes.${type}`)}</span>
+          <p>
+            <span>{holderName?.trim() || t(`cardTypes.${type}`)}</span>
+          </p>
         </div>
       ))}
     </div>

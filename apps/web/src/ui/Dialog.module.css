@@ -9,6 +9,8 @@
   background: var(--color-surface);
   box-shadow: 0 24px 64px var(--color-shadow);
   color: var(--color-text);
+  /* A dialog inherits from the element that renders it, such as a table cell. */
+  font-variant-numeric: normal;
   text-align: left;
   white-space: normal;
   overscroll-behavior: contain;
@@ -31,7 +33,7 @@
   }
   > hgroup {
     h2 {
-      font-size: min(1.375rem, 8vw);
+      font-size: min(1.375rem, 7.25vw);
       letter-spacing: -0.02em;
       /* Keeps the first line clear of the close button. */
       &::before {
@@ -61,7 +63,8 @@
 }
 .actions {
   display: flex;
-  flex-wrap: wrap;
+  /* Stacked buttons have the main action on top, as in the phone app. */
+  flex-wrap: wrap-reverse;
   justify-content: flex-end;
   gap: 8px;
   margin-top: 4px;

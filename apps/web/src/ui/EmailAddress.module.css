@@ -1,4 +1,5 @@
 .address {
   display: inline-block;
   max-width: 100%;
+  hyphens: none;
 }

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@corporate-card/core/client/api-error';
 import { CircleAlert, CloudOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { retryFailedQueries } from '../app/query-client';
-import { useErrorText } from '../i18n/use-error-text';
+import { useErrorCause } from '../i18n/use-error-text';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -10,7 +10,7 @@ import { Notice } from './Notice';
 /** Replaces content whose first load failed. */
 export function ErrorState({ error, failureText }: { error: Error; failureText?: string }) {
   const { t } = useTranslation();
-  const getErrorText = useErrorText();
+  const getErrorCause = useErrorCause();
   const retryQueries = () => void retryFailedQueries();
 
   if (failureText) {
@@ -21,7 +21,7 @@ export function ErrorState({ error, failureText }: { error: Error; failureText?:
     );
     return (
       <Notice tone="danger" action={action}>
-        {failureText} {getErrorText(error)}
+        {failureText} {getErrorCause(error)}
       </Notice>
     );
   }
@@ -30,8 +30,8 @@ export function ErrorState({ error, failureText }: { error: Error; failureText?:
     <EmptyState
       isError
       icon={isOffline ? CloudOff : CircleAlert}
-      title={t(isOffline ? 'offline' : 'loadFailed')}
-      description={getErrorText(error)}
+      title={t(isOffline ? 'offline' : 'loadFailed.title')}
+      description={getErrorCause(error) ?? t('loadFailed.description')}
       action={<Button onClick={retryQueries}>{t('retry')}</Button>}
     />
   );

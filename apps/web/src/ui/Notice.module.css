@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 0;
-  padding: 12px 16px;
+  padding: 12px clamp(16px, 2vw, 20px);
   border-radius: var(--radius-control);
   background: var(--tone-background);
   color: var(--tone);
@@ -16,6 +16,9 @@
     min-width: 0;
     svg {
       margin-top: 0.075em;
+      @media (width < 18rem) {
+        display: none;
+      }
     }
     span {
       min-width: 0;
@@ -45,7 +48,6 @@
   }
   > .notice {
     min-height: 60px;
-    padding: 12px clamp(16px, 2vw, 20px);
     border-radius: 0;
     background: none;
     + .notice {

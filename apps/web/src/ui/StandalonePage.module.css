@@ -32,10 +32,16 @@
     color: var(--color-text);
     font-weight: 500;
   }
+  > [data-variant='plain'] {
+    margin-top: -16px;
+  }
 }
 .footer {
   color: var(--color-secondary);
   text-align: center;
+  a {
+    display: inline-block;
+  }
 }
 .brandPanel {
   position: sticky;

@@ -49,6 +49,12 @@
       background: color-mix(in srgb, var(--color-muted) 50%, transparent);
     }
   }
+  /* A column of buttons is as narrow as its content. */
+  @container (width >= 38rem) {
+    td:has(> .actionsCell) {
+      width: 0;
+    }
+  }
   @container (width < 58rem) {
     [data-min-table-width='extra-wide'] {
       display: none;
@@ -129,6 +135,19 @@
 .title,
 .rowButton {
   font-weight: 500;
+  hyphens: auto;
+  hyphenate-limit-chars: 18;
+}
+/* A detail stays beside the title while there is room. */
+.title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 8px;
+  > .narrowDetail {
+    max-width: 100%;
+    margin-top: 0;
+  }
 }
 .rowButton {
   max-width: 100%;
@@ -165,10 +184,12 @@
 }
 .narrowDetail {
   display: block;
+  &:has(> *) {
+    margin-top: 4px;
+  }
   &:empty {
     display: none;
   }
-  margin-top: 4px;
   > * + * {
     margin-left: 6px;
   }

@@ -1,6 +1,6 @@
 .region {
   position: fixed;
-  inset: auto 20px 24px calc(var(--sidebar-width) + 20px);
+  inset: auto 8px 24px calc(var(--sidebar-width) + 8px);
   display: flex;
   justify-content: center;
   pointer-events: none;

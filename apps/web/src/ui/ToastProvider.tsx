@@ -2,16 +2,16 @@ import { CircleCheck, X } from 'lucide-react';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { ToastContext } from './toast-context';
+import { ToastContext, type ToastTextKey } from './toast-context';
 import styles from './ToastProvider.module.css';
 
 const TOAST_DURATION_MS = 5000;
 
-function Toast({ message, onClose }: { message: string; onClose: () => void }) {
+function Toast({ textKey, onClose }: { textKey: ToastTextKey; onClose: () => void }) {
   const { t } = useTranslation();
   const [hasFocus, setHasFocus] = useState(false);
 
-  // Removing the focused button would cost a keyboard user their position.
+  // Removing the focused button would reset the keyboard focus to the start of the page.
   useEffect(() => {
     if (hasFocus) return;
     const timer = setTimeout(onClose, TOAST_DURATION_MS);
@@ -21,22 +21,25 @@ function Toast({ message, onClose }: { message: string; onClose: () => void }) {
   return (
     <div className={styles.toast} onFocus={() => setHasFocus(true)} onBlur={() => setHasFocus(false)}>
       <CircleCheck />
-      <span>{message}</span>
+      <span>{t(`toasts.${textKey}`)}</span>
       <Button variant="plain" size="small" icon={X} aria-label={t('close')} onClick={onClose} />
     </div>
   );
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [toast, setToast] = useState<{ id: string; message: string } | null>(null);
-  const showToast = useCallback((message: string) => setToast({ id: crypto.randomUUID(), message }), []);
+  const [toast, setToast] = useState<{ id: string; textKey: ToastTextKey } | null>(null);
+  const showToast = useCallback(
+    (textKey: ToastTextKey) => setToast({ id: crypto.randomUUID(), textKey }),
+    [],
+  );
   const closeToast = useCallback(() => setToast(null), []);
   return (
     <ToastContext value={showToast}>
       {children}
       {/* Screen readers announce only the changes of a region that was already on the page. */}
       <div role="status" className={styles.region}>
-        {toast && <Toast key={toast.id} message={toast.message} onClose={closeToast} />}
+        {toast && <Toast key={toast.id} textKey={toast.textKey} onClose={closeToast} />}
       </div>
     </ToastContext>
   );

@@ -53,8 +53,8 @@ h2 {
   hyphenate-limit-chars: 18;
 }
 h1 {
-  /* With large text on a phone, the limit keeps the longest German word on one line. */
-  font-size: min(1.75rem, 10vw);
+  /* With large text on a phone, the limit keeps a word of 20 letters on one line. */
+  font-size: min(1.75rem, 9vw);
   font-weight: 700;
   line-height: 1.21;
   letter-spacing: -0.025em;

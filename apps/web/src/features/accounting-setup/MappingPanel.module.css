@@ -48,12 +48,21 @@
     }
     &[data-has-account-names='true'] li {
       grid-template-columns: minmax(0, 1fr);
-      padding-block: 0 12px;
+      row-gap: 6px;
+      border-top: 0;
+      > [aria-hidden] {
+        min-height: 0;
+      }
     }
   }
   @media (width < 18rem) {
     li {
       grid-template-columns: minmax(0, 1fr);
+      row-gap: 6px;
+      border-top: 0;
+      > [aria-hidden] {
+        min-height: 0;
+      }
     }
   }
 }

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@corporate-card/core/categories';
+import { CATEGORIES, type Category } from '@corporate-card/core/categories';
 import {
   CHARTS_OF_ACCOUNTS,
   MAX_ACCOUNT_LENGTH,
@@ -21,7 +21,7 @@ const ACCOUNT_LENGTHS = Array.from(
   (_, index) => MIN_ACCOUNT_LENGTH + index,
 );
 
-type AccountFieldName = 'cardAccount' | 'cashbackAccount' | `categoryAccounts.${(typeof CATEGORIES)[number]}`;
+type AccountFieldName = 'cardAccount' | 'cashbackAccount' | `categoryAccounts.${Category}`;
 
 export function MappingPanel({ form: { control, format, handleChartChange } }: { form: SetupForm }) {
   const { t } = useTranslation(['accountingSetup', 'categories']);

@@ -1,14 +1,15 @@
-import { EXPORT_SCHEDULES } from '@corporate-card/core/ledger-accounts';
+import { EXPORT_SCHEDULES, EXPORT_TARGETS } from '@corporate-card/core/ledger-accounts';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../ui/form/Form';
+import { RadioCardsSkeleton } from '../../ui/form/RadioCards';
 import { Panel } from '../../ui/Panel';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 
-function BlockRow({ blockCount, height }: { blockCount: number; height: string }) {
+function FieldRowSkeleton({ fieldCount }: { fieldCount: number }) {
   return (
     <FieldRow>
-      {Array.from({ length: blockCount }, (_, index) => (
-        <SkeletonBlock key={index} height={height} />
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <SkeletonBlock key={index} height="3rem" />
       ))}
     </FieldRow>
   );
@@ -19,14 +20,14 @@ export function SettingsSkeleton() {
   return (
     <Skeleton>
       <Panel title={t('target.title')}>
-        <BlockRow blockCount={3} height="5.5rem" />
-        <BlockRow blockCount={3} height="3rem" />
+        <RadioCardsSkeleton optionCount={EXPORT_TARGETS.length} height="5.5rem" />
+        <FieldRowSkeleton fieldCount={3} />
       </Panel>
       <Panel title={t('schedule.title')} description={t('schedule.description')}>
-        <BlockRow blockCount={EXPORT_SCHEDULES.length} height="4.25rem" />
+        <RadioCardsSkeleton optionCount={EXPORT_SCHEDULES.length} height="4.25rem" />
       </Panel>
       <Panel title={t('mapping.title')} description={t('mapping.description')}>
-        <BlockRow blockCount={2} height="3rem" />
+        <FieldRowSkeleton fieldCount={2} />
       </Panel>
     </Skeleton>
   );

@@ -71,7 +71,7 @@ export const accountingSetupTexts = defineTexts({
     description: 'Lege fest, wohin Buchungen und Belege gehen und auf welche Konten.',
     status: {
       notConfigured: 'Noch nicht gespeichert.',
-      invalid: 'Korrigiere die markierten Felder.',
+      invalid: 'Prüfe die markierten Felder.',
       unsaved: 'Du hast ungespeicherte Änderungen.',
       saved: 'Alles gespeichert.',
     },
@@ -134,7 +134,7 @@ export const accountingSetupTexts = defineTexts({
       digits: '{{count}} Stellen',
       cardAccount: 'Kreditkartenkonto',
       cashbackAccount: 'Cashback',
-      invalidAccount: 'Gib bis zu {{count}} Ziffern ein.',
+      invalidAccount: 'Bis zu {{count}} Ziffern.',
     },
   },
 });

@@ -21,7 +21,7 @@ function StatusTile({ accountingExport }: ExportProps) {
   return <IconTile icon={FolderCheck} tint="green" />;
 }
 
-/** Disappears once a later export has taken the failed items. */
+/** Disappears once a later export includes the failed items. */
 function FailedItemsNotice({ accountingExport: { failedCount, firstFailedMonth, failure } }: ExportProps) {
   const { t } = useTranslation('exports');
   const getFailureText = useFailureText();
@@ -37,14 +37,14 @@ function FailedItemsNotice({ accountingExport: { failedCount, firstFailedMonth, 
     </LinkButton>
   );
   return (
-    <Notice tone="warning" action={reviewLink}>
+    <Notice tone="danger" action={reviewLink}>
       {t('failedCount', { count: failedCount })} {failure && getFailureText(failure)}
     </Notice>
   );
 }
 
 interface ExportCardProps extends ExportProps {
-  /** Off on the month-end page, which lists the failed items itself. */
+  /** False on the month-end page, which lists the failed items itself. */
   showsFailedItems?: boolean;
 }
 

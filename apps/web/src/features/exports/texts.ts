@@ -40,7 +40,7 @@ export const exportTexts = defineTexts({
       xero_unavailable: 'Xero didn’t respond. Try again later.',
       export_interrupted: 'The export was interrupted. Try again: nothing is booked twice.',
     },
-    xeroMessage: 'Xero says: “{{detail}}”',
+    xeroMessage: 'Reason: “{{detail}}”',
   },
   de: {
     description: 'Jeder Umsatz wird einmal exportiert. Die Dateien kannst du jederzeit erneut herunterladen.',
@@ -81,6 +81,6 @@ export const exportTexts = defineTexts({
       xero_unavailable: 'Xero hat nicht geantwortet. Versuche es später erneut.',
       export_interrupted: 'Der Export wurde unterbrochen. Versuche es erneut: Nichts wird doppelt gebucht.',
     },
-    xeroMessage: 'Xero meldet: „{{detail}}“',
+    xeroMessage: 'Grund: „{{detail}}“',
   },
 });

@@ -32,9 +32,9 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
   const { control, handleSubmit, formState } = useBookingForm(item, settings);
   const { requestClose, discardDialog } = useDiscardGuard(formState.isDirty, onClose);
   const showToast = useShowToast();
-  const saving = useSaveBooking(item, settings, () => showToast(t('booking.saved')));
+  const saving = useSaveBooking(item, settings, () => showToast('bookingSaved'));
 
-  function getLockReason(): string {
+  function getReadOnlyReason(): string {
     if (status === 'exporting') return t('booking.exporting');
     return t(status === 'failed' ? 'booking.locked' : 'booking.exported');
   }
@@ -50,7 +50,7 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
           {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
           <TransactionDetails item={item} />
           {transaction.exportedAt ? (
-            <Notice>{getLockReason()}</Notice>
+            <Notice>{getReadOnlyReason()}</Notice>
           ) : (
             <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
               <FieldRow>

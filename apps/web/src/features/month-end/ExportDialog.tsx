@@ -1,13 +1,14 @@
 import type { ExportTarget } from '@corporate-card/core/ledger-accounts';
-import type { AccountingMonth } from '@corporate-card/core/schemas/accounting';
+import type { AccountingMonth, AccountingStatus } from '@corporate-card/core/schemas/accounting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Button } from '../../ui/Button';
+import { DetailList } from '../../ui/DetailList';
 import { Dialog, DialogActions } from '../../ui/Dialog';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import styles from './ExportDialog.module.css';
-import { countItems } from './month-totals';
+import { countItems, sumAmounts } from './month-totals';
 import { useCreateExport } from './queries';
 
 interface ExportDialogProps {
@@ -18,12 +19,15 @@ interface ExportDialogProps {
 
 export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogProps) {
   const { t } = useTranslation(['monthEnd', 'exports', 'general']);
-  const { formatDate } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
   const [includeIncomplete, setIncludeIncomplete] = useState(false);
   const creation = useCreateExport();
   const { month } = summary;
   const missingCount = countItems(summary, 'missing_receipt');
-  const count = countItems(summary, 'ready', 'failed') + (includeIncomplete ? missingCount : 0);
+  const statuses: AccountingStatus[] = includeIncomplete
+    ? ['ready', 'failed', 'missing_receipt']
+    : ['ready', 'failed'];
+  const count = countItems(summary, ...statuses);
 
   return (
     <Dialog
@@ -34,6 +38,12 @@ export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogPro
       description={t('export.description')}
       onClose={onClose}
     >
+      <DetailList
+        details={[
+          [t('export.bookingCount'), count],
+          [t('export.total'), formatAmount(sumAmounts(summary, ...statuses))],
+        ]}
+      />
       {missingCount > 0 && (
         <label className={styles.checkbox}>
           <input

@@ -23,6 +23,9 @@ export function ItemTable(props: ItemRowSources) {
           subtitle={
             <>
               {row.subtitle}
+              <NarrowTableDetail columnMinTableWidth="medium">
+                {formatDate(row.postedOn, 'dayMonthShort')}
+              </NarrowTableDetail>
               {row.failure && <span className={styles.failure}>{getFailureText(row.failure)}</span>}
             </>
           }

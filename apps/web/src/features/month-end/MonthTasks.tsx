@@ -5,7 +5,7 @@ import { WEB_PATHS } from '@corporate-card/core/web-paths';
 import { useMutation } from '@tanstack/react-query';
 import { BellRing, RotateCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/use-error-text';
+import { useErrorCause } from '../../i18n/use-error-text';
 import { useFormatters } from '../../i18n/use-formatters';
 import { api } from '../../session/session';
 import { Button, LinkButton } from '../../ui/Button';
@@ -59,7 +59,7 @@ export function FailedItemsTask({ summary, onRetry }: { summary: AccountingMonth
 
 export function MissingReceiptsTask({ count }: { count: number }) {
   const { t } = useTranslation('monthEnd');
-  const getErrorText = useErrorText();
+  const getErrorCause = useErrorCause();
   const reminder = useMutation({ mutationFn: () => remindAllEmployees(api) });
   if (count === 0) return null;
 
@@ -84,11 +84,16 @@ export function MissingReceiptsTask({ count }: { count: number }) {
       {t('tasks.remindAll')}
     </Button>
   );
+  if (reminder.isError) {
+    return (
+      <Notice tone="danger" action={action}>
+        {t('tasks.reminded', { count: 0 })} {getErrorCause(reminder.error)}
+      </Notice>
+    );
+  }
   return (
-    <Notice tone={reminder.isError ? 'danger' : 'warning'} action={action}>
-      {reminder.isError
-        ? `${t('tasks.reminded', { count: 0 })} ${getErrorText(reminder.error)}`
-        : t('tasks.missingReceipts', { count })}
+    <Notice tone="warning" action={action}>
+      {t('tasks.missingReceipts', { count })}
     </Notice>
   );
 }

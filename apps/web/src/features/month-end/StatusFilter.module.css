@@ -37,6 +37,16 @@
   }
   @media (width < 18rem) {
     grid-template-columns: minmax(0, 1fr);
+    button {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: baseline;
+      justify-content: space-between;
+      gap: 0 12px;
+    }
+    .label {
+      flex-basis: 100%;
+    }
   }
 }
 .label {

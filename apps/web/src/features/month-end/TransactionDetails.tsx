@@ -26,8 +26,8 @@ export function TransactionDetails({ item }: { item: AccountingTransaction }) {
     <DetailList
       details={[
         [
-          t('details.cardholder'),
-          t('details.card', { name: transaction.holderName, last4: transaction.cardLast4 }),
+          t('details.card'),
+          t('details.cardValue', { name: transaction.holderName, last4: transaction.cardLast4 }),
         ],
         [t('details.paidOn'), formatDate(transaction.occurredAt, 'date')],
         [

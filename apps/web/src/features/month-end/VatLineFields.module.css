@@ -2,11 +2,13 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
+  padding-bottom: 16px;
+  border-bottom: 1px solid var(--color-border);
 }
 .columnTitles,
 .line {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr) max(44px, 2rem);
+  grid-template-columns: minmax(6rem, 2fr) minmax(0, 3fr) max(44px, 2rem);
   align-items: start;
   gap: 8px;
 }

@@ -10,13 +10,17 @@ export function countItems(
   return statuses.reduce((count, status) => count + totals[status].count, creditCount);
 }
 
-/** Counts the items that an export can still take. */
+/** Counts the items that can still be exported. */
 export function countOpenItems(summary: AccountingMonth): number {
   return countItems(summary, 'ready', 'failed', 'missing_receipt');
 }
 
-export function sumAmounts({ totals, cashbackCredits }: AccountingMonth, status: AccountingStatus): number {
-  return cashbackCredits
-    .filter((credit) => credit.status === status)
-    .reduce((sumMinor, credit) => sumMinor - credit.amountMinor, totals[status].amountMinor);
+export function sumAmounts(
+  { totals, cashbackCredits }: AccountingMonth,
+  ...statuses: AccountingStatus[]
+): number {
+  const creditedMinor = cashbackCredits
+    .filter(({ status }) => statuses.includes(status))
+    .reduce((sumMinor, credit) => sumMinor + credit.amountMinor, 0);
+  return statuses.reduce((sumMinor, status) => sumMinor + totals[status].amountMinor, 0) - creditedMinor;
 }

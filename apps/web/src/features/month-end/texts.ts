@@ -58,6 +58,8 @@ export const monthEndTexts = defineTexts({
         nothingOpen: 'This month has nothing to export.',
       },
       description: 'Receipts, comments and bookings can’t be changed after the export.',
+      bookingCount: 'Bookings',
+      total: 'Total',
       includeIncomplete_one: 'Also export 1 purchase without a receipt',
       includeIncomplete_other: 'Also export {{count}} purchases without a receipt',
       incompleteWarning:
@@ -67,8 +69,8 @@ export const monthEndTexts = defineTexts({
       submit_other: 'Export {{count}} bookings',
     },
     details: {
-      cardholder: 'Cardholder',
-      card: '{{name}} · ••••\u00a0{{last4}}',
+      card: 'Card',
+      cardValue: '{{name}} ••••\u00a0{{last4}}',
       paidOn: 'Date',
       originalAmount: 'Original amount',
       category: 'Category',
@@ -79,7 +81,6 @@ export const monthEndTexts = defineTexts({
       costCentre: 'Cost centre',
       invalidCostCentre: 'Use up to 36 letters from A to Z, digits, spaces or underscores.',
       saveAndRetry: 'Save and export again',
-      saved: 'Booking saved',
       exporting: 'This booking is being exported and can’t be changed.',
       locked: 'Accounting may already have this booking, so it can’t be changed.',
       exported: 'This booking is exported and can’t be changed.',
@@ -150,8 +151,8 @@ export const monthEndTexts = defineTexts({
     tasks: {
       notConfigured: 'Lege vor dem ersten Export fest, wohin deine Buchungen gehen.',
       setUp: 'Buchhaltung einrichten',
-      previousMonth_one: 'Im {{month}} ist noch 1 Buchung nicht exportiert.',
-      previousMonth_other: 'Im {{month}} sind noch {{count}} Buchungen nicht exportiert.',
+      previousMonth_one: 'Im {{month}} ist noch 1\u00a0Buchung nicht exportiert.',
+      previousMonth_other: 'Im {{month}} sind noch {{count}}\u00a0Buchungen nicht exportiert.',
       openMonth: '{{month}} öffnen',
       missingReceipts_one: 'Bei 1 Einkauf fehlt der Beleg.',
       missingReceipts_other: 'Bei {{count}} Einkäufen fehlt der Beleg.',
@@ -167,11 +168,13 @@ export const monthEndTexts = defineTexts({
     export: {
       open: 'Jetzt exportieren',
       disabled: {
-        notConfigured: 'Für den Export fehlt noch die Einrichtung.',
-        running: 'Ein Export läuft. Du kannst die Seite verlassen.',
-        nothingOpen: 'In diesem Monat gibt es nichts zu exportieren.',
+        notConfigured: 'Die Einrichtung fehlt noch.',
+        running: 'Der Export läuft im Hintergrund.',
+        nothingOpen: 'Es gibt nichts zu exportieren.',
       },
       description: 'Belege, Kommentare und Buchungen lassen sich nach dem Export nicht mehr ändern.',
+      bookingCount: 'Buchungen',
+      total: 'Summe',
       includeIncomplete_one: 'Auch 1 Einkauf ohne Beleg exportieren',
       includeIncomplete_other: 'Auch {{count}} Einkäufe ohne Beleg exportieren',
       incompleteWarning:
@@ -181,8 +184,8 @@ export const monthEndTexts = defineTexts({
       submit_other: '{{count}} Buchungen exportieren',
     },
     details: {
-      cardholder: 'Karte',
-      card: '{{name}} · ••••\u00a0{{last4}}',
+      card: 'Karte',
+      cardValue: '{{name}} ••••\u00a0{{last4}}',
       paidOn: 'Datum',
       originalAmount: 'Originalbetrag',
       category: 'Kategorie',
@@ -194,7 +197,6 @@ export const monthEndTexts = defineTexts({
       invalidCostCentre:
         'Erlaubt sind bis zu 36 Buchstaben von A bis Z, Ziffern, Leerzeichen und Unterstriche.',
       saveAndRetry: 'Speichern und exportieren',
-      saved: 'Buchung gespeichert',
       exporting: 'Diese Buchung wird gerade exportiert und lässt sich nicht ändern.',
       locked: 'Diese Buchung ist vielleicht schon in der Buchhaltung und lässt sich deshalb nicht ändern.',
       exported: 'Diese Buchung ist exportiert und lässt sich nicht mehr ändern.',

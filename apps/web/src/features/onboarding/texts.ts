@@ -132,7 +132,7 @@ export const onboardingTexts = defineTexts({
       },
       review: {
         title: 'Wir prüfen dein Unternehmen',
-        description: 'Dabei legen wir euren Kreditrahmen fest.',
+        description: 'Dabei legen wir deinen Kreditrahmen fest.',
       },
       start: { title: 'Team einladen', description: 'Danach stellst du in der App die ersten Karten aus.' },
     },

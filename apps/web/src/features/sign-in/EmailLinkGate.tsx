@@ -6,7 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Unlink } from 'lucide-react';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useLocation } from 'react-router';
+import { useLocation } from 'react-router';
 import { SplashScreen } from '../../app/SplashScreen';
 import { publicApi } from '../../session/session';
 import { LinkButton } from '../../ui/Button';
@@ -24,7 +24,7 @@ interface EmailLinkGateProps {
   recovery: { description: string; label: string; path: string };
 }
 
-/** Checks the token in the URL's fragment without using it up, then shows `Step`. */
+/** Checks the token in the URL's fragment without consuming it, then shows `Step`. */
 export function EmailLinkGate({ previewLink, Step, recovery }: EmailLinkGateProps) {
   const { t } = useTranslation(['signIn', 'general']);
   const { pathname, hash } = useLocation();
@@ -42,15 +42,15 @@ export function EmailLinkGate({ previewLink, Step, recovery }: EmailLinkGateProp
     return <SplashScreen error={query.error} />;
   }
   return (
-    <StandalonePage
-      icon={Unlink}
-      title={t('invalidLink')}
-      description={recovery.description}
-      footer={recovery.path !== WEB_PATHS.signIn && <Link to={WEB_PATHS.signIn}>{t('general:signIn')}</Link>}
-    >
+    <StandalonePage icon={Unlink} title={t('invalidLink')} description={recovery.description}>
       <LinkButton to={recovery.path} size="large">
         {recovery.label}
       </LinkButton>
+      {recovery.path !== WEB_PATHS.signIn && (
+        <LinkButton variant="plain" to={WEB_PATHS.signIn}>
+          {t('general:signIn')}
+        </LinkButton>
+      )}
     </StandalonePage>
   );
 }

@@ -6,9 +6,8 @@ import { useMutation } from '@tanstack/react-query';
 import { MailCheck } from 'lucide-react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { publicApi } from '../../session/session';
-import { Button } from '../../ui/Button';
+import { Button, LinkButton } from '../../ui/Button';
 import { EmailField } from '../../ui/form/EmailField';
 import { Form } from '../../ui/form/Form';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -23,7 +22,11 @@ export function ResetPasswordPage() {
     defaultValues: { email: knownEmail },
   });
   const request = useMutation({ mutationFn: (email: string) => requestPasswordReset(publicApi, email) });
-  const footer = <Link to={WEB_PATHS.signIn}>{t('backToSignIn')}</Link>;
+  const backLink = (
+    <LinkButton variant="plain" to={WEB_PATHS.signIn}>
+      {t('backToSignIn')}
+    </LinkButton>
+  );
 
   if (request.isSuccess) {
     return (
@@ -31,20 +34,21 @@ export function ResetPasswordPage() {
         icon={MailCheck}
         title={t('checkEmail')}
         description={t('reset.sent', { email: request.variables })}
-        footer={footer}
       >
         <Button variant="secondary" size="large" onClick={request.reset}>
           {t('reset.repeat')}
         </Button>
+        {backLink}
       </StandalonePage>
     );
   }
   return (
-    <StandalonePage title={t('reset.title')} description={t('reset.description')} footer={footer}>
+    <StandalonePage title={t('reset.title')} description={t('reset.description')}>
       <Form onSubmit={handleSubmit(({ email }) => request.mutate(email))}>
         <EmailField control={control} name="email" autoFocus />
         <SubmitButton submission={request}>{t('reset.submit')}</SubmitButton>
       </Form>
+      {backLink}
     </StandalonePage>
   );
 }

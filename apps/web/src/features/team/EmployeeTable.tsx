@@ -30,16 +30,16 @@ export function EmployeeTable({ employees }: { employees: Employee[] }) {
       renderCell: (employee) => (
         <TitleCell
           leading={<Avatar name={employee.displayName} isCurrentUser={employee.id === user.id} />}
-          title={employee.fullName || <EmailAddress address={employee.email} />}
-          subtitle={
+          title={
             <>
-              {employee.fullName && <EmailAddress address={employee.email} />}
+              {employee.fullName || <EmailAddress address={employee.email} />}
               <NarrowTableDetail columnMinTableWidth="wide">
                 {employee.role === 'admin' && <Badge>{t('roles.admin.label')}</Badge>}
                 {employee.status !== 'active' && renderStatus(employee)}
               </NarrowTableDetail>
             </>
           }
+          subtitle={employee.fullName && <EmailAddress address={employee.email} />}
         />
       ),
     },

@@ -17,12 +17,12 @@ export function InvitationActions({ invitee }: { invitee: Employee }) {
   const [isRevoking, setIsRevoking] = useState(false);
   const resend = useMutation({
     mutationFn: () => resendInvitation(api, invitee.id),
-    onSuccess: () => showToast(t('resend.done')),
+    onSuccess: () => showToast('invitationResent'),
     onSettled: refetchEmployees,
   });
   const revocation = useMutation({
     mutationFn: () => revokeInvitation(api, invitee.id),
-    onSuccess: () => showToast(t('revoke.done')),
+    onSuccess: () => showToast('invitationRevoked'),
     onSettled: refetchEmployees,
   });
   return (

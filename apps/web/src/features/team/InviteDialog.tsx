@@ -8,6 +8,7 @@ import { api } from '../../session/session';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Dialog, DialogActions } from '../../ui/Dialog';
+import { EmailAddress } from '../../ui/EmailAddress';
 import { Field } from '../../ui/form/Field';
 import { Form } from '../../ui/form/Form';
 import { RadioCards } from '../../ui/form/RadioCards';
@@ -57,6 +58,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
               {...attributes}
               {...register('text', { validate: getErrorText })}
               rows={4}
+              placeholder={t('invite.placeholder')}
               spellCheck={false}
               autoCapitalize="none"
             />
@@ -66,7 +68,9 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
           <ul className={styles.entries} aria-label={t('invite.recognized')}>
             {entries.slice(0, MAX_INVITEE_COUNT).map(({ email }) => (
               <li key={email}>
-                <Badge>{email}</Badge>
+                <Badge>
+                  <EmailAddress address={email} />
+                </Badge>
               </li>
             ))}
           </ul>

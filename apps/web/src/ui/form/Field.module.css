@@ -47,6 +47,9 @@
       padding-right: 2.75rem;
     }
   }
+  > select {
+    white-space: normal;
+  }
   > textarea {
     min-height: calc(4lh + 24px);
     max-height: calc(10lh + 24px);

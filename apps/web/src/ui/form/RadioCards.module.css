@@ -4,7 +4,7 @@
   gap: 12px;
   /* Three columns would leave the fourth option alone in its row. */
   @media (32rem <= width < 74rem) {
-    &:has(> label:nth-of-type(4):last-child) {
+    &:has(> :nth-of-type(4):last-child) {
       grid-template-columns: repeat(2, minmax(0, 1fr));
     }
   }

@@ -1,10 +1,21 @@
 import { useController, type FieldValues } from 'react-hook-form';
+import { SkeletonBlock } from '../Skeleton';
 import styles from './RadioCards.module.css';
 import type { ControlledFieldProps } from './TextField';
 
 interface RadioCardsProps<Values extends FieldValues, Output> extends ControlledFieldProps<Values, Output> {
   options: { value: string; label: string; description: string; isDisabled?: boolean }[];
   onChange?: () => void;
+}
+
+export function RadioCardsSkeleton({ optionCount, height }: { optionCount: number; height: string }) {
+  return (
+    <div className={styles.group}>
+      {Array.from({ length: optionCount }, (_, index) => (
+        <SkeletonBlock key={index} height={height} />
+      ))}
+    </div>
+  );
 }
 
 export function RadioCards<Values extends FieldValues, Output>({

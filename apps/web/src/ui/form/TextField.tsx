@@ -40,7 +40,14 @@ export function TextField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field {...{ label, hint, isOptional, isLabelHidden, trailing }} errorText={getErrorText()}>
+    <Field
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      isLabelHidden={isLabelHidden}
+      trailing={trailing}
+      errorText={getErrorText()}
+    >
       {(attributes) => <input {...attributes} {...field} {...inputProps} value={text} spellCheck={false} />}
     </Field>
   );
