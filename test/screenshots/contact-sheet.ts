@@ -16,23 +16,26 @@ function renderLabel(name) {
     .toBuffer();
 }
 
+/** Each row is as high as its highest screenshot. */
 async function renderSheet(screenshots, columnCount) {
   const sizes = await Promise.all(screenshots.map(({ image }) => sharp(image).metadata()));
   const cellWidth = Math.max(...sizes.map(({ width }) => width)) + GAP;
-  const cellHeight = Math.max(...sizes.map(({ height }) => height)) + LABEL_HEIGHT + GAP;
 
   const layers = [];
+  let top = GAP;
+  let bottom = GAP;
   for (const [index, { name, image }] of screenshots.entries()) {
-    const left = GAP + (index % columnCount) * cellWidth;
-    const top = GAP + Math.floor(index / columnCount) * cellHeight;
+    const columnIndex = index % columnCount;
+    if (columnIndex === 0) top = bottom;
+    bottom = Math.max(bottom, top + LABEL_HEIGHT + sizes[index].height + GAP);
+    const left = GAP + columnIndex * cellWidth;
     layers.push(
       { input: await renderLabel(name), left, top },
       { input: image, left, top: top + LABEL_HEIGHT },
     );
   }
   const width = GAP + Math.min(columnCount, screenshots.length) * cellWidth;
-  const height = GAP + Math.ceil(screenshots.length / columnCount) * cellHeight;
-  return sharp({ create: { width, height, channels: 3, background: BACKGROUND } }).composite(layers);
+  return sharp({ create: { width, height: bottom, channels: 3, background: BACKGROUND } }).composite(layers);
 }
 
 /** Replaces `screenshots/<directoryName>` with numbered contact sheets, and the single images in `states`. */

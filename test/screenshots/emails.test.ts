@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { listAxeViolations } from '../browser/accessibility.ts';
 import { assignInvalidAccount } from '../browser/invalid-account.ts';
 import { listOverflowingElements } from '../browser/overflow.ts';
+import { LONG_COMPANY_NAME, LONG_MERCHANT_NAME } from '../browser/tours/long-names.ts';
 import {
   createAccountingCompany,
   createCompletePurchase,
@@ -34,7 +35,6 @@ const VARIANTS = {
 };
 // The other rules of axe ask for landmarks, which the mail client provides.
 const WCAG_TAGS = ['wcag2a', 'wcag2aa'];
-const LONG_COMPANY_NAME = 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG';
 
 const server = useTestServer();
 let browser;
@@ -97,7 +97,7 @@ async function sendReminder(locale) {
   await setLocale(company.holder, locale);
   await createPurchaseWithoutReceipt(company, { merchantName: 'Trattoria Sole', amountMinor: 142_50 });
   await server.issuer.simulateForcedCapture(company.card, {
-    merchantName: 'Internationale Messe- und Ausstellungsgesellschaft',
+    merchantName: LONG_MERCHANT_NAME,
     amountMinor: 888_888_88,
   });
   await company.admin.post('/reminders');

@@ -3,6 +3,7 @@ import { LOCALES } from '@corporate-card/core/locales';
 import { renderEInvoicePdf } from '@corporate-card/server/features/extraction/e-invoice/render-e-invoice';
 import { renderPdfPage } from '@corporate-card/server/features/receipts/decoding/render-pdf-page';
 import { test } from 'vitest';
+import { LONG_COMPANY_NAME, LONG_MERCHANT_NAME } from '../browser/tours/long-names.ts';
 import {
   createAccountingCompany,
   createPurchaseWithoutReceipt,
@@ -79,13 +80,15 @@ async function createProvisionalStatement(company, locale) {
 /** Returns a closed month of two pages with long names and six-digit amounts, and the month after it. */
 async function createLongStatements(locale) {
   const company = await createAccountingCompany(server, {
-    name: 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG',
+    name: LONG_COMPANY_NAME,
     cashbackBasisPoints: 100,
   });
   const { card } = company;
-  const merchantName = 'Internationale Messe- und Ausstellungsgesellschaft Frankfurt';
-  await server.issuer.simulateForcedCapture(card, { merchantName, amountMinor: 888_888_88 });
-  await server.issuer.simulateRefund(card, { merchantName, amountMinor: 444_444_44 });
+  await server.issuer.simulateForcedCapture(card, {
+    merchantName: LONG_MERCHANT_NAME,
+    amountMinor: 888_888_88,
+  });
+  await server.issuer.simulateRefund(card, { merchantName: LONG_MERCHANT_NAME, amountMinor: 444_444_44 });
   for (let index = 0; index < LONG_STATEMENT_PURCHASE_COUNT; index++) {
     await server.issuer.simulateForcedCapture(card, {
       merchantName: 'Figma',

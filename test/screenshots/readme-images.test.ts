@@ -21,7 +21,7 @@ function roundCorners(image, { width, height, radius }) {
     .toBuffer();
 }
 
-/** Sets the images side by side, and returns the file's size in bytes. */
+/** Composites `images` in one row, and returns the file's size in bytes. */
 async function writeImage(fileName, images, frame) {
   const { width, height, gap } = frame;
   const layers = [];

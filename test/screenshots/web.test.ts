@@ -33,6 +33,7 @@ const capturedPaths = new Set();
 function selectLocale(page, locale) {
   return page.evaluate((value) => {
     const select = globalThis.document.querySelector('select:has(option[lang])');
+    // The splash screen has no language menu, and no text, while it loads.
     if (!select) return;
     select.value = value;
     select.dispatchEvent(new Event('change', { bubbles: true }));
@@ -47,7 +48,7 @@ async function applyVariant(page, devTools, { locale, colorScheme, fontScale, wi
   await page.setViewportSize({ width, height });
 }
 
-/** The height that shows the whole of the topmost dialog, or else of the page. */
+/** Returns the height that shows the whole of the topmost dialog, or else of the page. */
 function measureContentHeight(page) {
   return page.evaluate(async (dialogMargin) => {
     const { document } = globalThis;

@@ -5,6 +5,7 @@ import {
 import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
 import { inviteTestEmployee, NEW_PASSWORD } from '../../support/onboarding.ts';
 import { clickButton, waitForHeading, waitForText } from '../../support/web-app.ts';
+import { LONG_COMPANY_NAME, LONG_MERCHANT_NAME } from './long-names.ts';
 import { inspectLoadStates, inspectSubmitStates } from './request-states.ts';
 
 const NARROW_VIEWPORT = { width: 430, height: 800 };
@@ -51,22 +52,23 @@ async function addAdminWithLongName(company) {
 }
 
 async function tourLongValues({ server, openPage }, inspectState) {
-  const merchantName = 'Internationale Messe- und Ausstellungsgesellschaft Frankfurt';
-  const company = await createAccountingCompany(server, {
-    name: 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG',
-  });
+  const company = await createAccountingCompany(server, { name: LONG_COMPANY_NAME });
   const user = await addAdminWithLongName(company);
   const card = await createTestCard(company, { holderId: user.id });
-  await server.issuer.simulateForcedCapture(card, { merchantName, mcc: '7399', amountMinor: 888_888_88 });
+  await server.issuer.simulateForcedCapture(card, {
+    merchantName: LONG_MERCHANT_NAME,
+    mcc: '7399',
+    amountMinor: 888_888_88,
+  });
   await createPurchaseWithoutReceipt(company, { merchantName: 'dm', amountMinor: 4_95 });
   await company.admin.post('/invitations', {
     invitees: [{ email: 'kreditorenbuchhaltung.hamburg@windkraftanlagen-betrieb.example' }],
   });
 
   const page = await openPage('/month-end', { user });
-  await waitForText(page, merchantName);
+  await waitForText(page, LONG_MERCHANT_NAME);
   await inspectState(page, 'month-end');
-  await clickButton(page, merchantName);
+  await clickButton(page, LONG_MERCHANT_NAME);
   await waitForHeading(page, 'No receipt');
   await inspectState(page, 'booking');
   await page.goto('/monthly-statements');

@@ -14,6 +14,7 @@ import {
   waitForHeading,
   waitForText,
 } from '../../support/web-app.ts';
+import { LONG_COMPANY_NAME } from './long-names.ts';
 import { inspectLoadStates, inspectSubmitStates } from './request-states.ts';
 
 async function tourRegistration({ server, openPage }, inspectState) {
@@ -59,9 +60,7 @@ async function tourRegistration({ server, openPage }, inspectState) {
 }
 
 async function tourInvitation({ server, createPage }, inspectState) {
-  const company = await createTestCompany(server, {
-    name: 'Norddeutsche Windkraftanlagen-Betriebsgesellschaft mbH & Co. KG',
-  });
+  const company = await createTestCompany(server, { name: LONG_COMPANY_NAME });
   const { email } = await inviteTestEmployee(company, { firstName: 'Tom', lastName: 'Neumann' });
   const link = await receiveLink(server, email);
   const page = await createPage();

@@ -6,7 +6,7 @@ import { SETUP_TOURS } from './setup-tours.ts';
 import { SIGN_IN_TOURS } from './sign-in-tours.ts';
 import { TEAM_TOURS } from './team-tours.ts';
 
-// A tour walks through related states of the app, and calls `inspectState(page, name)` in each of them.
+// A tour navigates through related states of the app, and calls `inspectState(page, name)` in each of them.
 
 export const ACCOUNT_TOURS = [...APP_TOURS, ...ONBOARDING_TOURS, ...SIGN_IN_TOURS, ...TEAM_TOURS];
 export const ACCOUNTING_TOURS = [...MONTH_END_TOURS, ...DOWNLOAD_TOURS, ...SETUP_TOURS];
