@@ -23,7 +23,7 @@ function listMatches(text, pattern) {
 }
 
 describe('iOS', () => {
-  test('Info.plist asks for the camera, Face ID and photos only', async () => {
+  test('Info.plist has usage texts for the camera, Face ID and photos only', async () => {
     const infoPlist = await readProjectFile('ios/CorporateCard/Info.plist');
 
     // expo-dev-launcher adds the local network key, and a build phase removes it from release builds.
@@ -90,7 +90,7 @@ describe('Android', () => {
     ]);
   });
 
-  test('the activity keeps its picture out of the app switcher', async () => {
+  test('the activity disables its screenshot in the app switcher', async () => {
     const activity = await readProjectFile(
       'android/app/src/main/java/com/example/corporatecard/MainActivity.kt',
     );

@@ -1,4 +1,10 @@
 import { openTab, pressButton, renderApp } from './render-app';
+import { server } from './test-server';
+
+/** Changes the cardholder's `role` or `status` as the admin. */
+export function updateHolder({ admin, holder }, changes) {
+  return server.callApi(admin, 'PATCH', `/employees/${holder.id}`, changes);
+}
 
 /** Starts the app as the company's admin and opens the Admin tab. */
 export async function renderAdminTab(company, options = {}) {

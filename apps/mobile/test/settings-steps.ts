@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
+import { createCompanyWithCard } from './card-steps';
 import { createFakeServices } from './fake-services';
 import { pressButton, renderApp } from './render-app';
 import { server } from './test-server';
 
 /** Starts the app as a cardholder with one card and one settled purchase, at Café Einstein. */
 export async function renderHome(services = createFakeServices()) {
-  const company = await server.createCompany();
-  const card = await server.issueCard(company);
+  const { company, card } = await createCompanyWithCard();
   const transaction = await server.settlePurchase(company, card, { merchantName: 'Café Einstein' });
   const app = await renderApp({ user: company.holder, services });
   await screen.findByText('Café Einstein');
   return { app, company, holder: company.holder, card, transaction };
 }
 
-export async function openSettings(services?) {
+export async function renderSettings(services?) {
   const fixture = await renderHome(services);
   await pressButton('Settings');
   return fixture;

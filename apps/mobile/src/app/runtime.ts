@@ -1,10 +1,10 @@
 import { selectLocale } from '@corporate-card/core/locales';
-import { createApiClient } from '@corporate-card/core/client/api-client';
 import { createConnectivityStore } from '../connectivity/connectivity-store';
 import { createDeepLinkStore } from '../features/deep-links/deep-link-store';
 import { createI18n } from '../i18n/i18n';
 import { createPreferencesStore } from '../preferences/preferences-store';
 import type { Services } from '../services/services';
+import { createAppApiClient } from '../session/api-client';
 import { createSessionStore } from '../session/session-store';
 import { createRequiredContext } from './required-context';
 
@@ -22,10 +22,7 @@ export function createRuntime(services: Services) {
     deepLinkStore: createDeepLinkStore(),
     i18n: createI18n(locale),
     /** For the routes that need no access token. */
-    publicApi: createApiClient({
-      baseUrl: services.configuration.apiUrl,
-      transport: services.network.httpTransport,
-    }),
+    publicApi: createAppApiClient(services),
   };
 }
 

@@ -12,7 +12,7 @@ function setIosProtection(isEnabled: boolean): Promise<void> {
     : ScreenCapture.disableAppSwitcherProtectionAsync();
 }
 
-/** Android takes the app switcher's picture before JavaScript can cover the screen. FLAG_SECURE blanks it. */
+/** Android takes the app switcher's screenshot before JavaScript can cover the screen. FLAG_SECURE blanks it. */
 function setAndroidProtection(isEnabled: boolean): Promise<void> {
   return isEnabled
     ? ScreenCapture.preventScreenCaptureAsync(APP_SWITCHER_KEY)

@@ -2,7 +2,7 @@ import {
   createAccessTokenProvider,
   type AccessTokenProvider,
 } from '@corporate-card/core/client/access-tokens';
-import { createApiClient, type ApiClient } from '@corporate-card/core/client/api-client';
+import type { ApiClient } from '@corporate-card/core/client/api-client';
 import { ApiError } from '@corporate-card/core/client/api-error';
 import { refreshSession } from '@corporate-card/core/client/sign-in';
 import type { LiveEvent } from '@corporate-card/core/live-events';
@@ -13,6 +13,7 @@ import { createQueryClient, refetchQueries } from '../cache/query-client';
 import type { ConnectivityStore } from '../connectivity/connectivity-store';
 import type { Services } from '../services/services';
 import type { KeyValueStorage } from '../services/storage';
+import { createAppApiClient } from './api-client';
 import { readTokens, removeTokens, writeTokens } from './token-storage';
 
 /** The state that lives from sign-in, or from a start with stored tokens, to sign-out. */
@@ -65,11 +66,7 @@ export function createSession(runtime: Runtime, userId: string): Session {
   const session: Session = {
     userId,
     services,
-    api: createApiClient({
-      baseUrl: services.configuration.apiUrl,
-      transport: services.network.httpTransport,
-      accessTokens,
-    }),
+    api: createAppApiClient(services, accessTokens),
     accessTokens,
     queryClient,
     cacheStorage,

@@ -1,20 +1,16 @@
-import { createApiClient } from '@corporate-card/core/client/api-client';
 import { getProfile } from '@corporate-card/core/client/profile';
 import type { VerifiedSession } from '@corporate-card/core/schemas/sign-in';
 import type { Runtime } from '../app/runtime';
 import { clearCache } from '../cache/cache-storage';
 import { dismissToast } from '../ui/toast-store';
+import { createAppApiClient } from './api-client';
 import { writeTokens } from './token-storage';
 
 /** Loads the profile and stores the session, which replaces the sign-in screens with the app. */
 export async function startSession(runtime: Runtime, verifiedSession: VerifiedSession): Promise<void> {
   const { services, sessionStore, preferencesStore } = runtime;
   const getAccessToken = () => Promise.resolve(verifiedSession.accessToken);
-  const api = createApiClient({
-    baseUrl: services.configuration.apiUrl,
-    transport: services.network.httpTransport,
-    accessTokens: { getAccessToken, renewAccessToken: getAccessToken },
-  });
+  const api = createAppApiClient(services, { getAccessToken, renewAccessToken: getAccessToken });
   const profile = await getProfile(api);
 
   // A process that was killed during sign-out can leave another user's cache behind.

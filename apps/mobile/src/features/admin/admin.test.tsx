@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderAdminTab, renderEmployeeDetail, updateHolder } from '../../../test/admin-steps';
 import { createCompanyWithCard } from '../../../test/card-steps';
+import { tapNotification } from '../../../test/notification-steps';
 import { chooseOption, enterText, openTab, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 
@@ -18,15 +19,17 @@ describe('access', () => {
     expect(screen.queryByLabelText('Admin')).toBeNull();
     expect(screen.queryByText('Colleague Hotel', { includeHiddenElements: true })).toBeNull();
 
-    const data = { userId: company.holder.id, target: { type: 'card', cardId: otherCard.id } };
-    await act(() => app.services.push.emitResponse({ action: 'open', data }));
+    await tapNotification(app.services, {
+      user: company.holder,
+      target: { type: 'card', cardId: otherCard.id },
+    });
     expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
-    await expect(server.callApi(company.holder, 'GET', '/employees')).rejects.toThrow('403');
+    await expect(server.callApi(company.holder, 'GET', '/employees')).rejects.toThrow('returned 403');
   });
 
   test('the admin screens close when the user loses the role', async () => {
     const company = await server.createCompany();
-    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { role: 'admin' });
+    await updateHolder(company, { role: 'admin' });
     await renderEmployeeDetail(company);
     await screen.findByText('Spent this month');
 
@@ -39,7 +42,7 @@ describe('access', () => {
   test("the phone keeps no other employee's data when the user loses the role", async () => {
     const { company, card } = await createCompanyWithCard();
     await server.authorizePayment(card, { merchantName: 'Colleague Hotel' });
-    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { role: 'admin' });
+    await updateHolder(company, { role: 'admin' });
     const app = await renderEmployeeDetail(company);
     await pressButton('Transactions');
     await pressButton(/^Colleague Hotel/);
@@ -72,12 +75,22 @@ describe('the Admin tab', () => {
     ).toBeOnTheScreen();
   });
 
-  test('shows one offline state when nothing is cached, and loads with the connection', async () => {
+  async function renderAdminTabOffline() {
     const app = await renderApp({ user: (await server.createCompany()).admin });
     await app.setNetworkMode('offline');
     await openTab('Admin');
     await waitFor(() => expect(screen.queryByLabelText('Search employees')).toBeNull());
-    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    return app;
+  }
+
+  test('shows one offline state when nothing is cached', async () => {
+    await renderAdminTabOffline();
+
+    expect(screen.getAllByText('You’re offline')).toHaveLength(1);
+  });
+
+  test('replaces the offline state with the employees when the connection returns', async () => {
+    const app = await renderAdminTabOffline();
 
     await app.setNetworkMode('online');
 
@@ -150,7 +163,7 @@ describe('the Admin tab', () => {
   test('"Remind all" says what to do about the receipts of a disabled employee', async () => {
     const { company, card } = await createCompanyWithCard();
     await server.settlePurchase(company, card);
-    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { status: 'disabled' });
+    await updateHolder(company, { status: 'disabled' });
     await renderAdminTab(company);
 
     await pressButton('1 Receipt missing');

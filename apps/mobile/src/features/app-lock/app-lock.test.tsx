@@ -1,29 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
-import { enterText, pressButton, renderApp } from '../../../test/render-app';
-import { signInUser } from '../../../test/sign-in-user';
+import { createCompanyWithCard } from '../../../test/card-steps';
+import { createTransactionTarget, tapNotification } from '../../../test/notification-steps';
+import { enterText, pressButton } from '../../../test/render-app';
+import { renderAppWithLock, suspendNextPrompt } from '../../../test/sign-in-steps';
 import { server } from '../../../test/test-server';
 
 const MINUTE_MS = 60_000;
 const UNLOCK_PROMPT = 'Unlock the app';
 const LOCK_TITLE = 'Welcome back';
 
-async function renderAppWithLock() {
-  const company = await server.createCompany();
-  const card = await server.issueCard(company);
+async function renderHomeWithLock() {
+  const { company, card } = await createCompanyWithCard();
   const transaction = await server.settlePurchase(company, card, { merchantName: 'Café Einstein' });
-  const app = await renderApp();
-  await signInUser(company.holder);
-  await pressButton('Use Face ID');
+  const app = await renderAppWithLock(company.holder);
   await screen.findByText('Café Einstein');
   return { app, holder: company.holder, card, transaction, biometrics: app.services.biometrics };
-}
-
-/** Keeps the next biometric prompt open. Returns the callback that ends it with a result. */
-function holdNextPrompt(biometrics) {
-  const { promise, resolve } = Promise.withResolvers();
-  biometrics.nextResults.push(promise);
-  return (result) => act(() => resolve(result));
 }
 
 async function returnFromBackground(app, durationMs) {
@@ -33,8 +25,8 @@ async function returnFromBackground(app, durationMs) {
 }
 
 test('acceptance check 10: prompts before any data shows after 6 minutes in the background', async () => {
-  const { app, biometrics } = await renderAppWithLock();
-  const endPrompt = holdNextPrompt(biometrics);
+  const { app, biometrics } = await renderHomeWithLock();
+  const endPrompt = suspendNextPrompt(biometrics);
 
   await returnFromBackground(app, 6 * MINUTE_MS);
 
@@ -46,8 +38,8 @@ test('acceptance check 10: prompts before any data shows after 6 minutes in the 
 });
 
 test('announces no payment to a screen reader while the app is locked', async () => {
-  const { app, card, biometrics } = await renderAppWithLock();
-  holdNextPrompt(biometrics);
+  const { app, card, biometrics } = await renderHomeWithLock();
+  suspendNextPrompt(biometrics);
   await returnFromBackground(app, 6 * MINUTE_MS);
   // Once this row shows, the event stream has reconnected.
   await server.authorizePayment(card, { merchantName: 'Bäckerei Junge' });
@@ -62,7 +54,7 @@ test('announces no payment to a screen reader while the app is locked', async ()
 });
 
 test('stays unlocked after 4 minutes in the background', async () => {
-  const { app } = await renderAppWithLock();
+  const { app } = await renderHomeWithLock();
 
   await returnFromBackground(app, 4 * MINUTE_MS);
 
@@ -70,7 +62,7 @@ test('stays unlocked after 4 minutes in the background', async () => {
 });
 
 test('locks when the clock was set back in the background', async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('cancelled');
 
   await returnFromBackground(app, -60 * MINUTE_MS);
@@ -79,7 +71,7 @@ test('locks when the clock was set back in the background', async () => {
 });
 
 test('mounts no data on a cold start before the unlock', async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   await app.waitUntilStored('Café Einstein');
   biometrics.nextResults.push('cancelled');
 
@@ -90,7 +82,7 @@ test('mounts no data on a cold start before the unlock', async () => {
 });
 
 test('falls back to the password after three failures', async () => {
-  const { app, holder, biometrics } = await renderAppWithLock();
+  const { app, holder, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('failure', 'failure', 'failure');
   await app.restart();
   await screen.findByText(/We couldn’t recognise you/);
@@ -106,7 +98,7 @@ test('falls back to the password after three failures', async () => {
 });
 
 test('returns from the chosen password to the prompt', async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('cancelled');
   await app.restart();
   await pressButton('Use password');
@@ -117,7 +109,7 @@ test('returns from the chosen password to the prompt', async () => {
 });
 
 test("offers no return to the prompt after the system's lockout", async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('unavailable');
 
   await app.restart();
@@ -127,7 +119,7 @@ test("offers no return to the prompt after the system's lockout", async () => {
 });
 
 test('sends a reset link from the lock screen', async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('unavailable');
   await app.restart();
 
@@ -137,7 +129,7 @@ test('sends a reset link from the lock screen', async () => {
 });
 
 test('stays locked after a wrong password', async () => {
-  const { app, biometrics } = await renderAppWithLock();
+  const { app, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('unavailable');
   await app.restart();
 
@@ -148,8 +140,8 @@ test('stays locked after a wrong password', async () => {
   expect(screen.queryByText('Café Einstein')).not.toBeOnTheScreen();
 });
 
-test('a missing connection is not reported as an error of the password', async () => {
-  const { app, holder, biometrics } = await renderAppWithLock();
+test('reports a missing connection apart from the password field', async () => {
+  const { app, holder, biometrics } = await renderHomeWithLock();
   biometrics.nextResults.push('unavailable');
   await app.restart();
   await enterText('Password', holder.password);
@@ -162,7 +154,7 @@ test('a missing connection is not reported as an error of the password', async (
 });
 
 test('hides the data in the app switcher', async () => {
-  const { app } = await renderAppWithLock();
+  const { app } = await renderHomeWithLock();
 
   await app.setLifecycleState('inactive');
 
@@ -171,13 +163,12 @@ test('hides the data in the app switcher', async () => {
 });
 
 test('opens the transaction of a notification after a cold start and the unlock', async () => {
-  const { app, holder, transaction, biometrics } = await renderAppWithLock();
-  const target = { type: 'transaction', transactionId: transaction.id };
-  const endPrompt = holdNextPrompt(biometrics);
+  const { app, holder, transaction, biometrics } = await renderHomeWithLock();
+  const target = createTransactionTarget(transaction);
+  const endPrompt = suspendNextPrompt(biometrics);
 
   await app.restart({
-    whileStopped: () =>
-      app.services.push.emitResponse({ action: 'open', data: { userId: holder.id, target } }),
+    whileStopped: () => tapNotification(app.services, { user: holder, target }),
   });
   await screen.findByText(LOCK_TITLE);
   await endPrompt('success');
@@ -186,14 +177,14 @@ test('opens the transaction of a notification after a cold start and the unlock'
 });
 
 test('opens the camera for Add receipt only after the unlock', async () => {
-  const { app, holder, transaction, biometrics } = await renderAppWithLock();
-  const { push, filePicker } = app.services;
-  const target = { type: 'transaction', transactionId: transaction.id };
-  const endPrompt = holdNextPrompt(biometrics);
+  const { app, holder, transaction, biometrics } = await renderHomeWithLock();
+  const { filePicker } = app.services;
+  const target = createTransactionTarget(transaction);
+  const endPrompt = suspendNextPrompt(biometrics);
   await app.setLifecycleState('background');
   app.advanceClock(6 * MINUTE_MS);
 
-  await act(() => push.emitResponse({ action: 'add_receipt', data: { userId: holder.id, target } }));
+  await tapNotification(app.services, { user: holder, target, action: 'add_receipt' });
   await app.setLifecycleState('active');
 
   await waitFor(() => expect(biometrics.prompts).toContain(UNLOCK_PROMPT));
@@ -204,10 +195,10 @@ test('opens the camera for Add receipt only after the unlock', async () => {
 
 if (Platform.OS === 'android') {
   test('the back button leaves the locked app instead of closing a hidden screen', async () => {
-    const { app, biometrics } = await renderAppWithLock();
+    const { app, biometrics } = await renderHomeWithLock();
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
     await pressButton('Settings');
-    holdNextPrompt(biometrics);
+    suspendNextPrompt(biometrics);
     await returnFromBackground(app, 6 * MINUTE_MS);
     await screen.findByText(LOCK_TITLE);
 

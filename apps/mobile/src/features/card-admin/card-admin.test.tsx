@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderEmployeeDetail } from '../../../test/admin-steps';
+import { renderEmployeeDetail, updateHolder } from '../../../test/admin-steps';
 import { createCompanyWithCard, findCardFace, listHolderCards } from '../../../test/card-steps';
 import { chooseOption, enterText, pressButton, setSwitch } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
@@ -13,12 +13,20 @@ async function renderEmployeeCard() {
   return { company, card };
 }
 
-test('a limit below the spend is explained and then blocks payments', async () => {
+test('the form explains a limit below the spend', async () => {
+  await renderEmployeeCard();
+  await pressButton('Edit limit');
+
+  await enterText('Monthly limit', '200');
+
+  expect(screen.getByText(/^€300\.00 is already spent this month\. Those payments stay/)).toBeOnTheScreen();
+});
+
+test('a limit below the spend blocks payments', async () => {
   const { card } = await renderEmployeeCard();
   await pressButton('Edit limit');
 
   await enterText('Monthly limit', '200');
-  expect(screen.getByText(/^€300\.00 is already spent this month\. Those payments stay/)).toBeOnTheScreen();
   await pressButton('Save limit');
 
   await screen.findByText('Limit is now €200');
@@ -123,9 +131,9 @@ test('the history shows a change with its old value, new value and actor', async
 describe("a disabled employee's card", () => {
   async function renderDisabledHolderCard({ isTerminated = false } = {}) {
     const { company, card } = await createCompanyWithCard();
-    const { admin, holder } = company;
+    const { admin } = company;
     if (isTerminated) await server.callApi(admin, 'POST', `/cards/${card.id}/terminate`, { reason: 'admin' });
-    await server.callApi(admin, 'PATCH', `/employees/${holder.id}`, { status: 'disabled' });
+    await updateHolder(company, { status: 'disabled' });
     await renderEmployeeDetail(company);
     await pressButton(/^Virtual card, /);
   }

@@ -1,27 +1,26 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createCompanyWithActivatedCard,
   createCompanyWithCard,
   renderCardDetail,
 } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
+import { tapNotification } from '../../../test/notification-steps';
 import { enterText, openTab, pressBack, pressButton, renderApp } from '../../../test/render-app';
-import { signInUser } from '../../../test/sign-in-user';
+import { renderAppWithLock } from '../../../test/sign-in-steps';
 import { server } from '../../../test/test-server';
 
 const CARD_NUMBER_PATTERN = /^\d{4} \d{4} \d{4} \d{4}$/;
 const CARD_BUTTON_NAME = /^Virtual card/;
 
-async function openCardAfterOptIn() {
+async function renderCardAfterOptIn() {
   const { company, card } = await createCompanyWithCard();
-  const app = await renderApp();
-  await signInUser(company.holder);
-  await pressButton('Use Face ID');
+  const app = await renderAppWithLock(company.holder);
   await pressButton(CARD_BUTTON_NAME);
   return { app, company, card, holder: company.holder };
 }
 
-async function openCard(services = createFakeServices()) {
+async function renderCard(services = createFakeServices()) {
   const { company, card } = await createCompanyWithCard();
   const app = await renderApp({ user: company.holder, services });
   await pressButton(CARD_BUTTON_NAME);
@@ -45,7 +44,7 @@ function queryCardNumber() {
 
 describe('Show details', () => {
   test('acceptance check 12: shows the full number after biometrics and hides it after 30 seconds', async () => {
-    const { app, card } = await openCardAfterOptIn();
+    const { app, card } = await renderCardAfterOptIn();
 
     const cardNumber = await revealNumber();
 
@@ -59,7 +58,7 @@ describe('Show details', () => {
   });
 
   test('requests nothing when the user cancels the prompt', async () => {
-    const { app, card } = await openCardAfterOptIn();
+    const { app, card } = await renderCardAfterOptIn();
     const { biometrics, network } = app.services;
     biometrics.nextResults.push('cancelled');
 
@@ -71,7 +70,7 @@ describe('Show details', () => {
   });
 
   test('is masked after switching tabs and returning after 5 seconds', async () => {
-    const { app } = await openCardAfterOptIn();
+    const { app } = await renderCardAfterOptIn();
     await revealNumber();
 
     await pressBack();
@@ -85,7 +84,7 @@ describe('Show details', () => {
   });
 
   test('is cleared when another screen opens above the card', async () => {
-    await openCardAfterOptIn();
+    await renderCardAfterOptIn();
     await revealNumber();
 
     await pressButton(/^Spending rules/);
@@ -94,19 +93,18 @@ describe('Show details', () => {
   });
 
   test('is cleared when a notification opens another card', async () => {
-    const { app, company, holder } = await openCardAfterOptIn();
+    const { app, company, holder } = await renderCardAfterOptIn();
     await revealNumber();
     const otherCard = await server.issueCard(company, { label: 'Travel' });
-    const data = { userId: holder.id, target: { type: 'card', cardId: otherCard.id } };
 
-    await act(() => app.services.push.emitResponse({ action: 'open', data }));
+    await tapNotification(app.services, { user: holder, target: { type: 'card', cardId: otherCard.id } });
 
     await screen.findByRole('img', { name: /Travel/ });
     expect(queryCardNumber()).toBeNull();
   });
 
   test('is cleared when the user leaves the app', async () => {
-    const { app } = await openCardAfterOptIn();
+    const { app } = await renderCardAfterOptIn();
     await revealNumber();
 
     await app.setLifecycleState('background');
@@ -115,7 +113,7 @@ describe('Show details', () => {
   });
 
   test('stays revealed when a system prompt makes the app inactive', async () => {
-    const { app } = await openCardAfterOptIn();
+    const { app } = await renderCardAfterOptIn();
     await revealNumber();
 
     await app.setLifecycleState('inactive');
@@ -125,7 +123,7 @@ describe('Show details', () => {
   });
 
   test('blocks screenshots for as long as the number is visible', async () => {
-    const { screenPrivacy } = (await openCardAfterOptIn()).app.services;
+    const { screenPrivacy } = (await renderCardAfterOptIn()).app.services;
 
     await revealNumber();
     expect(screenPrivacy.captureBlockCount).toBe(1);
@@ -134,7 +132,7 @@ describe('Show details', () => {
   });
 
   test('copies the number without spaces', async () => {
-    const { app } = await openCardAfterOptIn();
+    const { app } = await renderCardAfterOptIn();
     const cardNumber = await revealNumber();
 
     await pressButton('Copy card number');
@@ -143,17 +141,19 @@ describe('Show details', () => {
   });
 
   test('never stores the number', async () => {
-    const { app, card } = await openCardAfterOptIn();
+    const { app, card } = await renderCardAfterOptIn();
     const cardNumber = await revealNumber();
 
     await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
     await app.waitUntilStored('Hotel Adlon');
 
-    expect(app.services.storage.readAllValues()).not.toContain(cardNumber);
+    const { storage, secureStorage } = app.services;
+    const storedText = [storage.readAllValues(), ...secureStorage.entries.values()].join('\n');
+    expect(storedText.replaceAll(' ', '')).not.toContain(cardNumber);
   });
 
   test('asks for the password only once on a phone without a stored secret', async () => {
-    const { holder } = await openCard();
+    const { holder } = await renderCard();
     await pressButton('Show details');
     await confirmPassword(holder.password);
     await pressButton('Hide details');
@@ -164,7 +164,7 @@ describe('Show details', () => {
   test('asks for the password when the server rejects the stored secret', async () => {
     const services = createFakeServices();
     await services.biometrics.writeSecret('secret of an earlier session', { message: '' });
-    const { holder } = await openCard(services);
+    const { holder } = await renderCard(services);
 
     await pressButton('Show details');
     await confirmPassword(holder.password);

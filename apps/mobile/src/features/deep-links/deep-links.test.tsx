@@ -1,17 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { APP_SCHEME } from '@corporate-card/core/deep-links';
 import { act, screen } from '@testing-library/react-native';
 import appConfig from '../../../app.config';
 import { createCompanyWithCard, findCardFace } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { pressButton, renderApp } from '../../../test/render-app';
-import { signInUser } from '../../../test/sign-in-user';
+import { createLimitRequest } from '../../../test/request-steps';
+import { renderAppWithLock, signInUser, suspendNextPrompt } from '../../../test/sign-in-steps';
 import { server } from '../../../test/test-server';
 
 const CARD_BUTTON_NAME = /^Virtual card/;
 const EMPTY_INBOX_TITLE = 'Nothing to sort';
 
-function launchAppWithUrl(url, user) {
+function launchAppWithUrl(url, user?) {
   const services = createFakeServices();
   services.deepLinks.emitUrl(url);
   return renderApp({ user, services });
@@ -44,14 +44,7 @@ test('a link opens the missing receipts while the app is running', async () => {
 });
 
 test('a link opens a request', async () => {
-  const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 500_00 });
-  const request = await server.callApi(company.holder, 'POST', '/requests', {
-    id: randomUUID(),
-    kind: 'higher_limit',
-    cardId: card.id,
-    requestedLimitMinor: 800_00,
-    reason: 'Hotel in Oslo',
-  });
+  const { company, request } = await createLimitRequest();
 
   await launchAppWithUrl(`corporatecard://requests/${request.id}`, company.admin);
 
@@ -60,7 +53,7 @@ test('a link opens a request', async () => {
 
 test('a link opens a transaction without the camera, even if its query names an action', async () => {
   const { company, card } = await createCompanyWithCard();
-  const transaction = await server.settlePurchase(company, card, {});
+  const transaction = await server.settlePurchase(company, card);
   const url = `corporatecard://transactions/${transaction.id}?action=add_receipt`;
 
   const app = await launchAppWithUrl(url, company.holder);
@@ -79,7 +72,7 @@ test('an unknown link opens Home', async () => {
 
 test('a link waits for the sign-in', async () => {
   const company = await server.createCompany();
-  await launchAppWithUrl('corporatecard://inbox', undefined);
+  await launchAppWithUrl('corporatecard://inbox');
 
   await signInUser(company.holder);
   await pressButton('Use Face ID');
@@ -89,17 +82,14 @@ test('a link waits for the sign-in', async () => {
 
 test('a link waits for the unlock', async () => {
   const { company } = await createCompanyWithCard();
-  const app = await renderApp();
-  await signInUser(company.holder);
-  await pressButton('Use Face ID');
+  const app = await renderAppWithLock(company.holder);
   await screen.findByRole('button', { name: CARD_BUTTON_NAME });
-  const prompt = Promise.withResolvers();
-  app.services.biometrics.nextResults.push(prompt.promise);
+  const endPrompt = suspendNextPrompt(app.services.biometrics);
 
   await app.restart({ whileStopped: () => app.services.deepLinks.emitUrl('corporatecard://inbox') });
 
   await screen.findByText('Welcome back');
   expect(screen.queryByText(EMPTY_INBOX_TITLE, { includeHiddenElements: true })).toBeNull();
-  await act(() => prompt.resolve('success'));
+  await endPrompt('success');
   expect(await screen.findByText(EMPTY_INBOX_TITLE)).toBeOnTheScreen();
 });

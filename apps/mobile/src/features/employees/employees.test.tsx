@@ -1,42 +1,65 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
+import { renderAdminTab, renderEmployeeDetail, updateHolder } from '../../../test/admin-steps';
 import { createCompanyWithCard } from '../../../test/card-steps';
-import { chooseOption, enterText, pressButton } from '../../../test/render-app';
+import { chooseOption, enterText, findButton, pressButton } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function listEmails(address) {
   await server.runJobs();
   return (await server.callConsole('GET', `/emails?to=${encodeURIComponent(address)}`)).items;
 }
 
-function createAddress() {
+function createEmailAddress() {
   return `tom.${randomUUID().slice(0, 8)}@company.example`;
 }
 
 describe('Employee detail', () => {
-  test('"Send reminder" sends one reminder and then says when the next is possible', async () => {
+  async function renderHolderWithMissingReceipt() {
     const { company, card } = await createCompanyWithCard();
     await server.settlePurchase(company, card);
     await renderEmployeeDetail(company);
+    return company.holder;
+  }
+
+  test('"Send reminder" sends one reminder', async () => {
+    const holder = await renderHolderWithMissingReceipt();
 
     await pressButton('Send reminder');
 
-    expect(await screen.findByRole('button', { name: /^Reminded, Available again/ })).toBeDisabled();
-    expect(await listEmails(company.holder.email)).toMatchObject([{ subject: '1 receipt missing' }]);
+    await findButton(/^Reminded/);
+    expect(await listEmails(holder.email)).toMatchObject([{ subject: '1 receipt missing' }]);
   });
 
-  test('an employee can be disabled and enabled again', async () => {
+  test('a sent reminder says when the next is possible', async () => {
+    await renderHolderWithMissingReceipt();
+
+    await pressButton('Send reminder');
+
+    expect(await findButton(/^Reminded, Available again/)).toBeDisabled();
+  });
+
+  test('disabling an employee declines their payments', async () => {
     const { company, card } = await createCompanyWithCard();
     await renderEmployeeDetail(company);
 
     await pressButton('Disable employee');
     await pressButton('Disable');
+
     await screen.findByText('Employee disabled');
     expect(await server.authorizePayment(card)).toMatchObject({ declineReason: 'locked' });
+  });
+
+  test('enabling a disabled employee allows their payments again', async () => {
+    const { company, card } = await createCompanyWithCard();
+    await updateHolder(company, { status: 'disabled' });
+    await renderEmployeeDetail(company);
 
     await pressButton('Enable employee');
     await pressButton('Enable');
+
     await screen.findByText('Employee enabled');
     expect(await server.authorizePayment(card)).toMatchObject({ approved: true });
   });
@@ -51,9 +74,7 @@ describe('Employee detail', () => {
   });
 
   test('disabling warns of the receipts that the employee can no longer add', async () => {
-    const { company, card } = await createCompanyWithCard();
-    await server.settlePurchase(company, card);
-    await renderEmployeeDetail(company);
+    await renderHolderWithMissingReceipt();
 
     await pressButton('Disable employee');
 
@@ -87,10 +108,14 @@ describe('invitations', () => {
     await pressButton('Invite employees');
   }
 
+  async function inviteEmployee({ admin }, email) {
+    await server.callApi(admin, 'POST', '/invitations', { invitees: [{ email }] });
+    await server.runJobs();
+  }
+
   async function renderInvitee(email) {
     const company = await server.createCompany();
-    await server.callApi(company.admin, 'POST', '/invitations', { invitees: [{ email }] });
-    await server.runJobs();
+    await inviteEmployee(company, email);
     await renderAdminTab(company);
     await pressButton(`${email}, Invited`);
   }
@@ -104,18 +129,19 @@ describe('invitations', () => {
   });
 
   test('a pasted list invites each address', async () => {
-    const addresses = [createAddress(), createAddress()];
+    const addresses = [createEmailAddress(), createEmailAddress()];
     await renderInviteForm(await server.createCompany());
 
     await enterText('Email addresses', `Tom Neumann <${addresses[0]}>; ${addresses[1].toUpperCase()}`);
     await pressButton('Send 2 invitations');
 
     expect(await screen.findByRole('button', { name: 'Tom Neumann, Invited' })).toBeOnTheScreen();
+    expect(await listEmails(addresses[0])).toHaveLength(1);
     expect(await listEmails(addresses[1])).toHaveLength(1);
   });
 
   test('a mistyped address is named and nothing is sent', async () => {
-    const address = createAddress();
+    const address = createEmailAddress();
     await renderInviteForm(await server.createCompany());
 
     await enterText('Email addresses', `${address}, lena@nordlicht`);
@@ -131,7 +157,7 @@ describe('invitations', () => {
     const company = await server.createCompany();
     await renderInviteForm(company);
 
-    await enterText('Email addresses', `${createAddress()} ${company.holder.email}`);
+    await enterText('Email addresses', `${createEmailAddress()} ${company.holder.email}`);
     await pressButton('Send 2 invitations');
 
     expect(
@@ -140,7 +166,7 @@ describe('invitations', () => {
   });
 
   test('the result keeps the name of an invited person', async () => {
-    const address = createAddress();
+    const address = createEmailAddress();
     const company = await server.createCompany();
     await renderInviteForm(company);
 
@@ -152,7 +178,7 @@ describe('invitations', () => {
   });
 
   test('an invitation can be sent again', async () => {
-    const address = createAddress();
+    const address = createEmailAddress();
     await renderInvitee(address);
 
     await pressButton('Resend invitation');
@@ -162,11 +188,10 @@ describe('invitations', () => {
   });
 
   test('an expired invitation is marked until it is sent again', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const company = await server.createCompany();
-    await server.setClock(Date.now() - 8 * 24 * 3_600_000);
-    await server.callApi(company.admin, 'POST', '/invitations', { invitees: [{ email }] });
-    await server.runJobs();
+    await server.setClock(Date.now() - 8 * DAY_MS);
+    await inviteEmployee(company, email);
     await server.setClock(Date.now());
     await renderAdminTab(company);
     await pressButton(`${email}, Invitation expired`);
@@ -179,7 +204,7 @@ describe('invitations', () => {
   });
 
   test('a revoked invitation leaves the list', async () => {
-    const address = createAddress();
+    const address = createEmailAddress();
     await renderInvitee(address);
 
     await pressButton('Revoke invitation');

@@ -91,11 +91,18 @@ test('keeps a limit above the maximum as typed and names the maximum', async () 
   expect(screen.getByLabelText('Monthly limit')).toHaveDisplayValue('250000');
 });
 
-test('previews and issues the transliterated name', async () => {
+test('previews the transliterated name', async () => {
+  await renderIssueForm();
+
+  await enterText('Name on card', 'Jürgen Weiß');
+
+  expect(screen.getByText('Printed as “Juergen Weiss”')).toBeOnTheScreen();
+});
+
+test('issues the card with the transliterated name', async () => {
   const { company } = await renderIssueForm();
 
   await enterText('Name on card', 'Jürgen Weiß');
-  expect(screen.getByText('Printed as “Juergen Weiss”')).toBeOnTheScreen();
   await pressButton('Issue virtual card');
 
   await screen.findByText('Card issued to Lena Brandt');

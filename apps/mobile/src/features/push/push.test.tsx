@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fake-services';
+import { createTransactionTarget, tapNotification } from '../../../test/notification-steps';
 import { enterText, pressButton, setSwitch } from '../../../test/render-app';
 import {
   countOtherDevices,
   getProfile,
-  openSettings,
+  renderSettings,
   renderHome,
   signOut,
 } from '../../../test/settings-steps';
@@ -12,10 +13,11 @@ import { server } from '../../../test/test-server';
 
 const PUSH_REGISTRATION_REQUEST = 'PUT /devices/push-token';
 
-async function listPushTexts(user) {
+/** Returns the titles and bodies of all pushes to `user` as one text. */
+async function readPushText(user) {
   await server.runJobs();
   const pushes = await server.callConsole('GET', `/pushes?userId=${user.id}`);
-  return pushes.items.map((push) => `${push.title} ${push.body}`);
+  return pushes.items.map((push) => `${push.title} ${push.body}`).join('\n');
 }
 
 async function waitForPushRegistration({ storage, push }) {
@@ -29,11 +31,11 @@ describe('delivery', () => {
 
     await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
-    expect((await listPushTexts(holder)).join()).toContain('Hotel Adlon');
+    expect(await readPushText(holder)).toContain('Hotel Adlon');
   });
 
   test('the Payments switch stops the payment notifications', async () => {
-    const { app, holder, card } = await openSettings();
+    const { app, holder, card } = await renderSettings();
     await waitForPushRegistration(app.services);
     await pressButton('Notifications');
 
@@ -41,11 +43,11 @@ describe('delivery', () => {
     await waitFor(async () => expect((await getProfile(holder)).notificationSettings.payments).toBe(false));
     await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
-    expect((await listPushTexts(holder)).join()).not.toContain('Hotel Adlon');
+    expect(await readPushText(holder)).not.toContain('Hotel Adlon');
   });
 
   test('a switch returns to its saved value when offline', async () => {
-    const { app } = await openSettings();
+    const { app } = await renderSettings();
     await pressButton('Notifications');
     await app.setNetworkMode('offline');
 
@@ -55,39 +57,46 @@ describe('delivery', () => {
     expect(screen.getByRole('switch', { name: 'Payments' })).toBeChecked();
   });
 
-  test('a denied permission links to the system settings and registers nothing', async () => {
+  async function renderDeniedPermission() {
     const services = createFakeServices();
     services.push.requestedPermission = 'denied';
-    await openSettings(services);
+    await renderSettings(services);
     await pressButton('Notifications');
+    await screen.findByText('Notifications are off on this phone');
+    return services;
+  }
+
+  test('a denied permission links to the system settings', async () => {
+    const { links } = await renderDeniedPermission();
 
     await pressButton('Open system settings');
 
-    expect(services.links.openSystemSettings).toHaveBeenCalled();
-    expect(services.network.requests).not.toContain(PUSH_REGISTRATION_REQUEST);
+    expect(links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('a denied permission registers no push token', async () => {
+    const { network } = await renderDeniedPermission();
+
+    expect(network.requests).not.toContain(PUSH_REGISTRATION_REQUEST);
   });
 
   test('sign-out stops the notifications to this phone', async () => {
-    const { app, holder, card } = await openSettings();
+    const { app, holder, card } = await renderSettings();
     await waitForPushRegistration(app.services);
     await signOut();
     await waitFor(async () => expect(await countOtherDevices(holder)).toBe(0));
 
     await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
 
-    expect((await listPushTexts(holder)).join()).not.toContain('Hotel Adlon');
+    expect(await readPushText(holder)).not.toContain('Hotel Adlon');
   });
 });
 
 describe('taps', () => {
-  function tapNotification(app, userId, target, action = 'open') {
-    return act(() => app.services.push.emitResponse({ action, data: { userId, target } }));
-  }
-
   test('a tap opens the transaction', async () => {
     const { app, holder, transaction } = await renderHome();
 
-    await tapNotification(app, holder.id, { type: 'transaction', transactionId: transaction.id });
+    await tapNotification(app.services, { user: holder, target: createTransactionTarget(transaction) });
 
     expect(await screen.findByLabelText('Comment')).toBeOnTheScreen();
   });
@@ -95,12 +104,11 @@ describe('taps', () => {
   test('the Add receipt action opens the camera', async () => {
     const { app, holder, transaction } = await renderHome();
 
-    await tapNotification(
-      app,
-      holder.id,
-      { type: 'transaction', transactionId: transaction.id },
-      'add_receipt',
-    );
+    await tapNotification(app.services, {
+      user: holder,
+      target: createTransactionTarget(transaction),
+      action: 'add_receipt',
+    });
 
     await waitFor(() => expect(app.services.filePicker.takePhoto).toHaveBeenCalledTimes(1));
   });
@@ -109,12 +117,11 @@ describe('taps', () => {
     const { app, holder, transaction } = await renderHome();
     app.services.filePicker.denyPermission('camera');
 
-    await tapNotification(
-      app,
-      holder.id,
-      { type: 'transaction', transactionId: transaction.id },
-      'add_receipt',
-    );
+    await tapNotification(app.services, {
+      user: holder,
+      target: createTransactionTarget(transaction),
+      action: 'add_receipt',
+    });
 
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   });
@@ -125,7 +132,7 @@ describe('taps', () => {
     await pressButton('Personal details');
     await enterText('First name', 'Magdalena');
 
-    await tapNotification(app, holder.id, { type: 'transaction', transactionId: transaction.id });
+    await tapNotification(app.services, { user: holder, target: createTransactionTarget(transaction) });
     await pressButton('Discard');
 
     expect(await screen.findByLabelText('Comment')).toBeOnTheScreen();
@@ -135,7 +142,7 @@ describe('taps', () => {
   test('a tap on a reminder opens the missing receipts', async () => {
     const { app, holder } = await renderHome();
 
-    await tapNotification(app, holder.id, { type: 'missing_receipts' });
+    await tapNotification(app.services, { user: holder, target: { type: 'missing_receipts' } });
 
     expect(await screen.findByRole('button', { name: /receipt.*Café Einstein/i })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
@@ -144,7 +151,10 @@ describe('taps', () => {
   test('a tap on a notification for another user opens nothing', async () => {
     const { app, company, transaction } = await renderHome();
 
-    await tapNotification(app, company.admin.id, { type: 'transaction', transactionId: transaction.id });
+    await tapNotification(app.services, {
+      user: company.admin,
+      target: createTransactionTarget(transaction),
+    });
 
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });

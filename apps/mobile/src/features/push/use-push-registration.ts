@@ -18,7 +18,7 @@ async function registerChangedToken({ api, cacheStorage, services }: Session): P
   return pushToken.token;
 }
 
-/** Asks for permission once per installation, and keeps the server's copy of the push token current. */
+/** Requests the permission once per installation, and keeps the server's copy of the push token current. */
 export function usePushRegistration(): void {
   const session = useSession();
   const { preferencesStore } = useRuntime();
@@ -26,12 +26,8 @@ export function usePushRegistration(): void {
   const { permission, requestPermission } = usePushPermission();
 
   useEffect(() => {
-    if (
-      !isAppVisible ||
-      permission !== 'undetermined' ||
-      preferencesStore.getState().hasRequestedPushPermission
-    )
-      return;
+    const { hasRequestedPushPermission } = preferencesStore.getState();
+    if (!isAppVisible || permission !== 'undetermined' || hasRequestedPushPermission) return;
     preferencesStore.setState({ hasRequestedPushPermission: true });
     requestPermission();
   }, [isAppVisible, permission, preferencesStore, requestPermission]);

@@ -1,46 +1,30 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin-steps';
-import { createCompanyWithCard, listHolderCards } from '../../../test/card-steps';
+import { listHolderCards } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
+import { tapNotification } from '../../../test/notification-steps';
 import { chooseOption, enterText, pressButton, renderApp } from '../../../test/render-app';
+import { createLimitRequest, sendRequest } from '../../../test/request-steps';
 import { server } from '../../../test/test-server';
-
-/** The holder requests 800 for a card with a limit of 500. */
-async function createLimitRequest() {
-  const { company, card } = await createCompanyWithCard({ monthlyLimitMinor: 500_00 });
-  const body = {
-    id: randomUUID(),
-    kind: 'higher_limit',
-    cardId: card.id,
-    requestedLimitMinor: 800_00,
-    reason: 'Hotel in Oslo',
-  };
-  return { company, request: await server.callApi(company.holder, 'POST', '/requests', body) };
-}
 
 async function createCardRequest() {
   const company = await server.createCompany();
-  const body = {
-    id: randomUUID(),
+  const request = await sendRequest(company, {
     kind: 'new_card',
     cardType: 'virtual',
     cardLabel: 'Design tools',
     requestedLimitMinor: 300_00,
-  };
-  return { company, request: await server.callApi(company.holder, 'POST', '/requests', body) };
+  });
+  return { company, request };
 }
 
 async function renderFromPush(user, request) {
   const services = createFakeServices();
-  services.push.emitResponse({
-    action: 'open',
-    data: { userId: user.id, target: { type: 'request', requestId: request.id } },
-  });
+  await tapNotification(services, { user, target: { type: 'request', requestId: request.id } });
   await renderApp({ user, services });
 }
 
-test('the push opens the request, and one tap approves it for this month', async () => {
+test('one tap after the push approves the requested limit for this month', async () => {
   const { company, request } = await createLimitRequest();
   await renderFromPush(company.admin, request);
   await screen.findByText('“Hotel in Oslo”');

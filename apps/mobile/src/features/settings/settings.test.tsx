@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, enterText, pressButton, setSwitch } from '../../../test/render-app';
-import { countOtherDevices, getProfile, openSettings, signOut } from '../../../test/settings-steps';
-import { signInUser, submitCredentials } from '../../../test/sign-in-user';
+import { countOtherDevices, getProfile, renderSettings, signOut } from '../../../test/settings-steps';
+import { signInUser, submitCredentials } from '../../../test/sign-in-steps';
 
 describe('profile', () => {
   test('shows a changed name at once', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Personal details');
 
     await enterText('First name', ' Aylin ');
@@ -16,7 +16,7 @@ describe('profile', () => {
   });
 
   test('rejects an invalid mobile number and keeps the input', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Personal details');
 
     await enterText('Mobile number', '12');
@@ -34,8 +34,8 @@ describe('language', () => {
     await screen.findByText('Sicherheit');
   }
 
-  test('stays after a restart, with correct plurals', async () => {
-    const { app } = await openSettings();
+  test('stays German after a restart', async () => {
+    const { app } = await renderSettings();
     await chooseGerman();
 
     await app.restart();
@@ -44,7 +44,7 @@ describe('language', () => {
   });
 
   test('reaches the account after a change while offline', async () => {
-    const { app, holder } = await openSettings();
+    const { app, holder } = await renderSettings();
     await app.setNetworkMode('offline');
     await chooseGerman();
 
@@ -56,7 +56,7 @@ describe('language', () => {
 
 describe('security', () => {
   test('the app lock switch makes the next start ask for biometrics', async () => {
-    const { app } = await openSettings();
+    const { app } = await renderSettings();
     await screen.findByText('Unlock with Face ID');
     await setSwitch('App lock', true);
     await screen.findByRole('switch', { name: 'App lock', checked: true });
@@ -67,7 +67,7 @@ describe('security', () => {
   });
 
   test('a changed password works for the next sign-in', async () => {
-    const { holder } = await openSettings();
+    const { holder } = await renderSettings();
     await pressButton('Change password');
     await enterText('Current password', holder.password);
     await enterText('New password', 'a new long password');
@@ -81,7 +81,7 @@ describe('security', () => {
   });
 
   test('a wrong current password is shown beside its field', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Change password');
 
     await enterText('Current password', 'not the password');
@@ -92,7 +92,7 @@ describe('security', () => {
   });
 
   test('a failed password change plays the error haptic', async () => {
-    const { app, holder } = await openSettings();
+    const { app, holder } = await renderSettings();
     await pressButton('Change password');
     await enterText('Current password', holder.password);
     await enterText('New password', 'correct horse battery');
@@ -105,7 +105,7 @@ describe('security', () => {
   });
 
   test('signing out another device ends its session', async () => {
-    const { holder } = await openSettings();
+    const { holder } = await renderSettings();
     await getProfile(holder);
     await pressButton('Signed-in devices');
 
@@ -119,7 +119,7 @@ describe('security', () => {
 
 describe('sign-out', () => {
   test('clears the cached data and the tokens', async () => {
-    const { app } = await openSettings();
+    const { app } = await renderSettings();
     await app.waitUntilStored('Café Einstein');
 
     await signOut();
@@ -129,7 +129,7 @@ describe('sign-out', () => {
   });
 
   test('shows the next user nothing of the previous one', async () => {
-    const { company } = await openSettings();
+    const { company } = await renderSettings();
     await signOut();
 
     await signInUser(company.admin);
@@ -140,7 +140,7 @@ describe('sign-out', () => {
   });
 
   test('revokes the session later when it happened offline', async () => {
-    const { app, holder } = await openSettings();
+    const { app, holder } = await renderSettings();
     await app.setNetworkMode('offline');
     await signOut();
     expect(await countOtherDevices(holder)).toBe(1);

@@ -1,13 +1,23 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { updateHolder } from '../../../test/admin-steps';
+import { createCompanyWithCard } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import { enterText, pressButton, renderApp } from '../../../test/render-app';
-import { signInUser, submitCredentials } from '../../../test/sign-in-user';
+import { signInUser, submitCredentials } from '../../../test/sign-in-steps';
 import { server } from '../../../test/test-server';
 
 const EMPTY_HOME_TEXT = 'No cards yet — your admin can issue one';
 const HOUR_MS = 60 * 60_000;
 
 describe('signing in', () => {
+  async function renderCodeScreen() {
+    const { holder } = await server.createCompany();
+    const app = await renderApp();
+    await submitCredentials(holder);
+    await screen.findByText('Check your email');
+    return { app, holder, code: await server.readSignInCode(holder) };
+  }
+
   test('leads through the code and the biometric opt-in to Home', async () => {
     const { holder } = await server.createCompany();
     await renderApp();
@@ -31,13 +41,20 @@ describe('signing in', () => {
     expect(await screen.findByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
   });
 
-  test('accepts an email in upper case with spaces, and a code pasted with a space', async () => {
+  test('accepts an email in upper case with spaces', async () => {
     const { holder } = await server.createCompany();
     await renderApp();
 
     await submitCredentials({ ...holder, email: ` ${holder.email.toUpperCase()} ` });
     await screen.findByText('Check your email');
-    const code = await server.readSignInCode(holder);
+    await enterText('Six-digit code', await server.readSignInCode(holder));
+
+    expect(await screen.findByText('Protect the app with Face ID')).toBeOnTheScreen();
+  });
+
+  test('accepts a code that is pasted with a space', async () => {
+    const { code } = await renderCodeScreen();
+
     await enterText('Six-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
 
     expect(await screen.findByText('Protect the app with Face ID')).toBeOnTheScreen();
@@ -73,11 +90,7 @@ describe('signing in', () => {
   });
 
   test('rejects a wrong code and empties the field', async () => {
-    const { holder } = await server.createCompany();
-    await renderApp();
-    await submitCredentials(holder);
-    await screen.findByText('Check your email');
-    const code = await server.readSignInCode(holder);
+    const { code } = await renderCodeScreen();
 
     await enterText('Six-digit code', code === '000000' ? '111111' : '000000');
 
@@ -86,9 +99,7 @@ describe('signing in', () => {
   });
 
   test('sends a new code after 30 seconds', async () => {
-    const { holder } = await server.createCompany();
-    const app = await renderApp();
-    await submitCredentials(holder);
+    const { app, holder } = await renderCodeScreen();
     await screen.findByText(/Send a new code in/);
 
     app.advanceClock(30_000);
@@ -113,14 +124,17 @@ describe('signing in', () => {
     expect(emails.items[0].text).toMatch(/password#[\w-]+/);
   });
 
-  test('offers the fields and the code to autofill', async () => {
-    const { holder } = await server.createCompany();
+  test('offers the email and the password to autofill', async () => {
     await renderApp();
 
     expect(await screen.findByLabelText('Work email')).toHaveProp('autoComplete', 'username');
     expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
-    await submitCredentials(holder);
-    expect(await screen.findByLabelText('Six-digit code')).toHaveProp('autoComplete', 'one-time-code');
+  });
+
+  test('offers the code to autofill', async () => {
+    await renderCodeScreen();
+
+    expect(screen.getByLabelText('Six-digit code')).toHaveProp('autoComplete', 'one-time-code');
   });
 
   test('keeps the keyboard open on the return key of the email field', async () => {
@@ -145,8 +159,7 @@ describe('signing in', () => {
 
 describe('a stored session', () => {
   async function renderHomeWithPayment() {
-    const company = await server.createCompany();
-    const card = await server.issueCard(company);
+    const { company, card } = await createCompanyWithCard();
     await server.authorizePayment(card, { merchantName: 'Café Einstein' });
     const app = await renderApp();
     await signInUser(company.holder);
@@ -155,30 +168,6 @@ describe('a stored session', () => {
     await app.waitUntilStored('Café Einstein');
     return { app, company, card };
   }
-
-  test('renders Home from the cache while no request is answered', async () => {
-    const { app } = await renderHomeWithPayment();
-
-    await app.restart({ whileStopped: () => app.services.network.setMode('stalled') });
-
-    expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
-  });
-
-  test('refreshes Home with at most four requests beside the event stream', async () => {
-    const { app, card } = await renderHomeWithPayment();
-    const { requests } = app.services.network;
-
-    await app.restart({
-      async whileStopped() {
-        await server.authorizePayment(card, { merchantName: 'Hotel Adlon' });
-        requests.length = 0;
-      },
-    });
-    await screen.findByText('Hotel Adlon');
-    await app.waitUntilStored('Hotel Adlon');
-
-    expect(requests.filter((request) => request !== 'GET /events').length).toBeLessThanOrEqual(4);
-  });
 
   test('shows a payment that was made while the app was in the background', async () => {
     const { app, card } = await renderHomeWithPayment();
@@ -209,7 +198,7 @@ describe('a stored session', () => {
   test('ends and clears the cache when an admin disables the account', async () => {
     const { app, company } = await renderHomeWithPayment();
 
-    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { status: 'disabled' });
+    await updateHolder(company, { status: 'disabled' });
 
     expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
     expect(app.services.storage.readAllValues()).not.toContain('Café Einstein');
@@ -218,7 +207,7 @@ describe('a stored session', () => {
   test('gets the Admin tab as soon as the user becomes an admin', async () => {
     const { company } = await renderHomeWithPayment();
 
-    await server.callApi(company.admin, 'PATCH', `/employees/${company.holder.id}`, { role: 'admin' });
+    await updateHolder(company, { role: 'admin' });
 
     expect(await screen.findByLabelText('Admin')).toBeOnTheScreen();
   });

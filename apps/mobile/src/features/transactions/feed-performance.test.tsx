@@ -76,7 +76,7 @@ describe('with 10,000 transactions loaded', () => {
     expect(listRenderedMerchants()).toEqual(['Taxi Hamburg']);
   });
 
-  test('a reconnect does not request each loaded page again', async () => {
+  test('a reconnect refetches 5 of the 201 loaded pages', async () => {
     const { app, queryClient } = await renderLongFeed();
     await app.setNetworkMode('offline');
     const pageCounts = [];
@@ -114,10 +114,10 @@ describe('Home', () => {
     return { app, card };
   }
 
-  test('renders from the cache while the server does not respond', async () => {
+  test.each(['unreachable', 'stalled'])('renders from the cache while the server is %s', async (mode) => {
     const { app } = await renderCachedHome();
 
-    await app.restart({ whileStopped: () => app.services.network.setMode('unreachable') });
+    await app.restart({ whileStopped: () => app.services.network.setMode(mode) });
 
     expect(await screen.findByText('Taxi Hamburg')).toBeVisible();
     expect(screen.getByText('€12.50 / €1,000 this month')).toBeVisible();
@@ -134,6 +134,7 @@ describe('Home', () => {
       },
     });
     await screen.findByText('€20.00 / €1,000 this month');
+    await screen.findByText('Deutsche Bahn');
     await app.waitUntilStored('Deutsche Bahn');
 
     expect(requests.filter((request) => request !== 'GET /events').length).toBeLessThanOrEqual(4);

@@ -78,7 +78,8 @@ async function createSimulation(seed) {
     runner.resumeUploads();
   }
 
-  async function passTime() {
+  /** Waits for the open requests or, without any, for the longest retry delay. */
+  async function advanceTime() {
     await sleep(0);
     if (openRequests.size > 0) await Promise.allSettled(openRequests);
     else await jest.advanceTimersByTimeAsync(LONGEST_RETRY_DELAY_MS);
@@ -93,13 +94,13 @@ async function createSimulation(seed) {
     getQueue: () => queue,
     restartApp,
     setOnline,
-    passTime,
+    advanceTime,
   };
 }
 
 /** Returns the SHA-256 of each added receipt and the last comment of each transaction. */
 async function runRandomSteps(simulation, seed) {
-  const { company, transactions, services, getQueue, restartApp, setOnline, passTime } = simulation;
+  const { company, transactions, services, getQueue, restartApp, setOnline, advanceTime } = simulation;
   const random = createSeededRandom(seed);
   const receiptHashes = [];
   const comments = new Map();
@@ -124,9 +125,9 @@ async function runRandomSteps(simulation, seed) {
     addComment,
     changeConnection,
     restartApp,
-    passTime,
-    passTime,
-    passTime,
+    advanceTime,
+    advanceTime,
+    advanceTime,
   ];
   const exportStepIndex = random.nextInteger(0, STEP_COUNT - 1);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
@@ -135,13 +136,12 @@ async function runRandomSteps(simulation, seed) {
   }
 
   setOnline(true);
-  while (
-    getQueue()
-      .store.getState()
-      .items.some(({ errorCode }) => errorCode === null)
-  )
-    await passTime();
+  while (hasPendingItem(getQueue())) await advanceTime();
   return { receiptHashes, comments };
+}
+
+function hasPendingItem({ store }) {
+  return store.getState().items.some(({ errorCode }) => errorCode === null);
 }
 
 function calculateSha256(content) {

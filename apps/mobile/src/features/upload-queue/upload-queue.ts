@@ -1,7 +1,14 @@
 import type { PickedFile } from '../../services/file-picker';
 import type { Services } from '../../services/services';
 import { prepareReceiptFile } from './prepare-receipt-file';
-import { createUploadStore, EMPTY_UPLOAD_STATE, omitKey, updateItem, type UploadItem } from './upload-store';
+import {
+  createUploadStore,
+  deleteItem,
+  EMPTY_UPLOAD_STATE,
+  omitKey,
+  updateItem,
+  type UploadItem,
+} from './upload-store';
 
 // The platforms' image and PDF views choose their decoder by the extension.
 const FILE_EXTENSIONS: Record<string, string> = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
@@ -62,7 +69,7 @@ export function createUploadQueue({ userId, services }: UploadQueueOptions) {
     },
 
     async removeItem(item: UploadItem): Promise<void> {
-      store.setState(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
+      deleteItem(store, item.id);
       if (item.type === 'receipt') await documents.deleteFile(item.path);
     },
 

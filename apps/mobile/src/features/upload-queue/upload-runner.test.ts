@@ -37,7 +37,7 @@ test('fails an item after three retries', async () => {
   expect(getItems()).toMatchObject([{ errorCode: 'internal_error' }]);
 });
 
-test('does not retry a file that the server refused', async () => {
+test('does not retry a file that the server rejected', async () => {
   const { attemptedIds } = startRunner([{ id: 'a' }], { errorCodes: { a: 'file_password_protected' } });
 
   await jest.advanceTimersByTimeAsync(ONE_HOUR_MS);
@@ -56,7 +56,7 @@ test.each(['offline', 'unreachable'])(
   },
 );
 
-test('lets an item that waits for a retry hold back only its own transaction', async () => {
+test('an item that waits for a retry blocks only the items of its own transaction', async () => {
   const items = [
     { id: 'a', transactionId: 'hotel' },
     { id: 'b', transactionId: 'hotel' },
@@ -69,7 +69,7 @@ test('lets an item that waits for a retry hold back only its own transaction', a
   expect(attemptedIds).toEqual(['a', 'c', 'a', 'a', 'a', 'b']);
 });
 
-test('sends an item that the connection caused to fail when the connection returns', async () => {
+test('sends an item that failed with a network error when the connection returns', async () => {
   const errorCodes = { a: 'network_error' };
   const { runner, getItems } = startRunner([{ id: 'a' }], { errorCodes });
   await jest.advanceTimersByTimeAsync(ONE_HOUR_MS);

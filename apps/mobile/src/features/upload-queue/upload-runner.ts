@@ -1,7 +1,7 @@
 import { ApiError, type ApiErrorCode } from '@corporate-card/core/client/api-error';
 import type { ConnectionStatus } from '../../connectivity/connectivity-store';
 import { getFailureAction, isConnectionErrorCode } from './retry-policy';
-import { updateItem, type UploadItem, type UploadStore } from './upload-store';
+import { deleteItem, updateItem, type UploadItem, type UploadStore } from './upload-store';
 
 export type UploadProblem = 'rejected' | 'failed';
 
@@ -16,7 +16,7 @@ export interface UploadRunnerOptions {
 }
 
 interface UploadRunner {
-  /** Call it when the connection returns. Attempts that the interruption caused to fail no longer count. */
+  /** Call it when the connection returns. Resets the retries of pending items and of those with a connection error. */
   resumeUploads: () => void;
   stop: () => void;
 }
@@ -27,7 +27,7 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const stopController = new AbortController();
 
-  /** An item that waits for a retry holds back the later items of its transaction only. */
+  /** An item that waits for a retry blocks the later items of its transaction only. */
   function findNextItem(): UploadItem | undefined {
     const pendingItems = store.getState().items.filter((item) => item.errorCode === null);
     const waitingItems = pendingItems.filter((item) => retryTimers.has(item.id));
@@ -93,7 +93,7 @@ export function startUploadRunner(options: UploadRunnerOptions): UploadRunner {
     if (errorCode) {
       handleFailure(item.id, errorCode);
     } else {
-      store.setState(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
+      deleteItem(store, item.id);
       onSent(item);
     }
     store.setState({ activeItemId: null });

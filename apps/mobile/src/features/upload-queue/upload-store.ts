@@ -76,6 +76,10 @@ export function updateItem(
   }));
 }
 
+export function deleteItem(store: UploadStore, id: string): void {
+  store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));
+}
+
 export function omitKey<Value>(record: Partial<Record<string, Value>>, key: string) {
   return Object.fromEntries(Object.entries(record).filter(([entryKey]) => entryKey !== key));
 }

@@ -12,8 +12,8 @@ const PROVISIONING = {
   credentials: {},
 };
 
-/** Without `provisioning`, the fake issuer answers that it offers no wallet. */
-async function openCard({ walletState = {}, provisioning = undefined } = {}) {
+/** Without `provisioning`, the fake issuer responds that it offers no wallet. */
+async function renderCard({ walletState = {}, provisioning = undefined } = {}) {
   const { company, card } = await createCompanyWithCard();
   const services = createFakeServices();
   Object.assign(services.wallet, walletState);
@@ -23,14 +23,14 @@ async function openCard({ walletState = {}, provisioning = undefined } = {}) {
   return { services, card, holder: company.holder };
 }
 
-async function openWalletSheet(walletState) {
-  const { services } = await openCard({ walletState, provisioning: PROVISIONING });
+async function renderWalletSheet(walletState) {
+  const { services } = await renderCard({ walletState, provisioning: PROVISIONING });
   await pressButton('Add to wallet');
   return services;
 }
 
 test('hides the action on a phone that cannot add cards', async () => {
-  await openCard({ walletState: { hasSupport: false } });
+  await renderCard({ walletState: { hasSupport: false } });
 
   await screen.findByRole('button', { name: 'Show details' });
 
@@ -38,7 +38,7 @@ test('hides the action on a phone that cannot add cards', async () => {
 });
 
 test('disables the action for a locked card', async () => {
-  const { card, holder } = await openCard();
+  const { card, holder } = await renderCard();
 
   await server.callApi(holder, 'POST', `/cards/${card.id}/lock`, {});
 
@@ -46,7 +46,7 @@ test('disables the action for a locked card', async () => {
 });
 
 test('gives the reason when the issuer offers no wallet', async () => {
-  await openCard();
+  await renderCard();
 
   await pressButton('Add to wallet');
 
@@ -54,7 +54,7 @@ test('gives the reason when the issuer offers no wallet', async () => {
 });
 
 test('leads to the personal details when the issuer needs a mobile number', async () => {
-  await openCard({ provisioning: { status: 'unavailable', reason: 'contact_missing' } });
+  await renderCard({ provisioning: { status: 'unavailable', reason: 'contact_missing' } });
   await pressButton('Add to wallet');
 
   await pressButton('Add mobile number');
@@ -63,7 +63,7 @@ test('leads to the personal details when the issuer needs a mobile number', asyn
 });
 
 test('offers the button after the user has turned NFC on', async () => {
-  const { wallet } = await openWalletSheet({ status: 'nfc_unavailable' });
+  const { wallet } = await renderWalletSheet({ status: 'nfc_unavailable' });
   await screen.findByText(/^Paying with your phone needs NFC/);
 
   wallet.status = 'available';
@@ -73,7 +73,7 @@ test('offers the button after the user has turned NFC on', async () => {
 });
 
 test('offers no button for a card that is already in the wallet', async () => {
-  await openWalletSheet({ status: 'already_added' });
+  await renderWalletSheet({ status: 'already_added' });
 
   await screen.findByText(/^This card is already in/);
 
@@ -81,7 +81,7 @@ test('offers no button for a card that is already in the wallet', async () => {
 });
 
 test('confirms that the card was added', async () => {
-  await openWalletSheet({ result: 'added' });
+  await renderWalletSheet({ result: 'added' });
 
   await pressButton(ADD_BUTTON_NAME);
 
@@ -89,7 +89,7 @@ test('confirms that the card was added', async () => {
 });
 
 test('shows that adding failed', async () => {
-  await openWalletSheet({ result: 'failed' });
+  await renderWalletSheet({ result: 'failed' });
 
   await pressButton(ADD_BUTTON_NAME);
 
