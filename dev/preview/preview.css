@@ -15,6 +15,17 @@ textarea {
   }
 }
 
+/* The margin that FormScreen keeps below the caret on a phone. */
+input,
+textarea {
+  scroll-margin-bottom: 64px;
+}
+
+/* iOS ends a field's overflowing text or placeholder with an ellipsis. */
+input {
+  text-overflow: ellipsis;
+}
+
 /* A phone's multiline field grows with its text. */
 textarea {
   field-sizing: content;
@@ -22,6 +33,11 @@ textarea {
 
 * {
   scrollbar-width: none;
+}
+
+/* A phone's header truncates its title before the buttons. */
+h1[aria-level='1'] {
+  max-width: calc(100vw - 112px) !important;
 }
 
 /* react-native-web ignores thumbColor while a switch is on. The thumb is the input's previous sibling. */

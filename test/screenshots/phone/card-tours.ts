@@ -116,8 +116,10 @@ export async function tourCardDelivery({ server, devConsole, startApp }) {
   await setShipment('delivered');
   const phone = await startApp(company.holder);
   await phone.captureScreen('Home', 'card delivered');
-  await phone.page.getByRole('button', { name: /^Physi/ }).scrollIntoViewIfNeeded();
-  await phone.waitForText('home:cardStates.delivered');
+  await phone.page.getByLabel(/^(Your cards|Deine Karten)$/).evaluate((carousel) => {
+    const [firstCard, secondCard] = carousel.querySelectorAll('[role=button]');
+    carousel.scrollLeft = secondCard.getBoundingClientRect().left - firstCard.getBoundingClientRect().left;
+  });
   await phone.captureScreen('Home', 'delivered card in view');
   await phone.press('ui:cardTitles.physical');
   await phone.captureScreen('CardDetail', 'delivered');

@@ -19,6 +19,7 @@ async function createDocument(options) {
 async function addReceipt(phone, source, file) {
   await phone.press('receipts:addReceipt');
   await phone.pickFile(`receipts:sources.${source}`, file);
+  await phone.waitUntilHidden(`receipts:sources.${source}`);
   await phone.waitUntilIdle();
 }
 
@@ -81,6 +82,7 @@ export async function tourUploadQueue(tourContext) {
   await addReceipt(phone, 'camera', await createPhoto(0));
   await phone.fill('comments:title', 'Dinner after the workshop.');
   await phone.press('comments:save');
+  await phone.page.getByLabel(/^(Receipt|Beleg) 1,/).scrollIntoViewIfNeeded();
   await phone.captureScreen('TransactionDetail', 'queued');
   await phone.stallRequests(UPLOAD_URL_PATTERN);
   await phone.setOffline(false);
