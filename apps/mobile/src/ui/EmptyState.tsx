@@ -22,7 +22,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
     <View style={styles.container}>
       <Illustration name={illustration} />
       <View style={styles.texts}>
-        <Text role="heading" variant="subtitle" isCentered>
+        <Text role="heading" variant="subtitle" isCentered style={!isLargeText && styles.title}>
           {title}
         </Text>
         {message ? (
@@ -46,9 +46,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    paddingTop: 24,
-    paddingBottom: 56,
+    paddingVertical: 24,
   },
-  texts: { gap: 8, maxWidth: 320 },
+  texts: { alignItems: 'center', gap: 8, maxWidth: 320 },
+  // A narrower column balances the lines of a long title.
+  title: { maxWidth: 290 },
   action: { minWidth: 180 },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollDivider, useScrollDivider } from './ScrollDivider';
 import { createStylesHook, SCREEN_MARGIN, SECTION_GAP } from './theme';
 import { useToastClearance } from './toast-clearance';
 import { useContentPadding } from './use-content-padding';
@@ -22,22 +23,25 @@ export function FormScreen({ children, footer, hasTopInset = false, onScroll }: 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
+  const { isScrolled, handleScroll } = useScrollDivider(onScroll);
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isContentClipped = contentHeight - viewportHeight > contentPadding.paddingBottom;
+  const paddingBottom = footer ? SCREEN_MARGIN : contentPadding.paddingBottom;
+  const isContentClipped = contentHeight - viewportHeight > paddingBottom;
   useToastClearance(footer ? footerHeight : 0);
 
   return (
     <View style={[styles.screen, hasTopInset && { paddingTop: insets.top }]}>
+      <ScrollDivider isScrolled={isScrolled} />
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight - insets.bottom : 0) + CARET_MARGIN}
-        contentContainerStyle={[styles.content, contentPadding]}
+        contentContainerStyle={[styles.content, contentPadding, { paddingBottom }]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
-        onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+        onScroll={handleScroll}
         scrollEventThrottle={16}
       >
         {children}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from './ErrorState';
 import { GroupItem } from './Group';
 import { loadNextPage, PageFooter } from './PageFooter';
+import { ScrollDivider, useScrollDivider } from './ScrollDivider';
 import { Skeleton, SkeletonRows, type SkeletonRowsProps } from './Skeleton';
 import { SECTION_GAP } from './theme';
 import { useContentPadding } from './use-content-padding';
@@ -37,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const { isScrolled, handleScroll } = useScrollDivider();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -52,38 +54,42 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={({ item, index }) => (
-        <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderRow(item)}
-        </GroupItem>
-      )}
-      keyExtractor={(item) => item.id}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {/* Adds a gap only below a header that renders something. */}
-          <View />
-        </View>
-      }
-      ListEmptyComponent={renderPlaceholder()}
-      ListEmptyComponentStyle={!query.isPending && styles.empty}
-      ListFooterComponent={
-        <>
-          <PageFooter query={query} />
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </>
-      }
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={contentPadding}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <ScrollDivider isScrolled={isScrolled} />
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={({ item, index }) => (
+          <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderRow(item)}
+          </GroupItem>
+        )}
+        keyExtractor={(item) => item.id}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {/* Adds a gap only below a header that renders something. */}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponentStyle={!query.isPending && styles.empty}
+        ListFooterComponent={
+          <>
+            <PageFooter query={query} />
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </>
+        }
+        onScroll={handleScroll}
+        onEndReached={() => loadNextPage(query)}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={contentPadding}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
   );
 }
 

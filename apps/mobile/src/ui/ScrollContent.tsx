@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { ScrollDivider, useScrollDivider } from './ScrollDivider';
 import { createStylesHook, SECTION_GAP } from './theme';
 import { useContentPadding } from './use-content-padding';
 import { useRefreshControl } from './use-refresh-control';
@@ -16,17 +17,21 @@ export function ScrollContent({ children, onRefresh, onScroll }: ScrollContentPr
   const styles = useStyles();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const { isScrolled, handleScroll } = useScrollDivider(onScroll);
   return (
-    <ScrollView
-      style={styles.scrollView}
-      contentContainerStyle={[styles.content, contentPadding]}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
-      scrollEventThrottle={16}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollDivider isScrolled={isScrolled} />
+      <ScrollView
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, contentPadding]}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+      >
+        {children}
+      </ScrollView>
+    </>
   );
 }
 

@@ -6,16 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 import { Group } from './Group';
 import { RowFrame } from './RowFrame';
 import { useFontScale, type TextVariant } from './Text';
-import { SECTION_GAP, useIsLargeText, useTheme } from './theme';
+import { SECTION_GAP, useCategoryIconSize, useIsLargeText, useTheme } from './theme';
 
 const PULSE_DURATION_MS = 800;
 const BAR_HEIGHT_EM = 0.85;
-const LEADING_SHAPES = {
-  icon: { width: 40, height: 40, borderRadius: RADII.icon },
-  avatar: { width: 40, height: 40, borderRadius: RADII.pill },
-  card: { width: 44, height: 28, borderRadius: 6 },
-  thumbnail: { width: 54, height: 72, borderRadius: RADII.small },
-};
 
 /** Pulses its SkeletonBlock children and presents them to screen readers as one progress indicator. */
 export function Skeleton({ children }: { children: ReactNode }) {
@@ -61,10 +55,24 @@ export function SkeletonText({ width, variant = 'body' }: SkeletonTextProps) {
   );
 }
 
+type LeadingShape = 'icon' | 'category' | 'avatar' | 'card' | 'thumbnail';
+
+function LeadingBlock({ shape }: { shape: LeadingShape }) {
+  const categoryIconSize = useCategoryIconSize();
+  const shapeStyles = {
+    icon: { width: 40, height: 40, borderRadius: RADII.icon },
+    category: { width: categoryIconSize, height: categoryIconSize, borderRadius: RADII.icon },
+    avatar: { width: 40, height: 40, borderRadius: RADII.pill },
+    card: { width: 44, height: 28, borderRadius: 6 },
+    thumbnail: { width: 54, height: 72 },
+  };
+  return <SkeletonBlock {...shapeStyles[shape]} />;
+}
+
 export interface SkeletonRowsProps {
   rowCount: number;
   /** The shape of the rows' leading element. */
-  leading?: keyof typeof LEADING_SHAPES | 'none';
+  leading?: LeadingShape | 'none';
   /** Whether the rows end in an amount. */
   hasTrailing?: boolean;
   /** Whether the rows have a line between the title and the subtitle. */
@@ -79,7 +87,7 @@ export function SkeletonRows({
   hasDetail = false,
 }: SkeletonRowsProps) {
   const isLargeText = useIsLargeText();
-  const leadingBlock = leading !== 'none' && !isLargeText && <SkeletonBlock {...LEADING_SHAPES[leading]} />;
+  const leadingBlock = leading !== 'none' && !isLargeText && <LeadingBlock shape={leading} />;
   return (
     <Group>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -90,23 +98,39 @@ export function SkeletonRows({
             {hasDetail && <SkeletonText variant="secondary" width="85%" />}
             <SkeletonText variant="secondary" width="40%" />
           </View>
-          {hasTrailing && !isLargeText && <SkeletonText width={56} />}
+          {hasTrailing && !isLargeText && (
+            <View style={styles.rowTrailing}>
+              <SkeletonText width={56} />
+              <SkeletonText variant="secondary" width={40} />
+            </View>
+          )}
         </RowFrame>
       ))}
     </Group>
   );
 }
 
+/** For a SectionHeader. */
+export function SkeletonSectionHeader() {
+  return (
+    <View style={styles.sectionHeader}>
+      <SkeletonText variant="heading" width="30%" />
+    </View>
+  );
+}
+
 /** For single-line rows without an icon. */
 export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
+  const isLargeText = useIsLargeText();
   return (
     <Group>
       {Array.from({ length: rowCount }, (_, index) => (
         <RowFrame key={index}>
           <View style={styles.rowTexts}>
             <SkeletonText width={index % 2 === 0 ? '55%' : '40%'} />
+            {isLargeText && <SkeletonText width="35%" />}
           </View>
-          <SkeletonText width={56} />
+          {!isLargeText && <SkeletonText width={56} />}
         </RowFrame>
       ))}
     </Group>
@@ -116,5 +140,7 @@ export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
 const styles = StyleSheet.create({
   skeleton: { gap: SECTION_GAP },
   textLine: { justifyContent: 'center' },
+  sectionHeader: { paddingTop: 10 },
   rowTexts: { flex: 1 },
+  rowTrailing: { alignItems: 'flex-end' },
 });

@@ -52,3 +52,8 @@ export function useIsLargeText(): boolean {
 export function useIsNarrowScreen(): boolean {
   return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 }
+
+/** The size of a transaction row's icon. A narrow screen needs the width for the merchant's name. */
+export function useCategoryIconSize(): number {
+  return useIsNarrowScreen() ? 32 : 40;
+}

@@ -3,6 +3,9 @@ import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from './theme';
 
+// Lets the last control scroll above a toast.
+const BOTTOM_PADDING = 64;
+
 /** Padding for scrolling content. It clears the home indicator unless the tab bar already does. */
 export function useContentPadding() {
   const insets = useSafeAreaInsets();
@@ -10,6 +13,6 @@ export function useContentPadding() {
   return {
     paddingTop: 8,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: SCREEN_MARGIN + (isInTab ? 0 : insets.bottom),
+    paddingBottom: BOTTOM_PADDING + (isInTab ? 0 : insets.bottom),
   };
 }

@@ -13,6 +13,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { SkeletonDetailRows, SkeletonRows, SkeletonSectionHeader } from '../../ui/Skeleton';
 import { CardLoader } from './CardLoader';
 
 function SpendingRules({ card }: { card: Card }) {
@@ -54,6 +55,20 @@ function SpendingRules({ card }: { card: Card }) {
   );
 }
 
+function SpendingRulesSkeleton() {
+  return (
+    <>
+      <SkeletonDetailRows rowCount={2} />
+      <SkeletonSectionHeader />
+      <SkeletonRows rowCount={1} hasTrailing={false} />
+    </>
+  );
+}
+
 export function SpendingRulesScreen({ route }: RootScreenProps<'SpendingRules'>) {
-  return <CardLoader cardId={route.params.cardId}>{(card) => <SpendingRules card={card} />}</CardLoader>;
+  return (
+    <CardLoader cardId={route.params.cardId} skeleton={<SpendingRulesSkeleton />}>
+      {(card) => <SpendingRules card={card} />}
+    </CardLoader>
+  );
 }

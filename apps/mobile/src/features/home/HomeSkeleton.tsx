@@ -1,7 +1,7 @@
 import { CARD_ASPECT_RATIO, RADII } from '@corporate-card/core/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { LimitBarSkeleton } from '../../ui/LimitBar';
-import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonText } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonSectionHeader } from '../../ui/Skeleton';
 import { PEEK_WIDTH } from './CardCarousel';
 
 export function HomeSkeleton() {
@@ -11,12 +11,10 @@ export function HomeSkeleton() {
         <SkeletonBlock aspectRatio={CARD_ASPECT_RATIO} borderRadius={RADII.group} />
       </View>
       <LimitBarSkeleton />
-      <View style={styles.sectionHeader}>
-        <SkeletonText variant="heading" width="22%" />
-      </View>
-      <SkeletonRows rowCount={4} />
+      <SkeletonSectionHeader />
+      <SkeletonRows rowCount={4} leading="category" />
     </Skeleton>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingRight: PEEK_WIDTH }, sectionHeader: { paddingTop: 12 } });
+const styles = StyleSheet.create({ card: { paddingRight: PEEK_WIDTH, paddingBottom: 2 } });

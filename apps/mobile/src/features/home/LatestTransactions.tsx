@@ -45,7 +45,7 @@ export function LatestTransactions() {
         </Group>
       ) : (
         <Skeleton>
-          <SkeletonRows rowCount={4} />
+          <SkeletonRows rowCount={4} leading="category" />
         </Skeleton>
       )}
     </>

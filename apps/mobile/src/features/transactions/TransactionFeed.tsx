@@ -9,6 +9,7 @@ import { useDeviceCalendar } from '../../i18n/use-device-calendar';
 import { ErrorState } from '../../ui/ErrorState';
 import { Notice } from '../../ui/Notice';
 import { loadNextPage, PageFooter } from '../../ui/PageFooter';
+import { ScrollDivider, useScrollDivider } from '../../ui/ScrollDivider';
 import { Skeleton, SkeletonRows, SkeletonText } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-content-padding';
@@ -49,7 +50,7 @@ function FeedPlaceholder({ query }: { query: FeedQuery }) {
     <View style={styles.skeleton}>
       <Skeleton>
         <SkeletonText variant="secondary" width="22%" />
-        <SkeletonRows rowCount={6} />
+        <SkeletonRows rowCount={6} leading="category" />
       </Skeleton>
     </View>
   );
@@ -78,6 +79,7 @@ export function TransactionFeed({
   const { timeZone } = useDeviceCalendar();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(() => Promise.all([refreshFeed(), onRefresh?.()]));
+  const { isScrolled, handleScroll } = useScrollDivider();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
 
@@ -101,35 +103,39 @@ export function TransactionFeed({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={feedItems.length > 0 ? [TOP_ANCHOR, ...feedItems] : []}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {transactions && notice}
-          {transactions && <CachedRowsNotice query={query} />}
-        </View>
-      }
-      ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
-      ListEmptyComponentStyle={(isComplete || query.isError) && styles.empty}
-      ListFooterComponent={<PageFooter query={query} />}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1.5}
-      refreshControl={refreshControl}
-      contentContainerStyle={contentPadding}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <ScrollDivider isScrolled={isScrolled} />
+      <FlashList
+        ref={listRef}
+        data={feedItems.length > 0 ? [TOP_ANCHOR, ...feedItems] : []}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {transactions && notice}
+            {transactions && <CachedRowsNotice query={query} />}
+          </View>
+        }
+        ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
+        ListEmptyComponentStyle={(isComplete || query.isError) && styles.empty}
+        ListFooterComponent={<PageFooter query={query} />}
+        onScroll={handleScroll}
+        onEndReached={() => loadNextPage(query)}
+        onEndReachedThreshold={1.5}
+        refreshControl={refreshControl}
+        contentContainerStyle={contentPadding}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SECTION_GAP },
   anchor: { height: 1 },
-  empty: { paddingTop: 48 },
+  empty: { paddingTop: 24 },
   skeleton: { paddingTop: 15 },
 });
