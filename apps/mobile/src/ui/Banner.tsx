@@ -1,9 +1,9 @@
 import { RADII } from '@corporate-card/core/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { GROUP_PADDING, useTheme } from './theme';
 import { TONE_COLORS, type Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -12,23 +12,24 @@ interface BannerProps {
   icon: LucideIcon;
   label: string;
   tone?: Tone;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
 /** A prominent link to an open task. */
-export function Banner({ icon, label, tone = 'warning', onPress }: BannerProps) {
+export function Banner({ icon, label, tone = 'warning', style, onPress }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon icon={icon} color={foreground} />
-      <Text weight={600} color={foreground} style={styles.label}>
+      <FittedText weight={600} color={foreground} style={styles.label}>
         {label}
-      </Text>
+      </FittedText>
       <Icon icon={ChevronRight} size={18} color={foreground} />
     </Touchable>
   );

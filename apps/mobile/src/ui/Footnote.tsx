@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
-import { GROUP_PADDING } from './theme';
 
-/** Explains the Group or Panel above it, aligned with its content. */
+/** Explains the Group or Panel above it, aligned with headings and field hints. */
 export function Footnote({ children }: { children: string }) {
   return (
     <Text variant="secondary" color="secondary" style={styles.footnote}>
@@ -11,4 +10,4 @@ export function Footnote({ children }: { children: string }) {
   );
 }
 
-const styles = StyleSheet.create({ footnote: { marginTop: -4, paddingHorizontal: GROUP_PADDING } });
+const styles = StyleSheet.create({ footnote: { marginTop: -4 } });

@@ -64,7 +64,7 @@ export function TextField({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: 6, paddingBottom: 4 },
+  field: { gap: 6, paddingVertical: 2 },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,7 +27,8 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useBottomBarHeight()) + BOTTOM_GAP;
   const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
-  const isStacked = useIsLargeText() && action !== undefined;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && action !== undefined;
   useAnnouncement(message);
 
   return (
@@ -36,7 +37,7 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={[styles.toast, isStacked && styles.stackedToast, { maxWidth, bottom }]}
     >
-      {!isStacked && <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />}
+      {!isLargeText && <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />}
       <Pressable role="alert" onPress={dismissToast} style={styles.message}>
         <Text variant="secondary" weight={500} color="background">
           {message}

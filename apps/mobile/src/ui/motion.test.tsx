@@ -85,6 +85,16 @@ describe('Home', () => {
     );
   });
 
+  test('hides the limit of a card outside the view from screen readers', async () => {
+    const { company } = await createCompanyWithCard();
+    await server.issueCard(company, { monthlyLimitMinor: 500_00 });
+
+    await renderApp({ user: company.holder });
+
+    await screen.findByLabelText('Your cards');
+    expect(screen.queryByText('€0 / €500 this month')).toBeNull();
+  });
+
   test('shows the limit of the card that the carousel snaps to', async () => {
     const { company } = await createCompanyWithCard();
     await server.issueCard(company, { monthlyLimitMinor: 500_00 });

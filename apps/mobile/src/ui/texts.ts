@@ -32,7 +32,7 @@ export const uiTexts = defineTexts({
       terminated: 'Terminated',
     },
     limit: {
-      levels: { normal: 'available', near: 'left', reached: 'left', exceeded: 'over the limit' },
+      levels: { normal: 'available', near: 'left', reached: 'left', exceeded: 'over\u00A0the\u00A0limit' },
       usage: '{{spent}} / {{limit}} this month',
       spoken: '{{spent}} of {{limit}} spent this month',
       renews: 'Renews {{date}}',
@@ -72,7 +72,7 @@ export const uiTexts = defineTexts({
       terminated: 'Gekündigt',
     },
     limit: {
-      levels: { normal: 'verfügbar', near: 'übrig', reached: 'übrig', exceeded: 'über dem Limit' },
+      levels: { normal: 'verfügbar', near: 'übrig', reached: 'übrig', exceeded: 'über\u00A0dem\u00A0Limit' },
       usage: '{{spent}} / {{limit}} diesen\u00A0Monat',
       spoken: '{{spent}} von {{limit}} in diesem Monat ausgegeben',
       renews: 'Neu am {{date}}',

@@ -68,7 +68,7 @@ export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: Re
 
   return (
     <>
-      <FaceText>{companyName}</FaceText>
+      <FaceText variant={isNarrow ? 'secondary' : 'body'}>{companyName}</FaceText>
       <View style={styles.details}>
         <View style={styles.row}>
           <FaceText

@@ -1,3 +1,4 @@
+import { TYPE_SCALE } from '@corporate-card/core/design-tokens';
 import { MAX_COMMENT_LENGTH } from '@corporate-card/core/limits';
 import type { Transaction } from '@corporate-card/core/schemas/transactions';
 import { useState } from 'react';
@@ -14,6 +15,9 @@ import { showToast } from '../../ui/toast-store';
 import { useTextInputProps } from '../../ui/use-text-input-props';
 import { CommentStatus } from './CommentStatus';
 import { useCommentEditor } from './use-comment-editor';
+
+// Extends one line to a full touch target. Negative margins keep it out of the layout.
+const INPUT_PADDING = (MIN_TOUCH_SIZE - TYPE_SCALE.body.lineHeight) / 2;
 
 /** A draft whose transaction was exported first. It can no longer be saved, but it can be copied. */
 function UnsavedDraft({ text, onDiscard }: { text: string; onDiscard: () => void }) {
@@ -106,10 +110,11 @@ const useStyles = createStylesHook((colors) => ({
   },
   input: {
     ...getTextStyle('body'),
-    minHeight: MIN_TOUCH_SIZE,
-    marginTop: -4,
-    padding: 0,
-    paddingTop: 0,
+    marginTop: -INPUT_PADDING - 4,
+    marginBottom: -INPUT_PADDING,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
+    paddingHorizontal: 0,
     color: colors.text,
     textAlignVertical: 'top',
   },

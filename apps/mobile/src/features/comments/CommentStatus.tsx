@@ -4,7 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnectionStatus } from '../../connectivity/use-connectivity';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -27,7 +27,7 @@ export function CommentStatus({ queuedComment }: { queuedComment: QueuedComment 
         onPress={() => queue.retryItem(queuedComment.id)}
         style={[styles.status, styles.retryButton]}
       >
-        <Icon icon={RotateCw} size={15} color="danger" />
+        <InlineIcon icon={RotateCw} size={15} color="danger" />
         <Text variant="secondary" weight={600} color="danger" style={styles.label}>
           {t('uploads:states.failed')}
         </Text>
@@ -36,7 +36,9 @@ export function CommentStatus({ queuedComment }: { queuedComment: QueuedComment 
   }
   return (
     <View style={styles.status}>
-      <Icon icon={queuedComment ? Clock : Check} size={15} color={color} />
+      <View style={styles.icon}>
+        <InlineIcon icon={queuedComment ? Clock : Check} size={15} color={color} />
+      </View>
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
       </Text>
@@ -46,6 +48,7 @@ export function CommentStatus({ queuedComment }: { queuedComment: QueuedComment 
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  icon: { alignSelf: 'flex-start', paddingTop: 2 },
   retryButton: { minHeight: MIN_TOUCH_SIZE, marginVertical: -12 },
   label: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 
 interface RecordFormProps {
   transaction: Transaction;
@@ -21,6 +22,7 @@ interface RecordFormProps {
 export function RecordForm({ transaction, submitLabel, mutation, onSubmit, children }: RecordFormProps) {
   const { t } = useTranslation('expenseRecords');
   const { formatAmount, formatInstant } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { merchantName, merchantCategory, amountMinor, currency, occurredAt } = transaction;
   const errorText = hasErrorCode(mutation.error, 'conflict') ? t('conflict') : null;
 
@@ -32,7 +34,7 @@ export function RecordForm({ transaction, submitLabel, mutation, onSubmit, child
     >
       <Group>
         <Row
-          leading={<CategoryIcon category={merchantCategory} />}
+          leading={!isLargeText && <CategoryIcon category={merchantCategory} />}
           title={merchantName}
           subtitle={`${formatAmount(amountMinor, currency)} · ${formatInstant(occurredAt)}`}
         />

@@ -44,7 +44,7 @@ export const holderRequestsTexts = defineTexts({
       title: 'Höheres Limit anfragen',
       newLimit: 'Neues Monatslimit',
       currentLimit: 'Aktuelles Limit',
-      missing: 'Fehlt für {{merchant}}',
+      missing: 'Fehlbetrag bei {{merchant}}',
       notHigher: 'Gib mehr als dein aktuelles Limit von {{limit}} ein.',
       hint: 'Dein Admin kann es für diesen oder für jeden Monat genehmigen.',
       covered: 'Dein Limit reicht jetzt für diesen Betrag. Du kannst erneut zahlen.',

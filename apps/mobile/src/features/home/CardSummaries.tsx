@@ -25,6 +25,7 @@ function CardSummary({ card }: { card: Card }) {
       tone={state === 'undelivered' ? 'warning' : 'neutral'}
       icon={state === 'terminated' ? Ban : Truck}
       label={t(`cardStates.${state}`)}
+      style={styles.banner}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
     />
   );
@@ -51,7 +52,8 @@ export function CardSummaries({ cards, visibleIndex }: { cards: Card[]; visibleI
 }
 
 const styles = StyleSheet.create({
-  summaries: { flexDirection: 'row', alignItems: 'center' },
+  summaries: { flexDirection: 'row' },
   summary: { width: '100%', marginRight: '-100%' },
+  banner: { flexGrow: 1 },
   hiddenSummary: { opacity: 0, pointerEvents: 'none' },
 });

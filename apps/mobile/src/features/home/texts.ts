@@ -26,7 +26,7 @@ export const homeTexts = defineTexts({
     cardStates: {
       requested: 'Versand & Aktivierung',
       delivered: 'Details zur Zustellung',
-      undelivered: 'Nicht zugestellt',
+      undelivered: 'Zustellung fehlgeschlagen',
       terminated: 'Nicht mehr gültig',
     },
     emptyAdmin: {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../ui/Group';
 import { Skeleton, SkeletonBlock, SkeletonDetailRows, SkeletonText } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ReceiptThumbnail, THUMBNAIL_ASPECT_RATIO } from './ReceiptThumbnail';
 import { useItemTexts } from './use-item-texts';
@@ -16,6 +17,7 @@ export function InboxItemHeader({ item }: { item: InboxItem }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { title, date, total } = useItemTexts(item);
+  const isLargeText = useIsLargeText();
   const { receipt } = item;
 
   return (
@@ -26,7 +28,7 @@ export function InboxItemHeader({ item }: { item: InboxItem }) {
       }
     >
       <Panel style={styles.panel}>
-        <ReceiptThumbnail receiptId={receipt.id} width={THUMBNAIL_WIDTH} />
+        {!isLargeText && <ReceiptThumbnail receiptId={receipt.id} width={THUMBNAIL_WIDTH} />}
         <View style={styles.texts}>
           <Text weight={600} numberOfLines={2}>
             {title}
@@ -49,10 +51,11 @@ export function InboxItemHeader({ item }: { item: InboxItem }) {
 }
 
 export function InboxItemSkeleton() {
+  const isLargeText = useIsLargeText();
   return (
     <Skeleton>
       <Panel style={styles.panel}>
-        <SkeletonBlock width={THUMBNAIL_WIDTH} aspectRatio={THUMBNAIL_ASPECT_RATIO} />
+        {!isLargeText && <SkeletonBlock width={THUMBNAIL_WIDTH} aspectRatio={THUMBNAIL_ASPECT_RATIO} />}
         <View style={styles.texts}>
           <SkeletonText width="70%" />
           <SkeletonText variant="title" width="55%" />

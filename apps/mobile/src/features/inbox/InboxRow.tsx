@@ -38,7 +38,7 @@ export function InboxRow({ item }: { item: InboxItem }) {
     <RowFrame
       aria-label={[title, total, date, label].filter(Boolean).join(', ')}
       // The key keeps a recycled row from showing the previous receipt's picture.
-      leading={<ReceiptThumbnail key={receipt.id} receiptId={receipt.id} width={54} />}
+      leading={!isLargeText && <ReceiptThumbnail key={receipt.id} receiptId={receipt.id} width={54} />}
       onPress={() => navigation.navigate('InboxItem', { receiptId: receipt.id })}
     >
       <View style={styles.lines}>

@@ -13,7 +13,8 @@ export function ReceiptThumbnail({ receiptId, width }: { receiptId: string; widt
   const uri = useThumbnailUri(receiptId, undefined);
   return (
     <View aria-hidden style={[styles.frame, { width }]}>
-      {uri ? <ThumbnailImage uri={uri} /> : <Icon icon={ReceiptText} color="secondary" />}
+      <Icon icon={ReceiptText} color="secondary" />
+      {uri && <ThumbnailImage uri={uri} />}
     </View>
   );
 }

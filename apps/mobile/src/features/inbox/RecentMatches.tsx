@@ -33,7 +33,7 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
   );
 
   return (
-    <RowFrame leading={<ReceiptThumbnail receiptId={receipt.id} width={38} />}>
+    <RowFrame leading={!isLargeText && <ReceiptThumbnail receiptId={receipt.id} width={38} />}>
       <View style={styles.link}>
         <Touchable
           onPress={() => navigation.navigate('TransactionDetail', { transactionId: transaction.id })}

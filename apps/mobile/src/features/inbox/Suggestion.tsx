@@ -27,7 +27,7 @@ export function Suggestion({ suggestion, isBest, isAttaching, onAttach }: Sugges
 
   return (
     <Group>
-      <TransactionRow transaction={transaction} subtitle="time" />
+      <TransactionRow transaction={transaction} subtitle="time" receiptButton="below" />
       <RowFrame>
         <View style={isLargeText ? styles.stackedColumns : styles.columns}>
           <View accessible style={[styles.signals, !isLargeText && styles.signalsColumn]}>

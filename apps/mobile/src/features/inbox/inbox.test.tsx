@@ -88,6 +88,16 @@ describe('an automatic attachment', () => {
 });
 
 describe('an unmatched receipt', () => {
+  test('does not ask for a receipt in the row of a suggestion', async () => {
+    const { user } = await createAccount({ paymentCount: 2 });
+
+    await renderInboxItem(user);
+
+    expect(await screen.findAllByRole('button', { name: /^Trattoria Luna, €46.00, Settled/ })).toHaveLength(
+      2,
+    );
+  });
+
   test('is attached to one of two equal suggestions', async () => {
     const { user } = await createAccount({ paymentCount: 2 });
     await renderInboxItem(user);

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
-import { MAX_FONT_SCALE, Text } from '../../ui/Text';
+import { useFontScale } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 
 const MARKER_SIZE = 22;
@@ -17,7 +18,7 @@ export function ShipmentSteps({ steps }: { steps: Step[] }) {
   const { t } = useTranslation('physicalCards');
   const styles = useStyles();
   // Centres each marker on its title's first line, which is as high as the marker at font scale 1.
-  const railTop = (MARKER_SIZE * (Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) - 1)) / 2;
+  const railTop = (MARKER_SIZE * (useFontScale('body') - 1)) / 2;
   return (
     <View>
       {steps.map(({ title, detail, isDone }, index) => {
@@ -37,10 +38,10 @@ export function ShipmentSteps({ steps }: { steps: Step[] }) {
               {nextStep && <View style={[styles.line, nextStep.isDone && styles.doneLine]} />}
             </View>
             <View style={[styles.texts, nextStep && styles.spacedTexts]}>
-              <Text weight={500}>{title}</Text>
-              <Text variant="secondary" color="secondary">
+              <FittedText weight={500}>{title}</FittedText>
+              <FittedText variant="secondary" color="secondary">
                 {detail}
-              </Text>
+              </FittedText>
             </View>
           </View>
         );

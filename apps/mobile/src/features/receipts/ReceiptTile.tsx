@@ -100,9 +100,7 @@ export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTile
       onPress={handlePress}
       style={[styles.tile, size]}
     >
-      {!uri && state === 'done' && (
-        <Icon icon={formatLabel ? FileText : ImageIcon} size={24} color="secondary" />
-      )}
+      {state === 'done' && <Icon icon={formatLabel ? FileText : ImageIcon} size={24} color="secondary" />}
       {uri && <ThumbnailImage uri={uri} />}
       {state === 'done' ? (
         <View style={styles.check}>

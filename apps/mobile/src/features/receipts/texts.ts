@@ -91,7 +91,7 @@ export const receiptTexts = defineTexts({
     countOfLimit: '{{count}} von {{limit}}',
     add: 'Neu',
     addReceipt: 'Beleg hinzufügen',
-    addHint: 'Kamera, Fotos oder PDF',
+    addHint: 'Kamera, Fotos oder\u00A0PDF',
     numberedName: 'Beleg {{number}}',
     added: 'Beleg hinzugefügt',
     addedOffline: 'Beleg gesichert. Er wird hochgeladen, sobald du online bist.',

@@ -35,7 +35,7 @@ export const FeedRow = memo(function FeedRow({
           <TransactionRow
             transaction={transaction}
             subtitle={subtitle}
-            hasCameraButton={onAddReceipt !== undefined}
+            receiptButton={onAddReceipt && 'beside'}
             onPress={onSelect}
           />
         </View>

@@ -8,6 +8,7 @@ import { Badge } from '../../ui/Badge';
 import { CategoryIcon } from '../../ui/CategoryIcon';
 import { FittedText } from '../../ui/FittedText';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { getStatusKey } from './status-key';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
@@ -16,6 +17,8 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
   const { t } = useTranslation('transactions');
   const { formatAmount, formatDate } = useFormatters();
   const { status, amountMinor, cashbackMinor, currency, occurredAt } = transaction;
+  // The short date leaves room for the time on its line.
+  const dateStyle = useIsLargeText() ? 'dateShort' : 'weekdayDate';
   const original = getOriginalAmount(transaction);
   const statusText = t(`statuses.${getStatusKey(transaction)}`);
   useChangeAnnouncement(`${formatAmount(Math.abs(amountMinor), currency)}, ${statusText}`);
@@ -36,7 +39,7 @@ export function TransactionHeader({ transaction }: { transaction: Transaction })
         />
         {original && <Amount {...original} weight={500} color="secondary" isCentered />}
         <Text variant="secondary" color="secondary" isCentered>
-          {`${formatDate(occurredAt, 'weekdayDate')}, ${formatDate(occurredAt, 'time')}`}
+          {`${formatDate(occurredAt, dateStyle)}, ${formatDate(occurredAt, 'time')}`}
         </Text>
       </View>
       <View style={styles.badges}>

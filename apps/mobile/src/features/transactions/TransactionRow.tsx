@@ -10,7 +10,7 @@ import { FittedText } from '../../ui/FittedText';
 import { InlineIcon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/RowFrame';
 import { Text, type TextProps } from '../../ui/Text';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
+import { useCategoryIconSize, useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { LiveArrival } from './LiveArrival';
 import { getOriginalAmount, getSpendAmountProps, isUncharged } from './transaction-amounts';
 import { useRowStatus } from './use-row-status';
@@ -20,8 +20,8 @@ export type RowSubtitle = 'time' | 'category' | 'holder';
 interface TransactionRowProps {
   transaction: Transaction;
   subtitle: RowSubtitle;
-  /** A camera button beside the row asks for the receipt, so the status does not. */
-  hasCameraButton?: boolean;
+  /** The position of a button that adds the receipt. With one, the status does not ask for the receipt. */
+  receiptButton?: 'beside' | 'below';
   /** Replaces opening Transaction detail. */
   onPress?: (transaction: Transaction) => void;
 }
@@ -48,15 +48,16 @@ function TruncatedText(props: TextProps) {
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   subtitle,
-  hasCameraButton = false,
+  receiptButton,
   onPress,
 }: TransactionRowProps) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const hasSpaceForIcon = !isLargeText && !(hasCameraButton && isNarrowScreen);
-  const status = useRowStatus(transaction, hasCameraButton);
+  const iconSize = useCategoryIconSize();
+  const hasSpaceForIcon = !isLargeText && !(receiptButton === 'beside' && isNarrowScreen);
+  const status = useRowStatus(transaction, receiptButton !== undefined);
   const subtitleText = useSubtitleText(transaction, subtitle);
   const { id, merchantName, amountMinor, currency } = transaction;
   const label = [merchantName, formatAmount(Math.abs(amountMinor), currency), status.text, subtitleText].join(
@@ -74,11 +75,7 @@ export const TransactionRow = memo(function TransactionRow({
     <LiveArrival transaction={transaction} announcement={label}>
       <RowFrame
         aria-label={label}
-        leading={
-          hasSpaceForIcon && (
-            <CategoryIcon category={transaction.merchantCategory} size={isNarrowScreen ? 32 : 40} />
-          )
-        }
+        leading={hasSpaceForIcon && <CategoryIcon category={transaction.merchantCategory} size={iconSize} />}
         onPress={handlePress}
       >
         <View style={styles.lines}>

@@ -139,7 +139,7 @@ describe('days', () => {
 
     await pressButton(/^Sushi Dai/);
 
-    expect(await screen.findByText(/15 January 2027, 08:30/)).toBeVisible();
+    expect(await screen.findByText(/15 Jan 2027, 08:30/)).toBeVisible();
   });
 
   test('lists a payment under the day of the purchase, not of the settlement', async () => {

@@ -19,7 +19,7 @@ interface RowStatus {
 }
 
 /** The one fact that a row shows below its amount. */
-export function useRowStatus(transaction: Transaction, hasCameraButton: boolean): RowStatus {
+export function useRowStatus(transaction: Transaction, hasReceiptButton: boolean): RowStatus {
   const { t } = useTranslation(['transactions', 'uploads']);
   const { userId } = useSession();
   const uploadState = useReceiptUploadState(transaction.id);
@@ -34,7 +34,7 @@ export function useRowStatus(transaction: Transaction, hasCameraButton: boolean)
     return { text: t('uploads:uploadFailed'), color: 'danger', icon: CircleAlert };
   if (uploadState) return { text: t(`uploads:states.${uploadState}`), color: 'secondary', icon: CloudUpload };
   if (statusKey === 'pending') return { text, color: 'secondary', icon: Clock };
-  if (transaction.isReceiptMissing && !hasCameraButton) {
+  if (transaction.isReceiptMissing && !hasReceiptButton) {
     const isOwn = transaction.holderId === userId;
     return { text: t(isOwn ? 'row.addReceipt' : 'row.noReceipt'), color: 'warning', icon: ReceiptText };
   }

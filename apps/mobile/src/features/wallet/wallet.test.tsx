@@ -53,6 +53,15 @@ test('gives the reason when the issuer offers no wallet', async () => {
   expect(await screen.findByText('The card issuer doesn’t offer wallets for this card.')).toBeOnTheScreen();
 });
 
+test('does not promise contactless payment when the issuer offers no wallet', async () => {
+  await openCard();
+
+  await pressButton('Add to wallet');
+
+  await screen.findByText('The card issuer doesn’t offer wallets for this card.');
+  expect(screen.queryByText('Pay contactless with your phone.')).toBeNull();
+});
+
 test('leads to the personal details when the issuer needs a mobile number', async () => {
   await renderCard({ provisioning: { status: 'unavailable', reason: 'contact_missing' } });
   await pressButton('Add to wallet');
