@@ -33,6 +33,7 @@
   }
   > hgroup {
     h2 {
+      display: flow-root;
       font-size: min(1.375rem, 7.25vw);
       letter-spacing: -0.02em;
       /* Keeps the first line clear of the close button. */

@@ -3,12 +3,11 @@
   align-items: center;
   gap: 12px;
   padding: 14px 16px;
-  border: 1px solid var(--color-border);
   border-radius: var(--radius-control);
+  box-shadow: inset 0 0 0 1px var(--color-border);
   cursor: pointer;
   &:has(:checked) {
-    border-color: var(--color-primary);
-    box-shadow: inset 0 0 0 1px var(--color-primary);
+    box-shadow: inset 0 0 0 2px var(--color-primary);
   }
   input {
     flex: none;
