@@ -8,7 +8,7 @@
 .columnTitles,
 .line {
   display: grid;
-  grid-template-columns: minmax(6rem, 2fr) minmax(0, 3fr) max(44px, 2rem);
+  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr) max(44px, 2rem);
   align-items: start;
   gap: 8px;
 }
