@@ -19,7 +19,7 @@
     outline: 2px solid var(--color-primary);
     outline-offset: -1px;
   }
-  &:has(input[aria-invalid='true']) span {
+  &:has(input[aria-invalid='true']) span[data-current] {
     border-color: var(--color-danger);
     outline-color: var(--color-danger);
   }
