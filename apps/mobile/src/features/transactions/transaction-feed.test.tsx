@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { waitUntilAnnounced } from '../../../test/announcements';
 import { createCompanyWithCard } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
@@ -40,7 +40,7 @@ function blockEventStream({ network }) {
 
 async function pullToRefresh() {
   const topList = screen.container.queryAll((element) => element.props.refreshControl).at(-1);
-  await act(() => topList.props.refreshControl.props.onRefresh());
+  await userEvent.pullToRefresh(topList);
 }
 
 async function chooseFilter(chipName: string, optionName: string | RegExp) {
