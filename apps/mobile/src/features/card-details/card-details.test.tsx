@@ -7,7 +7,7 @@ import {
 import { createFakeServices } from '../../../test/fake-services';
 import { tapNotification } from '../../../test/notification-steps';
 import { enterText, openTab, pressBack, pressButton, renderApp } from '../../../test/render-app';
-import { renderAppWithLock } from '../../../test/sign-in-steps';
+import { renderAppWithLock, suspendNextPrompt } from '../../../test/sign-in-steps';
 import { server } from '../../../test/test-server';
 
 const CARD_NUMBER_PATTERN = /^\d{4} \d{4} \d{4} \d{4}$/;
@@ -110,6 +110,25 @@ describe('Show details', () => {
     await app.setLifecycleState('background');
 
     expect(queryCardNumber()).toBeNull();
+  });
+
+  test('stays hidden when the response arrives after the user has left the app', async () => {
+    const { app, card } = await renderCardAfterOptIn();
+    const endPrompt = suspendNextPrompt(app.services.biometrics);
+    await pressButton('Show details');
+    await screen.findByRole('button', { name: 'Show details', busy: true });
+    await app.setLifecycleState('background');
+
+    await endPrompt('success');
+
+    await screen.findByRole('button', {
+      name: /^(Show|Hide) details/,
+      busy: false,
+      includeHiddenElements: true,
+    });
+    expect(app.services.network.requests).toContain(`POST /cards/${card.id}/details`);
+    expect(queryCardNumber()).toBeNull();
+    expect(screen.queryByText('Hide details', { includeHiddenElements: true })).toBeNull();
   });
 
   test('stays revealed when a system prompt makes the app inactive', async () => {

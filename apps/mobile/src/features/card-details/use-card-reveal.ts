@@ -31,8 +31,8 @@ export function useCardReveal(card: Card) {
       const details = await runWithDeviceSecret(t('prompt'), (secret) =>
         revealCardDetails(api, card.id, secret),
       );
-      if (details && navigation.isFocused())
-        setRevealedCard({ details, hidesAt: Date.now() + REVEAL_DURATION_MS });
+      const hasUserLeft = !navigation.isFocused() || services.appLifecycle.getState() === 'background';
+      if (details && !hasUserLeft) setRevealedCard({ details, hidesAt: Date.now() + REVEAL_DURATION_MS });
     },
     onError: showErrorToast,
   });
