@@ -37,11 +37,11 @@ export function useLimitInput() {
   }
 
   function createHigherLimitSchema(currentLimitMinor: number, message: string) {
-    return limitSchema.test(
-      'higher',
-      message,
-      (text) => (tryParseLimit(text) ?? Infinity) > currentLimitMinor,
-    );
+    return limitSchema.test('higher', message, (text) => {
+      const limitMinor = tryParseLimit(text);
+      // limitSchema reports a text that is not a valid limit.
+      return limitMinor === null || limitMinor > currentLimitMinor;
+    });
   }
 
   return {

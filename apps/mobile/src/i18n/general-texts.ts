@@ -2,7 +2,6 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const generalTexts = defineTexts({
   en: {
-    back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
@@ -18,7 +17,6 @@ export const generalTexts = defineTexts({
     },
   },
   de: {
-    back: 'Zurück',
     cancel: 'Abbrechen',
     close: 'Schließen',
     continue: 'Weiter',

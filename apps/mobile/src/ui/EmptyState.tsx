@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { useIsLargeText } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-// These answer a search or a request, while the screen reader's focus is elsewhere.
+// These are the result of a search or a request, while the screen reader's focus is elsewhere.
 const ANNOUNCED_ILLUSTRATIONS: IllustrationName[] = ['search', 'error'];
 
 interface EmptyStateProps {

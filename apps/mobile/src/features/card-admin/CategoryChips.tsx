@@ -13,7 +13,10 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { t } = useTranslation('ui');
 
   function toggleCategory(toggledCategory: Category) {
-    onChange(CATEGORIES.filter((category) => value.includes(category) !== (category === toggledCategory)));
+    const selection = new Set(value);
+    if (selection.has(toggledCategory)) selection.delete(toggledCategory);
+    else selection.add(toggledCategory);
+    onChange(CATEGORIES.filter((category) => selection.has(category)));
   }
 
   return (

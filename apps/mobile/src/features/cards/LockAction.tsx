@@ -12,7 +12,7 @@ import { showToast } from '../../ui/toast-store';
 import { useErrorToast } from '../../ui/use-error-toast';
 import { useCardAction, useIssuerUnavailableReason } from './use-card-action';
 
-/** Stays enabled offline, so that a tap is answered with "Needs connection". */
+/** Stays enabled offline, so that a tap shows "Needs connection". */
 export function LockAction({ card }: { card: Card }) {
   const { t } = useTranslation(['cards', 'errors']);
   const api = useApi();

@@ -28,6 +28,11 @@ export function useBusinessMealForm(transaction: Transaction) {
     return error === 'empty' ? 0 : amountMinor;
   }
 
+  function isNonNegativeAmount(text: string): boolean {
+    const tipMinor = parseTip(text);
+    return tipMinor !== null && tipMinor >= 0;
+  }
+
   const tooHighText = t('meal.tipTooHigh', { amount: formatAmount(transaction.amountMinor, currency) });
   const schema = object({
     occasion: createLineSchema(MAX_RECORD_TEXT_LENGTH),
@@ -35,7 +40,7 @@ export function useBusinessMealForm(transaction: Transaction) {
     attendees: array(object({ name: createLineSchema(MAX_ATTENDEE_LENGTH) })).required(),
     tip: string()
       .defined()
-      .test('amount', t('meal.tipInvalid', { currency }), (text) => (parseTip(text) ?? -1) >= 0)
+      .test('amount', t('meal.tipInvalid', { currency }), isNonNegativeAmount)
       .test('range', tooHighText, (text) => isValidTip(parseTip(text) ?? 0, transaction)),
     tipMethod: string().oneOf(TIP_METHODS).required(),
   });

@@ -8,7 +8,7 @@ import { RequestStatus } from './RequestStatus';
 import { getMissingAmount } from './required-limit';
 import { useLimitRequest } from './use-own-requests';
 
-/** The holder's way out of a decline for the limit: the request, its status, and when to pay again. */
+/** For a payment declined for the limit: the request button, its status, and whether the limit covers it now. */
 export function LimitDeclineActions({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('holderRequests');
   const navigation = useNavigation();

@@ -19,7 +19,7 @@ function useSubject(request: CardRequest): string {
   return t('status.temporaryLimit', { limit, month: formatDate(request.closedAt, 'month') });
 }
 
-/** What became of the user's request. It changes live. */
+/** The live status of the user's request. */
 export function RequestStatus({ request }: { request: CardRequest }) {
   const { t } = useTranslation('holderRequests');
   const api = useApi();

@@ -21,7 +21,7 @@ import { useConfirmation } from '../../ui/use-prompt';
 import { INBOX_KEY } from './use-inbox';
 
 const ADDRESS_KEY = [...INBOX_KEY, 'forwarding-address'];
-// The local part has no place to wrap.
+// The local part has no line break opportunity.
 const MAX_ADDRESS_FONT_SCALE = 1.5;
 
 function AddressRows({ address }: { address: string }) {

@@ -27,7 +27,7 @@ export function useIssueCard() {
 
   return useCardAction(async (draft: CardDraft) => {
     const card = await issueCard(api, { ...draft, id }).catch((error: unknown) => {
-      // No card exists, and an issuer refuses an id that it has seen with other values.
+      // No card exists, and an issuer rejects an id that it has seen with other values.
       if (hasErrorCode(error, 'issuer_rejected')) setId(services.device.createUuid());
       throw error;
     });

@@ -21,7 +21,7 @@ import { ThumbnailImage } from './ThumbnailImage';
 import { useThumbnailUri } from './use-receipt-image';
 import { useTileSize } from './use-tile-size';
 
-/** `invalid`: the server refused the file itself, so a retry cannot help. */
+/** `invalid`: the server rejected the file itself, so a retry cannot help. */
 type TileState = UploadState | 'invalid' | 'done';
 
 const STATE_ICONS = { queued: Clock, failed: RotateCw, invalid: CircleAlert };

@@ -3,6 +3,7 @@ import type { Receipt } from '@corporate-card/core/schemas/receipts';
 import type { TransactionDetail } from '@corporate-card/core/schemas/transactions';
 import type { QueryClient } from '@tanstack/react-query';
 import { refetchQueries } from '../../cache/query-client';
+import { INBOX_KEY } from '../inbox/use-inbox';
 import { getTransactionDetailKey, SUMMARY_KEY } from '../transactions/transaction-cache';
 
 /** Shows the change at once, then refetches what the server derives from it. */
@@ -12,7 +13,7 @@ function updateCachedReceipts(
   update: (receipts: Receipt[]) => Receipt[],
 ): void {
   if (transactionId === null) {
-    void refetchQueries(queryClient, ['inbox']);
+    void refetchQueries(queryClient, INBOX_KEY);
     void refetchQueries(queryClient, SUMMARY_KEY);
     return;
   }

@@ -27,7 +27,7 @@ export const uploadTexts = defineTexts({
   de: {
     states: {
       queued: 'Wartet',
-      uploading: 'Lädt hoch…',
+      uploading: 'Lädt hoch\u00A0…',
       failed: 'Fehler – wiederholen',
       invalid: 'Ungültig',
       done: 'Hochgeladen',

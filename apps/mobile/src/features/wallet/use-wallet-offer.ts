@@ -14,7 +14,7 @@ async function loadWalletOffer({ api, services: { wallet } }: Session, card: Car
   return { status: 'unavailable' as const, reason: status };
 }
 
-/** Asks the issuer, then the device. The result holds a short-lived key, so it is never stored or reused. */
+/** Queries the issuer, then the device. The result holds a short-lived key, so it is never stored or reused. */
 export function useWalletOffer(card: Card | undefined) {
   const session = useSession();
   return useQuery({
