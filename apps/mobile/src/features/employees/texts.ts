@@ -37,7 +37,7 @@ export const employeesTexts = defineTexts({
     disable: {
       action: 'Disable employee',
       title: 'Disable {{name}}?',
-      message: 'They can no longer sign in or pay. Their transactions stay, and you can undo this.',
+      message: 'They won’t be able to sign in or pay. Their transactions stay, and you can undo this.',
       missingReceipts_one: '1 receipt is still missing.',
       missingReceipts_other: '{{count}} receipts are still missing.',
       confirm: 'Disable',
