@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Amount } from '../../ui/Amount';
 import { Row } from '../../ui/Row';
-import { useIsNarrowScreen } from '../../ui/theme';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 
 interface CashbackMonthRowProps {
   entry: CashbackMonth;
@@ -19,7 +19,9 @@ function getStatusKey({ month, status, amountMinor }: CashbackMonth, currentMont
 export function CashbackMonthRow({ entry, currentMonth, currency }: CashbackMonthRowProps) {
   const { t } = useTranslation('cashback');
   const { formatDate, formatAmount } = useFormatters();
-  const dateStyle = useIsNarrowScreen() ? 'dayMonthShort' : 'dayMonth';
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const dateStyle = isNarrowScreen || isLargeText ? 'dayMonthShort' : 'dayMonth';
   const { amountMinor } = entry;
   const title = formatDate(entry.month, 'monthYear');
   const statusKey = getStatusKey(entry, currentMonth);

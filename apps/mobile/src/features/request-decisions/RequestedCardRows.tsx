@@ -3,6 +3,7 @@ import type { CardRequest } from '@corporate-card/core/schemas/card-requests';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { DetailRow } from '../../ui/DetailRow';
+import { useIsLargeText } from '../../ui/theme';
 
 export function RequestedCardRows({
   request: { kind, cardType, cardLabel, cardLast4, shippingAddress },
@@ -11,6 +12,7 @@ export function RequestedCardRows({
 }) {
   const { t } = useTranslation(['requestDecisions', 'ui']);
   const locale = useLocale();
+  const addressSeparator = useIsLargeText() ? '\n' : ', ';
   const cardName = [t(`ui:cardTypes.${cardType}`), cardLabel].filter(Boolean).join(' · ');
   // The last four digits of a new physical card activate it, so they stay hidden.
   const isNumberVisible = kind === 'higher_limit' && cardLast4 !== null;
@@ -21,7 +23,10 @@ export function RequestedCardRows({
         value={isNumberVisible ? `${cardName} ••••\u00A0${cardLast4}` : cardName}
       />
       {shippingAddress && (
-        <DetailRow label={t('address')} value={formatAddressLines(shippingAddress, locale).join(', ')} />
+        <DetailRow
+          label={t('address')}
+          value={formatAddressLines(shippingAddress, locale).join(addressSeparator)}
+        />
       )}
     </>
   );
