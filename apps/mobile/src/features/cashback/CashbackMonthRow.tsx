@@ -26,12 +26,13 @@ export function CashbackMonthRow({ entry, currentMonth, currency }: CashbackMont
   const title = formatDate(entry.month, 'monthYear');
   const statusKey = getStatusKey(entry, currentMonth);
   const subtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, dateStyle) });
+  const spokenSubtitle = t(`statuses.${statusKey}`, { date: formatDate(entry.creditDate, 'dayMonth') });
 
   return (
     <Row
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={`${title}, ${formatAmount(amountMinor, currency)}, ${subtitle}`}
+      accessibilityLabel={`${title}, ${formatAmount(amountMinor, currency)}, ${spokenSubtitle}`}
       trailing={
         <Amount
           amountMinor={amountMinor}
