@@ -11,7 +11,7 @@ export const appLockTexts = defineTexts({
     usePassword: 'Use password',
     optIn: {
       title: 'Protect the app with {{method}}',
-      message: 'Then only you can see your cards and spending.',
+      message: 'Then only you can see your cards.',
       enable: 'Use {{method}}',
       skip: 'Not now',
       prompt: 'Confirm that it’s you',

@@ -3,7 +3,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 export const signInTexts = defineTexts({
   en: {
     title: 'Sign in',
-    subtitle: 'Your company cards, spending and receipts in one place.',
+    subtitle: 'Your company cards, spending and receipts.',
     email: 'Work email',
     emailInvalid: 'Enter your email, such as name@company.com.',
     password: 'Password',
