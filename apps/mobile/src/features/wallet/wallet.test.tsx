@@ -54,7 +54,7 @@ test('gives the reason when the issuer offers no wallet', async () => {
 });
 
 test('does not promise contactless payment when the issuer offers no wallet', async () => {
-  await openCard();
+  await renderCard();
 
   await pressButton('Add to wallet');
 
