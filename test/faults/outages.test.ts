@@ -13,7 +13,7 @@ import { useTestServer } from '../support/server.ts';
 
 const server = useTestServer();
 
-// Each function starts an outage, queues work that needs the failing service, and returns `endOutage`.
+// Each of these makes a service fail, queues work that needs it, and returns `endOutage`.
 
 async function startSmtpOutage() {
   const { admin, card } = await createTestAccount(server);

@@ -14,7 +14,7 @@ function estimateWidthEm(word: string): number {
 
 /** The largest font size at which each word of `text` fits `lineWidth`, but no less than MIN_FONT_SIZE. */
 export function getFittedFontSize(text: string, lineWidth: number): number {
-  const words = text.match(WORD_PATTERN) ?? [];
-  const maxWordWidthEm = Math.max(1, ...words.map(estimateWidthEm));
+  const wordWidthsEm = text.match(WORD_PATTERN)?.map(estimateWidthEm) ?? [];
+  const maxWordWidthEm = Math.max(1, ...wordWidthsEm);
   return Math.max(MIN_FONT_SIZE, lineWidth / maxWordWidthEm);
 }
