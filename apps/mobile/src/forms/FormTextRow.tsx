@@ -1,10 +1,11 @@
+import { RADII } from '@corporate-card/core/design-tokens';
 import type { ComponentProps } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { FieldError } from '../ui/FieldError';
 import { RowFrame } from '../ui/RowFrame';
 import { getTextStyle, Text } from '../ui/Text';
-import { MIN_TOUCH_SIZE, useIsLargeText, useIsNarrowScreen, useTheme } from '../ui/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, useIsLargeText, useIsNarrowScreen } from '../ui/theme';
 import { useTextInputProps } from '../ui/use-text-input-props';
 
 // The number of characters that fit beside a label.
@@ -26,7 +27,7 @@ export function FormTextRow<Values extends FieldValues>({
   hint,
   ...props
 }: FormTextRowProps<Values>) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const inputProps = useTextInputProps();
   const isLargeText = useIsLargeText();
   const maxInlineLength = useIsNarrowScreen() ? NARROW_SCREEN_MAX_INLINE_LENGTH : MAX_INLINE_LENGTH;
@@ -57,9 +58,8 @@ export function FormTextRow<Values extends FieldValues>({
             style={[
               styles.input,
               !isStacked && styles.inputColumn,
-              !isLargeText && styles.compactInput,
+              isLargeText ? styles.filledInput : styles.compactInput,
               font,
-              { color: colors.text },
             ]}
           />
         </View>
@@ -74,11 +74,19 @@ export function FormTextRow<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   content: { flex: 1, gap: 6 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  input: { minHeight: MIN_TOUCH_SIZE, padding: 0 },
+  input: { minHeight: MIN_TOUCH_SIZE, padding: 0, color: colors.text },
   inputColumn: { flex: 1, minWidth: 0, textAlign: 'right' },
   // The touch target extends beyond the line of text.
   compactInput: { marginVertical: -11 },
-});
+  // Below the label, a placeholder without a background would read as the label's second line.
+  filledInput: {
+    marginVertical: 4,
+    paddingVertical: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADII.field,
+    backgroundColor: colors.muted,
+  },
+}));
