@@ -33,7 +33,7 @@ export function CardRow({ card, isHolderDisabled }: { card: Card; isHolderDisabl
       leading={
         hasThumbnail && (
           <View style={styles.thumbnail}>
-            <CardBackground face={getFaceName(card)} />
+            <CardBackground face={isSuspended ? 'locked' : getFaceName(card)} />
           </View>
         )
       }
