@@ -29,12 +29,12 @@ export const walletTexts = defineTexts({
     added: 'Zu {{wallet}} hinzugefügt',
     alreadyAdded: 'Diese Karte ist schon in {{wallet}}.',
     failed: 'Die Karte wurde nicht hinzugefügt. Versuche es erneut.',
-    addPhoneNumber: 'Mobilnummer hinzufügen',
+    addPhoneNumber: 'Handynummer hinzufügen',
     reasons: {
       card_not_active: 'Nur eine aktive Karte lässt sich zum Wallet hinzufügen.',
       issuer_unsupported: 'Der Kartenherausgeber bietet für diese Karte kein Wallet an.',
       region_unsupported: 'Im Land deines Unternehmens werden keine Wallets angeboten.',
-      contact_missing: 'Das Wallet braucht deine Mobilnummer, um zu prüfen, dass du es bist.',
+      contact_missing: 'Das Wallet braucht deine Handynummer, um zu prüfen, dass du es bist.',
       nfc_unavailable:
         'Zum Bezahlen mit dem Handy brauchst du NFC. Schalte es in den Handy-Einstellungen ein.',
       app_not_approved:
