@@ -109,14 +109,14 @@ const DRAWINGS = {
       <Path d="M138 55l16-18M139 39v0.1M153 53v0.1" stroke={DEEP_FOREST} strokeWidth={4.5} />
     </>
   ),
-  gift: () => (
+  gift: (colors) => (
     <>
       <Rect transform="translate(68 72)" width={84} height={60} rx={10} fill={FOREST} />
       <Rect transform="translate(60 54)" width={100} height={24} rx={8} fill={LIME} />
       <Path d="M110 80v50" stroke={PALE_LIME} strokeWidth={12} strokeLinecap="butt" />
       <Path
         d="M110 52c-6-26-32-26-30-10 1 9 18 10 30 10s29-1 30-10c2-16-24-16-30 10z"
-        stroke={FOREST}
+        stroke={colors.primary}
         strokeWidth={5}
       />
     </>
