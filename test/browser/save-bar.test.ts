@@ -7,7 +7,7 @@ const { server, openPage } = await useWebApp();
 async function openSetupPage() {
   const { admin } = await createTestCompany(server);
   const page = await openPage('/accounting-setup', { user: admin });
-  await waitForText(page, 'Save to start exporting.');
+  await waitForText(page, 'Not saved yet.');
   return page;
 }
 

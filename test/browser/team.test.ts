@@ -32,7 +32,7 @@ test('names a mistyped address and keeps the pasted text', async () => {
 
   await clickButton(page, 'Send invitation');
 
-  await waitForText(page, 'Correct or remove what isn’t an address: lena@a');
+  await waitForText(page, 'This doesn’t look like an email address: lena@a');
   expect(await page.getByLabel('Email addresses').inputValue()).toBe('tom@a.example; lena@a');
 });
 

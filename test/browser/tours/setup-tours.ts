@@ -18,7 +18,7 @@ async function tourDatevSetup({ server, createPage }, inspectState) {
     path: '/accounting/settings',
     open: () => page.goto('/accounting-setup'),
   });
-  await waitForText(page, 'Save to start exporting.');
+  await waitForText(page, 'Not saved yet.');
   await inspectState(page, 'setup');
   await fillFields(page, { 'Consultant number': '12', Restaurants: 'abc' });
   await clickButton(page, 'Save');

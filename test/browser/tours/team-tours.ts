@@ -56,7 +56,7 @@ async function tourInviteDialog({ server, openPage }, inspectState) {
   await inspectState(page, 'invite');
   await fillFields(page, { 'Email addresses': 'tom@suedwind.example, ida@suedwind' });
   await clickButton(page, 'Send invitation');
-  await waitForText(page, 'Correct or remove');
+  await waitForText(page, 'This doesn’t look like an email address');
   await inspectState(page, 'invite-field-error');
   await clickButton(page, 'Cancel');
   await inspectState(page, 'invite-discard');

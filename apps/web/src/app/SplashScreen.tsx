@@ -14,7 +14,6 @@ export function SplashScreen({ error }: { error: Error | null }) {
       </h1>
       {error ? (
         <>
-          {' '}
           <div className={styles.error}>
             <ErrorState error={error} />
           </div>

@@ -1,8 +1,15 @@
+.format,
 .accounts {
-  --field-width: 7.5rem;
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 22rem), 1fr));
-  gap: 0 48px;
+  column-gap: 48px;
+}
+.format {
+  align-items: start;
+  row-gap: 16px;
+}
+.accounts {
+  --field-width: 7.5rem;
   &[data-has-account-names='true'] {
     --field-width: 52%;
     grid-template-columns: repeat(auto-fill, minmax(min(100%, 30rem), 1fr));

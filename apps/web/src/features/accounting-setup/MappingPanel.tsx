@@ -8,7 +8,6 @@ import { Coins, CreditCard } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '../../ui/CategoryIcon';
-import { FieldRow } from '../../ui/form/Form';
 import { SelectField } from '../../ui/form/SelectField';
 import { IconTile } from '../../ui/IconTile';
 import { Panel } from '../../ui/Panel';
@@ -40,7 +39,7 @@ export function MappingPanel({ form: { control, format, handleChartChange } }: {
   return (
     <Panel title={t('mapping.title')} description={t('mapping.description')}>
       {!isXero && (
-        <FieldRow>
+        <div className={styles.format}>
           <SelectField
             control={control}
             name="chartOfAccounts"
@@ -53,13 +52,14 @@ export function MappingPanel({ form: { control, format, handleChartChange } }: {
             control={control}
             name="accountLength"
             label={t('mapping.accountLength')}
+            hint={t('mapping.accountLengthHint')}
             options={ACCOUNT_LENGTHS.map((value) => ({
               value,
               label: t('mapping.digits', { count: value }),
             }))}
             onChange={handleChartChange}
           />
-        </FieldRow>
+        </div>
       )}
       <ul className={styles.accounts} data-has-account-names={isXero}>
         {!isXero && renderRow('cardAccount', t('mapping.cardAccount'), <IconTile icon={CreditCard} />)}

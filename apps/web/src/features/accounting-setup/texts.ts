@@ -4,7 +4,7 @@ export const accountingSetupTexts = defineTexts({
   en: {
     description: 'Choose where bookings and receipts go, and to which accounts.',
     status: {
-      notConfigured: 'Save to start exporting.',
+      notConfigured: 'Not saved yet.',
       invalid: 'Correct the marked fields, then save.',
       unsaved: 'You have unsaved changes.',
       saved: 'All changes are saved.',
@@ -49,18 +49,19 @@ export const accountingSetupTexts = defineTexts({
     },
     schedule: {
       title: 'Automatic export',
-      description: 'Exports complete transactions that nobody has edited for three days.',
+      description: 'Exports a transaction once it’s complete and has been unchanged for three days.',
       daily: { label: 'Daily', description: 'Including weekends' },
       weekly: { label: 'Weekly', description: 'On Mondays' },
       monthly: { label: 'Monthly', description: 'On the 5th' },
-      manual: { label: 'Off', description: 'You export yourself' },
+      manual: { label: 'Off', description: 'Export manually' },
     },
     mapping: {
       title: 'Accounts',
-      description: 'Each category books to one account. You can change single bookings at month end.',
+      description: 'Each category books to one account. You can change individual bookings at month end.',
       chart: 'Chart of accounts',
       chartHint: 'Changing the chart or the length fills in the standard accounts.',
       accountLength: 'Account length',
+      accountLengthHint: 'Creditor accounts have one more digit.',
       digits: '{{count}} digits',
       cardAccount: 'Card liability',
       cashbackAccount: 'Cashback',
@@ -123,7 +124,7 @@ export const accountingSetupTexts = defineTexts({
       daily: { label: 'Täglich', description: 'Auch am Wochenende' },
       weekly: { label: 'Wöchentlich', description: 'Montags' },
       monthly: { label: 'Monatlich', description: 'Am 5. des Monats' },
-      manual: { label: 'Aus', description: 'Du exportierst selbst' },
+      manual: { label: 'Aus', description: 'Manuell exportieren' },
     },
     mapping: {
       title: 'Konten',
@@ -131,6 +132,7 @@ export const accountingSetupTexts = defineTexts({
       chart: 'Kontenrahmen',
       chartHint: 'Ein anderer Rahmen oder eine andere Länge setzt die Standardkonten ein.',
       accountLength: 'Sachkontenlänge',
+      accountLengthHint: 'Kreditorenkonten haben eine Stelle mehr.',
       digits: '{{count}} Stellen',
       cardAccount: 'Kreditkartenkonto',
       cashbackAccount: 'Cashback',

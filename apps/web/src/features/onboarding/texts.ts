@@ -40,7 +40,7 @@ export const onboardingTexts = defineTexts({
       title: 'Choose your password',
       description: 'This confirms {{email}} and registers {{companyName}}.',
       submit: 'Finish registration',
-      invalidLink: 'A confirmation link works once and for 24 hours. If you’ve already used it, sign in.',
+      invalidLink: 'A confirmation link expires after 24 hours. If you’ve already used it, sign in.',
       registerAgain: 'Register again',
     },
     review: {
@@ -60,10 +60,10 @@ export const onboardingTexts = defineTexts({
       description: 'Set up your account for {{email}}. Enter your name as it appears on your ID.',
       submit: 'Create account',
       doneTitle: 'Welcome, {{firstName}}',
-      doneDescription: 'Your account is ready. Carry on with your phone.',
+      doneDescription: 'Your account is ready. Continue on your phone.',
       openApp: 'Already installed? Open the app',
       invalidLink:
-        'An invitation works once and for seven days. Ask your admin to send it again, or sign in if you’ve already accepted it.',
+        'An invitation expires after seven days. Ask your admin to send it again, or sign in if you’ve already accepted it.',
     },
     cardholder: {
       title: 'Your cards are on your phone',
@@ -106,7 +106,7 @@ export const onboardingTexts = defineTexts({
       firstName: 'Vorname',
       lastName: 'Nachname',
       phoneNumber: 'Handynummer',
-      phoneNumberHint: 'Damit bestätigt der Kartenherausgeber Online-Zahlungen.',
+      phoneNumberHint: 'Damit bestätigst du Online-Zahlungen.',
     },
     sent: {
       title: 'Schau in dein Postfach',
@@ -118,7 +118,7 @@ export const onboardingTexts = defineTexts({
       description: 'Damit bestätigst du {{email}} und registrierst {{companyName}}.',
       submit: 'Registrierung abschließen',
       invalidLink:
-        'Der Link gilt einmal und für 24\u00a0Stunden. Falls du ihn schon verwendet hast, melde dich an.',
+        'Der Link läuft nach 24\u00a0Stunden ab. Falls du ihn schon verwendet hast, melde dich an.',
       registerAgain: 'Erneut registrieren',
     },
     review: {
@@ -137,14 +137,14 @@ export const onboardingTexts = defineTexts({
       start: { title: 'Team einladen', description: 'Danach stellst du in der App die ersten Karten aus.' },
     },
     invitation: {
-      title: 'Einladung von {{companyName}}',
+      title: '{{companyName}} lädt dich ein',
       description: 'Richte dein Konto für {{email}} ein. Gib deinen Namen so an, wie er im Ausweis steht.',
       submit: 'Konto erstellen',
       doneTitle: 'Willkommen, {{firstName}}',
       doneDescription: 'Dein Konto ist bereit. Weiter geht es auf dem Handy.',
       openApp: 'Schon installiert? App öffnen',
       invalidLink:
-        'Eine Einladung gilt einmal und für sieben Tage. Bitte deinen Admin, sie erneut zu senden, oder melde dich an, falls du sie schon angenommen hast.',
+        'Eine Einladung läuft nach sieben Tagen ab. Bitte deinen Admin, sie erneut zu senden, oder melde dich an, falls du sie schon angenommen hast.',
     },
     cardholder: {
       title: 'Deine Karten sind in der App',

@@ -2,7 +2,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const teamTexts = defineTexts({
   en: {
-    description: 'Invite people here. Cards, limits and roles are in the phone app’s Admin tab.',
+    description: 'Cards, limits and roles are in the phone app’s Admin tab.',
     empty: {
       title: 'It’s just you so far',
       description: 'Invite your colleagues. Once they’ve joined, you can issue their cards in the phone app.',
@@ -24,7 +24,7 @@ export const teamTexts = defineTexts({
       hint: 'Type them, or paste a list from an email or a spreadsheet.',
       recognized: 'Recognised addresses',
       noEntries: 'Enter at least one address.',
-      invalidEntries: 'Correct or remove what isn’t an address: {{entries}}',
+      invalidEntries: 'This doesn’t look like an email address: {{entries}}',
       tooMany: 'You can invite up to {{count}} people at a time.',
       submit_one: 'Send invitation',
       submit_other: 'Send {{count}} invitations',
@@ -45,7 +45,7 @@ export const teamTexts = defineTexts({
     revoke: {
       open: 'Revoke',
       title: 'Revoke this invitation?',
-      description: 'The link sent to {{email}} stops working. You can invite them again later.',
+      description: 'The link sent to {{email}} will stop working. You can invite them again later.',
       confirm: 'Revoke invitation',
     },
   },
@@ -77,7 +77,7 @@ export const teamTexts = defineTexts({
       hint: 'Du kannst auch eine ganze Liste einfügen.',
       recognized: 'Erkannte Adressen',
       noEntries: 'Gib mindestens eine Adresse ein.',
-      invalidEntries: 'Korrigiere oder entferne, was keine Adresse ist: {{entries}}',
+      invalidEntries: 'Das sieht nicht wie eine E-Mail-Adresse aus: {{entries}}',
       tooMany: 'Du kannst bis zu {{count}} Personen auf einmal einladen.',
       submit_one: 'Einladung senden',
       submit_other: '{{count}} Einladungen senden',
