@@ -77,7 +77,7 @@ async function createProvisionalStatement(company, locale) {
   return downloadStatement(company, MONTH, locale);
 }
 
-/** Returns a closed month of two pages with long names and six-digit amounts, and the month after it. */
+/** Returns a closed month of two pages with long names and six-digit amounts, and the two months after it. */
 async function createLongStatements(locale) {
   const company = await createAccountingCompany(server, {
     name: LONG_COMPANY_NAME,
@@ -97,9 +97,11 @@ async function createLongStatements(locale) {
       originalCurrency: 'USD',
     });
   }
-  server.clock.set('2027-03-06T10:00:00Z');
-  await server.runJobs();
-  return Promise.all([MONTH, '2027-02'].map((month) => downloadStatement(company, month, locale)));
+  for (const time of ['2027-02-05T10:00:00Z', '2027-04-06T10:00:00Z']) {
+    server.clock.set(time);
+    await server.runJobs();
+  }
+  return Promise.all([MONTH, '2027-02', '2027-03'].map((month) => downloadStatement(company, month, locale)));
 }
 
 test.each(LOCALES)('PDFs in %s', async (locale) => {
@@ -112,9 +114,10 @@ test.each(LOCALES)('PDFs in %s', async (locale) => {
     { name: 'E-invoice', content: await renderEInvoicePdf(createUblInvoice(), locale) },
     { name: 'Provisional statement', content: await createProvisionalStatement(company, locale) },
   ];
-  const [longStatement, nextStatement] = await createLongStatements(locale);
+  const [longStatement, cashbackStatement, emptyStatement] = await createLongStatements(locale);
   pages.push(
-    { name: 'Statement without purchases', content: nextStatement },
+    { name: 'Statement with cashback', content: cashbackStatement },
+    { name: 'Empty statement', content: emptyStatement },
     { name: 'Long statement', content: longStatement },
     { name: 'Long statement, page 2', content: longStatement, pageNumber: 2 },
   );

@@ -68,6 +68,7 @@ export function createUblInvoice({
   isCreditNote = false,
 } = {}): Buffer {
   const root = isCreditNote ? 'CreditNote' : 'Invoice';
+  const quantityName = isCreditNote ? 'CreditedQuantity' : 'InvoicedQuantity';
   const netMinor = Math.round(totalMinor / 1.19);
   const createAmount = (name, amountMinor) =>
     `<cbc:${name} currencyID="EUR">${formatDecimal(amountMinor)}</cbc:${name}>`;
@@ -80,8 +81,14 @@ export function createUblInvoice({
   <cbc:${root}TypeCode>${isCreditNote ? 381 : 380}</cbc:${root}TypeCode>
   <cbc:DocumentCurrencyCode>EUR</cbc:DocumentCurrencyCode>
   <cac:AccountingSupplierParty><cac:Party>
+    <cac:PostalAddress>
+      <cbc:StreetName>Wolkenweg 5</cbc:StreetName><cbc:CityName>Kiel</cbc:CityName><cbc:PostalZone>24103</cbc:PostalZone>
+    </cac:PostalAddress>
     <cac:PartyLegalEntity><cbc:RegistrationName>${merchantName}</cbc:RegistrationName></cac:PartyLegalEntity>
   </cac:Party></cac:AccountingSupplierParty>
+  <cac:AccountingCustomerParty><cac:Party>
+    <cac:PartyLegalEntity><cbc:RegistrationName>Nordlicht GmbH</cbc:RegistrationName></cac:PartyLegalEntity>
+  </cac:Party></cac:AccountingCustomerParty>
   <cac:TaxTotal><cac:TaxSubtotal>
     ${createAmount('TaxableAmount', netMinor)}
     ${createAmount('TaxAmount', totalMinor - netMinor)}
@@ -93,8 +100,12 @@ export function createUblInvoice({
     ${createAmount('PayableAmount', totalMinor)}
   </cac:LegalMonetaryTotal>
   <cac:${root}Line>
+    <cbc:${quantityName} unitCode="C62">1</cbc:${quantityName}>
     ${createAmount('LineExtensionAmount', netMinor)}
-    <cac:Item><cbc:Name>Team plan</cbc:Name></cac:Item>
+    <cac:Item>
+      <cbc:Name>Team plan</cbc:Name>
+      <cac:ClassifiedTaxCategory><cbc:Percent>19</cbc:Percent></cac:ClassifiedTaxCategory>
+    </cac:Item>
   </cac:${root}Line>
 </${root}>`);
 }

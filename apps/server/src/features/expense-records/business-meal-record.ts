@@ -80,7 +80,7 @@ function createContent(input: BusinessMealRecordInput, facts: RecordFacts) {
         [texts.place, `${facts.transaction.merchantName}, ${input.restaurantAddress}`],
         [texts.occasion, input.occasion],
         [texts.host, facts.transaction.holderName],
-        ...input.attendees.map((name, index): [string, string] => [index === 0 ? texts.attendees : '', name]),
+        [texts.attendees, input.attendees.join('\n')],
         ...listCostFields(input, facts),
         ...listPaymentFields(facts),
       ],

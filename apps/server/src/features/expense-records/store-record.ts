@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { formatLocality } from '@corporate-card/core/format-address';
+import { formatAddressLines } from '@corporate-card/core/format-address';
 import type { Locale } from '@corporate-card/core/locales';
 import { getCalendarDate } from '@corporate-card/core/periods';
 import type { Receipt, ReceiptKind } from '@corporate-card/core/schemas/receipts';
@@ -71,7 +71,7 @@ export async function storeRecord(context: ServerContext, actor: Actor, record: 
       issueDate: formatLongDate(issueDate, locale),
     }),
     subtitle: `${NUMBER_LABELS[locale]} ${issueDate}-${id.slice(0, 8).toUpperCase()}`,
-    letterhead: [name, address.line1, formatLocality(address)],
+    letterhead: [name, ...formatAddressLines(address, locale)],
     locale,
     createdAt: new Date(issueDate),
   });

@@ -72,6 +72,13 @@ test.each([
   expect(() => extractEInvoice(content)).toThrow(expect.objectContaining({ reason }));
 });
 
+test('renders the quantity and VAT rate of an item', async () => {
+  const pdf = await renderEInvoicePdf(createUblInvoice(), 'en');
+
+  const { text } = await extractText(new Uint8Array(pdf), { mergePages: true });
+  expect(text).toContain('Team plan 1 19% €100.00');
+});
+
 test('renders the number, seller, items and total in the given language', async () => {
   const pdf = await renderEInvoicePdf(createUblInvoice(), 'de');
 
