@@ -9,7 +9,7 @@ export interface EmailRecipient {
 }
 
 const FOOTERS: Record<Locale, string> = {
-  en: 'This is an automatic email.\nPlease don’t reply.',
+  en: 'This is an automated email.\nPlease don’t reply.',
   de: 'Diese E-Mail wurde automatisch gesendet.\nBitte antworte nicht darauf.',
 };
 

@@ -16,7 +16,7 @@ const MAX_LISTED_TRANSACTION_COUNT = 10;
 
 const TEXTS = {
   en: {
-    formatBody: (adminName: string) => `${adminName} asks you to add your receipts.`,
+    formatBody: (adminName: string) => `${adminName} has asked you to add your receipts.`,
     formatRemainder: (count: number) => `And ${count} more.`,
     buttonLabel: 'Add receipts in the app',
     instruction: 'Or open the Corporate Card app on your phone and tap the receipts banner on Home.',

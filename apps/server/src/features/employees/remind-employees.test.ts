@@ -28,7 +28,7 @@ test('sends a push and no email to an employee with a device', async () => {
   expect(server.pushSender.listPushes(company.holder.id)).toContainEqual(
     expect.objectContaining({
       title: '1 receipt missing',
-      body: 'Mara Albers asks you to add your receipts.',
+      body: 'Mara Albers has asked you to add your receipts.',
     }),
   );
   expect(server.smtpSink.listEmails(company.holder.email)).toEqual([]);

@@ -13,6 +13,7 @@ const TEXTS = defineTexts({
     othersStored: 'The rest of the email was saved. You’ll find it in the app.',
     reasons: {
       too_many_files: `An email can have up to ${MAX_FILE_COUNT} files. Send this file and those after it again.`,
+      file_password_protected: 'This PDF is password-protected. Send a copy without a password.',
       nested_too_deeply: 'This is an email inside several other emails. Forward the original email.',
       no_content: 'The email has no text and no file that could be a receipt.',
       message_too_large: 'The email is too large. Send its files in several emails.',
@@ -27,6 +28,7 @@ const TEXTS = defineTexts({
     othersStored: 'Der Rest der E-Mail wurde gespeichert. Du findest ihn in der App.',
     reasons: {
       too_many_files: `Eine E-Mail darf höchstens ${MAX_FILE_COUNT} Dateien enthalten. Sende diese und die folgenden noch einmal.`,
+      file_password_protected: 'Dieses PDF ist passwortgeschützt. Sende eine Kopie ohne Passwort.',
       nested_too_deeply: 'Diese E-Mail steckt in mehreren anderen. Leite die ursprüngliche E-Mail weiter.',
       no_content: 'Die E-Mail enthält keinen Text und keine Datei, die ein Beleg sein könnte.',
       message_too_large: 'Die E-Mail ist zu groß. Verteile die Dateien auf mehrere E-Mails.',

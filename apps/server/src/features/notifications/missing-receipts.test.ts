@@ -70,7 +70,7 @@ test("sends only the admin's reminder on the day of that reminder", async () => 
   await account.admin.post(`/employees/${account.holder.id}/reminders`);
 
   expect(await deliverRemindersAt('2027-01-13T09:00:00+01:00')).toMatchObject([
-    { body: 'Mara Albers asks you to add your receipts.' },
+    { body: 'Mara Albers has asked you to add your receipts.' },
   ]);
 });
 

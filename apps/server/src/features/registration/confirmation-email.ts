@@ -12,7 +12,7 @@ const TEXTS = {
       introduction:
         'You’re one step away from registering your company. Confirm this address and choose your password.',
       button: 'Confirm email',
-      note: `The link works once and for ${LINK_LIFETIME_HOURS.registration} hours. If you didn’t register, ignore this email: no account is created.`,
+      note: `The link works once and expires in ${LINK_LIFETIME_HOURS.registration} hours. If you didn’t register, ignore this email: no account is created.`,
     },
     existingAccount: {
       subject: 'You already have an account',
@@ -28,7 +28,7 @@ const TEXTS = {
       introduction:
         'Nur noch ein Schritt bis zur Registrierung deines Unternehmens: Bestätige diese Adresse und wähle dein Passwort.',
       button: 'Adresse bestätigen',
-      note: `Der Link gilt einmal und für ${LINK_LIFETIME_HOURS.registration} Stunden. Falls du dich nicht registriert hast, ignoriere diese E-Mail: Es wird kein Konto angelegt.`,
+      note: `Der Link ist ${LINK_LIFETIME_HOURS.registration} Stunden gültig und nur einmal nutzbar. Falls du dich nicht registriert hast, ignoriere diese E-Mail: Es wird kein Konto angelegt.`,
     },
     existingAccount: {
       subject: 'Du hast schon ein Konto',
