@@ -58,9 +58,18 @@ function measureContentHeight(page) {
   }, DIALOG_MARGIN);
 }
 
+/** After a resize, a sticky element is missing from the screenshot until the next frame is painted. */
+function waitForPaint(page) {
+  return page.evaluate(async () => {
+    await new Promise(globalThis.requestAnimationFrame);
+    await new Promise(globalThis.requestAnimationFrame);
+  });
+}
+
 async function captureContent(page, { width, height }) {
   const contentHeight = await measureContentHeight(page);
   if (contentHeight > height) await page.setViewportSize({ width, height: contentHeight });
+  await waitForPaint(page);
   // Hiding the caret needs an inline style, which the content security policy forbids.
   return page.screenshot({ caret: 'initial' });
 }
