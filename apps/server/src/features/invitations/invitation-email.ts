@@ -12,14 +12,14 @@ const TEXTS = {
     getIntroduction: (inviterName: string) =>
       `${inviterName} has invited you. With Corporate Card you pay for work with your own company card and add receipts from your phone.`,
     button: 'Accept invitation',
-    note: `The link works once and expires in ${LIFETIME_DAYS} days. If you didn’t expect this invitation, ignore this email.`,
+    note: `The link works once and expires in ${LIFETIME_DAYS}\u00a0days. If you didn’t expect this invitation, ignore this email.`,
   },
   de: {
     getSubject: (companyName: string) => `${companyName} lädt dich zu Corporate Card ein`,
     getIntroduction: (inviterName: string) =>
       `${inviterName} hat dich eingeladen. Mit Corporate Card zahlst du berufliche Ausgaben mit deiner eigenen Firmenkarte und erfasst Belege mit dem Handy.`,
     button: 'Einladung annehmen',
-    note: `Der Link ist ${LIFETIME_DAYS} Tage gültig und nur einmal nutzbar. Falls du keine Einladung erwartet hast, ignoriere diese E-Mail.`,
+    note: `Der Link ist ${LIFETIME_DAYS}\u00a0Tage gültig und nur einmal nutzbar. Falls du keine Einladung erwartet hast, ignoriere diese E-Mail.`,
   },
 };
 

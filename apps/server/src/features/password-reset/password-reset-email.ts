@@ -10,14 +10,14 @@ const TEXTS = {
     instruction:
       'Choose a new password for your Corporate Card account. This signs you out on all your devices.',
     button: 'Choose a new password',
-    note: `The link works once and expires in ${LIFETIME_MINUTES} minutes. If you didn’t ask for it, ignore this email: your password stays as it is.`,
+    note: `The link works once and expires in ${LIFETIME_MINUTES}\u00a0minutes. If you didn’t ask for it, ignore this email: your password stays as it is.`,
   },
   de: {
     subject: 'Setze dein Passwort zurück',
     instruction:
       'Wähle ein neues Passwort für dein Konto bei Corporate Card. Du wirst dabei auf allen Geräten abgemeldet.',
     button: 'Neues Passwort wählen',
-    note: `Der Link ist ${LIFETIME_MINUTES} Minuten gültig und nur einmal nutzbar. Falls du ihn nicht angefordert hast, ignoriere diese E-Mail: Dein Passwort bleibt, wie es ist.`,
+    note: `Der Link ist ${LIFETIME_MINUTES}\u00a0Minuten gültig und nur einmal nutzbar. Falls du ihn nicht angefordert hast, ignoriere diese E-Mail: Dein Passwort bleibt, wie es ist.`,
   },
 };
 

@@ -12,7 +12,7 @@ const TEXTS = {
       introduction:
         'You’re one step away from registering your company. Confirm this address and choose your password.',
       button: 'Confirm email',
-      note: `The link works once and expires in ${LINK_LIFETIME_HOURS.registration} hours. If you didn’t register, ignore this email: no account is created.`,
+      note: `The link works once and expires in ${LINK_LIFETIME_HOURS.registration}\u00a0hours. If you didn’t register, ignore this email: no account is created.`,
     },
     existingAccount: {
       subject: 'You already have an account',
@@ -28,14 +28,14 @@ const TEXTS = {
       introduction:
         'Nur noch ein Schritt bis zur Registrierung deines Unternehmens: Bestätige diese Adresse und wähle dein Passwort.',
       button: 'Adresse bestätigen',
-      note: `Der Link ist ${LINK_LIFETIME_HOURS.registration} Stunden gültig und nur einmal nutzbar. Falls du dich nicht registriert hast, ignoriere diese E-Mail: Es wird kein Konto angelegt.`,
+      note: `Der Link ist ${LINK_LIFETIME_HOURS.registration}\u00a0Stunden gültig und nur einmal nutzbar. Falls du dich nicht registriert hast, ignoriere diese E-Mail: Es wird kein Konto angelegt.`,
     },
     existingAccount: {
       subject: 'Du hast schon ein Konto',
       introduction:
         'Jemand wollte gerade mit dieser Adresse ein Unternehmen registrieren. Für sie gibt es aber schon ein Konto. Melde dich an oder registriere das neue Unternehmen mit einer anderen Adresse.',
       button: 'Anmelden',
-      note: 'Falls du das nicht warst, ignoriere diese E-Mail: Dein Konto bleibt unverändert.',
+      note: 'Falls du das nicht warst, musst du nichts tun: Dein Konto bleibt unverändert.',
     },
   },
 };
