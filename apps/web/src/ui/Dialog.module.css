@@ -9,7 +9,9 @@
   background: var(--color-surface);
   box-shadow: 0 24px 64px var(--color-shadow);
   color: var(--color-text);
-  /* A dialog inherits from the element that renders it, such as a table cell. */
+  /* A dialog inherits from the element that renders it, such as a table cell or a notice. */
+  font-size: 0.9375rem;
+  font-weight: 400;
   font-variant-numeric: normal;
   text-align: left;
   white-space: normal;

@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@corporate-card/core/client/api-error';
-import { CircleAlert, CloudOff } from 'lucide-react';
+import { CircleAlert, CloudOff, RotateCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { retryFailedQueries } from '../app/query-client';
 import { useErrorCause } from '../i18n/use-error-text';
@@ -15,7 +15,7 @@ export function ErrorState({ error, failureText }: { error: Error; failureText?:
 
   if (failureText) {
     const action = (
-      <Button variant="secondary" size="small" onClick={retryQueries}>
+      <Button variant="secondary" size="small" icon={RotateCw} onClick={retryQueries}>
         {t('retry')}
       </Button>
     );

@@ -9,6 +9,11 @@
   color: var(--tone);
   font-size: 0.875rem;
   font-weight: 500;
+  /* The spinner shows the progress, so the notice needs no colour. */
+  &[data-tone='progress'] {
+    background: var(--color-surface);
+    color: var(--color-text);
+  }
   > p {
     display: flex;
     flex: 1 1 16rem;

@@ -173,9 +173,11 @@
     white-space: nowrap;
   }
   /* The label of a plain button ends at the edge of the column. */
-  > button[data-variant='plain'] {
-    margin-right: -8px;
-    padding-inline: 8px;
+  @container (width >= 15rem) {
+    > button[data-variant='plain'] {
+      margin-right: -8px;
+      padding-inline: 8px;
+    }
   }
   @container (width < 38rem) {
     flex-wrap: wrap;
