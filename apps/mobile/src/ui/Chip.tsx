@@ -34,7 +34,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, isOnSurface && styles.chipOnSurface, isSelected && styles.selectedChip]}
     >
-      <Text variant="secondary" weight={500} color={color} numberOfLines={1}>
+      <Text variant="secondary" weight={500} color={color} style={styles.label}>
         {label}
       </Text>
       {hasMenu && <InlineIcon icon={ChevronDown} size={15} color={color} />}
@@ -44,6 +44,7 @@ export function Chip({
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -54,6 +55,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   chipOnSurface: { backgroundColor: colors.muted },
   selectedChip: { backgroundColor: colors.primary },
 }));

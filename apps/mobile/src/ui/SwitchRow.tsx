@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, Switch, View } from 'react-native';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
@@ -31,7 +32,7 @@ export function SwitchRow({
     <RowFrame>
       {icon && <Icon icon={icon} />}
       <View style={[styles.texts, icon && styles.textsAfterIcon]}>
-        <Text weight={500}>{title}</Text>
+        <FittedText weight={500}>{title}</FittedText>
         {detail ? (
           <Text variant="secondary" color="secondary">
             {detail}
