@@ -32,7 +32,9 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
   const { form, submitDraft } = useIssueCardForm(holder);
   const { control, formState } = form;
   const { field: typeField } = useController({ control, name: 'type' });
-  const [nameOnCard, label] = useWatch({ control, name: ['nameOnCard', 'label'] });
+  // A failed submit focuses the first invalid field in registration order, and NameOnCardRow mounts late.
+  const { field: nameField } = useController({ control, name: 'nameOnCard' });
+  const label = useWatch({ control, name: 'label' });
   const type = typeField.value;
   const hasArtwork = useHasArtwork();
   const mutation = useIssueCard();
@@ -63,7 +65,7 @@ export function IssueCardScreen({ route, navigation }: RootScreenProps<'IssueCar
               card={{
                 type,
                 status: 'active',
-                nameOnCard: transliterateName(nameOnCard),
+                nameOnCard: transliterateName(nameField.value) || t('nameOnCard'),
                 label: label.trim(),
               }}
               companyName={company.name}

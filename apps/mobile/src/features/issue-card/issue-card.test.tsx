@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import { renderAdminTab, renderEmployeeDetail } from '../../../test/admin-steps';
 import { listHolderCards } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
@@ -116,6 +116,21 @@ test('asks for a holder', async () => {
 
   expect(await screen.findByText('Choose who gets the card.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Issue virtual card' })).toBeDisabled();
+});
+
+test('focuses the first invalid field when the holder was chosen in the form', async () => {
+  await renderAdminTab(await server.createCompany());
+  await pressButton('Issue card');
+  await pressButton('Holder, Choose');
+  await pressButton(/^Lena Brandt, /);
+  await enterText('Name on card', '');
+  await enterText('Monthly limit', '0');
+
+  await pressButton('Issue virtual card');
+
+  await screen.findByText('Enter at least €1.');
+  const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+  expect(focusedInput.props['aria-label']).toBe('Name on card');
 });
 
 test('orders a physical card to the edited address', async () => {
