@@ -99,7 +99,7 @@ export function CardHistoryScreen({ route }: RootScreenProps<'CardHistory'>) {
       header={
         <>
           {query.data && <ConnectionNotice />}
-          {card && <CardCaption card={card} isInset />}
+          {card && !query.isLoadingError && <CardCaption card={card} isAboveGroup />}
         </>
       }
       renderRow={(event) => <HistoryRow event={event} />}

@@ -31,6 +31,7 @@ function EditLimitForm({ card }: { card: Card }) {
   const { formatLimit, formatDate } = useFormatters();
   const { limitSchema, parseLimit, tryParseLimit, toLimitText } = useLimitInput();
   const hasTemporaryLimit = card.temporaryLimitMinor !== null;
+  const lastDate = formatDate(addDays(card.renewsOn, -1), 'dayMonth');
   const [duration, setDuration] = useState<LimitDuration>(hasTemporaryLimit ? 'this_month' : 'permanent');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { limit: toLimitText(card.effectiveLimitMinor) },
@@ -42,12 +43,11 @@ function EditLimitForm({ card }: { card: Card }) {
 
   function saveCard(input: UpdateCardInput) {
     mutation.mutate(input, {
-      onSuccess({ effectiveLimitMinor, currency }) {
+      onSuccess({ effectiveLimitMinor, temporaryLimitMinor, currency }) {
+        const textKey = temporaryLimitMinor === null ? 'limit.saved' : 'limit.savedTemporary';
+        const limit = formatLimit(effectiveLimitMinor, currency);
         closeSavedForm();
-        showToast({
-          tone: 'success',
-          message: t('limit.saved', { limit: formatLimit(effectiveLimitMinor, currency) }),
-        });
+        showToast({ tone: 'success', message: t(textKey, { limit, date: lastDate }) });
       },
     });
   }
@@ -63,11 +63,7 @@ function EditLimitForm({ card }: { card: Card }) {
   return (
     <FormScreen footer={<SubmitFooter label={t('limit.submit')} mutation={mutation} onSubmit={submitForm} />}>
       <LimitDurationControl value={duration} onChange={setDuration} />
-      <LimitField
-        control={control}
-        name="limit"
-        label={t(`limit.labels.${duration}`, { date: formatDate(addDays(card.renewsOn, -1), 'dayMonth') })}
-      />
+      <LimitField control={control} name="limit" label={t(`limit.labels.${duration}`, { date: lastDate })} />
       <LimitEffect card={card} limitMinor={limitMinor} duration={duration} />
       <Panel>
         <CardCaption card={card} />

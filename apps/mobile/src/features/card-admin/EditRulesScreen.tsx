@@ -73,7 +73,7 @@ function EditRulesForm({ card }: { card: Card }) {
         />
       }
     >
-      <CardCaption card={card} isInset />
+      <CardCaption card={card} isAboveGroup />
       <Group>
         <SwitchRow
           title={t('rules.hasMaximum')}

@@ -44,7 +44,7 @@ test('a limit for this month leaves the monthly limit unchanged', async () => {
   await pressButton('Save limit');
 
   await screen.findByText('€300.00 / €5,000 this month');
-  await screen.findByText('Limit is now €5,000');
+  await screen.findByText(/^Limit is €5,000 until \d+\s\w+$/);
   expect(await listHolderCards(company)).toMatchObject([
     { monthlyLimitMinor: 1000_00, temporaryLimitMinor: 5000_00 },
   ]);
@@ -103,7 +103,8 @@ test('a lock with "Only an admin can unlock" cannot be lifted by the holder', as
 test('a terminated card can be replaced by the admin', async () => {
   const { company, card } = await renderEmployeeCard();
 
-  await pressButton('Terminate');
+  await pressButton('Terminate card');
+  await screen.findByText(/^The card stops working at once/);
   await pressButton('Terminate card');
   await findCardFace('Terminated');
   await pressButton('Order a replacement');

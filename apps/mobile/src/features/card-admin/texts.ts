@@ -18,6 +18,7 @@ export const cardAdminTexts = defineTexts({
       removeTemporary: 'End temporary limit',
       submit: 'Save limit',
       saved: 'Limit is now {{limit}}',
+      savedTemporary: 'Limit is {{limit}} until {{date}}',
     },
     rules: {
       hasMaximum: 'Maximum per payment',
@@ -26,7 +27,7 @@ export const cardAdminTexts = defineTexts({
       isRestricted: 'Only certain categories',
       isRestrictedDescription: 'Other payments are declined',
       categoryMissing: 'Choose at least one category.',
-      hint: 'The holder sees these rules. They apply from the next payment.',
+      hint: 'The holder sees these rules. They apply from the next\u00A0payment.',
       submit: 'Save rules',
       saved: 'Spending rules saved',
     },
@@ -37,7 +38,7 @@ export const cardAdminTexts = defineTexts({
       confirm: 'Lock card',
     },
     terminate: {
-      action: 'Terminate',
+      action: 'Terminate card',
       title: 'Terminate card {{number}}?',
       message:
         'The card stops working at once and for good, and only an admin can replace it. To pause the card, lock it instead.',
@@ -98,6 +99,7 @@ export const cardAdminTexts = defineTexts({
       removeTemporary: 'Befristetes Limit beenden',
       submit: 'Limit speichern',
       saved: 'Das Limit ist jetzt {{limit}}',
+      savedTemporary: 'Limit bis {{date}}: {{limit}}',
     },
     rules: {
       hasMaximum: 'Höchstbetrag pro Zahlung',
@@ -117,10 +119,10 @@ export const cardAdminTexts = defineTexts({
       confirm: 'Karte sperren',
     },
     terminate: {
-      action: 'Kündigen',
+      action: 'Karte kündigen',
       title: 'Karte {{number}} kündigen?',
       message:
-        'Das gilt sofort und endgültig. Ersatz bestellt nur ein Admin. Für eine Pause reicht eine Sperre.',
+        'Das gilt sofort und endgültig. Nur ein Admin kann Ersatz bestellen. Für eine Pause reicht eine Sperre.',
     },
     history: {
       title: 'Verlauf',
