@@ -16,7 +16,7 @@ export const adminTexts = defineTexts({
     requests_one: 'Request',
     requests_other: 'Requests',
     underReview: {
-      title: 'Your company is under review',
+      title: 'Your company is under\u00A0review',
       message: 'We’ll email you once it’s approved. Then you can invite your team and issue cards.',
     },
     missing: {
@@ -48,7 +48,7 @@ export const adminTexts = defineTexts({
     requests_one: 'Anfrage',
     requests_other: 'Anfragen',
     underReview: {
-      title: 'Dein Unternehmen wird geprüft',
+      title: 'Dein Unternehmen wird\u00A0geprüft',
       message:
         'Nach der Freigabe bekommst du eine E\u2011Mail. Dann kannst du dein Team einladen und Karten ausstellen.',
     },

@@ -16,8 +16,8 @@ export const issueCardTexts = defineTexts({
     limit: 'Monthly limit',
     address: 'Shipping address',
     hints: {
-      virtual: 'Ready at once. The limit renews on the 1st.',
-      physical: 'Sent by post. The holder activates it with its last four digits.',
+      virtual: 'Ready right away. The limit renews on the 1st.',
+      physical: 'Sent by post. The holder activates it in the app.',
     },
     submit: { virtual: 'Issue virtual card', physical: 'Order physical card' },
     done: { virtual: 'Card issued to {{name}}', physical: 'Card ordered for {{name}}' },
@@ -28,7 +28,7 @@ export const issueCardTexts = defineTexts({
     title: 'Neue Karte',
     holder: 'Für',
     chooseHolder: 'Auswählen',
-    chooseHolderTitle: 'Person auswählen',
+    chooseHolderTitle: 'Person wählen',
     holderMissing: 'Wähle aus, wer die Karte bekommt.',
     nameOnCard: 'Name auf Karte',
     nameTooLong: 'Auf eine Karte passen nur {{max}} Zeichen. „{{name}}“ hat\u00A0{{count}}.',
@@ -40,7 +40,7 @@ export const issueCardTexts = defineTexts({
     address: 'Lieferadresse',
     hints: {
       virtual: 'Sofort einsatzbereit. Das Limit gilt je Kalendermonat.',
-      physical: 'Kommt per Post und wird mit den letzten vier Ziffern aktiviert.',
+      physical: 'Kommt per Post und wird in der App aktiviert.',
     },
     submit: { virtual: 'Virtuelle Karte ausstellen', physical: 'Physische Karte bestellen' },
     done: { virtual: 'Karte für {{name}} ausgestellt', physical: 'Karte für {{name}} bestellt' },
