@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAccountingCompany, createCompletePurchase } from '../support/accounting/accounting-company.ts';
-import { downloadFile, useWebApp } from '../support/web-app.ts';
+import { clickButton, downloadFile, useWebApp, waitForText } from '../support/web-app.ts';
 
 const { server, openPage } = await useWebApp();
 
@@ -44,4 +44,27 @@ test('shows no term of the amount due in a table that is too narrow for all of t
 
   await page.getByRole('table').waitFor();
   expect(await page.getByRole('columnheader').allInnerTexts()).toEqual(['Month', 'Amount due', 'Downloads']);
+});
+
+test("opens a statement's breakdown from its row", async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, { amountMinor: 100_00 });
+  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  await clickButton(page, 'January 2027');
+
+  const amounts = page.getByRole('dialog', { name: 'January 2027 so far' }).getByRole('definition');
+  await amounts.first().waitFor();
+  expect(await amounts.allInnerTexts()).toEqual(['€0.00', '€100.00', '−€30.00', '€0.00', '€0.00', '€70.00']);
+});
+
+test('shows no due date in the row of a closed month with nothing to pay', async () => {
+  const company = await createAccountingCompany(server);
+  await server.issuer.simulateRefund(company.card, { amountMinor: 30_00, merchantName: 'Büro Meister' });
+  server.clock.set('2027-02-02T10:00:00Z');
+
+  const page = await openPage('/monthly-statements', { user: company.admin });
+
+  await waitForText(page.getByRole('row', { name: /^January 2027/ }), 'Nothing to pay');
 });

@@ -8,7 +8,7 @@ import {
 } from '../../support/accounting/accounting-company.ts';
 import { createXeroCompany } from '../../support/accounting/xero-company.ts';
 import { createTestCompany } from '../../support/fixtures.ts';
-import { waitForHeading, waitForText } from '../../support/web-app.ts';
+import { clickButton, waitForHeading, waitForText } from '../../support/web-app.ts';
 import { createBusyCompany } from './busy-company.ts';
 import { inspectLoadStates, inspectOutdatedState, inspectSubmitStates } from './request-states.ts';
 
@@ -83,6 +83,9 @@ async function tourStatements({ server, createPage, openPage }, inspectState) {
   });
   await page.getByRole('table').waitFor();
   await inspectState(page, 'statements');
+  await clickButton(page, 'January 2027');
+  await inspectState(page, 'statement-breakdown');
+  await clickButton(page, 'Close');
   await inspectOutdatedState(page, inspectState, 'statements');
   await inspectSubmitStates(page, inspectState, {
     name: 'download',

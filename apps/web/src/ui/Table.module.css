@@ -44,6 +44,7 @@
   }
   tbody tr {
     position: relative;
+    isolation: isolate;
     transition: background 160ms;
     &:has(.rowButton):hover {
       background: color-mix(in srgb, var(--color-muted) 50%, transparent);
@@ -160,6 +161,7 @@
   &::after {
     content: '';
     position: absolute;
+    z-index: 1;
     inset: 0;
   }
 }
@@ -170,6 +172,8 @@
   gap: 8px;
   white-space: normal;
   > button {
+    /* Above the click area of the row's own button. */
+    z-index: 2;
     white-space: nowrap;
   }
   /* The label of a plain button ends at the edge of the column. */

@@ -4,6 +4,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { DetailList } from '../../ui/DetailList';
 import { SkeletonText } from '../../ui/Skeleton';
 import styles from './StatementSummary.module.css';
+import { useStatementTexts } from './use-statement-texts';
 
 const BREAKDOWN_LABELS = ['openingBalance', 'purchases', 'refunds', 'cashback', 'repayments'] as const;
 
@@ -26,26 +27,17 @@ export function StatementSummarySkeleton() {
 }
 
 export function StatementSummary({ statement }: { statement: Statement }) {
-  const { t } = useTranslation('statements');
-  const { formatAmount, formatDate } = useFormatters();
-  const { month, isFinal, amountDueMinor, dueOn } = statement;
+  const { formatAmount } = useFormatters();
+  const { title, dueText, breakdown } = useStatementTexts(statement);
   return (
     <section className={styles.summary}>
       <div className={styles.balance}>
-        <h2>{t(isFinal ? 'finalTitle' : 'provisionalTitle', { month: formatDate(month, 'monthYear') })}</h2>
-        <p className={styles.amount}>{formatAmount(amountDueMinor)}</p>
-        <p>{amountDueMinor > 0 ? t('dueOn', { date: formatDate(dueOn, 'date') }) : t('nothingDue')}</p>
+        <h2>{title}</h2>
+        <p className={styles.amount}>{formatAmount(statement.amountDueMinor)}</p>
+        <p>{dueText}</p>
       </div>
       <div className={styles.breakdown}>
-        <DetailList
-          details={[
-            [t('openingBalance'), formatAmount(statement.openingBalanceMinor)],
-            [t('purchases'), formatAmount(statement.purchasesMinor)],
-            [t('refunds'), formatAmount(-statement.refundsMinor)],
-            [t('cashback'), formatAmount(-statement.cashbackMinor)],
-            [t('repayments'), formatAmount(-statement.repaymentsMinor)],
-          ]}
-        />
+        <DetailList details={breakdown} />
       </div>
     </section>
   );

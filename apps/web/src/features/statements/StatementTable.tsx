@@ -12,20 +12,32 @@ const BALANCE_TERMS = [
   { name: 'repayments', getAmountMinor: (row: Statement) => -row.repaymentsMinor },
 ] as const;
 
-export function StatementTable({ statements }: { statements: Statement[] }) {
+interface StatementTableProps {
+  statements: Statement[];
+  onOpen: (month: string) => void;
+}
+
+export function StatementTable({ statements, onOpen }: StatementTableProps) {
   const { t } = useTranslation(['statements', 'general']);
   const { formatAmount, formatDate } = useFormatters();
+
+  function getStatusText({ isFinal, amountDueMinor, dueOn }: Statement): string {
+    if (!isFinal) return t('provisional');
+    return amountDueMinor > 0 ? t('dueOn', { date: formatDate(dueOn, 'dateShort') }) : t('nothingDue');
+  }
+
   const columns: Column<Statement>[] = [
     {
       title: t('month'),
-      renderCell: ({ month, isFinal, dueOn, amountDueMinor }) => (
+      renderCell: (row) => (
         <TitleCell
-          title={formatDate(month, 'monthYear')}
+          title={formatDate(row.month, 'monthYear')}
+          onClick={() => onOpen(row.month)}
           subtitle={
             <>
-              {isFinal ? t('dueOn', { date: formatDate(dueOn, 'dateShort') }) : t('provisional')}
+              {getStatusText(row)}
               <NarrowTableDetail columnMinTableWidth="medium">
-                <strong>{formatAmount(amountDueMinor)}</strong>
+                <strong>{formatAmount(row.amountDueMinor)}</strong>
               </NarrowTableDetail>
             </>
           }
