@@ -6,7 +6,8 @@ import {
   runExport,
   saveSettings,
 } from '../support/accounting/accounting-company.ts';
-import { downloadFile, useWebApp, waitForText } from '../support/web-app.ts';
+import { createXeroCompany } from '../support/accounting/xero-company.ts';
+import { downloadFile, useWebApp, waitForHeading, waitForText } from '../support/web-app.ts';
 import { DINNER } from './dinner-payment.ts';
 import { assignInvalidAccount } from './invalid-account.ts';
 
@@ -21,8 +22,20 @@ test('an export no longer reports a failed booking that a later export has taken
 
   const page = await openPage('/exports', { user: company.admin });
 
-  await waitForText(page, 'No booking exported');
+  await waitForText(page, 'No bookings exported');
   expect(await page.getByText('couldn’t be exported').count()).toBe(0);
+});
+
+test('an export that lost the connection to Xero leads to the accounting settings', async () => {
+  const company = await createXeroCompany(server);
+  await createCompletePurchase(company);
+  Object.assign(company.grant, { accessToken: null, refreshToken: null });
+  await runExport(company);
+  const page = await openPage('/exports', { user: company.admin });
+
+  await page.getByRole('link', { name: 'Connect Xero' }).click();
+
+  await waitForHeading(page, 'Accounting');
 });
 
 test('downloads a past export', async () => {

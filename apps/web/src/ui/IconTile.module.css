@@ -9,6 +9,10 @@
   background: var(--color-accent);
   color: var(--color-on-accent);
 }
+.tile[data-tone] {
+  background: var(--tone-background);
+  color: var(--tone);
+}
 .tile[data-large='true'] {
   width: 3.5rem;
   height: 3.5rem;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { LinkButton } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
+import { InlineList } from '../../ui/InlineList';
 import { Notice } from '../../ui/Notice';
 import styles from './ExportCard.module.css';
 import { ExportFiles } from './ExportFiles';
@@ -16,9 +17,9 @@ interface ExportProps {
 }
 
 function StatusTile({ accountingExport }: ExportProps) {
-  if (isInProgress(accountingExport)) return <IconTile icon={FolderSync} tint="blue" />;
-  if (accountingExport.failedCount > 0) return <IconTile icon={CircleAlert} tint="orange" />;
-  return <IconTile icon={FolderCheck} tint="green" />;
+  if (isInProgress(accountingExport)) return <IconTile icon={FolderSync} tone="progress" />;
+  if (accountingExport.failedCount > 0) return <IconTile icon={CircleAlert} tone="danger" />;
+  return <IconTile icon={FolderCheck} tone="positive" />;
 }
 
 /** Disappears once a later export includes the failed items. */
@@ -27,17 +28,24 @@ function FailedItemsNotice({ accountingExport: { failedCount, firstFailedMonth, 
   const getFailureText = useFailureText();
   if (firstFailedMonth === null) return null;
 
-  const reviewLink = (
-    <LinkButton
-      variant="secondary"
-      size="small"
-      to={{ pathname: WEB_PATHS.monthEnd, search: `month=${firstFailedMonth}&status=failed` }}
-    >
-      {t('review')}
-    </LinkButton>
+  const links = (
+    <>
+      {failure?.code === 'xero_disconnected' && (
+        <LinkButton variant="secondary" size="small" to={WEB_PATHS.accountingSetup}>
+          {t('reconnect')}
+        </LinkButton>
+      )}
+      <LinkButton
+        variant="secondary"
+        size="small"
+        to={{ pathname: WEB_PATHS.monthEnd, search: `month=${firstFailedMonth}&status=failed` }}
+      >
+        {t('review')}
+      </LinkButton>
+    </>
   );
   return (
-    <Notice tone="danger" action={reviewLink}>
+    <Notice tone="danger" action={links}>
       {t('failedCount', { count: failedCount })} {failure && getFailureText(failure)}
     </Notice>
   );
@@ -74,10 +82,12 @@ export function ExportCard({ accountingExport, showsFailedItems = true }: Export
               ? t('monthTitle', { target, month: formatDate(month, 'monthYear') })
               : t('scheduledTitle', { target })}
           </h2>
-          <small className={styles.summary}>
-            <span role="status">{getStatusText()}</span>
-            <span>{`${formatDate(createdAt, 'dateShort')}, ${formatDate(createdAt, 'time')}`}</span>
-            <span>{accountingExport.createdByName ?? t('automatic')}</span>
+          <small>
+            <InlineList>
+              <span role="status">{getStatusText()}</span>
+              <span>{`${formatDate(createdAt, 'dateShort')}, ${formatDate(createdAt, 'time')}`}</span>
+              <span>{accountingExport.createdByName ?? t('automatic')}</span>
+            </InlineList>
           </small>
         </div>
       </div>

@@ -2,7 +2,7 @@ import { defineTexts } from '@corporate-card/core/texts/define-texts';
 
 export const exportTexts = defineTexts({
   en: {
-    description: 'Each transaction is exported once. You can download the files again at any time.',
+    description: 'Each transaction is exported only once.',
     nextExport: 'The next automatic export runs on {{date}}.',
     empty: {
       title: 'No exports yet',
@@ -16,7 +16,7 @@ export const exportTexts = defineTexts({
     statuses: {
       queued: 'Starting',
       running: '{{processedCount}} of {{itemCount}} done',
-      completed_zero: 'No booking exported',
+      completed_zero: 'No bookings exported',
       completed_one: '1 booking exported',
       completed_other: '{{count}} bookings exported',
       partial: '{{count}} of {{itemCount}} exported',
@@ -27,6 +27,7 @@ export const exportTexts = defineTexts({
     failedCount_other: '{{count}} bookings couldn’t be exported.',
     delayed: 'Delayed',
     waiting: 'This is taking longer than usual. The export continues automatically.',
+    reconnect: 'Connect Xero',
     review: 'Review',
     files: { bookings: 'Bookings', receipts: 'Receipts' },
     failures: {
@@ -43,7 +44,7 @@ export const exportTexts = defineTexts({
     xeroMessage: 'Reason: “{{detail}}”',
   },
   de: {
-    description: 'Jeder Umsatz wird einmal exportiert. Die Dateien kannst du jederzeit erneut herunterladen.',
+    description: 'Jeder Umsatz wird nur einmal exportiert.',
     nextExport: 'Der nächste automatische Export läuft am {{date}}.',
     empty: {
       title: 'Noch keine Exporte',
@@ -68,6 +69,7 @@ export const exportTexts = defineTexts({
     failedCount_other: '{{count}} Buchungen konnten nicht exportiert werden.',
     delayed: 'Verzögert',
     waiting: 'Es dauert länger als üblich. Der Export läuft automatisch weiter.',
+    reconnect: 'Xero verbinden',
     review: 'Ansehen',
     files: { bookings: 'Buchungen', receipts: 'Belege' },
     failures: {
