@@ -6,11 +6,13 @@ import {
   createPurchaseWithoutReceipt,
   listMonthItems,
   runExport,
+  updateCoding,
 } from '../support/accounting/accounting-company.ts';
 import { createTestPdf } from '../support/receipts.ts';
 import { clickButton, fillFields, useWebApp, waitForHeading, waitForText } from '../support/web-app.ts';
 import { DINNER } from './dinner-payment.ts';
 import { assignInvalidAccount } from './invalid-account.ts';
+import { NARROW_VIEWPORT } from './overflow.ts';
 
 const { server, openPage } = await useWebApp();
 
@@ -49,6 +51,18 @@ test('saves an account, a cost centre and two VAT rates on one bill', async () =
   ]);
 });
 
+test('prefills a gross amount with a decimal comma in German', async () => {
+  const company = await createAccountingCompany(server);
+  await updateCoding(company, await createCompletePurchase(company, DINNER), {
+    vatLines: [{ rateBasisPoints: 19_00, grossMinor: DINNER.amountMinor }],
+  });
+  const page = await openPage('/month-end', { user: company.admin, locale: 'de-DE' });
+
+  await clickButton(page, DINNER.merchantName);
+
+  expect(await page.getByLabel('Bruttobetrag 1').inputValue()).toBe('130,80');
+});
+
 test('rejects VAT lines that do not add up', async () => {
   const dialog = await openDinnerBooking();
   await clickButton(dialog, 'Add VAT line');
@@ -74,6 +88,17 @@ test('announces a saved booking', async () => {
   await clickButton(dialog, 'Save');
 
   await waitForText(dialog.page().getByRole('status'), 'Booking saved');
+});
+
+test('shows a failed save without scrolling in a narrow window', async () => {
+  const dialog = await openDinnerBooking();
+  await dialog.page().setViewportSize(NARROW_VIEWPORT);
+  await dialog.page().route('**/accounting/transactions/**', (route) => route.abort());
+
+  await dialog.getByLabel('Cost centre').press('Enter');
+
+  const { y, height } = await dialog.getByText('Can’t reach the server.').boundingBox();
+  expect(y + height).toBeLessThan(NARROW_VIEWPORT.height);
 });
 
 test('shows each page of a PDF receipt', async () => {

@@ -27,6 +27,15 @@ test('filters the list by status', async () => {
   await waitForText(page, 'Taxi Ruf');
 });
 
+test('names the account of a booking in a table that is too narrow for its column', async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, DINNER);
+
+  const page = await openPage('/month-end', { user: company.admin, viewport: { width: 1024, height: 800 } });
+
+  await waitForText(page.getByRole('row', { name: DINNER.merchantName }), 'Account 4650');
+});
+
 test('shows the next page of a long list on request', async () => {
   const company = await createAccountingCompany(server);
   await createPurchaseWithoutReceipt(company, DINNER);
@@ -120,6 +129,12 @@ describe('a queued export', () => {
     const page = await openMonthWithQueuedExport();
 
     expect(await page.getByRole('row', { name: DINNER.merchantName }).innerText()).toContain('Exporting…');
+  });
+
+  test('names the number of its bookings', async () => {
+    const page = await openMonthWithQueuedExport();
+
+    await waitForText(page, 'Exporting 1 booking.');
   });
 
   test('does not count as exported', async () => {

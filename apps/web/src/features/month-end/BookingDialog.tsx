@@ -29,6 +29,7 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
   const { formatAmount } = useFormatters();
   const getFailureText = useFailureText();
   const { transaction, status, failure } = item;
+  const isEditable = transaction.exportedAt === null;
   const { control, handleSubmit, formState } = useBookingForm(item, settings);
   const { requestClose, discardDialog } = useDiscardGuard(formState.isDirty, onClose);
   const showToast = useShowToast();
@@ -41,52 +42,58 @@ export function BookingDialog({ item, settings, onClose }: BookingDialogProps) {
 
   return (
     <Dialog title={transaction.merchantName} isWide onClose={requestClose}>
-      <div className={styles.columns}>
-        <div className={styles.booking}>
-          <p className={styles.amount}>
-            <strong>{formatAmount(transaction.amountMinor)}</strong>
-            <StatusBadge status={status} />
-          </p>
-          {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
-          <TransactionDetails item={item} />
-          {transaction.exportedAt ? (
-            <Notice>{getReadOnlyReason()}</Notice>
-          ) : (
-            <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
-              <FieldRow>
-                <AccountField
+      <Form onSubmit={handleSubmit((coding) => saving.mutate(coding, { onSuccess: onClose }))}>
+        <div className={styles.columns}>
+          <div className={styles.booking}>
+            <p className={styles.amount}>
+              <strong>{formatAmount(transaction.amountMinor)}</strong>
+              <StatusBadge status={status} />
+            </p>
+            {failure && <Notice tone="danger">{getFailureText(failure)}</Notice>}
+            <TransactionDetails item={item} />
+            {isEditable ? (
+              <>
+                <FieldRow>
+                  <AccountField
+                    control={control}
+                    name="account"
+                    label={t('booking.account')}
+                    format={settings}
+                  />
+                  <TextField
+                    control={control}
+                    name="costCentre"
+                    label={t('booking.costCentre')}
+                    invalidText={t('booking.invalidCostCentre')}
+                    isOptional
+                  />
+                </FieldRow>
+                <VatLineFields
                   control={control}
-                  name="account"
-                  label={t('booking.account')}
-                  format={settings}
+                  totalMinor={Math.abs(transaction.amountMinor)}
+                  isReadFromReceipt={item.vatSource === 'receipt' && !formState.dirtyFields.vatLines}
                 />
-                <TextField
-                  control={control}
-                  name="costCentre"
-                  label={t('booking.costCentre')}
-                  invalidText={t('booking.invalidCostCentre')}
-                  isOptional
-                />
-              </FieldRow>
-              <VatLineFields
-                control={control}
-                totalMinor={Math.abs(transaction.amountMinor)}
-                isReadFromReceipt={item.vatSource === 'receipt' && !formState.dirtyFields.vatLines}
-              />
-              <ErrorNotice error={saving.error} />
-              <DialogActions>
-                <Button variant="secondary" onClick={requestClose}>
-                  {t('general:cancel')}
-                </Button>
-                <Button type="submit" isLoading={saving.isPending}>
-                  {t(status === 'failed' ? 'booking.saveAndRetry' : 'general:save')}
-                </Button>
-              </DialogActions>
-            </Form>
-          )}
+              </>
+            ) : (
+              <Notice>{getReadOnlyReason()}</Notice>
+            )}
+          </div>
+          <ReceiptViewer transaction={transaction} />
         </div>
-        <ReceiptViewer transaction={transaction} />
-      </div>
+        {isEditable && (
+          <div className={styles.footer}>
+            <ErrorNotice error={saving.error} />
+            <DialogActions>
+              <Button variant="secondary" onClick={requestClose}>
+                {t('general:cancel')}
+              </Button>
+              <Button type="submit" isLoading={saving.isPending}>
+                {t(status === 'failed' ? 'booking.saveAndRetry' : 'general:save')}
+              </Button>
+            </DialogActions>
+          </div>
+        )}
+      </Form>
       {discardDialog}
     </Dialog>
   );

@@ -54,6 +54,7 @@ export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogPro
           {t('export.includeIncomplete', { count: missingCount })}
         </label>
       )}
+      {count === 0 && <Notice>{t('export.nothingReady')}</Notice>}
       {includeIncomplete && <Notice tone="warning">{t('export.incompleteWarning')}</Notice>}
       <ErrorNotice error={creation.error} />
       <DialogActions>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { InlineList } from '../../ui/InlineList';
 import { NarrowTableDetail, Table, TitleCell, type Column } from '../../ui/Table';
 import { useFailureText } from '../exports/use-failure-text';
 import styles from './ItemTable.module.css';
@@ -22,10 +23,17 @@ export function ItemTable(props: ItemRowSources) {
           onClick={row.onClick}
           subtitle={
             <>
-              {row.subtitle}
-              <NarrowTableDetail columnMinTableWidth="medium">
-                {formatDate(row.postedOn, 'dayMonthShort')}
-              </NarrowTableDetail>
+              <InlineList>
+                {row.labels.map((label) => (
+                  <span key={label}>{label}</span>
+                ))}
+                <NarrowTableDetail columnMinTableWidth="medium">
+                  {formatDate(row.postedOn, 'dayMonthShort')}
+                </NarrowTableDetail>
+                <NarrowTableDetail columnMinTableWidth="wide">
+                  {row.account && t('accountLabel', { account: row.account })}
+                </NarrowTableDetail>
+              </InlineList>
               {row.failure && <span className={styles.failure}>{getFailureText(row.failure)}</span>}
             </>
           }

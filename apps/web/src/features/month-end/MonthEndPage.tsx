@@ -33,7 +33,7 @@ export function MonthEndPage() {
 
   function getExportDisabledReason(): string | undefined {
     if (settings?.isConfigured === false) return t('export.disabled.notConfigured');
-    if (isExporting) return t('export.disabled.running');
+    if (isExporting) return t('export.disabled.running', { count: latestExport.itemCount });
     if (summary && countOpenItems(summary) === 0) return t('export.disabled.nothingOpen');
     return undefined;
   }

@@ -41,13 +41,13 @@ export function PreviousMonthTask({ month, onOpen }: { month: string; onOpen: (m
 }
 
 export function FailedItemsTask({ summary, onRetry }: { summary: AccountingMonth; onRetry: () => void }) {
-  const { t } = useTranslation(['monthEnd', 'exports', 'general']);
+  const { t } = useTranslation(['monthEnd', 'exports']);
   const count = countItems(summary, 'failed');
   if (count === 0) return null;
 
   const action = (
     <Button variant="secondary" size="small" icon={RotateCw} onClick={onRetry}>
-      {t('general:retry')}
+      {t('tasks.exportAgain')}
     </Button>
   );
   return (

@@ -2,8 +2,6 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
-  padding-bottom: 16px;
-  border-bottom: 1px solid var(--color-border);
 }
 .columnTitles,
 .line {

@@ -60,7 +60,7 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
             label={t('vat.rate', { number: index + 1 })}
             isLabelHidden
             inputMode="decimal"
-            trailing="%"
+            trailing={<small>%</small>}
             invalidText={t('vat.invalidRate')}
           />
           <TextField

@@ -12,7 +12,7 @@ export interface ItemRow extends Pick<AccountingTransaction, 'status' | 'failure
   id: string;
   icon: ReactNode;
   title: string;
-  subtitle: string;
+  labels: string[];
   account?: string;
   codingSummary?: string;
   amountMinor: number;
@@ -35,19 +35,19 @@ export function useItemRows({ items, credits, cashbackAccount, onOpen }: ItemRow
     const rates = vatLines.map((line) => t('rate', { rate: formatRateInput(line.rateBasisPoints, locale) }));
     return [rates.join(' + '), costCentre].filter(Boolean).join(' · ');
   }
-  function describeTransaction({ transaction, hasBusinessMealRecord }: AccountingTransaction): string {
+  function listLabels({ transaction, hasBusinessMealRecord }: AccountingTransaction): string[] {
     const labels = [transaction.holderName];
     if (transaction.kind === 'refund') labels.push(t('refund'));
     if (transaction.hasLostReceiptDeclaration) labels.push(t('declaration'));
     if (hasBusinessMealRecord) labels.push(t('businessMeal'));
-    return labels.join(' · ');
+    return labels;
   }
 
   const creditRows = credits.map((credit) => ({
     ...credit,
     icon: <IconTile icon={Coins} />,
     title: t('cashback.title'),
-    subtitle: t('cashback.subtitle'),
+    labels: [t('cashback.subtitle')],
     account: cashbackAccount,
     amountMinor: -credit.amountMinor,
   }));
@@ -56,7 +56,7 @@ export function useItemRows({ items, credits, cashbackAccount, onOpen }: ItemRow
     id: item.transaction.id,
     icon: <CategoryIcon category={item.transaction.merchantCategory} />,
     title: item.transaction.merchantName,
-    subtitle: describeTransaction(item),
+    labels: listLabels(item),
     codingSummary: summarizeCoding(item),
     amountMinor: item.transaction.amountMinor,
     onClick: () => onOpen(item.transaction.id),
