@@ -105,6 +105,21 @@ describe('Home', () => {
 
     expect(await screen.findByText('€0 / €500 this month')).toBeVisible();
   });
+
+  test('animates the same limit bar to the next card', async () => {
+    const { company } = await createCompanyWithCard({ monthlyLimitMinor: 1_000_00 });
+    const nextCard = await server.issueCard(company, { monthlyLimitMinor: 500_00 });
+    await server.authorizePayment(nextCard, { amountMinor: 250_00 });
+    await renderApp({ user: company.holder });
+    const limitBar = await screen.findByLabelText(/^€1,000.00 available/);
+    const carousel = screen.getByLabelText('Your cards');
+
+    await scrollTo(carousel, { x: carousel.props.snapToOffsets[1] });
+
+    await waitFor(() =>
+      expect(listAnimatedStyles(limitBar)).toMatchObject([{ width: '50%' }, { width: '0%' }]),
+    );
+  });
 });
 
 test('a toast moves down when its screen has no tab bar', async () => {

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { getDisplayStatus } from '../../ui/CardFace';
 import { LimitBar } from '../../ui/LimitBar';
+import { useIsLargeText } from '../../ui/theme';
 
 function getSummaryState(card: Card) {
   const status = getDisplayStatus(card);
@@ -32,21 +33,22 @@ function CardSummary({ card }: { card: Card }) {
 }
 
 /**
- * Shows the summary at `visibleIndex`. All summaries overlap in one row, which is as tall as the tallest of
- * them, so the content below stays in place while the cards scroll.
+ * Shows the summary at `visibleIndex` in one element, so that its limit bar animates from card to card. The
+ * other cards' summaries overlap it invisibly and keep the row's height constant while the cards scroll. With
+ * large text, the heights differ too much for that.
  */
 export function CardSummaries({ cards, visibleIndex }: { cards: Card[]; visibleIndex: number }) {
+  const isLargeText = useIsLargeText();
+  const visibleCard = cards[visibleIndex];
+  const hiddenCards = isLargeText ? [] : cards.filter((card) => card !== visibleCard);
   return (
     <View style={styles.summaries}>
-      {cards.map((card, index) => (
-        <View
-          key={card.id}
-          aria-hidden={index !== visibleIndex}
-          style={[styles.summary, index !== visibleIndex && styles.hiddenSummary]}
-        >
+      {hiddenCards.map((card) => (
+        <View key={card.id} aria-hidden style={[styles.summary, styles.hiddenSummary]}>
           <CardSummary card={card} />
         </View>
       ))}
+      <View style={styles.summary}>{visibleCard && <CardSummary card={visibleCard} />}</View>
     </View>
   );
 }
