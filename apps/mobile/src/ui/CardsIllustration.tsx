@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import { CardBackground } from './CardBackground';
 import { createStylesHook } from './theme';
 
-export function CardsIllustration() {
+const FRAME_HEIGHT = 176;
+
+export function CardsIllustration({ scale = 1 }: { scale?: number }) {
   const styles = useStyles();
+  // A transform does not change the layout, so the margin removes the unused height.
+  const marginVertical = (FRAME_HEIGHT * (scale - 1)) / 2;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { marginVertical, transform: [{ scale }] }]}>
       <View style={[styles.card, styles.backCard]}>
         <CardBackground face="physical" />
       </View>
@@ -18,7 +22,7 @@ export function CardsIllustration() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { width: 240, height: 176 },
+  frame: { width: 240, height: FRAME_HEIGHT },
   card: {
     position: 'absolute',
     width: 184,

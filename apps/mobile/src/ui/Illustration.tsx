@@ -1,17 +1,16 @@
 import { CARD_FACES, type Colors } from '@corporate-card/core/design-tokens';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { CardsIllustration } from './CardsIllustration';
-import { useIsLargeText, useTheme } from './theme';
+import { useIsHeightLimited, useTheme } from './theme';
 
 const FOREST = CARD_FACES.physical.gradientStart;
 const DEEP_FOREST = CARD_FACES.physical.gradientEnd;
 const LIME = CARD_FACES.virtual.gradientEnd;
 const PALE_LIME = CARD_FACES.virtual.gradientStart;
 
-// In a shorter window or with large text, a smaller drawing keeps the text and the action in view.
-const SHORT_WINDOW_HEIGHT = 700;
+// Where the height is limited, a smaller drawing keeps the text and the action in view.
+const COMPACT_SCALE = 0.65;
 
 const RECEIPT_OUTLINE = 'M70 30a8 8 0 0 1 8-8h64a8 8 0 0 1 8 8v108l-10-7-10 7-10-7-10 7-10-7-10 7-10-7-10 7z';
 
@@ -148,11 +147,10 @@ export type IllustrationName = keyof typeof DRAWINGS | 'cards';
 
 export function Illustration({ name }: { name: IllustrationName }) {
   const { colors } = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const isCompact = useIsLargeText() || isShortWindow;
-  if (name === 'cards') return <CardsIllustration />;
+  const scale = useIsHeightLimited() ? COMPACT_SCALE : 1;
+  if (name === 'cards') return <CardsIllustration scale={scale} />;
   return (
-    <Svg aria-hidden width={220} height={isCompact ? 104 : 160} viewBox="0 0 220 160">
+    <Svg aria-hidden width={220} height={160 * scale} viewBox="0 0 220 160">
       <Circle cx={110} cy={80} r={76} fill={colors.muted} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {DRAWINGS[name](colors)}

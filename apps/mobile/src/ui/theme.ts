@@ -21,6 +21,7 @@ export const FONT_FAMILIES = {
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const NARROW_SCREEN_WIDTH = 360;
+const SHORT_SCREEN_HEIGHT = 700;
 
 const THEMES = {
   light: { scheme: 'light', colors: COLORS.light, tints: TINTS.light },
@@ -51,6 +52,12 @@ export function useIsLargeText(): boolean {
 
 export function useIsNarrowScreen(): boolean {
   return useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+}
+
+/** True when a short screen or large text leaves little height for illustrations. */
+export function useIsHeightLimited(): boolean {
+  const isLargeText = useIsLargeText();
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT || isLargeText;
 }
 
 /** The size of a transaction row's icon. A narrow screen needs the width for the merchant's name. */
