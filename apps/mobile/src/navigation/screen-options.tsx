@@ -2,9 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { IconButton } from '../ui/IconButton';
 import { FONT_FAMILIES, useTheme } from '../ui/theme';
+
+const TITLE_FONT_SIZE = 16;
+const MAX_TITLE_FONT_SCALE = 1.25;
+
+/** Android scales a header's one-line title without a limit, which truncates it. iOS does not scale it. */
+function useTitleFontSize(): number {
+  const { fontScale } = useWindowDimensions();
+  if (Platform.OS === 'ios' || fontScale <= MAX_TITLE_FONT_SCALE) return TITLE_FONT_SIZE;
+  return Math.round((TITLE_FONT_SIZE * MAX_TITLE_FONT_SCALE) / fontScale);
+}
 
 function CloseButton() {
   const { t } = useTranslation();
@@ -16,6 +27,7 @@ function CloseButton() {
 export function useScreenOptions() {
   const { colors } = useTheme();
   const { sheets } = useServices();
+  const titleFontSize = useTitleFontSize();
   return {
     stackOptions: {
       title: '',
@@ -23,7 +35,7 @@ export function useScreenOptions() {
       headerShadowVisible: false,
       headerTintColor: colors.text,
       headerTitleAlign: 'center',
-      headerTitleStyle: { fontFamily: FONT_FAMILIES[600], fontSize: 16 },
+      headerTitleStyle: { fontFamily: FONT_FAMILIES[600], fontSize: titleFontSize },
     },
     modalOptions: { presentation: 'modal', headerBackVisible: false, headerLeft: () => <CloseButton /> },
     sheetOptions: {

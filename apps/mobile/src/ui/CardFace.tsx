@@ -15,6 +15,7 @@ import { useIsNarrowScreen } from './theme';
 
 // The face has a fixed aspect ratio, so its text cannot grow far. Screen readers get the whole label.
 const MAX_FACE_FONT_SCALE = 1.2;
+const MIN_NAME_FONT_SCALE = 0.75;
 const MASK = '••••';
 
 /** A stored card, or a draft without `last4`. */
@@ -102,6 +103,8 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
               {...textProps}
               variant={nameVariant}
               weight={500}
+              adjustsFontSizeToFit
+              minimumFontScale={MIN_NAME_FONT_SCALE}
               style={[styles.name, { color: face.text }]}
             >
               {card.nameOnCard}
