@@ -27,7 +27,7 @@ export const generalTexts = defineTexts({
     tabs: { home: 'Start', transactions: 'Umsätze', cashback: 'Cashback', admin: 'Admin' },
     crash: {
       title: 'Etwas ist schiefgelaufen',
-      message: 'Deine Karten und deine wartenden Belege sind sicher.',
+      message: 'Deine Karten und Belege sind sicher.',
       restart: 'App neu starten',
     },
   },

@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@corporate-card/core/client/api-error';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConnectionStatus } from '../connectivity/use-connectivity';
 import { useErrorText } from '../i18n/use-error-text';
@@ -11,12 +12,18 @@ interface ErrorStateProps {
 /** Shown when `query` failed and has no cached data. */
 export function ErrorState({ query }: ErrorStateProps) {
   const { t } = useTranslation(['ui', 'general']);
+  const navigation = useNavigation();
   const getErrorText = useErrorText();
   const cause = useConnectionStatus() === 'offline' ? 'offline' : 'error';
 
   if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
     const title = t(hasErrorCode(query.error, 'forbidden') ? 'forbidden' : 'notFound');
-    return <EmptyState illustration="search" title={title} message={getErrorText(query.error)} />;
+    const action = navigation.canGoBack()
+      ? { label: t('goBack'), onPress: () => navigation.goBack() }
+      : undefined;
+    return (
+      <EmptyState illustration="search" title={title} message={getErrorText(query.error)} action={action} />
+    );
   }
   return (
     <EmptyState

@@ -6,10 +6,11 @@ export const uiTexts = defineTexts({
     loading: 'Loading',
     loadMore: 'Show more',
     clearSearch: 'Clear search',
-    offline: { title: 'You’re offline', message: 'This shows up as soon as you’re connected again.' },
+    offline: { title: 'You’re offline', message: 'This loads once you’re back online.' },
     error: { title: 'This didn’t load', message: 'Something went wrong on our side.' },
     notFound: 'Not found',
     forbidden: 'No access',
+    goBack: 'Go back',
     connection: {
       offline: 'Offline',
       unreachable: 'Can’t reach the server',
@@ -50,6 +51,7 @@ export const uiTexts = defineTexts({
     },
     notFound: 'Nicht gefunden',
     forbidden: 'Kein Zugriff',
+    goBack: 'Zurück',
     connection: {
       offline: 'Offline',
       unreachable: 'Server nicht erreichbar',

@@ -160,7 +160,7 @@ export const transactionsTexts = defineTexts({
         short: 'Bank',
         title: 'Vom Kartenherausgeber abgelehnt',
         message:
-          'Prüfe Kartendaten oder PIN und zahle erneut. Klappt es weiter nicht, sag einem Admin Bescheid.',
+          'Prüfe Kartendaten oder PIN und zahle erneut. Klappt es wieder nicht, sag einem Admin Bescheid.',
       },
     },
   },

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { waitUntilAnnounced } from '../../../test/announcements';
 import { createCompanyWithCard } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
+import { tapNotification } from '../../../test/notification-steps';
 import { pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 
@@ -115,4 +117,18 @@ describe('declines', () => {
 
     expect(await screen.findByRole('heading', { name: 'Allowed categories' })).toBeVisible();
   });
+});
+
+test('a link to an unknown transaction offers to go back', async () => {
+  const { holder } = (await createCompanyWithCard()).company;
+  const app = await renderApp({ user: holder });
+  await screen.findByLabelText('Your cards');
+  await tapNotification(app.services, {
+    user: holder,
+    target: { type: 'transaction', transactionId: randomUUID() },
+  });
+
+  await pressButton('Go back');
+
+  expect(await screen.findByLabelText('Your cards')).toBeVisible();
 });
