@@ -6,15 +6,26 @@ interface ForwardRefComponent {
 }
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
-  // A browser cannot shrink text to fit, so such text keeps its regular size.
-  if (props.allowFontScaling === false || props.adjustsFontSizeToFit) return props;
+  if (props.allowFontScaling === false) return props;
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
   const metrics = { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
   return { ...props, style: [props.style, metrics] };
 }
 
-/** Scales text as a phone's font size setting does. React Native for Web has no such setting. */
+/** Returns a ref callback that reduces the font size until the element's single line fits. */
+function createFittingRef({ style, minimumFontScale = 0.5 }: TextProps) {
+  const fontSize = StyleSheet.flatten(style)?.fontSize ?? 14;
+  return (element: HTMLElement | null) => {
+    if (!element) return;
+    for (let size = fontSize; size >= fontSize * minimumFontScale; size -= 0.5) {
+      element.style.fontSize = `${size}px`;
+      if (element.scrollWidth <= element.clientWidth) return;
+    }
+  };
+}
+
+/** Emulates a phone's font size setting and `adjustsFontSizeToFit`. React Native for Web has neither. */
 export function emulateFontScale(fontScale: number): void {
   const reportFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
   reportFontScale();
@@ -22,6 +33,9 @@ export function emulateFontScale(fontScale: number): void {
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
-    component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
+    component.render = (props, ref) => {
+      const scaledProps = scaleTextProps(props, fontScale);
+      return render(scaledProps, props.adjustsFontSizeToFit ? createFittingRef(scaledProps) : ref);
+    };
   }
 }

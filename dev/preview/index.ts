@@ -17,7 +17,7 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
   const fontScale = new URLSearchParams(window.location.search).get('fontScale');
-  if (fontScale) emulateFontScale(Number(fontScale));
+  emulateFontScale(Number(fontScale ?? 1));
   const services = createBrowserServices();
   const pushRelayUrl = process.env.EXPO_PUBLIC_PUSH_RELAY_URL;
   if (pushRelayUrl) subscribeToPushRelay(services.push, pushRelayUrl);

@@ -180,10 +180,13 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     },
     async captureWithKeyboard(routeName) {
       const viewport = page.viewportSize();
+      // A phone's keyboard covers the tab bar.
+      const tabBarStyle = await page.addStyleTag({ content: ':has(> [role=tablist]) { display: none }' });
       await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
       await waitUntilIdle();
       await page.evaluate(scrollFocusedFieldIntoView);
       await captureScreen(routeName, 'keyboard');
+      await tabBarStyle.evaluate((element) => element.remove());
       await page.setViewportSize(viewport);
     },
   };
