@@ -5,12 +5,13 @@ import { Panel } from '../../ui/Group';
 import { Text } from '../../ui/Text';
 import { FailureNotice } from '../receipts/ReceiptNotices';
 import { ReceiptTile } from '../receipts/ReceiptTile';
-import { TILE_GAP } from '../receipts/use-tile-size';
+import { TILE_GAP, useTileSize } from '../receipts/use-tile-size';
 import type { QueuedReceipt } from '../upload-queue/upload-store';
 
 export function QueuedReceipts({ receipts }: { receipts: QueuedReceipt[] }) {
   const { t } = useTranslation(['inbox', 'receipts']);
   const isOnline = useConnectionStatus() === 'online';
+  const tileSize = useTileSize(receipts.length);
   if (receipts.length === 0) return null;
 
   return (
@@ -20,7 +21,7 @@ export function QueuedReceipts({ receipts }: { receipts: QueuedReceipt[] }) {
       </Text>
       <View style={styles.tiles}>
         {receipts.map((receipt, index) => (
-          <ReceiptTile key={receipt.id} receipt={receipt} number={index + 1} />
+          <ReceiptTile key={receipt.id} receipt={receipt} number={index + 1} size={tileSize} />
         ))}
       </View>
       {!isOnline && (

@@ -6,9 +6,10 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook, GROUP_PADDING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useTileSize } from './use-tile-size';
+import type { TileSize } from './use-tile-size';
 
 interface AddReceiptTileProps {
+  size: TileSize;
   /** Fills the row and explains the sources, for a transaction without receipts. */
   isWide: boolean;
   /** Marks the receipt as an open task. */
@@ -17,10 +18,15 @@ interface AddReceiptTileProps {
   onPress: () => void;
 }
 
-export function AddReceiptTile({ isWide, isHighlighted, disabledReason, onPress }: AddReceiptTileProps) {
+export function AddReceiptTile({
+  size,
+  isWide,
+  isHighlighted,
+  disabledReason,
+  onPress,
+}: AddReceiptTileProps) {
   const { t } = useTranslation('receipts');
   const styles = useStyles();
-  const size = useTileSize();
   const isDisabled = disabledReason !== null;
   const enabledColor = isHighlighted ? 'warning' : 'primary';
   const color = isDisabled ? 'secondary' : enabledColor;

@@ -19,7 +19,7 @@ import type { QueuedReceipt, UploadState } from '../upload-queue/upload-store';
 import { useUploadQueue, useUploadState } from '../upload-queue/use-upload-queue';
 import { ThumbnailImage } from './ThumbnailImage';
 import { useThumbnailUri } from './use-receipt-image';
-import { useTileSize } from './use-tile-size';
+import type { TileSize } from './use-tile-size';
 
 /** `invalid`: the server rejected the file itself, so a retry cannot help. */
 type TileState = UploadState | 'invalid' | 'done';
@@ -31,6 +31,7 @@ interface ReceiptTileProps {
   receipt: Receipt | QueuedReceipt;
   /** Starts at 1. Screen readers and failure notices name the receipt by it. */
   number: number;
+  size: TileSize;
   isReadOnly?: boolean;
 }
 
@@ -70,10 +71,9 @@ function useFormatLabel(receipt: Receipt | QueuedReceipt): string | null {
 }
 
 /** The thumbnail of a stored or queued receipt. It opens the viewer, or retries a failed upload. */
-export function ReceiptTile({ receipt, number, isReadOnly = false }: ReceiptTileProps) {
+export function ReceiptTile({ receipt, number, size, isReadOnly = false }: ReceiptTileProps) {
   const { t } = useTranslation(['receipts', 'uploads']);
   const styles = useStyles();
-  const size = useTileSize();
   const navigation = useNavigation();
   const queue = useUploadQueue();
   const queuedReceipt = 'path' in receipt ? receipt : undefined;

@@ -15,7 +15,7 @@ import { AddReceiptTile } from './AddReceiptTile';
 import { FailureNotice, RejectionNotice } from './ReceiptNotices';
 import { ReceiptTile } from './ReceiptTile';
 import { UnloadedReceiptTile } from './UnloadedReceiptTile';
-import { TILE_GAP } from './use-tile-size';
+import { TILE_GAP, useTileSize } from './use-tile-size';
 
 export function ReceiptsSection({ transaction }: { transaction: TransactionDetail }) {
   const { t } = useTranslation('receipts');
@@ -37,6 +37,7 @@ export function ReceiptsSection({ transaction }: { transaction: TransactionDetai
   const count = storedCount + queuedReceipts.length;
   const isExported = transaction.exportedAt !== null;
   const isFull = count >= MAX_RECEIPT_COUNT;
+  const tileSize = useTileSize(isFull ? count : count + 1);
   const isWaitingForConnection = !isOnline && queuedReceipts.some(({ errorCode }) => errorCode === null);
 
   if (count === 0 && isUncharged(transaction)) return null;
@@ -54,18 +55,20 @@ export function ReceiptsSection({ transaction }: { transaction: TransactionDetai
         </View>
         <View style={styles.tiles}>
           {Array.from({ length: unloadedCount }, (_, index) => (
-            <UnloadedReceiptTile key={index} number={index + 1} />
+            <UnloadedReceiptTile key={index} number={index + 1} size={tileSize} />
           ))}
           {[...storedReceipts, ...queuedReceipts].map((receipt, index) => (
             <ReceiptTile
               key={receipt.id}
               receipt={receipt}
               number={unloadedCount + index + 1}
+              size={tileSize}
               isReadOnly={isExported}
             />
           ))}
           {!isFull && (
             <AddReceiptTile
+              size={tileSize}
               isWide={count === 0}
               isHighlighted={count === 0 && transaction.isReceiptMissing}
               disabledReason={isExported ? t('exported') : null}

@@ -4,19 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { createStylesHook } from '../../ui/theme';
-import { useTileSize } from './use-tile-size';
+import type { TileSize } from './use-tile-size';
 
 /** Represents a receipt that the transaction is known to have, until its details have loaded. */
-export function UnloadedReceiptTile({ number }: { number: number }) {
+export function UnloadedReceiptTile({ number, size }: { number: number; size: TileSize }) {
   const { t } = useTranslation('receipts');
   const styles = useStyles();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('numberedName', { number })}
-      style={[styles.tile, useTileSize()]}
-    >
+    <View accessible role="img" aria-label={t('numberedName', { number })} style={[styles.tile, size]}>
       <Icon icon={ReceiptText} size={24} color="secondary" />
     </View>
   );

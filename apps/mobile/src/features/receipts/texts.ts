@@ -21,7 +21,7 @@ export const receiptTexts = defineTexts({
     formats: { pdf: 'PDF', xml: 'E-invoice' },
     failure: {
       title: 'Receipt {{number}} wasn’t uploaded',
-      retryHint: 'It’s still on this phone. Tap it to try again.',
+      retryHint: 'It’s still on this phone. Tap its tile above to try again.',
       view: 'View receipt',
       remove: 'Remove file',
     },
@@ -102,7 +102,7 @@ export const receiptTexts = defineTexts({
     formats: { pdf: 'PDF', xml: 'E-Rechnung' },
     failure: {
       title: 'Beleg {{number}} wurde nicht hochgeladen',
-      retryHint: 'Er ist noch auf diesem Handy. Tippe ihn an, um es erneut zu versuchen.',
+      retryHint: 'Er ist noch auf diesem Handy. Tippe oben auf die Kachel, um es erneut zu versuchen.',
       view: 'Beleg ansehen',
       remove: 'Datei entfernen',
     },
