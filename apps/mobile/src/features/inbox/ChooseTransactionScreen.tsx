@@ -5,7 +5,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { ConnectionNotice } from '../../ui/ConnectionNotice';
 import { showToast } from '../../ui/toast-store';
 import { FilteredTransactionFeed } from '../transactions/FilteredTransactionFeed';
-import { InboxItemHeader } from './InboxItemHeader';
+import { InboxItemSummary } from './InboxItemSummary';
 import { useAttachment } from './use-attachment';
 import { useInboxItem } from './use-inbox';
 
@@ -30,7 +30,7 @@ export function ChooseTransactionScreen({ navigation, route }: RootScreenProps<'
   return (
     <FilteredTransactionFeed
       scope="own"
-      summary={item && <InboxItemHeader item={item} />}
+      summary={item && <InboxItemSummary item={item} />}
       notice={<ConnectionNotice />}
       onSelect={attachTo}
     />

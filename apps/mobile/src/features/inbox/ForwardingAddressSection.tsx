@@ -60,7 +60,7 @@ function AddressRows({ address }: { address: string }) {
             <Text weight={600} maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>
               {localPart}
             </Text>
-            <Text maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>{`@${domain}`}</Text>
+            <Text variant="secondary" maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}>{`@${domain}`}</Text>
           </View>
           <Text variant="secondary" color="secondary">
             {t('hint')}

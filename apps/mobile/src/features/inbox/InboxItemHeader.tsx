@@ -1,5 +1,4 @@
 import type { InboxItem } from '@corporate-card/core/schemas/inbox';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../ui/Group';
@@ -9,26 +8,21 @@ import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ReceiptThumbnail, THUMBNAIL_ASPECT_RATIO } from './ReceiptThumbnail';
 import { useItemTexts } from './use-item-texts';
+import { useViewerLink } from './use-viewer-link';
 
 const THUMBNAIL_WIDTH = 96;
 
 /** Shows what was read from the receipt, and opens the viewer. */
 export function InboxItemHeader({ item }: { item: InboxItem }) {
   const { t } = useTranslation('inbox');
-  const navigation = useNavigation();
   const { title, date, total } = useItemTexts(item);
+  const { label, openViewer } = useViewerLink(item);
   const isLargeText = useIsLargeText();
-  const { receipt } = item;
 
   return (
-    <Touchable
-      aria-label={[t('viewReceipt'), title, total, date].filter(Boolean).join(', ')}
-      onPress={() =>
-        navigation.navigate('ReceiptViewer', { receiptId: receipt.id, receipt, isReadOnly: true })
-      }
-    >
+    <Touchable aria-label={label} onPress={openViewer}>
       <Panel style={styles.panel}>
-        {!isLargeText && <ReceiptThumbnail receiptId={receipt.id} width={THUMBNAIL_WIDTH} />}
+        {!isLargeText && <ReceiptThumbnail receiptId={item.receipt.id} width={THUMBNAIL_WIDTH} />}
         <View style={styles.texts}>
           <Text weight={600} numberOfLines={2}>
             {title}

@@ -43,7 +43,7 @@ export function InboxRow({ item }: { item: InboxItem }) {
     >
       <View style={styles.lines}>
         <View style={!isLargeText && styles.titleLine}>
-          <Text weight={500} numberOfLines={isLargeText ? 2 : 1} style={!isLargeText && styles.title}>
+          <Text weight={500} numberOfLines={2} style={!isLargeText && styles.title}>
             {title}
           </Text>
           {total && (

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCompanyWithCard } from '../../../test/card-steps';
 import { tapNotification } from '../../../test/notification-steps';
 import { createPdf } from '../../../test/receipt-files';
-import { enterText, pressButton, renderApp } from '../../../test/render-app';
+import { enterText, findButton, pressButton, renderApp } from '../../../test/render-app';
 import { server } from '../../../test/test-server';
 
 const PAYMENT = { merchantName: 'Trattoria Luna', amountMinor: 46_00, mcc: '5812' };
@@ -119,6 +119,16 @@ describe('an unmatched receipt', () => {
     await pressButton(/^Büro Meister/);
 
     expect(await screen.findByText('Receipt attached to Büro Meister, €9.00')).toBeOnTheScreen();
+  });
+
+  test('can be viewed while its transaction is chosen', async () => {
+    const { user } = await createAccount();
+    await renderInboxItem(user);
+    await pressButton(/^Choose (a|another) transaction/);
+
+    await pressButton(/^View receipt, /);
+
+    expect(await findButton('Close')).toBeOnTheScreen();
   });
 
   test('shows progress while it is attached to the chosen transaction', async () => {

@@ -25,7 +25,7 @@ export const inboxTexts = defineTexts({
     },
     explanations: {
       processing: 'We’re reading this receipt. That takes a few seconds, and you don’t need to wait.',
-      unmatched: 'None of your payments matches. When the right one arrives, we attach the receipt.',
+      unmatched: 'None of your payments match. When the right one arrives, we attach the receipt.',
       duplicate:
         'You already added this receipt. Delete this copy, or attach it if it’s a different purchase.',
       attached: 'This receipt is now on its transaction.',
