@@ -16,6 +16,7 @@ import { CardFace } from '../../ui/CardFace';
 import { FormScreen } from '../../ui/FormScreen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { CardLoader } from './CardLoader';
 import { useCardAction } from './use-card-action';
@@ -25,6 +26,8 @@ function ReplaceCardForm({ card }: { card: Card }) {
   const { t } = useTranslation('cards');
   const api = useApi();
   const { company } = useProfile();
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const saveCard = useSaveCard();
   const form = useForm({
@@ -34,6 +37,8 @@ function ReplaceCardForm({ card }: { card: Card }) {
   const closeSavedForm = useDiscardConfirmation(form.formState.isDirty);
   const mutation = useCardAction((input: ReplaceCardInput) => replaceCard(api, card.id, input));
   const { type, nameOnCard, label } = card;
+  // With little space, the preview would push the address that the button confirms out of view.
+  const hasPreview = type === 'virtual' || !(isLargeText || isNarrowScreen);
 
   const submitForm = form.handleSubmit(({ address }) => {
     mutation.mutate(type === 'physical' ? { shippingAddress: toAddress(address) } : {}, {
@@ -51,10 +56,12 @@ function ReplaceCardForm({ card }: { card: Card }) {
         <SubmitFooter label={t(`replacement.${type}.submit`)} mutation={mutation} onSubmit={submitForm} />
       }
     >
-      <View style={styles.preview}>
-        <CardFace card={{ type, nameOnCard, label, status: 'active' }} companyName={company.name} />
-      </View>
-      <Text color="secondary" isCentered>
+      {hasPreview && (
+        <View style={styles.preview}>
+          <CardFace card={{ type, nameOnCard, label, status: 'active' }} companyName={company.name} />
+        </View>
+      )}
+      <Text color="secondary" isCentered={hasPreview}>
         {t('replacement.message')}
       </Text>
       {type === 'physical' && (

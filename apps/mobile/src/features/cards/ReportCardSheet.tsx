@@ -18,6 +18,10 @@ export function ReportCardSheet({ route }: RootScreenProps<'ReportCard'>) {
   // A requested card shows no digits and cannot be locked. State keeps the texts while the sheet closes.
   const [activatedCard] = useState(card?.status === 'requested' ? undefined : card);
   const [reason, setReason] = useState<(typeof REASONS)[number]>(activatedCard ? 'stolen' : 'lost');
+  const descriptions = {
+    stolen: t('report.stolen.description'),
+    lost: t(activatedCard ? 'report.lost.description' : 'report.undelivered.lostDescription'),
+  };
 
   return (
     <RestrictCardSheet
@@ -37,7 +41,7 @@ export function ReportCardSheet({ route }: RootScreenProps<'ReportCard'>) {
         options={REASONS.map((value) => ({
           value,
           label: t(`report.${value}.label`),
-          description: t(`report.${value}.description`),
+          description: descriptions[value],
         }))}
         value={reason}
         onChange={setReason}

@@ -34,7 +34,8 @@ export const cardsTexts = defineTexts({
       message: 'The card stops working at once and for good. If it may turn up, keep it locked instead.',
       undelivered: {
         title: 'Report this card',
-        message: 'It can then never be activated, and you can order a replacement.',
+        message: 'The card is terminated for good. You can then order a replacement.',
+        lostDescription: 'It didn’t arrive, or I can’t find it',
       },
       reason: 'Reason',
       stolen: { label: 'Stolen', description: 'Someone else has it' },
@@ -100,7 +101,8 @@ export const cardsTexts = defineTexts({
         'Die Karte wird sofort und dauerhaft ungültig. Falls sie wieder auftauchen könnte, sperre sie lieber.',
       undelivered: {
         title: 'Diese Karte melden',
-        message: 'Sie lässt sich dann nie mehr aktivieren, und du kannst Ersatz bestellen.',
+        message: 'Die Karte wird dauerhaft ungültig. Danach kannst du Ersatz bestellen.',
+        lostDescription: 'Nie erhalten oder verlegt',
       },
       reason: 'Grund',
       stolen: { label: 'Gestohlen', description: 'Jemand anderes hat sie' },

@@ -9,6 +9,7 @@ import { useSession } from '../../session/SessionContext';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
+import { useIsLargeText } from '../../ui/theme';
 import { useCardActionBlock } from '../cards/use-card-action';
 import { ShipmentSteps } from './ShipmentSteps';
 
@@ -19,9 +20,13 @@ function hasShipped({ shipment }: Card): boolean {
 function useShipmentSteps(card: Card) {
   const { t } = useTranslation('physicalCards');
   const { formatDate } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { shipment, shippingAddress: address } = card;
   const isDelivered = shipment?.status === 'delivered';
-  const tracking = [shipment?.carrier, shipment?.trackingNumber].filter(Boolean).join(' · ');
+  // With large text, each part of the tracking line and of the address takes its own line.
+  const tracking = [shipment?.carrier, shipment?.trackingNumber]
+    .filter(Boolean)
+    .join(isLargeText ? '\n' : ' · ');
   const deliveryTitle = shipment?.estimatedDeliveryAt
     ? t('delivery.expected', { date: formatDate(shipment.estimatedDeliveryAt, 'dayMonth') })
     : t('delivery.delivery');
@@ -33,7 +38,7 @@ function useShipmentSteps(card: Card) {
       : { title: t('delivery.printing'), detail: t('delivery.trackingFollows'), isDone: false },
     {
       title: isDelivered ? t('delivery.delivered') : deliveryTitle,
-      detail: address ? `${address.line1}, ${formatLocality(address)}` : '',
+      detail: address ? [address.line1, formatLocality(address)].join(isLargeText ? '\n' : ', ') : '',
       isDone: isDelivered,
     },
   ];

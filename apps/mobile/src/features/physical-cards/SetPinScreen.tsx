@@ -1,7 +1,7 @@
 import { setCardPin } from '@corporate-card/core/client/cards';
 import { PIN_LENGTH } from '@corporate-card/core/limits';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/use-error-text';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -48,6 +48,10 @@ export function SetPinScreen({ route, navigation }: RootScreenProps<'SetPin'>) {
   }
 
   const step = chosenPin === null ? 'choose' : 'repeat';
+  // On a small screen, the keyboard pushes the heading out of view, so the title also names the step.
+  const title = t(step === 'choose' ? 'pin.title' : 'pin.repeatTitle');
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   return (
     <DigitForm
       label={t(`pin.${step}`)}

@@ -85,6 +85,15 @@ describe('a requested physical card', () => {
     expect(await screen.findByText('Reported lost')).toBeVisible();
   });
 
+  test('can be reported as not arrived', async () => {
+    const { company } = await createCompanyWithCard(PHYSICAL_CARD);
+    await renderCardDetail(company);
+
+    await pressButton('Report stolen or lost');
+
+    expect(await screen.findByHintText('It didn’t arrive, or I can’t find it')).toBeChecked();
+  });
+
   test('becomes active with its last four digits', async () => {
     const { company, card } = await createCompanyWithCard(PHYSICAL_CARD);
     await renderCardDetail(company);
@@ -134,6 +143,18 @@ describe('setting the PIN', () => {
     await enterText('Repeat your PIN', repeatedPin);
     await pressButton('Save PIN');
   }
+
+  test('names the second step in the header', async () => {
+    const { company } = await createCompanyWithActivatedCard();
+    await renderCardDetail(company);
+    await pressButton('Set PIN');
+    await enterText('Choose a PIN', '7305');
+
+    await pressButton('Continue');
+
+    // The native header receives its title as a prop.
+    expect(screen.container.queryAll(({ props }) => props.title === 'Confirm PIN')).toHaveLength(1);
+  });
 
   test('saves the PIN after the holder confirms with the password', async () => {
     const { company, card } = await createCompanyWithActivatedCard();
