@@ -84,7 +84,7 @@ export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: Re
             <Copy size={19} color={FACE.text} />
           </Touchable>
         </View>
-        <View style={[styles.row, styles.bottomRow]}>
+        <View style={[styles.row, styles.bottomRow, isNarrow && styles.narrowBottomRow]}>
           <LabelledValue label={t('expires')} value={expiry} />
           <LabelledValue label={t('cvc')} value={details.cvc} />
           <View style={styles.countdown}>
@@ -102,7 +102,8 @@ export function RevealedDetails({ details, hidesAt, companyName, onTimeout }: Re
 const styles = StyleSheet.create({
   details: { gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  bottomRow: { alignItems: 'flex-end', gap: 14 },
+  bottomRow: { alignItems: 'flex-end', gap: 24 },
+  narrowBottomRow: { gap: 14 },
   number: { flexShrink: 1, letterSpacing: 0 },
   copyButton: {
     width: MIN_TOUCH_SIZE,

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useIsLargeText } from '../../ui/theme';
 import { RecordForm } from './RecordForm';
 import { useBusinessMealForm } from './use-business-meal-form';
 import { useSaveRecord } from './use-save-record';
@@ -18,6 +19,7 @@ type MealForm = ReturnType<typeof useBusinessMealForm>['form'];
 function AttendeeFields({ control, setFocus }: Pick<MealForm, 'control' | 'setFocus'>) {
   const { t } = useTranslation('expenseRecords', { keyPrefix: 'meal' });
   const { fields, append, remove } = useFieldArray({ control, name: 'attendees' });
+  const isLargeText = useIsLargeText();
   return (
     <>
       {fields.map(({ id }, index) => (
@@ -46,7 +48,7 @@ function AttendeeFields({ control, setFocus }: Pick<MealForm, 'control' | 'setFo
       {fields.length < MAX_ATTENDEE_COUNT && (
         <Button
           variant="secondary"
-          size="small"
+          size={isLargeText ? 'regular' : 'small'}
           icon={Plus}
           label={t('addAttendee')}
           onPress={() => append({ name: '' })}

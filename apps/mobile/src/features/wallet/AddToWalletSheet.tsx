@@ -2,6 +2,7 @@ import { RADII } from '@corporate-card/core/design-tokens';
 import type { Card } from '@corporate-card/core/schemas/cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../i18n/use-error-text';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -10,7 +11,7 @@ import { useProfile } from '../../session/use-profile';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SheetContent } from '../../ui/SheetContent';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonText } from '../../ui/Skeleton';
 import { BUTTON_HEIGHT } from '../../ui/theme';
 import { showToast } from '../../ui/toast-store';
 import { useCard } from '../cards/use-cards';
@@ -42,6 +43,7 @@ function WalletOffer({ card, offerQuery, walletName, onAdded, onEditProfile }: W
   if (isFetching) {
     return (
       <Skeleton>
+        <SkeletonText width="70%" />
         <SkeletonBlock height={BUTTON_HEIGHT} borderRadius={RADII.pill} />
       </Skeleton>
     );
@@ -96,16 +98,22 @@ export function AddToWalletSheet({ route, navigation }: RootScreenProps<'AddToWa
 
   return (
     <SheetContent title={walletName} message={isOffered ? t('message') : undefined}>
-      {card && (
-        <WalletOffer
-          card={card}
-          offerQuery={offerQuery}
-          walletName={walletName}
-          onAdded={closeWithConfirmation}
-          onEditProfile={() => navigation.replace('EditProfile')}
-        />
-      )}
-      <Button label={t('general:close')} variant="plain" onPress={() => navigation.goBack()} />
+      <View>
+        <View style={styles.offer}>
+          {card && (
+            <WalletOffer
+              card={card}
+              offerQuery={offerQuery}
+              walletName={walletName}
+              onAdded={closeWithConfirmation}
+              onEditProfile={() => navigation.replace('EditProfile')}
+            />
+          )}
+        </View>
+        <Button label={t('general:close')} variant="plain" onPress={() => navigation.goBack()} />
+      </View>
     </SheetContent>
   );
 }
+
+const styles = StyleSheet.create({ offer: { gap: 16 } });
