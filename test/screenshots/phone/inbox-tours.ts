@@ -1,7 +1,8 @@
 import { processReceipt } from '@corporate-card/server/features/inbox/process-receipt';
+import sharp from 'sharp';
 import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
-import { createReceiptPdf, storeInboxReceipt } from '../../support/generated-receipts.ts';
-import { createTestPdf } from '../../support/receipts.ts';
+import { storeInboxReceipt } from '../../support/generated-receipts.ts';
+import { createInvoicePdf, createReceiptPhoto } from './receipt-files.ts';
 
 const LUNCH = { merchantName: 'Trattoria Luna', mcc: '5812', amountMinor: 46_00 };
 const TAXI = { merchantName: 'Funktaxi Nord', mcc: '4121', amountMinor: 24_00 };
@@ -12,10 +13,12 @@ export async function tourInbox({ server, devConsole, startApp }) {
   for (const payment of [LUNCH, LUNCH, TAXI]) await devConsole.settlePurchase(company, card, payment);
   const date = server.clock.now().toISOString().slice(0, 10);
   const contents = [
-    await createTestPdf(),
-    await createReceiptPdf({ date: '2026-03-12', merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }),
-    await createReceiptPdf({ date, merchantName: TAXI.merchantName, totalMinor: TAXI.amountMinor }),
-    await createReceiptPdf({ date, merchantName: LUNCH.merchantName, totalMinor: LUNCH.amountMinor }),
+    await sharp(await createReceiptPhoto(LUNCH))
+      .blur(6)
+      .toBuffer(),
+    await createInvoicePdf({ date: '2026-03-12', merchantName: 'Bäckerei Jansen', totalMinor: 8_40 }),
+    await createInvoicePdf({ date, merchantName: TAXI.merchantName, totalMinor: TAXI.amountMinor }),
+    await createInvoicePdf({ date, merchantName: LUNCH.merchantName, totalMinor: LUNCH.amountMinor }),
   ];
   const receiptIds = [];
   for (const content of contents) receiptIds.push(await storeInboxReceipt(server, company.holder, content));
@@ -48,7 +51,7 @@ export async function tourInbox({ server, devConsole, startApp }) {
 
 export async function tourDuplicateReceipt({ server, startApp }) {
   const { holder } = await createTestCompany(server);
-  const content = await createReceiptPdf({ merchantName: 'Bäckerei Jansen', totalMinor: 8_40 });
+  const content = await createInvoicePdf({ merchantName: 'Bäckerei Jansen', totalMinor: 8_40 });
   await processReceipt(server.context, await storeInboxReceipt(server, holder, content));
   await processReceipt(server.context, await storeInboxReceipt(server, holder, content));
   const phone = await startApp(holder);
@@ -61,7 +64,7 @@ export async function tourDuplicateReceipt({ server, startApp }) {
 export async function tourInboxLoadStates({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
   await devConsole.settlePurchase(company, await createTestCard(company), TAXI);
-  const content = await createReceiptPdf({ merchantName: 'Bäckerei Jansen', totalMinor: 8_40 });
+  const content = await createInvoicePdf({ merchantName: 'Bäckerei Jansen', totalMinor: 8_40 });
   await processReceipt(server.context, await storeInboxReceipt(server, company.holder, content));
   const phone = await startApp(company.holder);
   const openInbox = () => phone.openNotification(company.holder, { type: 'inbox' });
@@ -75,7 +78,7 @@ export async function tourInboxLoadStates({ server, devConsole, startApp }) {
   await phone.setOffline(true);
   await phone.press('inbox:scan');
   await phone.captureScreen('AddReceipt', 'for the inbox');
-  const file = { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createTestPdf() };
+  const file = { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createInvoicePdf() };
   await phone.pickFile('receipts:sources.document', file);
   await phone.waitForHeading('inbox:queued');
   await phone.captureScreen('Inbox', 'queued');

@@ -1,19 +1,17 @@
-import { drawReceipt } from '@corporate-card/dev/demo/draw-receipt';
 import { createTestCard, createTestCompany } from '../../support/fixtures.ts';
 import { createTestPdf, createTestReceipt } from '../../support/receipts.ts';
+import { createInvoicePdf, createReceiptPhoto } from './receipt-files.ts';
 
 const UPLOAD_URL_PATTERN = /\/receipts\/.*transactionId/;
 const TRAIN = { merchantName: 'Deutsche Bahn', mcc: '4112', amountMinor: 89_90 };
 const DINNER = { merchantName: 'Trattoria Sole', mcc: '5812', amountMinor: 142_50 };
 
 async function createPhoto(variant) {
-  const lines = [{ name: 'Dinner', amountMinor: DINNER.amountMinor }];
-  const receipt = { ...DINNER, date: '12.01.2027', currency: 'EUR', cardLast4: '4821', lines, variant };
-  return { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await drawReceipt(receipt) };
+  return { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await createReceiptPhoto(DINNER, variant) };
 }
 
-async function createDocument(options) {
-  return { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: await createTestPdf(options) };
+function createDocument(buffer) {
+  return { name: 'invoice.pdf', mimeType: 'application/pdf', buffer };
 }
 
 async function addReceipt(phone, source, file) {
@@ -43,7 +41,12 @@ export async function tourReceipts(tourContext) {
   await phone.fill('comments:title', 'Dinner after the workshop with the design team.');
   await phone.captureWithKeyboard('TransactionDetail');
   await phone.press('comments:save');
-  await addReceipt(phone, 'document', await createDocument({ pageCount: 3 }));
+  const invoice = await createInvoicePdf({
+    merchantName: DINNER.merchantName,
+    totalMinor: DINNER.amountMinor,
+    pageCount: 3,
+  });
+  await addReceipt(phone, 'document', createDocument(invoice));
   await phone.page.getByLabel(/PDF, (Uploaded|Hochgeladen)$/).waitFor();
   await phone.captureScreen('TransactionDetail', 'photo and PDF');
   await phone.press(/^(Receipt|Beleg) 1,/);
@@ -74,7 +77,8 @@ export async function tourUploadQueue(tourContext) {
   await phone.scrollContent();
   await phone.captureScreen('TransactionDetail', 'comment too long');
   await phone.press('comments:discard');
-  await addReceipt(phone, 'document', await createDocument({ encryption: { userPassword: 'secret' } }));
+  const encryptedPdf = await createTestPdf({ encryption: { userPassword: 'secret' } });
+  await addReceipt(phone, 'document', createDocument(encryptedPdf));
   await phone.waitForText('uploads:states.invalid');
   await phone.captureScreen('TransactionDetail', 'not accepted');
   await phone.press('receipts:failure.remove');

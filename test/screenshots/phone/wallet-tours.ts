@@ -8,9 +8,9 @@ const PROVISIONING = {
   credentials: {},
 };
 
-export async function tourWallet({ server, startApp }) {
+export async function tourWallet({ server, devConsole, startApp }) {
   const company = await createTestCompany(server);
-  await createTestCard(company);
+  const card = await createTestCard(company);
   let phone = await startApp(company.holder);
 
   // The fake issuer offers no wallet, so the tour replaces its response.
@@ -51,6 +51,8 @@ export async function tourWallet({ server, startApp }) {
   await captureSheet('failed');
   await openSheet(PROVISIONING, { result: 'added' });
   await phone.press('wallet:add');
+  await devConsole.callConsole('POST', `/issuer/cards/${card.id}/wallet`, {});
+  await phone.waitForText('wallet:actionAdded');
   await phone.captureScreen('CardDetail', 'added to the wallet');
 
   phone = await startApp(company.holder);
