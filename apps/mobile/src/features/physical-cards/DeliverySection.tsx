@@ -38,7 +38,7 @@ function useShipmentSteps(card: Card) {
       : { title: t('delivery.printing'), detail: t('delivery.trackingFollows'), isDone: false },
     {
       title: isDelivered ? t('delivery.delivered') : deliveryTitle,
-      detail: address ? [address.line1, formatLocality(address)].join(isLargeText ? '\n' : ', ') : '',
+      detail: address ? [address.line1, formatLocality(address)].join(isLargeText ? ',\n' : ', ') : '',
       isDone: isDelivered,
     },
   ];
