@@ -16,6 +16,10 @@ test('allows a line break after a hyphen', () => {
   );
 });
 
+test('ends a word at a newline', () => {
+  expect(getFittedFontSize('DHL\nSendungsnummer', 280)).toBe(getFittedFontSize('Sendungsnummer', 280));
+});
+
 test('gives capitals more width than lowercase letters', () => {
   expect(getFittedFontSize('FERNVERKEHR', 280)).toBeLessThan(getFittedFontSize('Fernverkehr', 280));
 });

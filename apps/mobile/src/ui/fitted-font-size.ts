@@ -4,8 +4,8 @@ import { TYPE_SCALE } from '@corporate-card/core/design-tokens';
 const LOWERCASE_WIDTH_EM = 0.57;
 const OTHER_WIDTH_EM = 0.7;
 const MIN_FONT_SIZE = TYPE_SCALE.label.fontSize;
-// A line can break at a space, at a zero-width space and after a hyphen.
-const WORD_PATTERN = /[^ \u200B-]+-?/g;
+// A line can break at a space, a newline or a zero-width space, and after a hyphen.
+const WORD_PATTERN = /[^ \n\u200B-]+-?/g;
 
 function estimateWidthEm(word: string): number {
   const lowercaseCount = word.match(/[a-zäöüß]/g)?.length ?? 0;
