@@ -21,6 +21,7 @@ export const userSchema = z.object({
   firstName: z.string(),
   lastName: z.string(),
   phoneNumber: z.string().nullable(),
+  formattedPhoneNumber: z.string().nullable().describe('phoneNumber for display, such as +49 171 2345678'),
   role: roleSchema,
   status: userStatusSchema,
   locale: z.enum(LOCALES),

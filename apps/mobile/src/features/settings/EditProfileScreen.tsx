@@ -28,7 +28,8 @@ export function EditProfileScreen() {
     defaultValues: {
       firstName: user.firstName,
       lastName: user.lastName,
-      phoneNumber: user.phoneNumber ?? '',
+      // A profile that an earlier release persisted has no formattedPhoneNumber until the next sync.
+      phoneNumber: user.formattedPhoneNumber ?? user.phoneNumber ?? '',
     },
     resolver: yupResolver(
       object({

@@ -15,6 +15,14 @@ describe('profile', () => {
     expect(await screen.findByText('Aylin Yılmaz')).toBeOnTheScreen();
   });
 
+  test('shows the mobile number with grouped digits', async () => {
+    await renderSettings();
+
+    await pressButton('Personal details');
+
+    expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('+49 1512 3456789');
+  });
+
   test('rejects an invalid mobile number and keeps the input', async () => {
     await renderSettings();
     await pressButton('Personal details');

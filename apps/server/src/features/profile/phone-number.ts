@@ -12,3 +12,8 @@ export function normalizePhoneNumber(text: string, defaultCountry: string): stri
   }
   return phoneNumber.number;
 }
+
+/** Groups the digits of an E.164 number as its country does. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return parsePhoneNumberFromString(phoneNumber)?.formatInternational() ?? phoneNumber;
+}

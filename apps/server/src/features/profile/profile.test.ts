@@ -44,6 +44,12 @@ test.each(['0171 2345678', '+49 (0)171 234-5678', '0049171/2345678'])(
   },
 );
 
+test('formats the phone number for display', async () => {
+  const response = await holder.patch('/me', { phoneNumber: '01712345678' });
+
+  expect(response.body.user.formattedPhoneNumber).toBe('+49 171 2345678');
+});
+
 test('changes nothing if the phone number is invalid', async () => {
   const response = await holder.patch('/me', { phoneNumber: '12', locale: 'de' });
 

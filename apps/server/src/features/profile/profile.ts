@@ -9,7 +9,7 @@ import type { Actor } from '../access/actor.ts';
 import { cardholderSyncTopic } from '../cards/topics.ts';
 import { getUserSearchText } from '../companies/user-search-text.ts';
 import { publishEmployeeChange } from '../employees/publish-employee-change.ts';
-import { normalizePhoneNumber } from './phone-number.ts';
+import { formatPhoneNumber, normalizePhoneNumber } from './phone-number.ts';
 import { publishProfileChange } from './publish-profile-change.ts';
 
 const FIELDS_KNOWN_TO_ISSUER = ['firstName', 'lastName', 'phoneNumber', 'locale'] as const;
@@ -31,7 +31,11 @@ export async function getProfile(database: Database, actor: Actor): Promise<Prof
     .select(['id', 'name', 'status', 'currency', 'timeZone', 'cashbackBasisPoints', 'address'])
     .where('id', '=', actor.companyId)
     .executeTakeFirstOrThrow();
-  return { user, company, notificationSettings: toNotificationSettings(mutedNotificationKinds) };
+  return {
+    user: { ...user, formattedPhoneNumber: user.phoneNumber && formatPhoneNumber(user.phoneNumber) },
+    company,
+    notificationSettings: toNotificationSettings(mutedNotificationKinds),
+  };
 }
 
 export async function updateProfile(
