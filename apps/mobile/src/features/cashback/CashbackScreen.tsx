@@ -1,4 +1,3 @@
-import { RADII } from '@corporate-card/core/design-tokens';
 import type { Cashback } from '@corporate-card/core/schemas/cashback';
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
@@ -12,10 +11,10 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Group } from '../../ui/Group';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonBlock, SkeletonDetailRows, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton, SkeletonDetailRows, SkeletonRows } from '../../ui/Skeleton';
 import { TabScreen } from '../../ui/TabScreen';
 import { CashbackMonthRow } from './CashbackMonthRow';
-import { CashbackSummary } from './CashbackSummary';
+import { CashbackSummary, SkeletonCashbackSummary } from './CashbackSummary';
 import { useCashback } from './use-cashback';
 
 function CashbackSections({ cashback }: { cashback: Cashback }) {
@@ -59,7 +58,7 @@ function CashbackSkeleton() {
   const { t } = useTranslation('cashback');
   return (
     <Skeleton>
-      <SkeletonBlock height={275} borderRadius={RADII.group} />
+      <SkeletonCashbackSummary />
       <SkeletonDetailRows rowCount={1} />
       <SectionHeader title={t('byMonth')} />
       <SkeletonRows rowCount={3} leading="none" />

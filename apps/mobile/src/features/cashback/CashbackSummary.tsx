@@ -9,7 +9,10 @@ import { useLocale } from '../../i18n/use-locale';
 import { Amount } from '../../ui/Amount';
 import { Badge } from '../../ui/Badge';
 import { CardBackground } from '../../ui/CardBackground';
-import { Text } from '../../ui/Text';
+import { Panel } from '../../ui/Group';
+import { SkeletonBlock, SkeletonText } from '../../ui/Skeleton';
+import { Text, useFontScale } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { CashbackChart } from './CashbackChart';
 
 const FACE = CARD_FACES.physical;
@@ -57,6 +60,26 @@ export function CashbackSummary({ cashback, hasChart }: { cashback: Cashback; ha
         {hasChart && <CashbackChart cashback={cashback} />}
       </View>
     </View>
+  );
+}
+
+/** A CashbackSummary with a chart, inside a Skeleton. */
+export function SkeletonCashbackSummary() {
+  const fontScale = useFontScale('secondary');
+  const isLargeText = useIsLargeText();
+  return (
+    <Panel style={styles.content}>
+      <View>
+        <View style={styles.header}>
+          <SkeletonText variant="secondary" width={96 * fontScale} />
+          <SkeletonBlock width={76 * fontScale} height={18 * fontScale + 8} borderRadius={RADII.group} />
+        </View>
+        <SkeletonText variant="amount" width="45%" />
+        <SkeletonText variant="secondary" width="55%" />
+        {isLargeText && <SkeletonText variant="secondary" width="40%" />}
+      </View>
+      <SkeletonBlock height={124} />
+    </Panel>
   );
 }
 

@@ -97,7 +97,7 @@ export function DevicesScreen() {
           <ErrorState query={query} />
         ) : (
           <Skeleton>
-            <SkeletonRows rowCount={2} leading={hasTile ? 'icon' : 'none'} />
+            <SkeletonRows rowCount={2} leading={hasTile ? 'icon' : 'none'} hasTrailing={false} />
           </Skeleton>
         )}
       </ScrollContent>
