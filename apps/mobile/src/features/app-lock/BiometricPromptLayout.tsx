@@ -31,4 +31,4 @@ export function BiometricPromptLayout({ title, message, hasFailed, children }: B
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginBottom: 8 } });
+const styles = StyleSheet.create({ notice: { marginBottom: 4 } });

@@ -38,8 +38,8 @@ export const appLockTexts = defineTexts({
     usePassword: 'Passwort nutzen',
     optIn: {
       title: 'Schütze die App mit {{method}}',
-      message: 'Dann siehst nur du deine Karten und Umsätze.',
-      enable: '{{method}} verwenden',
+      message: 'So siehst nur du deine Karten.',
+      enable: '{{method}} nutzen',
       skip: 'Nicht jetzt',
       prompt: 'Bestätige, dass du es bist',
     },

@@ -46,11 +46,7 @@ export function RequestOutcome({ request }: { request: CardRequest }) {
       {closedAt && (
         <Group>
           {approvedLimitMinor !== null && (
-            <DetailRow
-              label={t('approvedLimit')}
-              value={formatLimit(approvedLimitMinor, currency)}
-              valueColor="positive"
-            />
+            <DetailRow label={t('approvedLimit')} value={formatLimit(approvedLimitMinor, currency)} />
           )}
           {request.kind === 'higher_limit' && approvedDuration && (
             <DetailRow label={t('cardAdmin:limit.duration')} value={t(`durations.${approvedDuration}`)} />
