@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/FormScreen';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { toWrappableEmail } from '../../ui/wrappable-email';
 import { EmailField, useEmailSchema } from './EmailField';
 import { FormHeading } from './FormHeading';
 import type { SignInScreenProps } from './SignInNavigator';
@@ -19,7 +20,9 @@ export function ResetPasswordScreen({ route, navigation }: SignInScreenProps<'Re
     defaultValues: { email: route.params.email },
     resolver: yupResolver(object({ email: useEmailSchema() })),
   });
-  const sentMessage = reset.isSuccess ? t('reset.sentIfKnown') : null;
+  const sentMessage = reset.isSuccess
+    ? t('reset.sentIfKnown', { email: toWrappableEmail(reset.variables) })
+    : null;
   useAnnouncement(sentMessage);
 
   async function submitForm() {

@@ -124,6 +124,16 @@ describe('signing in', () => {
     expect(emails.items[0].text).toMatch(/password#[\w-]+/);
   });
 
+  test('names the address of a reset link, so that a typo is visible', async () => {
+    await renderApp();
+    await enterText('Work email', 'lnea@company.example');
+
+    await pressButton('Forgot password?');
+    await pressButton('Send link');
+
+    expect(await screen.findByText(/^If lnea\u200B@company\.example has an account/)).toBeOnTheScreen();
+  });
+
   test('offers the email and the password to autofill', async () => {
     await renderApp();
 
