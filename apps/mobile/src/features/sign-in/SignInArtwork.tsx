@@ -9,6 +9,16 @@ export function SignInArtwork() {
   );
 }
 
+/** Fits beside the title, so that the fields stay in view. */
+export function CompactSignInArtwork() {
+  return (
+    <View style={styles.compactArtwork}>
+      <CardsIllustration scale={0.3} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   artwork: { flexGrow: 1, maxHeight: 250, alignItems: 'center', justifyContent: 'center' },
+  compactArtwork: { width: 72, alignItems: 'center' },
 });

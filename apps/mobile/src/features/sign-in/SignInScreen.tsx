@@ -17,7 +17,7 @@ import { EmailField, useEmailSchema } from './EmailField';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { FormHeading } from './FormHeading';
 import { PasswordField } from './PasswordField';
-import { SignInArtwork } from './SignInArtwork';
+import { CompactSignInArtwork, SignInArtwork } from './SignInArtwork';
 import type { SignInScreenProps } from './SignInNavigator';
 import { useSignInErrorText } from './use-sign-in-error-text';
 
@@ -72,7 +72,11 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
       }
     >
       {hasArtwork && <SignInArtwork />}
-      <FormHeading title={t('title')} message={t('subtitle')} />
+      <FormHeading
+        title={t('title')}
+        message={t('subtitle')}
+        trailing={!hasArtwork && <CompactSignInArtwork />}
+      />
       {hasSessionExpired && login.isIdle && <Notice message={t('sessionExpired')} />}
       <EmailField control={control} name="email" onNext={() => setFocus('password')} />
       <View>
