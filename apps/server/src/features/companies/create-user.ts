@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection.ts';
 import { DomainError } from '../../errors.ts';
 import { getUserSearchText } from './user-search-text.ts';
 
-export interface NewUser extends Omit<User, 'id' | 'fullName' | 'biometricEnabled'> {
+export interface NewUser extends Omit<User, 'id' | 'fullName' | 'formattedPhoneNumber' | 'biometricEnabled'> {
   /** null for an invited user. */
   passwordHash: string | null;
   createdAt: Date;
