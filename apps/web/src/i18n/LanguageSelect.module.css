@@ -7,12 +7,12 @@
   font-weight: 500;
   svg {
     position: absolute;
-    left: 0.625rem;
+    left: 10px;
     pointer-events: none;
   }
   select {
     min-height: 44px;
-    padding: 0 10px 0 2.25rem;
+    padding: 0 10px 0 calc(10px + 1.625rem);
     border: 0;
     border-radius: var(--radius-pill);
     appearance: none;

@@ -119,7 +119,7 @@ export const generalTexts = defineTexts({
       email: 'E-Mail',
       invalidEmail: 'Gib eine Adresse wie name@firma.de ein.',
       showPassword: 'Passwort anzeigen',
-      passwordHint: 'Mindestens {{count}} Zeichen. Gut sind ein paar beliebige Wörter.',
+      passwordHint: 'Mindestens {{count}} Zeichen. Am besten ein paar zufällige Wörter.',
       passwordTooShort: 'Verwende mindestens {{count}} Zeichen.',
     },
     toasts: {

@@ -24,6 +24,10 @@
   }
   &[data-wide='true'] {
     width: 64rem;
+    /* The title is a merchant name. With large text on a phone, the limit keeps a word of 24 letters on one line. */
+    > hgroup h2 {
+      font-size: min(1.375rem, 7.25vw);
+    }
   }
   @media (width >= 30rem) {
     dialog & {
@@ -36,7 +40,7 @@
   > hgroup {
     h2 {
       display: flow-root;
-      font-size: min(1.375rem, 7.25vw);
+      font-size: min(1.375rem, 8.5vw);
       letter-spacing: -0.02em;
       /* Keeps the first line clear of the close button. */
       &::before {

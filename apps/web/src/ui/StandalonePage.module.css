@@ -8,11 +8,11 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px 0.625rem;
+  gap: 8px 10px;
   padding: 24px 32px;
   /* Offsets the padding of the language menu, which aligns it with the logo once it wraps. */
   > :last-child {
-    margin-left: -0.625rem;
+    margin-left: -10px;
   }
 }
 .content {

@@ -114,9 +114,16 @@
       flex-basis: 100%;
       text-align: left;
     }
-    th:last-child {
-      position: absolute;
-      clip-path: inset(50%);
+    /* The titles of the stacked cells share one line. */
+    tr > th:first-child {
+      flex: none;
+    }
+    th[data-aligned-right='true']:last-child {
+      margin-left: 0;
+      &::before {
+        content: '·' / '';
+        margin-right: 12px;
+      }
     }
   }
 }

@@ -34,9 +34,11 @@
     }
   }
   :is(input, select) {
-    min-height: 2.75rem;
-    padding-block: 8px;
     font-weight: 400;
+    @media (width >= 18rem) {
+      min-height: 2.75rem;
+      padding-block: 8px;
+    }
   }
   input {
     font-variant-numeric: tabular-nums;
@@ -50,9 +52,6 @@
     li > :first-child {
       display: none;
     }
-    li input {
-      padding-inline: 10px;
-    }
     &[data-has-account-names='true'] li {
       grid-template-columns: minmax(0, 1fr);
       row-gap: 6px;
@@ -60,6 +59,12 @@
       > [aria-hidden] {
         min-height: 0;
       }
+    }
+  }
+  /* Leaves more room for digits in the narrow field beside the label. */
+  @media (18rem <= width < 30rem) {
+    &[data-has-account-names='false'] input {
+      padding-inline: 10px;
     }
   }
   @media (width < 18rem) {

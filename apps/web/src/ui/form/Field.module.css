@@ -47,6 +47,10 @@
       padding-right: 2.75rem;
     }
   }
+  /* An ellipsis after the dots would look like more of the password. */
+  > input[type='password'] {
+    text-overflow: clip;
+  }
   > select {
     white-space: normal;
   }
