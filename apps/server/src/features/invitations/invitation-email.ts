@@ -10,7 +10,7 @@ const TEXTS = {
   en: {
     getSubject: (companyName: string) => `Join ${companyName} on Corporate Card`,
     getIntroduction: (inviterName: string) =>
-      `${inviterName} has invited you. With Corporate Card you pay for work with your own company card and add receipts from your phone.`,
+      `${inviterName} has invited you. With Corporate Card you pay work expenses with your own company card and add receipts from your phone.`,
     button: 'Accept invitation',
     note: `The link works once and expires in ${LIFETIME_DAYS}\u00a0days. If you didn’t expect this invitation, ignore this email.`,
   },

@@ -18,7 +18,7 @@ const ENGLISH_TEXTS = {
   nothingDue: 'Nothing to pay',
   summary: 'Summary',
   entries: 'Transactions',
-  noEntries: 'There were no transactions in this month.',
+  noEntries: 'There were no transactions this month.',
   total: 'Total',
   date: 'Date',
   type: 'Type',

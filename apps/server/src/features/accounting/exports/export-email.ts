@@ -14,7 +14,7 @@ const TEXTS = {
     readySubject: (target: string) => `Your ${target} export is ready`,
     failedSubject: (target: string) => `Your ${target} export needs attention`,
     ready: 'The bookings and their receipts are ready to download.',
-    failed: 'Some bookings couldn’t be exported. Open month end to see why and try again.',
+    failed: 'Not everything could be exported. Open month end to see why and try again.',
     disconnected: 'The connection to Xero has ended. Connect again, and the next export will catch up.',
     company: 'Company',
     exportedCount: 'Exported',
@@ -29,7 +29,7 @@ const TEXTS = {
     failedSubject: (target: string) => `Bitte prüfe deinen ${target}-Export`,
     ready: 'Die Buchungen und ihre Belege stehen zum Download bereit.',
     failed:
-      'Einige Buchungen konnten nicht exportiert werden. Im Monatsabschluss siehst du den Grund und kannst es erneut versuchen.',
+      'Nicht alles konnte exportiert werden. Im Monatsabschluss siehst du den Grund und kannst es erneut versuchen.',
     disconnected:
       'Die Verbindung zu Xero ist beendet. Verbinde Xero erneut, dann holt der nächste Export alles nach.',
     company: 'Unternehmen',
