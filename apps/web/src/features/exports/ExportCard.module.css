@@ -15,9 +15,12 @@
     border-radius: var(--radius-pill);
     appearance: none;
     background: var(--color-muted);
+    /* Stripes fill the whole track, so that the bar suggests no percentage when motion is reduced. */
     &:indeterminate {
-      background: linear-gradient(var(--color-primary) 0 0) 0 / 20% no-repeat var(--color-muted);
-      animation: sweep 1.2s ease-in-out alternate infinite;
+      --stripe-color: color-mix(in srgb, var(--color-primary) 40%, transparent);
+      background-image: repeating-linear-gradient(-45deg, var(--stripe-color) 0 25%, transparent 0 50%);
+      background-size: 16px 16px;
+      animation: move-stripes 600ms linear infinite;
     }
     &:indeterminate::-moz-progress-bar {
       background: none;
@@ -71,8 +74,8 @@
 .notices:empty {
   display: none;
 }
-@keyframes sweep {
+@keyframes move-stripes {
   to {
-    background-position: 100%;
+    background-position: 16px 0;
   }
 }
