@@ -3,7 +3,8 @@
   /* The last row is the sum of the others. */
   dl > :last-child > * {
     color: var(--color-text);
-    font-size: 1.125rem;
+    /* With large text on a phone, the limit keeps the sum from outgrowing the title. */
+    font-size: clamp(0.9375rem, 7vw, 1.125rem);
     font-weight: 600;
   }
 }
