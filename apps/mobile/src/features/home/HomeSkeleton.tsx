@@ -1,7 +1,8 @@
 import { CARD_ASPECT_RATIO, RADII } from '@corporate-card/core/design-tokens';
 import { StyleSheet, View } from 'react-native';
 import { LimitBarSkeleton } from '../../ui/LimitBar';
-import { Skeleton, SkeletonBlock, SkeletonRows, SkeletonSectionHeader } from '../../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonSectionHeader } from '../../ui/Skeleton';
+import { TransactionRowsSkeleton } from '../transactions/TransactionRowsSkeleton';
 import { PEEK_WIDTH } from './CardCarousel';
 
 export function HomeSkeleton() {
@@ -12,7 +13,7 @@ export function HomeSkeleton() {
       </View>
       <LimitBarSkeleton />
       <SkeletonSectionHeader />
-      <SkeletonRows rowCount={4} leading="category" />
+      <TransactionRowsSkeleton rowCount={4} />
     </Skeleton>
   );
 }

@@ -5,10 +5,11 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Group } from '../../ui/Group';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
+import { Skeleton } from '../../ui/Skeleton';
 import { TextButton } from '../../ui/TextButton';
 import { useIsHeightLimited } from '../../ui/theme';
 import { TransactionRow } from '../transactions/TransactionRow';
+import { TransactionRowsSkeleton } from '../transactions/TransactionRowsSkeleton';
 import { useLatestTransactions } from '../transactions/use-transactions';
 
 const LATEST_COUNT = 10;
@@ -53,7 +54,7 @@ export function LatestTransactions() {
         </Group>
       ) : (
         <Skeleton>
-          <SkeletonRows rowCount={4} leading="category" />
+          <TransactionRowsSkeleton rowCount={4} />
         </Skeleton>
       )}
     </>

@@ -10,7 +10,7 @@ import { ErrorState } from '../../ui/ErrorState';
 import { Notice } from '../../ui/Notice';
 import { loadNextPage, PageFooter } from '../../ui/PageFooter';
 import { ScrollDivider, useScrollDivider } from '../../ui/ScrollDivider';
-import { Skeleton, SkeletonRows, SkeletonText } from '../../ui/Skeleton';
+import { Skeleton, SkeletonText } from '../../ui/Skeleton';
 import { SECTION_GAP } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-content-padding';
 import { useRefreshControl } from '../../ui/use-refresh-control';
@@ -18,6 +18,7 @@ import { groupByDay, type FeedItem } from './day-groups';
 import { DayHeader } from './DayHeader';
 import type { FeedFilter } from './feed-filter';
 import { FeedRow } from './FeedRow';
+import { TransactionRowsSkeleton } from './TransactionRowsSkeleton';
 import { useTransactionFeed } from './use-transactions';
 
 // FlashList keeps the first visible item in place when items are inserted. While the header is in view, that
@@ -44,13 +45,13 @@ interface TransactionFeedProps {
 
 type FeedQuery = ReturnType<typeof useTransactionFeed>['query'];
 
-function FeedPlaceholder({ query }: { query: FeedQuery }) {
+function FeedPlaceholder({ query, hasCameraButtons }: { query: FeedQuery; hasCameraButtons: boolean }) {
   if (query.isError) return <ErrorState query={query} />;
   return (
     <View style={styles.skeleton}>
       <Skeleton>
         <SkeletonText variant="secondary" width="22%" />
-        <SkeletonRows rowCount={6} leading="category" />
+        <TransactionRowsSkeleton rowCount={6} hasCameraButtons={hasCameraButtons} />
       </Skeleton>
     </View>
   );
@@ -118,7 +119,9 @@ export function TransactionFeed({
             {transactions && <CachedRowsNotice query={query} />}
           </View>
         }
-        ListEmptyComponent={isComplete ? empty : <FeedPlaceholder query={query} />}
+        ListEmptyComponent={
+          isComplete ? empty : <FeedPlaceholder query={query} hasCameraButtons={onAddReceipt !== undefined} />
+        }
         ListEmptyComponentStyle={(isComplete || query.isError) && styles.empty}
         ListFooterComponent={<PageFooter query={query} />}
         onScroll={handleScroll}

@@ -41,6 +41,13 @@ function useSubtitleText(transaction: Transaction, subtitle: RowSubtitle): strin
   return isNarrowScreen ? detail : `${detail} · ${transaction.cardLast4}`;
 }
 
+/** Large text needs the icon's width, and so does a button beside the row on a narrow screen. */
+export function useHasCategoryIcon(hasButtonBeside: boolean): boolean {
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  return !isLargeText && !(hasButtonBeside && isNarrowScreen);
+}
+
 function TruncatedText(props: TextProps) {
   return <Text {...props} numberOfLines={1} style={styles.truncatedText} />;
 }
@@ -54,9 +61,8 @@ export const TransactionRow = memo(function TransactionRow({
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const isLargeText = useIsLargeText();
-  const isNarrowScreen = useIsNarrowScreen();
   const iconSize = useCategoryIconSize();
-  const hasSpaceForIcon = !isLargeText && !(receiptButton === 'beside' && isNarrowScreen);
+  const hasCategoryIcon = useHasCategoryIcon(receiptButton === 'beside');
   const status = useRowStatus(transaction, receiptButton !== undefined);
   const subtitleText = useSubtitleText(transaction, subtitle);
   const { id, merchantName, amountMinor, currency } = transaction;
@@ -75,7 +81,7 @@ export const TransactionRow = memo(function TransactionRow({
     <LiveArrival transaction={transaction} announcement={label}>
       <RowFrame
         aria-label={label}
-        leading={hasSpaceForIcon && <CategoryIcon category={transaction.merchantCategory} size={iconSize} />}
+        leading={hasCategoryIcon && <CategoryIcon category={transaction.merchantCategory} size={iconSize} />}
         onPress={handlePress}
       >
         <View style={styles.lines}>
