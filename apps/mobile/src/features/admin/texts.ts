@@ -62,7 +62,7 @@ export const adminTexts = defineTexts({
       reminded_other: '{{count}} Personen erinnert',
       alreadyReminded: 'Alle wurden in den letzten 24 Stunden schon erinnert.',
       nobodyToRemind: 'Deaktivierte Personen lassen sich nicht erinnern. Füge ihre Belege selbst hinzu.',
-      none: 'Alle Belege sind da',
+      none: 'Alle Belege sind\u00A0da',
       noneMessage: 'Gebuchte Zahlungen ohne Beleg erscheinen hier.',
     },
   },

@@ -114,7 +114,7 @@ export const receiptTexts = defineTexts({
       dismiss: 'Verstanden',
     },
     sources: { camera: 'Foto aufnehmen', library: 'Aus Fotos wählen', document: 'Datei wählen' },
-    documentHint: 'PDF oder XML, bis 10 MB',
+    documentHint: 'PDF oder XML, bis\u00A010\u00A0MB',
     crop: { title: 'Beleg zuschneiden', confirm: 'Verwenden' },
     openSettings: 'Einstellungen öffnen',
     problems: {
@@ -163,7 +163,7 @@ export const receiptTexts = defineTexts({
       title: 'Fehlende Belege',
       banner_one: '{{count}} Beleg fehlt',
       banner_other: '{{count}} Belege fehlen',
-      emptyTitle: 'Alle Belege sind da',
+      emptyTitle: 'Alle Belege sind\u00A0da',
       emptyMessage: 'Du musst nichts nachreichen.',
     },
   },
