@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
+// Both platforms ignore `minimumFontScale` and shrink text down to this size.
+const MIN_FITTED_FONT_SIZE = 4;
+
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
 }
@@ -14,11 +17,11 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
 }
 
 /** Returns a ref callback that reduces the font size until the element's single line fits. */
-function createFittingRef({ style, minimumFontScale = 0.5 }: TextProps) {
+function createFittingRef({ style }: TextProps) {
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? 14;
   return (element: HTMLElement | null) => {
     if (!element) return;
-    for (let size = fontSize; size >= fontSize * minimumFontScale; size -= 0.5) {
+    for (let size = fontSize; size >= MIN_FITTED_FONT_SIZE; size -= 0.5) {
       element.style.fontSize = `${size}px`;
       if (element.scrollWidth <= element.clientWidth) return;
     }

@@ -15,7 +15,6 @@ import { useIsNarrowScreen } from './theme';
 
 // The face has a fixed aspect ratio, so its text cannot grow far. Screen readers get the whole label.
 const MAX_FACE_FONT_SCALE = 1.2;
-const MIN_NAME_FONT_SCALE = 0.75;
 const MASK = '••••';
 
 /** A stored card, or a draft without `last4`. */
@@ -77,7 +76,7 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
   return (
     <View accessible role="img" aria-label={label}>
       <CardSurface face={isLocked ? card.type : getFaceName(card)} isLocked={isLocked}>
-        <View style={[styles.row, styles.top]}>
+        <View style={styles.top}>
           <Text
             {...textProps}
             numberOfLines={2}
@@ -98,13 +97,11 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
           <Text {...textProps} variant="label" weight={400} style={{ color: face.secondary }}>
             {caption}
           </Text>
-          <View style={styles.row}>
+          <View style={styles.nameAndNumber}>
             <Text
               {...textProps}
               variant={nameVariant}
               weight={500}
-              adjustsFontSizeToFit
-              minimumFontScale={MIN_NAME_FONT_SCALE}
               style={[styles.name, { color: face.text }]}
             >
               {card.nameOnCard}
@@ -126,10 +123,17 @@ export function CardFace({ card, companyName }: { card: FaceCard; companyName: s
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  top: { alignItems: 'flex-start' },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   companyName: { flex: 1, paddingTop: 2 },
-  name: { flex: 1 },
+  // The number wraps below a name that needs the whole line.
+  nameAndNumber: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  name: { flexShrink: 1 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
