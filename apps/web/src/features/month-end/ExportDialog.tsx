@@ -20,10 +20,11 @@ interface ExportDialogProps {
 export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogProps) {
   const { t } = useTranslation(['monthEnd', 'exports', 'general']);
   const { formatAmount, formatDate } = useFormatters();
-  const [includeIncomplete, setIncludeIncomplete] = useState(false);
+  const [isChecked, setIsChecked] = useState(false);
   const creation = useCreateExport();
   const { month } = summary;
   const missingCount = countItems(summary, 'missing_receipt');
+  const includeIncomplete = isChecked && missingCount > 0;
   const statuses: AccountingStatus[] = includeIncomplete
     ? ['ready', 'failed', 'missing_receipt']
     : ['ready', 'failed'];
@@ -49,7 +50,7 @@ export function ExportDialog({ summary, exportTarget, onClose }: ExportDialogPro
           <input
             type="checkbox"
             checked={includeIncomplete}
-            onChange={(event) => setIncludeIncomplete(event.target.checked)}
+            onChange={(event) => setIsChecked(event.target.checked)}
           />
           {t('export.includeIncomplete', { count: missingCount })}
         </label>
