@@ -78,16 +78,18 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
   const [failureCount, setFailureCount] = useState(0);
   const [isPasswordChosen, setIsPasswordChosen] = useState(false);
   const isPasswordRequired = failureCount >= MAX_FAILURE_COUNT;
+  const canReturnToPrompt = isPasswordChosen && !isPasswordRequired;
 
   // Android's back button would otherwise navigate in the hidden screens.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
+      if (canReturnToPrompt) setIsPasswordChosen(false);
+      else BackHandler.exitApp();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [canReturnToPrompt]);
 
   if (!isPasswordRequired && !isPasswordChosen) {
     return (
@@ -105,7 +107,7 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
       header={
         <View style={styles.header}>
           {/* The password needs a connection, so an offline user must be able to return to the prompt. */}
-          {!isPasswordRequired && (
+          {canReturnToPrompt && (
             <IconButton
               icon={ChevronLeft}
               label={t('lock.back')}

@@ -206,4 +206,15 @@ if (Platform.OS === 'android') {
 
     expect(exitApp).toHaveBeenCalledTimes(1);
   });
+
+  test('the back button returns from the chosen password to the prompt', async () => {
+    const { app, biometrics } = await renderHomeWithLock();
+    biometrics.nextResults.push('cancelled');
+    await app.restart();
+    await pressButton('Use password');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('Café Einstein')).toBeOnTheScreen();
+  });
 }
