@@ -19,22 +19,25 @@ interface NoticeProps {
   title?: string;
   tone?: keyof typeof DEFAULT_ICONS;
   icon?: LucideIcon;
+  /** For a status that shows on every visit, which must not be an alert. */
+  isPersistent?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-/** An inline message. A notice with the danger tone is an alert and is announced. */
+/** An inline message. With the danger tone it is an alert and is announced, unless `isPersistent`. */
 export function Notice({
   message,
   title,
   tone = 'neutral',
   icon = DEFAULT_ICONS[tone],
+  isPersistent = false,
   action,
 }: NoticeProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const messageColor = tone === 'neutral' ? 'secondary' : foreground;
-  const isAlert = tone === 'danger';
+  const isAlert = tone === 'danger' && !isPersistent;
   useAnnouncement(isAlert ? (title ?? message) : null);
 
   return (

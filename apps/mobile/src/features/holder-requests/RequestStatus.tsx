@@ -44,7 +44,8 @@ export function RequestStatus({ request }: { request: CardRequest }) {
   const note = request.decisionNote && t('status.note', { note: request.decisionNote });
   return (
     <Notice
-      tone={request.status === 'approved' ? 'positive' : 'warning'}
+      tone={request.status === 'approved' ? 'positive' : 'danger'}
+      isPersistent
       title={title}
       message={[subject, note].filter(Boolean).join('\n')}
     />

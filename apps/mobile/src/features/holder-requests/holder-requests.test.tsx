@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCompanyWithCard, renderCardDetail } from '../../../test/card-steps';
 import { chooseOption, enterText, pressButton, renderApp } from '../../../test/render-app';
+import { createLimitRequest } from '../../../test/request-steps';
 import { server } from '../../../test/test-server';
 import { listSuggestedLimits } from './required-limit';
 
@@ -55,6 +56,16 @@ describe('requesting a higher limit', () => {
     await decideRequest(company, 'reject', { note: 'Use the team card' });
 
     expect(await screen.findByText(/“Use the team card”/)).toBeVisible();
+  });
+
+  test('shows an earlier rejection on Card detail without an alert', async () => {
+    const { company } = await createLimitRequest();
+    await decideRequest(company, 'reject', {});
+
+    await renderCardDetail(company);
+
+    expect(await screen.findByText('Request rejected by Mara Albers')).toBeVisible();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('rejects a limit that is not higher than the current one', async () => {
