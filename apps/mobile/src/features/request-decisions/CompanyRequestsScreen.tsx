@@ -52,6 +52,7 @@ export function CompanyRequestsScreen() {
   const { t } = useTranslation('requestDecisions');
   const [state, setState] = useState<(typeof STATES)[number]>('open');
   const query = useCompanyRequests(state);
+  const isLargeText = useIsLargeText();
 
   return (
     <PagedList
@@ -68,7 +69,8 @@ export function CompanyRequestsScreen() {
         </>
       }
       renderRow={(request) => <RequestRow request={request} />}
-      skeletonRow={{ leading: 'avatar' }}
+      // With large text, a row's caption is a fourth line.
+      skeletonRow={{ leading: 'avatar', hasDetail: isLargeText }}
       empty={
         <EmptyState
           illustration="mail"

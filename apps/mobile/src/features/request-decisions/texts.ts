@@ -10,7 +10,10 @@ export const requestDecisionsTexts = defineTexts({
         title: 'No open requests',
         message: 'You get a notification when someone needs a card or a higher limit.',
       },
-      closed: { title: 'Nothing decided yet', message: 'Approved and rejected requests show up here.' },
+      closed: {
+        title: 'Nothing decided yet',
+        message: 'Approved and rejected requests show\u00A0up\u00A0here.',
+      },
     },
     kinds: { higher_limit: 'Higher limit', new_card: 'New card' },
     statuses: { open: 'Open', approved: 'Approved', rejected: 'Rejected', withdrawn: 'Withdrawn' },
