@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   header: ReactNode;
   footer?: ReactNode;
   empty: ReactElement | null;
+  /** Keeps the empty and error states below the header, where the keyboard does not cover them. */
+  hasSearchField?: boolean;
   /** Refreshes the header's data together with the list. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -34,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   empty,
+  hasSearchField = false,
   onRefresh,
 }: PagedListProps<Item>) {
   const contentPadding = useContentPadding();
@@ -42,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const emptyStyle = hasSearchField || footer ? styles.topAligned : styles.centered;
 
   function renderPlaceholder() {
     if (query.data) return empty;
@@ -73,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
           </View>
         }
         ListEmptyComponent={renderPlaceholder()}
-        ListEmptyComponentStyle={!query.isPending && styles.empty}
+        ListEmptyComponentStyle={!query.isPending && emptyStyle}
         ListFooterComponent={
           <>
             <PageFooter query={query} />
@@ -85,7 +89,7 @@ export function PagedList<Item extends { id: string }>({
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        contentContainerStyle={contentPadding}
+        contentContainerStyle={[styles.content, contentPadding]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
@@ -94,7 +98,9 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   header: { gap: SECTION_GAP },
-  empty: { paddingTop: 24 },
+  topAligned: { paddingTop: 24 },
+  centered: { flexGrow: 1 },
   footer: { gap: SECTION_GAP, marginTop: SECTION_GAP },
 });

@@ -18,6 +18,8 @@ interface EmployeeListProps {
   header?: ReactNode;
   /** A button beside the search field. */
   searchAction?: ReactNode;
+  /** Shown below the search field, unless the list failed or is loading. */
+  notice?: ReactNode;
   onSelect: (employee: Employee) => void;
   onRefresh?: () => Promise<unknown>;
 }
@@ -27,6 +29,7 @@ export function EmployeeList({
   summary,
   header,
   searchAction,
+  notice,
   onSelect,
   onRefresh,
 }: EmployeeListProps) {
@@ -47,6 +50,7 @@ export function EmployeeList({
             </View>
             {searchAction}
           </View>
+          {query.data && notice}
         </>
       }
       renderRow={(employee) => <EmployeeRow employee={employee} onPress={() => onSelect(employee)} />}
@@ -54,6 +58,7 @@ export function EmployeeList({
       empty={
         <EmptyState illustration="people" title={t('noMatches.title')} message={t('noMatches.message')} />
       }
+      hasSearchField
       onRefresh={onRefresh}
     />
   );

@@ -73,6 +73,7 @@ export function FilteredTransactionFeed({
       }
       notice={notice}
       empty={renderEmptyState()}
+      hasSearchField
       onRefresh={onRefresh}
       onSelect={onSelect}
     />

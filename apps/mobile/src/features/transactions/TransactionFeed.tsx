@@ -35,6 +35,8 @@ interface TransactionFeedProps {
   notice?: ReactNode;
   /** Shown when the server has no matching transaction. */
   empty: ReactElement;
+  /** Keeps the empty and error states below the header, where the keyboard does not cover them. */
+  hasSearchField?: boolean;
   /** Refreshes the header's data together with the list. */
   onRefresh?: () => Promise<unknown>;
   /** Replaces opening Transaction detail. */
@@ -72,6 +74,7 @@ export function TransactionFeed({
   header,
   notice,
   empty,
+  hasSearchField = false,
   onRefresh,
   onSelect,
   onAddReceipt,
@@ -86,6 +89,7 @@ export function TransactionFeed({
 
   const feedItems = groupByDay(transactions ?? [], timeZone, isComplete);
   const subtitle = filter.scope === 'company' && !filter.holderId && !filter.cardId ? 'holder' : 'category';
+  const emptyStyle = hasSearchField ? styles.topAligned : styles.centered;
 
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'anchor') return <View style={styles.anchor} />;
@@ -122,13 +126,13 @@ export function TransactionFeed({
         ListEmptyComponent={
           isComplete ? empty : <FeedPlaceholder query={query} hasCameraButtons={onAddReceipt !== undefined} />
         }
-        ListEmptyComponentStyle={(isComplete || query.isError) && styles.empty}
+        ListEmptyComponentStyle={(isComplete || query.isError) && emptyStyle}
         ListFooterComponent={<PageFooter query={query} />}
         onScroll={handleScroll}
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1.5}
         refreshControl={refreshControl}
-        contentContainerStyle={contentPadding}
+        contentContainerStyle={[styles.content, contentPadding]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
@@ -137,8 +141,10 @@ export function TransactionFeed({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   header: { gap: SECTION_GAP },
   anchor: { height: 1 },
-  empty: { paddingTop: 24 },
+  topAligned: { paddingTop: 24 },
+  centered: { flexGrow: 1 },
   skeleton: { paddingTop: 15 },
 });
