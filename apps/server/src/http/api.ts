@@ -6,6 +6,7 @@ import { handleError, handleUnknownRoute } from './error-handler.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+const SHUTDOWN_KEEP_ALIVE_TIMEOUT_MS = 1;
 
 export type Api = FastifyInstance<
   Server,
@@ -47,6 +48,11 @@ export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = 
       },
       'Request',
     );
+    done();
+  });
+  // Fastify closes only idle connections. A busy one would delay the shutdown by its keep-alive timeout.
+  api.addHook('preClose', (done) => {
+    api.server.keepAliveTimeout = SHUTDOWN_KEEP_ALIVE_TIMEOUT_MS;
     done();
   });
   return api;
