@@ -38,7 +38,7 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const { t } = useTranslation();
   return (
-    <SheetContent title={title} message={message}>
+    <SheetContent title={title} message={message} hasError={Boolean(errorText)}>
       {warning ? <Notice tone="warning" message={warning} /> : null}
       {children}
       {errorText ? <Notice tone="danger" message={errorText} /> : null}

@@ -11,6 +11,8 @@ const MIN_TOP_GAP = 48;
 interface SheetContentProps {
   title: string;
   message?: string;
+  /** Scrolls to the end when the content grows, so that an error and the buttons below it are in view. */
+  hasError?: boolean;
   children?: ReactNode;
 }
 
@@ -20,7 +22,7 @@ interface SheetContentProps {
  * The ScrollView must be the root. On iOS, Fabric flattens a wrapping View into its sibling, which
  * react-native-screens treats as a header: it would move the ScrollView below the sheet's lower edge.
  */
-export function SheetContent({ title, message, children }: SheetContentProps) {
+export function SheetContent({ title, message, hasError, children }: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
@@ -30,13 +32,18 @@ export function SheetContent({ title, message, children }: SheetContentProps) {
   // An earlier toast would cover the sheet's buttons.
   useEffect(() => dismissToast(), []);
 
+  function handleContentSizeChange() {
+    if (hasError) scrollViewRef.current?.scrollToEnd({ animated: false });
+    // Shows on iOS that there is more content, as `persistentScrollbar` does on Android.
+    scrollViewRef.current?.flashScrollIndicators();
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       nestedScrollEnabled
-      // Both show that there is more content: the first on Android, the second on iOS.
       persistentScrollbar
-      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+      onContentSizeChange={handleContentSizeChange}
       contentInsetAdjustmentBehavior="automatic"
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   createCompanyWithActivatedCard,
   createCompanyWithCard,
@@ -139,6 +140,18 @@ describe('reporting', () => {
 
     expect(await screen.findByRole('alert', { name: 'Needs connection' })).toBeVisible();
     expect(await getStoredCard(company, card)).toMatchObject({ status: 'active' });
+  });
+
+  test('scrolls the sheet to its end when an error appears', async () => {
+    const app = await renderCardDetail((await createCompanyWithCard()).company);
+    await app.setNetworkMode('offline');
+    await pressButton('Report stolen or lost');
+    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+    await pressButton('Terminate card');
+    await fireEvent(await screen.findByRole('alert', { name: 'Needs connection' }), 'contentSizeChange');
+
+    expect(scrollToEnd).toHaveBeenCalledTimes(1);
   });
 
   test('reports a termination that fails after the user has swiped the sheet away', async () => {
