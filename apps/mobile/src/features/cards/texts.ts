@@ -34,7 +34,7 @@ export const cardsTexts = defineTexts({
       message: 'The card stops working at once and for good. If it may turn up, keep it locked instead.',
       undelivered: {
         title: 'Report this card',
-        message: 'The card is terminated for good. You can then order a replacement.',
+        message: 'The card will be terminated for good. You can then order a replacement.',
         lostDescription: 'It didn’t arrive, or I can’t find it',
       },
       reason: 'Reason',
@@ -102,7 +102,7 @@ export const cardsTexts = defineTexts({
       undelivered: {
         title: 'Diese Karte melden',
         message: 'Die Karte wird dauerhaft ungültig. Danach kannst du Ersatz bestellen.',
-        lostDescription: 'Nie erhalten oder verlegt',
+        lostDescription: 'Verlegt oder nie erhalten',
       },
       reason: 'Grund',
       stolen: { label: 'Gestohlen', description: 'Jemand anderes hat sie' },
@@ -130,7 +130,7 @@ export const cardsTexts = defineTexts({
       noMaximum: 'Kein Höchstbetrag',
       categories: 'Erlaubte Kategorien',
       allCategories: 'Alle Kategorien',
-      explanation: 'Zahlungen außerhalb dieser Regeln werden abgelehnt. Dein Admin kann sie ändern.',
+      explanation: 'Zahlungen außerhalb dieser Regeln werden abgelehnt. Dein Admin kann die Regeln ändern.',
     },
   },
 });
