@@ -17,7 +17,7 @@ export function InboxItemSummary({ item }: { item: InboxItem }) {
       <Row
         leading={!isLargeText && <ReceiptThumbnail receiptId={item.receipt.id} width={38} />}
         title={title}
-        subtitle={[total, date].filter(Boolean).join(' · ')}
+        subtitle={[total, date].filter(Boolean).join(isLargeText ? '\n' : ' · ')}
         accessibilityLabel={label}
         onPress={openViewer}
       />
