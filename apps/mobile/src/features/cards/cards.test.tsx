@@ -149,7 +149,9 @@ describe('reporting', () => {
     const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
 
     await pressButton('Terminate card');
-    await fireEvent(await screen.findByRole('alert', { name: 'Needs connection' }), 'contentSizeChange');
+    await screen.findByRole('alert', { name: 'Needs connection' });
+    const [sheet] = screen.container.queryAll(({ props }) => props.persistentScrollbar);
+    await fireEvent(sheet, 'contentSizeChange');
 
     expect(scrollToEnd).toHaveBeenCalledTimes(1);
   });
