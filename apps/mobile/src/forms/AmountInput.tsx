@@ -57,7 +57,7 @@ export function AmountInput({ currency, isInvalid, ...props }: AmountInputProps)
             <Text {...textProps} style={styles.spacer}>
               {props.value || PLACEHOLDER}
             </Text>
-            <Text {...textProps}>{CURRENCY_SIGNS[currency]}</Text>
+            <Text {...textProps}>{`\u00a0${CURRENCY_SIGNS[currency]}`}</Text>
           </>
         )}
         <View style={styles.editIcon}>
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, minWidth: 0, padding: 0 },
   overlay: { pointerEvents: 'none' },
-  spacer: { flexShrink: 1, marginRight: 8, opacity: 0 },
+  spacer: { flexShrink: 1, opacity: 0 },
   editIcon: { marginLeft: 'auto' },
 });

@@ -77,14 +77,15 @@ export interface SkeletonRowsProps {
   hasTrailing?: boolean;
   /** Whether the rows have a line between the title and the subtitle. */
   hasDetail?: boolean;
+  hasSubtitle?: boolean;
 }
 
-/** For rows with a title and a subtitle. */
 export function SkeletonRows({
   rowCount,
   leading = 'icon',
   hasTrailing = true,
   hasDetail = false,
+  hasSubtitle = true,
 }: SkeletonRowsProps) {
   const isLargeText = useIsLargeText();
   const leadingBlock = leading !== 'none' && !isLargeText && <LeadingBlock shape={leading} />;
@@ -96,7 +97,7 @@ export function SkeletonRows({
             <SkeletonText width={index % 2 === 0 ? '70%' : '55%'} />
             {hasTrailing && isLargeText && <SkeletonText width="35%" />}
             {hasDetail && <SkeletonText variant="secondary" width="85%" />}
-            <SkeletonText variant="secondary" width="40%" />
+            {hasSubtitle && <SkeletonText variant="secondary" width="40%" />}
           </View>
           {hasTrailing && !isLargeText && (
             <View style={styles.rowTrailing}>

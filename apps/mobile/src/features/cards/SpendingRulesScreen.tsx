@@ -60,7 +60,7 @@ function SpendingRulesSkeleton() {
     <>
       <SkeletonDetailRows rowCount={2} />
       <SkeletonSectionHeader />
-      <SkeletonRows rowCount={1} hasTrailing={false} />
+      <SkeletonRows rowCount={1} hasTrailing={false} hasSubtitle={false} />
     </>
   );
 }

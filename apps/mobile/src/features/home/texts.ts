@@ -32,7 +32,7 @@ export const homeTexts = defineTexts({
     emptyAdmin: {
       title: 'Du hast noch keine Karte',
       message: 'Im Admin-Bereich stellst du Karten für dich und dein Team aus.',
-      action: 'Zum Admin-Bereich',
+      action: 'Admin öffnen',
     },
     latest: 'Zuletzt',
     seeAll: 'Alle anzeigen',
