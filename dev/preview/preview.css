@@ -43,6 +43,8 @@ h1[aria-level='1'] {
 /* react-native-web ignores thumbColor while a switch is on. The thumb is the input's previous sibling. */
 div:has(+ input[role='switch']) {
   background-color: white !important;
+  /* With the thumb on its own compositor layer, Chromium omits the scrim behind a sheet's rounded corners. */
+  transform: none !important;
 }
 
 #push-banner {
