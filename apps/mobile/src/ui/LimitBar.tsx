@@ -6,10 +6,11 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useFormatters } from '../i18n/use-formatters';
 import { getLimitUsage } from './limit-usage';
 import { SkeletonBlock, SkeletonText } from './Skeleton';
-import { Text } from './Text';
+import { Text, useFontScale } from './Text';
 import { createStylesHook, FILL_DURATION_MS, useIsLargeText, useIsNarrowScreen, useTheme } from './theme';
 
 const TRACK_HEIGHT = 8;
+const TRACK_GAP = 6;
 const LEVEL_COLORS = { normal: 'primary', near: 'warning', reached: 'danger', exceeded: 'danger' } as const;
 
 function Fill({ ratio, color, opacity }: { ratio: number; color: string; opacity: number }) {
@@ -34,6 +35,7 @@ export function LimitBar({ card }: { card: Card }) {
   const { colors } = useTheme();
   const { level, remainingMinor, settledRatio, spentRatio } = getLimitUsage(card);
   const isRenewalBelowBar = useIsRenewalBelowBar();
+  const gap = TRACK_GAP * useFontScale('secondary');
   const color = LEVEL_COLORS[level];
 
   const remaining = formatAmount(Math.abs(remainingMinor), card.currency);
@@ -53,7 +55,7 @@ export function LimitBar({ card }: { card: Card }) {
     <View
       accessible
       aria-label={`${remaining} ${remainingCaption}. ${t('limit.spoken', { spent, limit })}. ${renewal}`}
-      style={styles.container}
+      style={{ gap }}
     >
       <View style={styles.header}>
         <Text variant="subtitle" color={level === 'normal' ? 'text' : color} style={styles.remaining}>
@@ -80,10 +82,10 @@ export function LimitBar({ card }: { card: Card }) {
 }
 
 export function LimitBarSkeleton() {
-  const styles = useStyles();
   const isRenewalBelowBar = useIsRenewalBelowBar();
+  const gap = TRACK_GAP * useFontScale('secondary');
   return (
-    <View style={styles.container}>
+    <View style={{ gap }}>
       <SkeletonText variant="subtitle" width="50%" />
       <SkeletonBlock height={TRACK_HEIGHT} />
       <View>
@@ -95,7 +97,6 @@ export function LimitBarSkeleton() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { gap: 6 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
