@@ -130,7 +130,7 @@ export const accountingSetupTexts = defineTexts({
       title: 'Konten',
       description: 'Jede Kategorie hat ihr Konto. Einzelne Buchungen änderst du im Monatsabschluss.',
       chart: 'Kontenrahmen',
-      chartHint: 'Ein anderer Rahmen oder eine andere Länge setzt die Standardkonten ein.',
+      chartHint: 'Änderst du Rahmen oder Länge, tragen wir die Standardkonten ein.',
       accountLength: 'Sachkontenlänge',
       accountLengthHint: 'Kreditorenkonten haben eine Stelle mehr.',
       digits: '{{count}} Stellen',
