@@ -16,9 +16,20 @@
 .line > button {
   margin-top: 2px;
 }
+.unit {
+  justify-self: end;
+  margin-right: 12px;
+}
 @media (width < 18rem) {
+  /* The titles of the stacked fields share one line, as in a table. */
   .columnTitles {
-    display: none;
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 12px;
+    > :last-child::before {
+      content: '·';
+      margin-right: 12px;
+    }
   }
   .line {
     grid-template-columns: minmax(0, 1fr) auto;

@@ -60,7 +60,7 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
             label={t('vat.rate', { number: index + 1 })}
             isLabelHidden
             inputMode="decimal"
-            trailing={<small>%</small>}
+            trailing={<small className={styles.unit}>%</small>}
             invalidText={t('vat.invalidRate')}
           />
           <TextField
@@ -69,7 +69,7 @@ export function VatLineFields({ control, totalMinor, isReadFromReceipt }: VatLin
             label={t('vat.gross', { number: index + 1 })}
             isLabelHidden
             inputMode="decimal"
-            trailing={<small>{format.currency}</small>}
+            trailing={<small className={styles.unit}>{format.currency}</small>}
             invalidText={t('vat.invalidGross')}
           />
           <Button
