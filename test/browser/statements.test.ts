@@ -46,6 +46,16 @@ test('shows no term of the amount due in a table that is too narrow for all of t
   expect(await page.getByRole('columnheader').allInnerTexts()).toEqual(['Month', 'Amount due', 'Downloads']);
 });
 
+test('labels the amount due in a table that is too narrow for its column', async () => {
+  const company = await createAccountingCompany(server);
+  await createCompletePurchase(company, { amountMinor: 100_00 });
+  const viewport = { width: 320, height: 720 };
+
+  const page = await openPage('/monthly-statements', { user: company.admin, viewport });
+
+  expect(await page.getByRole('row', { name: /^January 2027/ }).innerText()).toContain('Amount due €100.00');
+});
+
 test("opens a statement's breakdown from its row", async () => {
   const company = await createAccountingCompany(server);
   await createCompletePurchase(company, { amountMinor: 100_00 });

@@ -37,7 +37,7 @@ export function StatementTable({ statements, onOpen }: StatementTableProps) {
             <>
               {getStatusText(row)}
               <NarrowTableDetail columnMinTableWidth="medium">
-                <strong>{formatAmount(row.amountDueMinor)}</strong>
+                {t('amountDue')} <strong>{formatAmount(row.amountDueMinor)}</strong>
               </NarrowTableDetail>
             </>
           }

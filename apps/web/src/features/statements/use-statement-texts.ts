@@ -13,8 +13,10 @@ export function useStatementTexts(statement: Statement): StatementTexts {
   const { t } = useTranslation('statements');
   const { formatAmount, formatDate } = useFormatters();
   const { month, isFinal, amountDueMinor, dueOn } = statement;
+  // The no-break space prevents a line break between the month and the year.
+  const monthText = formatDate(month, 'monthYear').replace(' ', '\u00a0');
   return {
-    title: t(isFinal ? 'finalTitle' : 'provisionalTitle', { month: formatDate(month, 'monthYear') }),
+    title: t(isFinal ? 'finalTitle' : 'provisionalTitle', { month: monthText }),
     dueText: amountDueMinor > 0 ? t('dueOn', { date: formatDate(dueOn, 'date') }) : t('nothingDue'),
     breakdown: [
       [t('openingBalance'), formatAmount(statement.openingBalanceMinor)],
