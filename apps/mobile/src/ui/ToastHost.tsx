@@ -35,7 +35,12 @@ function ToastView({ toast: { message, tone, action } }: { toast: Toast }) {
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={[styles.toast, isStacked && styles.stackedToast, { maxWidth, bottom }]}
+      style={[
+        styles.toast,
+        isLargeText && styles.toastWithoutIcon,
+        isStacked && styles.stackedToast,
+        { maxWidth, bottom },
+      ]}
     >
       {!isLargeText && <Icon icon={tone ? TONE_ICONS[tone] : Info} color="background" />}
       <Pressable role="alert" onPress={dismissToast} style={styles.message}>
@@ -90,6 +95,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  toastWithoutIcon: { paddingRight: GROUP_PADDING },
   stackedToast: { flexDirection: 'column', alignItems: 'flex-end', gap: 0, paddingBottom: 12 },
   message: { flexShrink: 1, paddingVertical: 14 },
 }));
