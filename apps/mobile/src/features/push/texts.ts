@@ -38,8 +38,8 @@ export const pushTexts = defineTexts({
     },
     descriptions: {
       payments: 'Bei jeder Kartenzahlung',
-      declines: 'Sofort und mit dem Grund',
-      receipts: 'Fehlende Belege und dein Eingang',
+      declines: 'Sofort und mit Begründung',
+      receipts: 'Fehlende und neue Belege',
       requests: 'Limit- und Kartenanfragen',
       cards: 'Neue und geänderte Karten',
     },
