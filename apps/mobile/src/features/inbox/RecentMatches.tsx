@@ -46,7 +46,7 @@ function MatchRow({ match: { receipt, transaction } }: { match: AutomaticMatch }
             {`${textValues.amount} · ${formatDate(transaction.occurredAt, 'dayMonthShort')}`}
           </Text>
         </Touchable>
-        {isStacked && undoButton}
+        {isStacked && <View style={!isLargeText && styles.stackedUndo}>{undoButton}</View>}
       </View>
       {!isStacked && undoButton}
     </RowFrame>
@@ -73,4 +73,6 @@ export function RecentMatches() {
 const styles = StyleSheet.create({
   link: { flex: 1 },
   lines: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  // The button's touch target is taller than its label, so it extends into the row's padding.
+  stackedUndo: { marginTop: -4, marginBottom: -11 },
 });

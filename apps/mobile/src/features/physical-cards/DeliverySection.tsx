@@ -26,7 +26,7 @@ function useShipmentSteps(card: Card) {
   // With large text, each part of the tracking line and of the address takes its own line.
   const tracking = [shipment?.carrier, shipment?.trackingNumber]
     .filter(Boolean)
-    .join(isLargeText ? '\n' : ' · ');
+    .join(isLargeText ? '\n' : ' ');
   const deliveryTitle = shipment?.estimatedDeliveryAt
     ? t('delivery.expected', { date: formatDate(shipment.estimatedDeliveryAt, 'dayMonth') })
     : t('delivery.delivery');
