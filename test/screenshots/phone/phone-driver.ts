@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 import { getTextPattern } from './text-patterns.ts';
 
 const KEYBOARD_HEIGHT = 300;
+const BOTTOM_INSET = 28;
 const RENDER_DELAY_MS = 350;
 const RESPONSE_TIMEOUT_MS = 60_000;
 const SERVER_ERROR = {
@@ -180,9 +181,9 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     },
     async captureWithKeyboard(routeName) {
       const viewport = page.viewportSize();
-      // A phone's keyboard covers the tab bar.
+      // A phone's keyboard covers the tab bar and the bottom inset. The preview keeps that inset.
       const tabBarStyle = await page.addStyleTag({ content: ':has(> [role=tablist]) { display: none }' });
-      await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+      await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT + BOTTOM_INSET });
       await waitUntilIdle();
       await page.evaluate(scrollFocusedFieldIntoView);
       await captureScreen(routeName, 'keyboard');
