@@ -18,7 +18,7 @@ export function PhoneScreen({ services }: { services: Services }) {
           <Text allowFontScaling={false} style={[styles.clock, { color }]}>
             9:41
           </Text>
-          <View style={[styles.homeIndicator, { backgroundColor: color }]} />
+          <View id="home-indicator" style={[styles.homeIndicator, { backgroundColor: color }]} />
         </View>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

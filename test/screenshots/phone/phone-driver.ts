@@ -181,13 +181,15 @@ export function createPhoneDriver(page, locale, addScreenshot) {
     },
     async captureWithKeyboard(routeName) {
       const viewport = page.viewportSize();
-      // A phone's keyboard covers the tab bar and the bottom inset. The preview keeps that inset.
-      const tabBarStyle = await page.addStyleTag({ content: ':has(> [role=tablist]) { display: none }' });
+      // A phone's keyboard covers the tab bar, the home indicator and the bottom inset. The preview keeps the inset.
+      const coveredStyle = await page.addStyleTag({
+        content: ':has(> [role=tablist]), #home-indicator { display: none }',
+      });
       await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT + BOTTOM_INSET });
       await waitUntilIdle();
       await page.evaluate(scrollFocusedFieldIntoView);
       await captureScreen(routeName, 'keyboard');
-      await tabBarStyle.evaluate((element) => element.remove());
+      await coveredStyle.evaluate((element) => element.remove());
       await page.setViewportSize(viewport);
     },
   };
