@@ -28,6 +28,7 @@
   &[data-zoomed='true'] img {
     width: 150%;
     height: auto;
+    margin-block: auto;
   }
 }
 .skeleton {
