@@ -1,7 +1,7 @@
 import { RADII, type Colors } from '@corporate-card/core/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { Icon, InlineIcon } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -47,6 +47,7 @@ export function Button({
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const variantColors = VARIANT_COLORS[variant];
   const foreground = isUnavailable ? 'secondary' : variantColors.foreground;
+  const ButtonIcon = size === 'small' ? Icon : InlineIcon;
   const background = variantColors.background && colors[isUnavailable ? 'border' : variantColors.background];
 
   return (
@@ -60,7 +61,7 @@ export function Button({
         style={[styles.button, styles[size], { backgroundColor: background }]}
       >
         <View style={[styles.content, isLoading && styles.hiddenContent]}>
-          {icon && <Icon icon={icon} size={18} color={foreground} />}
+          {icon && <ButtonIcon icon={icon} size={18} color={foreground} />}
           <Text
             variant={size === 'small' ? 'secondary' : 'body'}
             maxFontSizeMultiplier={size === 'small' ? MAX_SMALL_FONT_SCALE : MAX_FONT_SCALE}
