@@ -15,6 +15,7 @@ import { useIssuerUnavailableReason } from './use-card-action';
 function useRulesSummary({ allowedCategories, maxTransactionMinor, currency }: Card): string | undefined {
   const { t } = useTranslation(['cards', 'ui']);
   const { formatLimit } = useFormatters();
+  if (allowedCategories && maxTransactionMinor !== null) return t('rules.bothRules');
   const [firstCategory, ...otherCategories] = allowedCategories ?? [];
   if (otherCategories.length > 0) return t('rules.categoryCount', { count: otherCategories.length + 1 });
   if (firstCategory) return t('rules.onlyCategory', { category: t(`ui:categories.${firstCategory}`) });

@@ -228,6 +228,14 @@ describe('limits and rules', () => {
     expect(await screen.findByText('€30.50 over the limit')).toBeVisible();
   });
 
+  test('names the only allowed category in the menu', async () => {
+    const { company } = await createCompanyWithCard({ allowedCategories: ['software'] });
+
+    await renderCardDetail(company);
+
+    expect(await screen.findByRole('button', { name: 'Spending rules, Software only' })).toBeVisible();
+  });
+
   test('shows the holder the spending rules', async () => {
     const { company } = await createCompanyWithCard({
       maxTransactionMinor: 50_00,
@@ -235,7 +243,7 @@ describe('limits and rules', () => {
     });
     await renderCardDetail(company);
 
-    await pressButton('Spending rules, Software only');
+    await pressButton('Spending rules, 2 rules');
 
     expect(await screen.findByLabelText('Per payment, €50')).toBeVisible();
     expect(screen.getByLabelText('Software')).toBeVisible();

@@ -53,6 +53,7 @@ export const cardsTexts = defineTexts({
     },
     rules: {
       title: 'Spending rules',
+      bothRules: '2 rules',
       onlyCategory: '{{category}} only',
       categoryCount: '{{count}} categories',
       maximumSummary: 'Max. {{amount}}',
@@ -121,6 +122,7 @@ export const cardsTexts = defineTexts({
     },
     rules: {
       title: 'Ausgaberegeln',
+      bothRules: '2 Regeln',
       onlyCategory: 'Nur {{category}}',
       categoryCount: '{{count}} Kategorien',
       maximumSummary: 'Max. {{amount}}',
