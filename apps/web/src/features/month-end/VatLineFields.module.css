@@ -38,6 +38,10 @@
       grid-area: 2 / 1;
     }
   }
+  .line + .line {
+    padding-top: 16px;
+    border-top: 1px solid var(--color-border);
+  }
 }
 .footer {
   display: flex;
