@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 import { getTextPattern } from './text-patterns.ts';
 
 const KEYBOARD_HEIGHT = 300;
+// Equals INSETS.bottom in dev/preview/PhoneScreen.tsx.
 const BOTTOM_INSET = 28;
 const RENDER_DELAY_MS = 350;
 const RESPONSE_TIMEOUT_MS = 60_000;

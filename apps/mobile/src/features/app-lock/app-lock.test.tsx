@@ -212,6 +212,7 @@ if (Platform.OS === 'android') {
     biometrics.nextResults.push('cancelled');
     await app.restart();
     await pressButton('Use password');
+    biometrics.nextResults.push('success');
 
     await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 

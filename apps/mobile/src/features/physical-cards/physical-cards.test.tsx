@@ -85,7 +85,7 @@ describe('a requested physical card', () => {
     expect(await screen.findByText('Reported lost')).toBeVisible();
   });
 
-  test('can be reported as not arrived', async () => {
+  test('preselects the report reason for a card that never arrived', async () => {
     const { company } = await createCompanyWithCard(PHYSICAL_CARD);
     await renderCardDetail(company);
 
