@@ -5,7 +5,7 @@ const UNIQUE_VIOLATION = '23505';
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|40P01|55P03)/;
 // pg reports a lost or refused connection as a plain Error.
 const CONNECTION_ERROR_PATTERN =
-  /ECONNREFUSED|ECONNRESET|Connection terminated|trying to connect|not queryable/;
+  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|trying to connect|not queryable/;
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return (
