@@ -20,6 +20,16 @@ test('ends a task that exceeds its timeout', async () => {
   await expect(runTask(null, 300)).rejects.toMatchObject({ limit: 'time' });
 });
 
+test('runs the next task when a timed-out task returns while its process is being terminated', async () => {
+  const runTask = createPool(
+    '(task) => { if (task === "slow") return new Promise((resolve) => process.on("SIGTERM", resolve)); return task }',
+  );
+  await runTask('first', TIMEOUT_MS);
+  await expect(runTask('slow', 300)).rejects.toMatchObject({ limit: 'time' });
+
+  expect(await runTask('next', TIMEOUT_MS)).toBe('next');
+});
+
 test('runs the next task after a process crashed', async () => {
   const runTask = createPool('(task) => { if (task === "crash") process.exit(1); return task }');
   await expect(runTask('crash', TIMEOUT_MS)).rejects.toMatchObject({ limit: 'memory' });

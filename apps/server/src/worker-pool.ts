@@ -21,39 +21,48 @@ export class WorkerLimitError extends Error {
   }
 }
 
-/**
- * Returns a callback that runs a task in a child process, which starts on demand and ends when idle.
- * Unlike a thread, a process returns all of its memory, and a crash in a native decoder ends only the task.
- */
-export function createWorkerPool<Task, Result>({
-  workerUrl,
-  processCount,
-  idleTimeoutMs,
-}: WorkerPoolOptions): (task: Task, timeoutMs: number) => Promise<Result> {
-  const pool = new Tinypool({
+/** A Tinypool with at most one process, which starts on demand and ends when idle. */
+function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool {
+  const worker = new Tinypool({
     filename: workerUrl.href,
     runtime: 'child_process',
     serialization: 'advanced',
     execArgv: [`--max-old-space-size=${MAX_HEAP_SIZE_MB}`, `--import=${SETUP_URL.href}`],
     env: process.env as Record<string, string>,
     minThreads: 0,
-    maxThreads: processCount,
+    maxThreads: 1,
     idleTimeout: idleTimeoutMs,
   });
-  // The pool reports the exit of an idle process here. The next task starts a new one.
-  pool.on('error', () => undefined);
-  // Tasks wait here instead of in the pool, so that the timeout excludes the wait.
-  const limitConcurrency = pLimit(processCount);
+  // Tinypool reports the exit of an idle process here. The next task starts a new one.
+  worker.on('error', () => undefined);
+  return worker;
+}
+
+/**
+ * Returns a callback that runs a task in a child process.
+ * Unlike a thread, a process returns all of its memory, and a crash in a native decoder ends only the task.
+ */
+export function createWorkerPool<Task, Result>(
+  options: WorkerPoolOptions,
+): (task: Task, timeoutMs: number) => Promise<Result> {
+  const idleWorkers: Tinypool[] = [];
+  // Tasks wait here instead of in Tinypool, so that the timeout excludes the wait.
+  const limitConcurrency = pLimit(options.processCount);
 
   async function runTask(task: Task, timeoutMs: number): Promise<Result> {
+    const worker = idleWorkers.pop() ?? createWorker(options);
     const signal = AbortSignal.timeout(timeoutMs);
     try {
-      return (await pool.run(task, { signal })) as Result;
+      return (await worker.run(task, { signal })) as Result;
     } catch (cause) {
       if (signal.aborted) throw new WorkerLimitError('time', { cause });
-      // The pool rejects with an Error of its own after a crash, and with a plain copy of an error of the task.
+      // Tinypool rejects with an Error of its own after a crash, and with a plain copy of an error of the task.
       if (cause instanceof Error) throw new WorkerLimitError('memory', { cause });
       throw Object.assign(new Error(), cause);
+    } finally {
+      // If a timed-out task still returns, Tinypool sends the next task to the process that it is terminating.
+      if (signal.aborted) await worker.destroy();
+      else idleWorkers.push(worker);
     }
   }
   return (task, timeoutMs) => limitConcurrency(runTask, task, timeoutMs);
