@@ -2,11 +2,11 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '../durations.ts';
+import { closeConnectionsOnShutdown } from './close-connections.ts';
 import { handleError, handleUnknownRoute } from './error-handler.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
-const SHUTDOWN_KEEP_ALIVE_TIMEOUT_MS = 1;
 
 export type Api = FastifyInstance<
   Server,
@@ -50,10 +50,6 @@ export function createApi(logger: FastifyBaseLogger, trustedProxies: string[] = 
     );
     done();
   });
-  // Fastify closes only idle connections. A busy one would delay the shutdown by its keep-alive timeout.
-  api.addHook('preClose', (done) => {
-    api.server.keepAliveTimeout = SHUTDOWN_KEEP_ALIVE_TIMEOUT_MS;
-    done();
-  });
+  closeConnectionsOnShutdown(api);
   return api;
 }

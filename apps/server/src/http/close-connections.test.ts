@@ -21,3 +21,15 @@ test('closes a keep-alive connection after finishing its request during shutdown
   expect(await text(socket)).toMatch(/^HTTP\/1.1 200 OK.*finished$/s);
   await closing;
 }, 20_000);
+
+test('closes a connection that has sent no request', async () => {
+  const api = createApi(createLogger('silent'));
+  await api.listen({ host: '127.0.0.1', port: 0 });
+  const socket = connect(api.server.address().port, '127.0.0.1');
+  await once(api.server, 'connection');
+
+  const closing = api.close();
+
+  expect(await text(socket)).toBe('');
+  await closing;
+}, 20_000);
