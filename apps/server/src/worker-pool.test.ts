@@ -20,6 +20,21 @@ test('ends a task that exceeds its timeout', async () => {
   await expect(runTask(null, 300)).rejects.toMatchObject({ limit: 'time' });
 });
 
+test('terminates the process before it reports a timeout', async () => {
+  const runTask = createPool('(task) => { while (task === "loop"); return process.pid }');
+  const processId = await runTask('first', TIMEOUT_MS);
+
+  await runTask('loop', 300).catch(() => undefined);
+
+  expect(() => process.kill(processId, 0)).toThrow('ESRCH');
+});
+
+test('rejects when the process exits during its start', async () => {
+  const runTask = createPool('process.exit(1)');
+
+  await expect(runTask(null, TIMEOUT_MS)).rejects.toThrow('exited before it received the task');
+});
+
 test('runs the next task when a timed-out task returns while its process is being terminated', async () => {
   const runTask = createPool(
     '(task) => { if (task === "slow") return new Promise((resolve) => process.on("SIGTERM", resolve)); return task }',

@@ -21,9 +21,11 @@ export class WorkerLimitError extends Error {
   }
 }
 
+class WorkerStartError extends Error {}
+
 /** A Tinypool with at most one process, which starts on demand and ends when idle. */
 function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool {
-  const worker = new Tinypool({
+  return new Tinypool({
     filename: workerUrl.href,
     runtime: 'child_process',
     serialization: 'advanced',
@@ -33,9 +35,18 @@ function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool
     maxThreads: 1,
     idleTimeout: idleTimeoutMs,
   });
-  // Tinypool reports the exit of an idle process here. The next task starts a new one.
-  worker.on('error', () => undefined);
-  return worker;
+}
+
+/**
+ * If a process exits without a task, Tinypool emits an error and leaves a waiting task in its queue.
+ * The listener stays until the next task, so that the exit of an idle process is no uncaught error.
+ */
+function rejectOnStartFailure(worker: Tinypool): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    worker.removeAllListeners('error').on('error', (cause) => {
+      reject(new WorkerStartError('Worker process exited before it received the task', { cause }));
+    });
+  });
 }
 
 /**
@@ -45,6 +56,8 @@ function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool
 export function createWorkerPool<Task, Result>(
   options: WorkerPoolOptions,
 ): (task: Task, timeoutMs: number) => Promise<Result> {
+  // Only a worker whose process responded in time is reused. After a late response, Tinypool would send
+  // the next task to the process that it is terminating.
   const idleWorkers: Tinypool[] = [];
   // Tasks wait here instead of in Tinypool, so that the timeout excludes the wait.
   const limitConcurrency = pLimit(options.processCount);
@@ -52,17 +65,22 @@ export function createWorkerPool<Task, Result>(
   async function runTask(task: Task, timeoutMs: number): Promise<Result> {
     const worker = idleWorkers.pop() ?? createWorker(options);
     const signal = AbortSignal.timeout(timeoutMs);
+    const response = worker.run(task, { signal }) as Promise<Result>;
+    const [childProcess] = worker.threads;
     try {
-      return (await worker.run(task, { signal })) as Result;
+      const result = await Promise.race([response, rejectOnStartFailure(worker)]);
+      idleWorkers.push(worker);
+      return result;
     } catch (cause) {
-      if (signal.aborted) throw new WorkerLimitError('time', { cause });
+      if (cause instanceof WorkerStartError) throw cause;
+      if (signal.aborted) {
+        await childProcess?.terminate();
+        throw new WorkerLimitError('time', { cause });
+      }
       // Tinypool rejects with an Error of its own after a crash, and with a plain copy of an error of the task.
       if (cause instanceof Error) throw new WorkerLimitError('memory', { cause });
+      idleWorkers.push(worker);
       throw Object.assign(new Error(), cause);
-    } finally {
-      // If a timed-out task still returns, Tinypool sends the next task to the process that it is terminating.
-      if (signal.aborted) await worker.destroy();
-      else idleWorkers.push(worker);
     }
   }
   return (task, timeoutMs) => limitConcurrency(runTask, task, timeoutMs);
