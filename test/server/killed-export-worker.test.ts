@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { PgBoss } from 'pg-boss';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   createAccountingCompany,
   createCompletePurchase,
@@ -42,6 +42,14 @@ async function killWorker(worker) {
   await once(worker, 'exit');
 }
 
+async function countActiveExportJobs() {
+  const { rows } =
+    await sql`select id from pgboss.job where name = 'run-export' and state = 'active'`.execute(
+      server.context.database,
+    );
+  return rows.length;
+}
+
 /** Backdates the killed worker's heartbeat instead of waiting for it to expire, then runs the job again. */
 async function recoverJobs() {
   const { database, settings } = server.context;
@@ -56,6 +64,8 @@ async function recoverJobs() {
   }).start();
   await boss.supervise('run-export');
   await boss.stop();
+  // The test server's own supervisor may have claimed the queue first.
+  await vi.waitUntil(async () => (await countActiveExportJobs()) === 0, { timeout: 20_000 });
   await server.runJobs();
 }
 

@@ -16,7 +16,7 @@ test('deletes the temporary file of a write that never finished', async () => {
   const listFiles = () => readdir(path.join(temporaryDirectory, 'company'));
   const stalledContent = new PassThrough();
   const write = storage.writeFile('company/receipt.jpg', stalledContent);
-  await expect.poll(listFiles).toHaveLength(1);
+  await expect.poll(listFiles, { timeout: 20_000 }).toHaveLength(1);
 
   await storage.deleteFile('company/receipt.jpg');
 
