@@ -32,6 +32,7 @@ function CardChip({ filter, onChange }: FilterProps) {
     if (cardId) onChange({ ...filter, cardId: cardId === ALL ? undefined : cardId });
   }
 
+  if (cards.length === 0) return null;
   return (
     <Chip
       hasMenu

@@ -183,6 +183,14 @@ describe('search and filters', () => {
     await waitFor(() => expect(listMerchants()).toEqual(['Deutsche Bahn']));
   });
 
+  test('offers no card filter without a card', async () => {
+    await renderTransactionsTab(await server.createCompany());
+
+    await findButton('Missing receipt');
+
+    expect(screen.queryByRole('button', { name: 'All cards' })).toBeNull();
+  });
+
   test('filters by missing receipt', async () => {
     const { company } = await createCompanyWithPayments();
     await renderTransactionsTab(company);
