@@ -40,6 +40,15 @@ export async function renderCardDetail(company) {
   return app;
 }
 
+/** Starts the app with an empty feed, and returns once a changed limit has proven that live events arrive. */
+export async function renderConnectedHome(company, card) {
+  await renderApp({ user: company.holder });
+  await screen.findByText('No transactions yet');
+  await screen.findByText('€0 / €1,000 this month');
+  await server.callApi(company.admin, 'PATCH', `/cards/${card.id}`, { monthlyLimitMinor: 2_000_00 });
+  await screen.findByText('€0 / €2,000 this month');
+}
+
 /** Waits until the card face shows `status`. */
 export function findCardFace(status: string) {
   return screen.findByRole('img', { name: new RegExp(`, ${status}$`) });

@@ -1,13 +1,18 @@
+import { addDays, getCalendarDate } from '@corporate-card/core/periods';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle, ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { waitUntilAnnounced } from '../../test/announcements';
-import { createCompanyWithCard, findCardFace, renderCardDetail } from '../../test/card-steps';
+import {
+  createCompanyWithCard,
+  findCardFace,
+  renderCardDetail,
+  renderConnectedHome,
+} from '../../test/card-steps';
 import { enterText, openTab, pressButton, renderApp } from '../../test/render-app';
 import { server } from '../../test/test-server';
 import { showToast } from './toast-store';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LIST_ITEM_HEIGHT = 64;
 
 const isAnimated = (element) => element.props.jestAnimatedStyle !== undefined;
@@ -162,8 +167,7 @@ describe('a live row', () => {
   /** Returns the vertical offset of a new payment's row after each frame. */
   async function recordArrivalOffsets() {
     const { company, card } = await createCompanyWithCard();
-    await renderApp({ user: company.holder });
-    await screen.findByText('No transactions yet');
+    await renderConnectedHome(company, card);
     const offsets = [];
     observeFrames(() => {
       const merchant = screen.queryByText('Taxi Hamburg', { includeHiddenElements: true });
@@ -197,7 +201,8 @@ describe('a live row', () => {
 
 describe('the first payment of a new day', () => {
   async function renderFeedOfYesterday() {
-    await server.setClock(Date.now() - DAY_MS);
+    const yesterday = addDays(getCalendarDate(new Date(), 'Europe/Berlin'), -1);
+    await server.setClock(Date.parse(`${yesterday}T12:00Z`));
     const { company, card } = await createCompanyWithCard();
     for (let index = 0; index < 6; index++) await server.authorizePayment(card);
     await server.setClock(Date.now());

@@ -176,7 +176,7 @@ describe('reporting', () => {
 
     await reportCard('Lost');
 
-    expect(screen.getByText('Reported lost')).toBeVisible();
+    expect(await screen.findByText('Reported lost')).toBeVisible();
     expect(screen.getAllByText(/replacement|new card/i)).toEqual([screen.getByText('Order a replacement')]);
     expect(await getStoredCard(company, card)).toMatchObject({ replacementCardId: null });
   });

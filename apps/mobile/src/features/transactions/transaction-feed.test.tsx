@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { waitUntilAnnounced } from '../../../test/announcements';
-import { createCompanyWithCard } from '../../../test/card-steps';
+import { createCompanyWithCard, renderConnectedHome } from '../../../test/card-steps';
 import { createFakeServices } from '../../../test/fake-services';
 import {
   chooseOption,
@@ -95,8 +95,7 @@ describe('live rows', () => {
 
   test('announces a new payment to a screen reader', async () => {
     const { company, card } = await createCompanyWithCard();
-    await renderApp({ user: company.holder });
-    await screen.findByText('No transactions yet');
+    await renderConnectedHome(company, card);
 
     await server.authorizePayment(card, { amountMinor: 24_00, merchantName: 'Taxi Hamburg' });
 
