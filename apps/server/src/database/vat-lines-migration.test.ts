@@ -1,5 +1,5 @@
 import { createReceiptPdf } from '@corporate-card/test/support/generated-receipts';
-import { createInboxCompany, createPurchase } from '@corporate-card/test/support/inbox';
+import { createInboxCompany, createPurchase, RECEIPT_PAYMENT } from '@corporate-card/test/support/inbox';
 import { createTestReceipt } from '@corporate-card/test/support/receipts';
 import { useTestServer } from '@corporate-card/test/support/server';
 import { beforeEach, expect, test } from 'vitest';
@@ -30,8 +30,18 @@ async function markReceiptDeleted({ id }) {
     .execute();
 }
 
+async function markExported(kind) {
+  await server.context.database
+    .updateTable('transactions')
+    .set({ exportedAt: server.context.clock.now() })
+    .where('cardId', '=', company.card.id)
+    .where('kind', '=', kind)
+    .execute();
+}
+
 async function getVatLines() {
-  return (await company.admin.get('/accounting/transactions?month=2026-03')).body.items[0].vatLines;
+  const { items } = (await company.admin.get('/accounting/transactions?month=2026-03')).body;
+  return items.find((item) => item.transaction.id === transaction.id).vatLines;
 }
 
 test('restores the VAT lines of a booking whose second copy of a receipt was deleted', async () => {
@@ -55,11 +65,21 @@ test('restores no VAT lines that the remaining receipt does not have', async () 
 test('leaves an exported booking unchanged', async () => {
   await attachReceipt();
   await markReceiptDeleted(await attachReceipt());
-  await server.context.database
-    .updateTable('transactions')
-    .set({ exportedAt: server.context.clock.now() })
-    .where('id', '=', transaction.id)
-    .execute();
+  await markExported('purchase');
+
+  await up(server.context.database);
+
+  expect(await getVatLines()).toEqual([]);
+});
+
+test('leaves a booking unchanged whose refund is exported', async () => {
+  await attachReceipt();
+  await markReceiptDeleted(await attachReceipt());
+  await server.issuer.simulateRefund(company.card, {
+    ...RECEIPT_PAYMENT,
+    authorizationRef: transaction.issuerRef,
+  });
+  await markExported('refund');
 
   await up(server.context.database);
 

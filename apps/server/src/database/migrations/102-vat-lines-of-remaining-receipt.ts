@@ -10,6 +10,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       join receipt_extractions on receipt_extractions.receipt_id = remaining_receipts.id
     where transactions.id = codings.transaction_id
       and transactions.exported_at is null
+      -- An exported refund has reversed no input VAT.
+      and not exists (
+        select from transactions as refunds
+        where refunds.linked_purchase_id = transactions.id and refunds.exported_at is not null
+      )
       and codings.vat_source = 'receipt'
       and not exists (
         select from receipts
