@@ -33,3 +33,17 @@ test('closes a connection that has sent no request', async () => {
   expect(await text(socket)).toBe('');
   await closing;
 }, 20_000);
+
+test('closes a connection that opens during shutdown', async () => {
+  const api = createApi(createLogger('silent'));
+  let response;
+  api.addHook('preClose', async () => {
+    response = text(connect(api.server.address().port, '127.0.0.1'));
+    await once(api.server, 'connection');
+  });
+  await api.listen({ host: '127.0.0.1', port: 0 });
+
+  await api.close();
+
+  expect(await response).toBe('');
+}, 20_000);

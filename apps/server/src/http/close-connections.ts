@@ -19,6 +19,8 @@ export function closeConnectionsOnShutdown(api: FastifyInstance): void {
     for (const socket of sockets) {
       if (socket.bytesRead === 0) socket.destroy();
     }
+    // The server keeps listening until the other preClose hooks have finished.
+    api.server.on('connection', (socket) => socket.destroy());
     done();
   });
 }
