@@ -21,11 +21,12 @@ export class WorkerLimitError extends Error {
   }
 }
 
-class WorkerStartError extends Error {}
+/** A fault of the server, whatever the task was. */
+export class WorkerStartError extends Error {}
 
 /** A Tinypool with at most one process, which starts on demand and ends when idle. */
 function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool {
-  return new Tinypool({
+  const worker = new Tinypool({
     filename: workerUrl.href,
     runtime: 'child_process',
     serialization: 'advanced',
@@ -35,18 +36,23 @@ function createWorker({ workerUrl, idleTimeoutMs }: WorkerPoolOptions): Tinypool
     maxThreads: 1,
     idleTimeout: idleTimeoutMs,
   });
+  // Tinypool reports the exit of an idle process here. The next task starts a new one.
+  worker.on('error', () => undefined);
+  return worker;
 }
 
-/**
- * If a process exits without a task, Tinypool emits an error and leaves a waiting task in its queue.
- * The listener stays until the next task, so that the exit of an idle process is no uncaught error.
- */
-function rejectOnStartFailure(worker: Tinypool): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    worker.removeAllListeners('error').on('error', (cause) => {
-      reject(new WorkerStartError('Worker process exited before it received the task', { cause }));
-    });
-  });
+/** If its process exits during the start, Tinypool only emits an error and leaves the task in its queue. */
+async function rejectOnStartFailure<Result>(worker: Tinypool, response: Promise<Result>): Promise<Result> {
+  const { promise: startFailure, reject } = Promise.withResolvers<never>();
+  function handleError(cause: Error) {
+    reject(new WorkerStartError('Worker process exited before it received the task', { cause }));
+  }
+  worker.on('error', handleError);
+  try {
+    return await Promise.race([response, startFailure]);
+  } finally {
+    worker.off('error', handleError);
+  }
 }
 
 /**
@@ -68,7 +74,7 @@ export function createWorkerPool<Task, Result>(
     const response = worker.run(task, { signal }) as Promise<Result>;
     const [childProcess] = worker.threads;
     try {
-      const result = await Promise.race([response, rejectOnStartFailure(worker)]);
+      const result = await rejectOnStartFailure(worker, response);
       idleWorkers.push(worker);
       return result;
     } catch (cause) {

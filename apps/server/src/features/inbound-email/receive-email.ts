@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.ts';
 import { deriveUuid } from '../../derive-uuid.ts';
 import { MINUTE_MS } from '../../durations.ts';
 import { DomainError } from '../../errors.ts';
-import { createWorkerPool } from '../../worker-pool.ts';
+import { createWorkerPool, WorkerStartError } from '../../worker-pool.ts';
 import { storeReceipt } from '../receipts/store-receipt.ts';
 import type { Recipient } from './forwarding-addresses.ts';
 import type { EmailFile, ParsedEmail, ParsingTask } from './parsing-worker.ts';
@@ -26,6 +26,7 @@ async function parseEmail(context: ServerContext, task: ParsingTask): Promise<Pa
   try {
     return await parseInWorker(task, PARSING_TIMEOUT_MS);
   } catch (cause) {
+    if (cause instanceof WorkerStartError) throw cause;
     await reportRejectedMessage(context, task.recipient.userId, 'message_unreadable');
     throw new DomainError('file_corrupt', 'Message is malformed or too complex', { cause });
   }

@@ -6,8 +6,10 @@ import {
   RECEIPT_HTML,
 } from '@corporate-card/test/support/mailbox';
 import { useTestServer } from '@corporate-card/test/support/server';
+import { Tinypool } from 'tinypool';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
+import { WorkerStartError } from '../../worker-pool.ts';
 import { consumeRateLimit, resetRateLimits } from '../rate-limits/rate-limit.ts';
 
 const server = useTestServer();
@@ -16,6 +18,15 @@ describe('delivery', () => {
   test('is deferred while the file storage fails', async () => {
     const { deliver } = await createMailbox(server);
     vi.spyOn(server.context.fileStorage, 'writeFile').mockRejectedValue(new Error('Disk full'));
+    vi.spyOn(server.context.logger, 'error').mockReturnValue();
+    onTestFinished(() => vi.restoreAllMocks());
+
+    await expect(deliver({ html: RECEIPT_HTML })).rejects.toMatchObject({ responseCode: 451 });
+  });
+
+  test('is deferred while the parsing process fails to start', async () => {
+    const { deliver } = await createMailbox(server);
+    vi.spyOn(Tinypool.prototype, 'run').mockRejectedValue(new WorkerStartError('Process exited'));
     vi.spyOn(server.context.logger, 'error').mockReturnValue();
     onTestFinished(() => vi.restoreAllMocks());
 
