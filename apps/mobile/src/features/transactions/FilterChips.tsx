@@ -21,18 +21,20 @@ function CardChip({ filter, onChange }: FilterProps) {
   const choose = useChoice();
   const getCardName = useCardName();
   const { cards } = useHolderCards(useSession().userId);
+  const issuedCards = cards.filter((card) => card.status !== 'requested');
   const selectedCard = cards.find((card) => card.id === filter.cardId);
 
   async function chooseCard() {
-    const cardOptions = cards
-      .filter((card) => card.status !== 'requested')
-      .map((card) => ({ value: card.id, label: `${getCardName(card)} ${formatMaskedNumber(card)}` }));
+    const cardOptions = issuedCards.map((card) => ({
+      value: card.id,
+      label: `${getCardName(card)} ${formatMaskedNumber(card)}`,
+    }));
     const options = [{ value: ALL, label: t('filters.allCards') }, ...cardOptions];
     const cardId = await choose({ title: t('filters.card'), options, value: filter.cardId ?? ALL });
     if (cardId) onChange({ ...filter, cardId: cardId === ALL ? undefined : cardId });
   }
 
-  if (cards.length === 0) return null;
+  if (issuedCards.length === 0) return null;
   return (
     <Chip
       hasMenu
